@@ -1,0 +1,30 @@
+import { defineConfig } from 'vitest/config';
+
+const onRealServer = {
+  include: ['test/{api,faults}/**/*.test.ts'],
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  // Each test builds its own server and database, so files can share loaded modules.
+  isolate: false,
+};
+
+const postgres = { test: { ...onRealServer, name: 'postgres', env: { TEST_DIALECT: 'postgres' } } };
+if (!process.env.TEST_DATABASE_URL) {
+  console.warn('TEST_DATABASE_URL is not set: nothing is tested on PostgreSQL.');
+}
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{packages,apps/server,production}/**/*.test.ts'],
+          testTimeout: 30_000,
+        },
+      },
+      { test: { ...onRealServer, name: 'sqlite', env: { TEST_DIALECT: 'sqlite' } } },
+      ...(process.env.TEST_DATABASE_URL ? [postgres] : []),
+    ],
+  },
+});
