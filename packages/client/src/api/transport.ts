@@ -1,0 +1,78 @@
+import { errorBody, SERVER_TIME_HEADER, type Endpoint } from '@ronde/contract';
+import { SECOND } from '@ronde/rules';
+import { ApiError, UnreachableError } from './errors';
+
+const TIMEOUT = 10 * SECOND;
+const NOT_MODIFIED = 304;
+
+export interface Connection {
+  serverUrl: string;
+  fetch: typeof fetch;
+  token?: string;
+  /** Called with each answer that really came from the server, errors included. */
+  onAnswer?: (answer: { status: number; serverTime: number }) => void;
+}
+
+export interface CallOptions {
+  signal?: AbortSignal;
+  timeoutMs?: number;
+  headers?: Record<string, string>;
+  /** Sent in place of a JSON body. */
+  form?: FormData;
+}
+
+export interface CallInput {
+  params?: unknown;
+  query?: unknown;
+  body?: unknown;
+}
+
+type Values = Record<string, string | number | boolean | undefined>;
+
+function pathOf({ path }: Endpoint, { params, query = {} }: CallInput): string {
+  const filled = path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent((params as Values)[name] ?? ''),
+  );
+  const pairs = Object.entries(query as Values).flatMap(([name, value]) =>
+    value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
+  );
+  return pairs.length > 0 ? `${filled}?${pairs.join('&')}` : filled;
+}
+
+/** Makes one call and hands a successful answer to `read`. Throws ApiError or UnreachableError. */
+export async function send<T>(
+  { serverUrl, fetch, token, onAnswer }: Connection,
+  endpoint: Endpoint,
+  input: CallInput,
+  read: (response: Response) => Promise<T>,
+  { signal, timeoutMs = TIMEOUT, headers, form }: CallOptions = {},
+): Promise<T> {
+  // React Native has neither AbortSignal.timeout nor AbortSignal.any.
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  const timer = setTimeout(abort, timeoutMs);
+  signal?.addEventListener('abort', abort);
+  if (signal?.aborted) abort();
+  try {
+    const response = await fetch(serverUrl + pathOf(endpoint, input), {
+      method: endpoint.method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(input.body !== undefined && { 'content-type': 'application/json' }),
+        ...headers,
+      },
+      body: form ?? JSON.stringify(input.body),
+      signal: controller.signal,
+    });
+    const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
+    if (!serverTime) throw new Error(`Something else answered, with status ${response.status}.`);
+    onAnswer?.({ status: response.status, serverTime });
+    if (response.ok || response.status === NOT_MODIFIED) return await read(response);
+    throw new ApiError(response.status, errorBody.parse(await response.json()));
+  } catch (error) {
+    throw error instanceof ApiError ? error : new UnreachableError(error);
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+  }
+}

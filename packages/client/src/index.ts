@@ -1,0 +1,3 @@
+export * from './api/create-api';
+export * from './api/errors';
+export * from './api/transport';

@@ -1,0 +1,49 @@
+/** Equal for names that differ only in letter case or stray spaces. */
+export function matchKey(text: string): string {
+  return text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** Also drops accents, so that "ecole" finds "École". */
+export function searchKey(text: string): string {
+  return matchKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/œ/g, 'oe')
+    .replace(/’/g, "'");
+}
+
+/** True when the text holds every word of the search. */
+export function matchesSearch(text: string, search: string): boolean {
+  const key = searchKey(text);
+  return searchKey(search)
+    .split(' ')
+    .every((word) => key.includes(word));
+}
+
+/** Sorts as people count, 2 before 10, under a plain comparison in JavaScript or SQL. */
+export function naturalKey(text: string): string {
+  return searchKey(text).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
+}
+
+const BASEMENT = /^(?:(?:level|niveau) )?(?:-|b|p|ss|basement|sous-sol) ?(\d{0,2})$/;
+const GROUND = /^(?:g|gf|ground(?: floor)?|rc|rdc|rez-de-chaussee)$/;
+
+/** Sorts floors from the lowest basement upwards. */
+export function floorKey(floor: string): string {
+  const name = searchKey(floor);
+  const basement = BASEMENT.exec(name);
+  if (basement) return `0${naturalKey(String(100 - Number(basement[1])))}${name}`;
+  return `${GROUND.test(name) ? 1 : 2}${naturalKey(floor)}`;
+}
+
+function compareKeys(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+export function compareNaturally(a: string, b: string): number {
+  return compareKeys(naturalKey(a), naturalKey(b));
+}
+
+export function compareFloors(a: string, b: string): number {
+  return compareKeys(floorKey(a), floorKey(b));
+}
