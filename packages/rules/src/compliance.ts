@@ -1,0 +1,66 @@
+import { groupBy, sumBy } from './collections';
+import type { NightOutcome, StopOutcome } from './night-outcome';
+import { percentOf } from './statistics';
+
+export interface StopCounts {
+  planned: number;
+  /** Late visits included. */
+  visited: number;
+  verified: number;
+  late: number;
+}
+
+export interface Progress extends StopCounts {
+  percent: number | null;
+}
+
+/** One person's part of an assignment in one building. */
+export interface ComplianceShare extends StopCounts {
+  userId: string;
+  buildingId: string;
+  /** How many stops have a measured visit, the time that those took, and the time expected. */
+  measured: number;
+  actualMs: number;
+  expectedMinutes: number;
+}
+
+function isPlanned(stop: StopOutcome): boolean {
+  return stop.state !== 'not_in_service';
+}
+
+function countStops(stops: readonly StopOutcome[]): StopCounts {
+  return {
+    planned: stops.filter(isPlanned).length,
+    visited: stops.filter(({ visit }) => visit).length,
+    verified: stops.filter(({ visit }) => visit?.verified).length,
+    late: stops.filter(({ state }) => state === 'late').length,
+  };
+}
+
+export function progressOf(stops: readonly StopOutcome[]): Progress {
+  const counts = countStops(stops);
+  return { ...counts, percent: percentOf(counts.visited, counts.planned) };
+}
+
+/** A visited stop is its visitor's. The rest fall to whoever holds the assignment now. */
+export function answerableFor(stop: StopOutcome, assignment: { userId: string }): string {
+  return stop.visit?.userId ?? assignment.userId;
+}
+
+export function sharesOf({ assignment, stops }: NightOutcome): ComplianceShare[] {
+  const groups = groupBy(
+    stops.filter(isPlanned),
+    (stop) => `${answerableFor(stop, assignment)} ${stop.buildingId}`,
+  );
+  return [...groups.values()].map((group) => {
+    const measured = group.filter(({ visit }) => visit?.measured);
+    return {
+      userId: answerableFor(group[0], assignment),
+      buildingId: group[0].buildingId,
+      ...countStops(group),
+      measured: measured.length,
+      actualMs: sumBy(measured, ({ visit }) => visit?.durationMs ?? 0),
+      expectedMinutes: sumBy(measured, (stop) => stop.expectedMinutes),
+    };
+  });
+}
