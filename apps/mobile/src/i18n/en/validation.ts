@@ -1,0 +1,16 @@
+export const validation = {
+  required: 'This is required.',
+  invalid: 'This is not valid.',
+  email: 'Enter an e-mail address, such as name@example.com.',
+  url: 'Enter an address that starts with https://',
+  time: 'Enter a time, such as 22:00.',
+  number: 'Enter a number.',
+  wholeNumber: 'Enter a whole number.',
+  tooShort: 'Use at least {{limit}} characters.',
+  tooLong: 'Use at most {{limit}} characters.',
+  tooLow: 'Enter {{limit}} or more.',
+  notAbove: 'Enter more than {{limit}}.',
+  tooHigh: 'Enter {{limit}} or less.',
+  tooFew: 'Choose at least {{limit}}.',
+  tooMany: 'Choose at most {{limit}}.',
+};

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
+import { Row } from './layout';
+import { Text, TextOrNode } from './text';
+import { radius, space, tones, type Tone } from './tokens';
+import { Touchable } from './touchable';
+
+interface Props {
+  label: string;
+  value: string | number;
+  /** The counts behind a percentage, or a unit. */
+  fraction?: string;
+  tone?: Tone;
+  /** Opens what is behind the figure. */
+  onPress?: () => void;
+  /** Under the figure: a status or a progress bar. */
+  children?: ReactNode;
+}
+
+export function Figure({
+  label,
+  value,
+  fraction,
+  tone = 'neutral',
+  onPress,
+  children,
+}: Props): ReactNode {
+  const content = (
+    <>
+      <Row gap="xs">
+        <Text variant="strong" color="muted">
+          {label}
+        </Text>
+        {onPress && <Icon name="arrow-right" size={16} color="accent" />}
+      </Row>
+      <Row wrap align="flex-end" style={styles.numbers}>
+        <Text variant="figure" color={tone === 'neutral' ? 'ink' : tones[tone].strong} tabular>
+          {value}
+        </Text>
+        <TextOrNode color="muted" tabular style={styles.fraction}>
+          {fraction}
+        </TextOrNode>
+      </Row>
+      {children}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={[styles.figure, styles.pressable]}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.figure}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { gap: space.xs },
+  pressable: { padding: space.sm, margin: -space.sm, borderRadius: radius },
+  numbers: { rowGap: 0 },
+  fraction: { marginBottom: 5 },
+});

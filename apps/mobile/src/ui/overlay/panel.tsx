@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsDesk, useTheme } from '../theme';
+import { radius, space } from '../tokens';
+import { Backdrop } from './backdrop';
+
+interface Props {
+  label: string;
+  onClose: () => void;
+  style?: StyleProp<ViewStyle>;
+  /** Wraps everything in the modal, the backdrop included. */
+  frame?: (content: ReactNode) => ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * A surface over the page: at the bottom on a phone, in the middle at a desk. React Native's own
+ * Modal traps the keyboard's focus, closes on Escape and Back, and keeps React's contexts.
+ */
+export function Panel({
+  label,
+  onClose,
+  style,
+  frame = (content) => content,
+  children,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const isDesk = useIsDesk();
+  const insets = useSafeAreaInsets();
+  const surface = {
+    backgroundColor: colors.ground,
+    borderColor: colors.rule,
+    paddingBottom: insets.bottom,
+  };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {frame(
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
+          <Backdrop onPress={onClose} />
+          <View
+            style={[styles.stage, isDesk ? styles.middle : { paddingTop: insets.top + space.xl }]}
+          >
+            <View style={[styles.panel, isDesk && styles.dialog, surface, style]}>{children}</View>
+          </View>
+        </KeyboardAvoidingView>,
+      )}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  middle: { justifyContent: 'center', alignItems: 'center', padding: space.xl },
+  panel: {
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius,
+    borderTopRightRadius: radius,
+  },
+  dialog: { width: 540, borderWidth: 1, borderRadius: radius },
+});

@@ -1,0 +1,13 @@
+import { createContext, type ReactNode } from 'react';
+
+interface Slots {
+  /** Sits at the right of every screen's title. */
+  topBar?: ReactNode;
+  /** Runs under every screen's title. */
+  banner?: ReactNode;
+  /** A tab bar below the screen already keeps it clear of the home bar. */
+  aboveTabs?: boolean;
+}
+
+/** What the frame around the screens puts on each of them. */
+export const ScreenSlots = createContext<Slots>({});

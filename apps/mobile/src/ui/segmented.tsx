@@ -1,0 +1,121 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from './icon';
+import { Row } from './layout';
+import type { Option } from './option';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { radius, space, target } from './tokens';
+import { Touchable } from './touchable';
+
+interface Props<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: NoInfer<Value>) => void;
+  large?: boolean;
+}
+
+/** Two to four views of one thing, joined in a bar. */
+export function Segmented<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  large,
+}: Props<Value>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.bar, { backgroundColor: colors.band }]}
+    >
+      {options.map((option) => (
+        <Segment
+          key={String(option.value)}
+          option={option}
+          large={large}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={styles.share}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** A filter with any number of choices, which scrolls sideways where they don't fit. */
+export function Chips<Value>({ label, options, value, onChange, large }: Props<Value>): ReactNode {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+      <Row role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Segment
+            key={String(option.value)}
+            option={option}
+            large={large}
+            chosen={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
+
+interface SegmentProps {
+  option: Option<unknown>;
+  chosen: boolean;
+  onPress: () => void;
+  large?: boolean;
+  role?: 'radio' | 'checkbox';
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Segment({
+  option,
+  chosen,
+  onPress,
+  large,
+  role = 'radio',
+  disabled,
+  style,
+}: SegmentProps): ReactNode {
+  const ink = chosen ? 'ground' : 'ink';
+  return (
+    <Touchable
+      role={role}
+      disabled={disabled}
+      aria-checked={chosen}
+      fill={chosen ? 'ink' : 'band'}
+      onPress={onPress}
+      style={[styles.segment, large && styles.large, style]}
+    >
+      {option.icon && <Icon name={option.icon} color={ink} />}
+      <Text variant={large ? 'lead' : 'strong'} color={ink} align="center">
+        {option.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderRadius: radius, maxWidth: '100%' },
+  strip: { flexGrow: 0, flexShrink: 0, maxWidth: '100%' },
+  segment: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    outlineOffset: -2,
+    minHeight: target.regular,
+    minWidth: target.regular,
+    paddingHorizontal: space.md,
+    borderRadius: radius,
+  },
+  share: { flexGrow: 1, flexShrink: 1 },
+  large: { minHeight: target.large },
+});
