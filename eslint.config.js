@@ -40,6 +40,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/server/src/**/*.ts'],
+    ignores: ['**/db/**', '**/*queries.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['selectFrom', 'insertInto', 'updateTable', 'deleteFrom'].map((property) => ({
+          property,
+          message: 'SQL belongs in a queries file.',
+        })),
+      ],
+    },
+  },
+  {
     files: onPhone.map((folder) => `${folder}/*.{ts,tsx}`),
     ignores: tests,
     rules: {

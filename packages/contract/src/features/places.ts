@@ -147,7 +147,7 @@ export const placeEndpoints = defineEndpoints({
     summary: 'Delete a building that has no rooms left',
     access: 'admin',
     params: byId,
-    response: removal,
+    response: done,
   },
   listRooms: {
     method: 'GET',

@@ -1,0 +1,56 @@
+import type { Role } from '@ronde/rules';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database, Db, Transaction } from './db/database';
+import type { OrganisationRow, UserRow } from './db/tables/accounts';
+import type { Clock } from './ports/clock';
+import type { Mailer } from './ports/mailer';
+import type { SmsSender } from './ports/sms-sender';
+
+export interface Settings {
+  /** Where phones reach the API, with no closing slash. */
+  publicUrl: string;
+  /** Where people open the web app, for the links that are sent to them. */
+  appUrl: string;
+  /** The exported web app, to serve under /app. */
+  webRoot?: string;
+  /** Unset: made once and kept in the database. */
+  sessionSecret?: string;
+  rateLimitPerMinute: number;
+}
+
+/** What an entry point hands in. A channel is null where none is set up. */
+export interface Services {
+  db: Database;
+  clock: Clock;
+  mailer: Mailer | null;
+  sms: SmsSender | null;
+  log: FastifyBaseLogger;
+  settings: Settings;
+}
+
+export interface SessionTokens {
+  issue(): Promise<{ token: string; sessionId: string }>;
+  sessionIdOf(token: string): Promise<string | undefined>;
+}
+
+export interface Tx extends Transaction {
+  now: number;
+}
+
+export interface Context extends Omit<Services, 'db'> {
+  /** Reads what is committed. Inside `write`, use only the transaction's handle. */
+  db: Db;
+  /** All or nothing, and on disk when it resolves. `work` may be run again, and must await only its queries. */
+  write<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
+  listen: Database['listen'];
+  tokens: SessionTokens;
+}
+
+export interface Caller {
+  userId: string;
+  orgId: string;
+  role: Role;
+  user: UserRow;
+  organisation: OrganisationRow;
+  session: { id: string; expiresAt: number };
+}

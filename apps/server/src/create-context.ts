@@ -1,0 +1,13 @@
+import type { Context, Services } from './context';
+import { loadSessionTokens } from './features/sessions/service';
+
+export async function createContext(services: Services): Promise<Context> {
+  const { db, clock } = services;
+  return {
+    ...services,
+    db: db.reader,
+    write: (work) => db.transaction((tx) => work({ ...tx, now: clock.now() })),
+    listen: db.listen,
+    tokens: await loadSessionTokens(services),
+  };
+}

@@ -1,0 +1,24 @@
+import type { Kysely } from 'kysely';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+
+type TableWithId = {
+  [Name in keyof Tables]: Tables[Name] extends { id: string } ? Name : never;
+}[keyof Tables];
+
+export interface Transaction {
+  db: Db;
+  /** Makes other transactions that lock this row wait, so that check-then-write is safe. */
+  lock: (table: TableWithId, id: string) => Promise<void>;
+  /** Once committed, tells the topic's listeners on every server to look at their rows again. */
+  signal: (topic: string) => void;
+}
+
+export interface Database {
+  reader: Db;
+  transaction: <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
+  /** `look` may be called when nothing has changed. Returns the way to stop listening. */
+  listen: (topic: string, look: () => void) => () => void;
+  close: () => Promise<void>;
+}

@@ -1,0 +1,11 @@
+import { accounts } from './010-accounts';
+import { jobs } from './020-jobs';
+import { places } from './030-places';
+import type { Migration } from './schema-tools';
+
+/** Run in the order of their names. A released migration never changes. */
+export const migrations: Record<string, Migration> = {
+  '010-accounts': accounts,
+  '020-jobs': jobs,
+  '030-places': places,
+};

@@ -1,0 +1,84 @@
+import { SECOND } from '@ronde/rules';
+import { Kysely, sql } from 'kysely';
+import pg from 'pg';
+import type { Database, Db, Transaction } from './database';
+import { RondePostgresDialect } from './dialects';
+import { migrate } from './migrate';
+import { keepListening, SIGNAL_CHANNEL } from './postgres-listener';
+import { createSignals } from './signals';
+
+const DEADLOCK = '40P01';
+const MAX_ATTEMPTS = 5;
+
+// Counts, sums and instants all fit a number, but pg hands them over as strings.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export async function openPostgres(
+  url: string,
+  onError: (error: unknown) => void,
+): Promise<Database> {
+  const config = {
+    connectionString: url,
+    types,
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+  };
+  const pool = new pg.Pool(config).on('error', onError);
+  // The pool stops watching a connection while it is lent out; unheard, its error ends the process.
+  pool.on('connect', (client) => client.on('error', onError));
+  const root: Db = new Kysely({ dialect: new RondePostgresDialect({ pool }) });
+  // Compared byte by byte, as in SQLite, so that both sort and page alike.
+  await migrate(root, sql`text collate "C"`).catch(async (error: unknown) => {
+    await root.destroy();
+    throw error;
+  });
+  const signals = createSignals();
+  const stopListening = await keepListening(config, {
+    onTopic: signals.wake,
+    onConnected: signals.wakeAll,
+    onError,
+  });
+
+  async function transaction<T>(work: (tx: Transaction) => Promise<T>, attempt = 1): Promise<T> {
+    const topics = new Set<string>();
+    try {
+      const committed = await root.transaction().execute(async (db) => {
+        const result = await work({
+          db,
+          signal: (topic) => topics.add(topic),
+          async lock(table, id) {
+            await sql`select from ${sql.table(table)} where id = ${id} for no key update`.execute(
+              db,
+            );
+          },
+        });
+        if (topics.size > 0) {
+          await sql`select pg_notify(${SIGNAL_CHANNEL}, unnest(${[...topics]}::text[]))`.execute(
+            db,
+          );
+        }
+        return result;
+      });
+      // This server's own listeners must not depend on the listening connection.
+      topics.forEach(signals.wake);
+      return committed;
+    } catch (error) {
+      const deadlocked = error instanceof pg.DatabaseError && error.code === DEADLOCK;
+      if (deadlocked && attempt < MAX_ATTEMPTS) return transaction(work, attempt + 1);
+      throw error;
+    }
+  }
+
+  return {
+    reader: root,
+    listen: signals.listen,
+    transaction,
+    async close() {
+      await stopListening();
+      await root.destroy();
+    },
+  };
+}

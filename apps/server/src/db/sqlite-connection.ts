@@ -1,0 +1,59 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, type SqliteStatement } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Db } from './database';
+import { RondeSqliteDialect } from './dialects';
+
+type Row = Record<string, unknown>;
+
+/** By declared column type, so that rows look as PostgreSQL's do. */
+const DECODERS: Record<string, (stored: unknown) => unknown> = {
+  boolean: Boolean,
+  json: (stored): unknown => JSON.parse(stored as string),
+};
+
+function bindable(parameters: readonly unknown[]): unknown[] {
+  return parameters.map((value) => (typeof value === 'boolean' ? Number(value) : value));
+}
+
+function prepare(connection: Sqlite.Database, sql: string): SqliteStatement {
+  const statement = connection.prepare<[unknown[]], Row>(sql);
+  const encoded = (statement.reader ? statement.columns() : []).flatMap(({ name, type }) => {
+    const decode = DECODERS[type?.toLowerCase() ?? ''];
+    return decode ? { name, decode } : [];
+  });
+  const all = (parameters: readonly unknown[]): Row[] => {
+    const rows = statement.all(bindable(parameters));
+    for (const { name, decode } of encoded) {
+      for (const row of rows) if (row[name] !== null) row[name] = decode(row[name]);
+    }
+    return rows;
+  };
+  return {
+    reader: statement.reader,
+    all,
+    run: (parameters) => statement.run(bindable(parameters)),
+    iterate: (parameters) => all(parameters).values(),
+  };
+}
+
+export function connectSqlite(
+  file: string,
+  options?: Sqlite.Options,
+): { connection: Sqlite.Database; db: Db } {
+  const connection = new Sqlite(file, options);
+  connection.pragma('journal_mode = WAL');
+  // A phone deletes its copy on our word, so every commit must reach the disk.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  const statements = new LRUCache<string, SqliteStatement>({
+    max: 1000,
+    maxSize: 1_000_000,
+    sizeCalculation: (_, sql) => sql.length,
+    memoMethod: (sql) => prepare(connection, sql),
+  });
+  const dialect = new RondeSqliteDialect({
+    database: { prepare: (sql) => statements.memo(sql), close: () => connection.close() },
+  });
+  return { connection, db: new Kysely({ dialect }) };
+}

@@ -1,0 +1,41 @@
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { sql } from 'kysely';
+import type { Database } from './database';
+import { createGroupCommit } from './group-commit';
+import { migrate } from './migrate';
+import { createSignals } from './signals';
+import { connectSqlite } from './sqlite-connection';
+
+export async function openSqlite(file: string): Promise<Database> {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  const writer = connectSqlite(file);
+  const commits = createGroupCommit(writer.connection);
+  await commits.run(() => migrate(writer.db, sql`text`));
+  // Reads have their own connection, so they neither wait for a write nor see half of one.
+  const reader = connectSqlite(file, { readonly: true });
+  const signals = createSignals();
+
+  return {
+    reader: reader.db,
+    listen: signals.listen,
+    async transaction(work) {
+      const topics = new Set<string>();
+      const result = await commits.run(() =>
+        // There is one writer at a time, so every row is as good as locked.
+        work({
+          db: writer.db,
+          lock: () => Promise.resolve(),
+          signal: (topic) => topics.add(topic),
+        }),
+      );
+      topics.forEach(signals.wake);
+      return result;
+    },
+    async close() {
+      await commits.idle();
+      reader.connection.close();
+      writer.connection.close();
+    },
+  };
+}

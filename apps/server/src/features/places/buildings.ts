@@ -1,0 +1,42 @@
+import type { Building, BuildingInput } from '@ronde/contract';
+import { matchKey, naturalKey, searchKey } from '@ronde/rules';
+import type { Tx } from '../../context';
+import { newId } from '../../ids';
+import { found, Problem } from '../../problem';
+import { beginPlacesChange } from './changes';
+import { findLiveBuilding, findLiveRoom, saveBuilding } from './queries';
+
+async function store({ db }: Tx, building: Building): Promise<Building> {
+  const { id, orgId, name } = building;
+  const keys = { matchKey: matchKey(name), searchKey: searchKey(name), sortKey: naturalKey(name) };
+  const namesake = await findLiveBuilding(db, { orgId, matchKey: keys.matchKey });
+  if (namesake && namesake.id !== id) throw new Problem('building_exists');
+  await saveBuilding(db, { ...building, ...keys, deletedAt: null });
+  return building;
+}
+
+export async function createBuilding(
+  tx: Tx,
+  orgId: string,
+  input: BuildingInput,
+): Promise<Building> {
+  await beginPlacesChange(tx, orgId);
+  return store(tx, { id: newId(), orgId, address: null, ...input });
+}
+
+export async function updateBuilding(
+  tx: Tx,
+  orgId: string,
+  id: string,
+  changes: Partial<BuildingInput>,
+): Promise<Building> {
+  await beginPlacesChange(tx, orgId);
+  return store(tx, { ...found(await findLiveBuilding(tx.db, { orgId, id })), ...changes });
+}
+
+export async function deleteBuilding(tx: Tx, orgId: string, id: string): Promise<void> {
+  await beginPlacesChange(tx, orgId);
+  const building = found(await findLiveBuilding(tx.db, { orgId, id }));
+  if (await findLiveRoom(tx.db, { orgId, buildingId: id })) throw new Problem('building_has_rooms');
+  await saveBuilding(tx.db, { ...building, deletedAt: tx.now });
+}

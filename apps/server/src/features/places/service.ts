@@ -1,0 +1,1 @@
+export { findRoomLabels, readPlaces } from './queries';

@@ -1,0 +1,53 @@
+import type { Caller } from '../../context';
+import type { Db } from '../../db/database';
+import type { SessionRow } from '../../db/tables/accounts';
+
+export async function findCaller(db: Db, sessionId: string): Promise<Caller | undefined> {
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .innerJoin('organisations', 'organisations.id', 'users.orgId')
+    .selectAll('users')
+    .select(['expiresAt', 'slug', 'name', 'timezone', 'settings', 'placesVersion'])
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { expiresAt, slug, name, timezone, settings, placesVersion, ...user } = row;
+  return {
+    userId: user.id,
+    orgId: user.orgId,
+    role: user.role,
+    user,
+    organisation: { id: user.orgId, slug, name, timezone, settings, placesVersion },
+    session: { id: sessionId, expiresAt },
+  };
+}
+
+export async function insertSession(db: Db, row: SessionRow): Promise<void> {
+  await db.insertInto('sessions').values(row).execute();
+}
+
+export async function extendSession(db: Db, { id, expiresAt }: Caller['session']): Promise<void> {
+  await db.updateTable('sessions').set({ expiresAt }).where('id', '=', id).execute();
+}
+
+export async function deleteSessions(
+  db: Db,
+  match: { userId: string; id?: string },
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where((eb) => eb.and(match))
+    .execute();
+}
+
+/** Stores `value` unless the secret has one already, and returns whichever stands. */
+export async function keepSecret(db: Db, name: string, value: string): Promise<string> {
+  const secret = await db
+    .insertInto('secrets')
+    .values({ name, value })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ name }))
+    .returning('value')
+    .executeTakeFirstOrThrow();
+  return secret.value;
+}

@@ -1,0 +1,86 @@
+import { toInstant, type Credentials, type Me, type SignedIn } from '@ronde/contract';
+import { DAY } from '@ronde/rules';
+import type { Caller, Context, Services, SessionTokens, Tx } from '../../context';
+import type { UserRow } from '../../db/tables/accounts';
+import { newSecret } from '../../ids';
+import { Problem } from '../../problem';
+import { getOrganisation, toOrganisation } from '../organisations/service';
+import { findUser, toUser } from '../users/service';
+import { hashPassword, passwordMatches } from './passwords';
+import { deleteSessions, extendSession, findCaller, insertSession, keepSecret } from './queries';
+import { createSessionTokens } from './tokens';
+
+export { hashPassword };
+
+const SESSION_LIFETIME = 30 * DAY;
+
+/** Signalled when someone's sessions, role or membership change, for their open connections. */
+export function accessTopic(userId: string): string {
+  return `access:${userId}`;
+}
+
+export async function loadSessionTokens({ db, settings }: Services): Promise<SessionTokens> {
+  return createSessionTokens(
+    settings.sessionSecret ??
+      (await db.transaction((tx) => keepSecret(tx.db, 'session', newSecret()))),
+  );
+}
+
+export async function authenticate(ctx: Context, token: string): Promise<Caller> {
+  const sessionId = await ctx.tokens.sessionIdOf(token);
+  const caller = sessionId && (await findCaller(ctx.db, sessionId));
+  const now = ctx.clock.now();
+  if (!caller || caller.session.expiresAt <= now) throw new Problem('unauthenticated');
+  if (!caller.user.active) throw new Problem('not_linked');
+
+  // Renewed once a day at most, so that a read seldom costs a write.
+  const session = { ...caller.session, expiresAt: now + SESSION_LIFETIME };
+  if (session.expiresAt - caller.session.expiresAt < DAY) return caller;
+  await ctx.write((tx) => extendSession(tx.db, session));
+  return { ...caller, session };
+}
+
+/** Opens a session for the user whom `identify` vouches for, in the same transaction. */
+export async function openSession(
+  ctx: Context,
+  identify: (tx: Tx) => Promise<UserRow>,
+): Promise<SignedIn> {
+  const { token, sessionId } = await ctx.tokens.issue();
+  return ctx.write(async (tx) => {
+    const user = await identify(tx);
+    if (!user.active) throw new Problem('not_linked');
+    const session = {
+      id: sessionId,
+      userId: user.id,
+      createdAt: tx.now,
+      expiresAt: tx.now + SESSION_LIFETIME,
+    };
+    await insertSession(tx.db, session);
+    const organisation = await getOrganisation(tx.db, user.orgId);
+    return { token, ...toMe({ user, organisation, session }, tx.now) };
+  });
+}
+
+export async function signIn(ctx: Context, { email, password }: Credentials): Promise<SignedIn> {
+  const user = await findUser(ctx.db, { email });
+  if (!(await passwordMatches(password, user?.passwordHash)) || !user)
+    throw new Problem('wrong_credentials');
+  return openSession(ctx, () => Promise.resolve(user));
+}
+
+/** Ends the session named, or else all of that person's. */
+export async function endSessions(tx: Tx, match: { userId: string; id?: string }): Promise<void> {
+  await deleteSessions(tx.db, match);
+  tx.signal(accessTopic(match.userId));
+}
+
+export function toMe(
+  { user, organisation, session }: Pick<Caller, 'user' | 'organisation' | 'session'>,
+  now: number,
+): Me {
+  return {
+    user: toUser(user),
+    organisation: toOrganisation(organisation, now),
+    sessionExpiresAt: toInstant(session.expiresAt),
+  };
+}

@@ -1,0 +1,58 @@
+import type { Page, PageQuery } from '@ronde/contract';
+import type { Role } from '@ronde/rules';
+import type { Db } from '../../db/database';
+import { readPage } from '../../db/page';
+import type { UserRow } from '../../db/tables/accounts';
+
+type UserKey =
+  { email: string } | { orgId: string; id: string } | { orgId: string; employeeCode: string };
+
+export function findUser(db: Db, key: UserKey): Promise<UserRow | undefined> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where((eb) => eb.and(key))
+    .executeTakeFirst();
+}
+
+export function findActiveUsers(db: Db, orgId: string, roles: readonly Role[]): Promise<UserRow[]> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where((eb) => eb.and({ orgId, active: true }))
+    .where('role', 'in', roles)
+    .execute();
+}
+
+export function pageOfUsers(db: Db, orgId: string, page: PageQuery): Promise<Page<UserRow>> {
+  const users = db.selectFrom('users').selectAll().where('orgId', '=', orgId);
+  return readPage(users, page, {
+    by: [
+      ['sortKey', 'text'],
+      ['id', 'text'],
+    ],
+  });
+}
+
+/** Undefined when the e-mail address is taken. */
+export function insertUser(db: Db, row: UserRow): Promise<UserRow | undefined> {
+  return db
+    .insertInto('users')
+    .values(row)
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export function changeUser(
+  db: Db,
+  { id, orgId }: UserRow,
+  changes: Partial<UserRow>,
+): Promise<UserRow> {
+  return db
+    .updateTable('users')
+    .set(changes)
+    .where((eb) => eb.and({ id, orgId }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

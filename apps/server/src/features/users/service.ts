@@ -1,0 +1,66 @@
+import type { NewUser, User, UserChanges } from '@ronde/contract';
+import { naturalKey, type Language } from '@ronde/rules';
+import type { Tx } from '../../context';
+import type { Db } from '../../db/database';
+import type { UserRow } from '../../db/tables/accounts';
+import { newId, newReadableCode } from '../../ids';
+import { found, Problem } from '../../problem';
+import { changeUser, findActiveUsers, findUser, insertUser } from './queries';
+
+export { changeUser, findActiveUsers, findUser };
+
+async function unusedCode(db: Db, orgId: string): Promise<string> {
+  const employeeCode = newReadableCode(6);
+  return (await findUser(db, { orgId, employeeCode })) ? unusedCode(db, orgId) : employeeCode;
+}
+
+async function assertCodeIsFree(db: Db, orgId: string, employeeCode?: string): Promise<void> {
+  if (employeeCode && (await findUser(db, { orgId, employeeCode })))
+    throw new Problem('code_in_use');
+}
+
+export async function createUser(
+  tx: Tx,
+  orgId: string,
+  input: NewUser & { language: Language },
+): Promise<UserRow> {
+  await tx.lock('organisations', orgId);
+  await assertCodeIsFree(tx.db, orgId, input.employeeCode);
+  const user = await insertUser(tx.db, {
+    ...input,
+    id: newId(),
+    orgId,
+    phone: input.phone ?? null,
+    employeeCode: input.employeeCode ?? (await unusedCode(tx.db, orgId)),
+    sortKey: naturalKey(input.displayName),
+    active: true,
+    passwordHash: null,
+    createdAt: tx.now,
+  });
+  return found(user, 'email_in_use');
+}
+
+/** An admin who has yet to accept their invitation can't stand in for the last one. */
+async function assertAnotherAdmin(db: Db, user: UserRow): Promise<void> {
+  const admins = await findActiveUsers(db, user.orgId, ['admin']);
+  if (!admins.some(({ id, passwordHash }) => id !== user.id && passwordHash))
+    throw new Problem('last_admin');
+}
+
+export async function updateUser(
+  tx: Tx,
+  orgId: string,
+  id: string,
+  changes: UserChanges,
+): Promise<UserRow> {
+  await tx.lock('organisations', orgId);
+  const user = found(await findUser(tx.db, { orgId, id }));
+  const { role, active, displayName, employeeCode } = { ...user, ...changes };
+  if (employeeCode !== user.employeeCode) await assertCodeIsFree(tx.db, orgId, employeeCode);
+  if (user.role === 'admin' && !(active && role === 'admin')) await assertAnotherAdmin(tx.db, user);
+  return changeUser(tx.db, user, { ...changes, sortKey: naturalKey(displayName) });
+}
+
+export function toUser({ passwordHash, sortKey, createdAt, ...user }: UserRow): User {
+  return { ...user, joined: passwordHash !== null };
+}

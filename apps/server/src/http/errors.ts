@@ -1,0 +1,46 @@
+import {
+  problems,
+  type ErrorBody,
+  type ProblemCode,
+  type ProblemDefinition,
+} from '@ronde/contract';
+import type { FastifyError, FastifyInstance } from 'fastify';
+import { Problem } from '../problem';
+
+type Answer = ErrorBody & { code: ProblemCode };
+
+function describe({ code, message, details }: Problem): Answer {
+  const { field }: ProblemDefinition = problems[code];
+  return { code, message, field, details };
+}
+
+function answerFor(error: FastifyError | Problem): Answer {
+  if (error instanceof Problem) return describe(error);
+  // A path with a malformed id names no record.
+  if (error.validationContext === 'params') return describe(new Problem('not_found'));
+  const [issue] = error.validation ?? [];
+  if (issue) {
+    const field = issue.instancePath.slice(1).replaceAll('/', '.') || undefined;
+    return {
+      code: 'bad_input',
+      message: `${field ?? error.validationContext}: ${issue.message}`,
+      field,
+    };
+  }
+  const { statusCode = 500, message } = error;
+  if (statusCode === 413) return describe(new Problem('too_large'));
+  return statusCode < 500 ? { code: 'bad_input', message } : describe(new Problem('server_error'));
+}
+
+export function answerErrors(app: FastifyInstance): void {
+  app.setNotFoundHandler(() => {
+    throw new Problem('not_found');
+  });
+  app.setErrorHandler<FastifyError | Problem>((error, request, reply) => {
+    const answer = answerFor(error);
+    if (answer.code === 'server_error')
+      request.log.error({ err: error, path: request.routeOptions.url }, 'a request failed');
+    if (answer.code === 'too_fast') reply.header('retry-after', answer.details?.seconds);
+    return reply.code(problems[answer.code].status).send(answer);
+  });
+}

@@ -1,0 +1,62 @@
+import { errorBody, type Endpoint } from '@ronde/contract';
+import { hasRole } from '@ronde/rules';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Caller, Context } from '../context';
+import { Problem } from '../problem';
+import type { Handler } from './handlers';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+type Authenticate = (token: string) => Promise<Caller>;
+
+async function admit(
+  request: FastifyRequest,
+  { access, module }: Endpoint,
+  authenticate: Authenticate,
+): Promise<void> {
+  if (access === 'public') return;
+  const caller = await authenticate(
+    /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '',
+  );
+  if (!hasRole(caller.role, access)) throw new Problem('forbidden');
+  if (module && !caller.organisation.settings.enabledModules.includes(module))
+    throw new Problem('module_off');
+  request.caller = caller;
+}
+
+export function mountHandlers(
+  app: FastifyInstance,
+  ctx: Context,
+  handlers: Handler[],
+  authenticate: Authenticate,
+): void {
+  app.decorateRequest('caller', null);
+  for (const { name, endpoint, handle } of handlers) {
+    app.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      config: endpoint.unlimited ? { rateLimit: false } : {},
+      schema: {
+        operationId: name,
+        summary: endpoint.summary,
+        tags: [endpoint.access],
+        security: endpoint.access === 'public' ? [] : [{ session: [] }],
+        ...(endpoint.params && { params: endpoint.params }),
+        ...(endpoint.query && { querystring: endpoint.query }),
+        ...(endpoint.body && { body: endpoint.body }),
+        response: { 200: endpoint.response, '4xx': errorBody },
+      },
+      // Before the body is read, so that a stranger learns nothing from the input checks.
+      onRequest: (request) => admit(request, endpoint, authenticate),
+      async handler(request, reply) {
+        const { caller, params, query, body } = request;
+        const result = await handle(ctx, { caller, params, query, body, request, reply });
+        return reply.sent ? reply : (result ?? {});
+      },
+    });
+  }
+}

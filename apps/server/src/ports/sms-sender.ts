@@ -1,0 +1,10 @@
+export interface Sms {
+  /** E.164 */
+  to: string;
+  text: string;
+}
+
+export interface SmsSender {
+  /** Resolves once the carrier has accepted it. */
+  send(sms: Sms): Promise<void>;
+}

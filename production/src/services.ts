@@ -1,0 +1,23 @@
+import { createSmtpMailer, openDatabase, type Services } from '@ronde/server';
+import { pino } from 'pino';
+import { WEB_ROOT } from './paths';
+import { databaseAddress, type Environment } from './settings';
+
+export async function openServices(env: Environment): Promise<Services> {
+  const log = pino();
+  const publicUrl = (env.PUBLIC_URL ?? `http://localhost:${env.PORT}`).replace(/\/+$/, '');
+  return {
+    db: await openDatabase(databaseAddress(env), log),
+    clock: { now: Date.now },
+    mailer: env.SMTP_URL ? createSmtpMailer(env.SMTP_URL, env.MAIL_FROM) : null,
+    sms: null,
+    log,
+    settings: {
+      publicUrl,
+      appUrl: `${publicUrl}/app`,
+      webRoot: WEB_ROOT,
+      sessionSecret: env.SESSION_SECRET,
+      rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
+    },
+  };
+}
