@@ -1,18 +1,32 @@
+import { assignmentEndpoints } from './features/assignments';
 import { healthEndpoints } from './features/health';
 import { inviteEndpoints } from './features/invites';
 import { organisationEndpoints } from './features/organisations';
 import { placeEndpoints } from './features/places';
+import { replacementEndpoints } from './features/replacements';
+import { routeEndpoints } from './features/routes';
+import { scanEndpoints } from './features/scans';
+import { scheduleEndpoints } from './features/schedule';
 import { sessionEndpoints } from './features/sessions';
+import { shiftEndpoints } from './features/shifts';
 import { snapshotEndpoints } from './features/snapshot';
+import { uploadEndpoints } from './features/uploads';
 import { userEndpoints } from './features/users';
 
 export const endpoints = {
+  ...assignmentEndpoints,
   ...healthEndpoints,
   ...inviteEndpoints,
   ...organisationEndpoints,
   ...placeEndpoints,
+  ...replacementEndpoints,
+  ...routeEndpoints,
+  ...scanEndpoints,
+  ...scheduleEndpoints,
   ...sessionEndpoints,
+  ...shiftEndpoints,
   ...snapshotEndpoints,
+  ...uploadEndpoints,
   ...userEndpoints,
 };
 

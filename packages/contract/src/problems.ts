@@ -1,18 +1,32 @@
 import { z } from 'zod';
 import { commonProblems, type ProblemDetails } from './core/problem';
+import { assignmentProblems } from './features/assignments';
 import { inviteProblems } from './features/invites';
 import { organisationProblems } from './features/organisations';
 import { placeProblems } from './features/places';
+import { replacementProblems } from './features/replacements';
+import { routeProblems } from './features/routes';
+import { scanProblems } from './features/scans';
+import { scheduleProblems } from './features/schedule';
 import { sessionProblems } from './features/sessions';
+import { shiftProblems } from './features/shifts';
+import { uploadProblems } from './features/uploads';
 import { userProblems } from './features/users';
 
 /** Every `code` that an error or a refusal can carry. */
 export const problems = {
   ...commonProblems,
+  ...assignmentProblems,
   ...inviteProblems,
   ...organisationProblems,
   ...placeProblems,
+  ...replacementProblems,
+  ...routeProblems,
+  ...scanProblems,
+  ...scheduleProblems,
   ...sessionProblems,
+  ...shiftProblems,
+  ...uploadProblems,
   ...userProblems,
 };
 

@@ -14,7 +14,7 @@ export interface StopVisit extends Visit {
   shiftStartAt: number;
 }
 
-export type StopSkip = Pick<SkipFact, 'reason' | 'note' | 'at'>;
+export type StopSkip = Pick<SkipFact, 'shiftId' | 'reason' | 'note' | 'at'>;
 
 /** What happened at a stop. */
 export interface StopWork {
@@ -109,10 +109,10 @@ function fill({ shift, held, begun }: Round, visit: Visit): void {
 }
 
 /** A reason goes to the first missed stop of its room that has none, or else replaces the last. */
-function explain({ held }: Round, { roomId, reason, note = null, at }: SkipFact): void {
+function explain({ held }: Round, { shiftId, roomId, reason, note, at }: SkipFact): void {
   const slots = held.flatMap((sheet) => emptySlots(sheet, roomId, at));
   const slot = slots.find(({ skip }) => skip === null) ?? slots[slots.length - 1];
-  if (slot && at >= (slot.skip?.at ?? at)) slot.skip = { reason, note, at };
+  if (slot && at >= (slot.skip?.at ?? at)) slot.skip = { shiftId, reason, note, at };
 }
 
 /**

@@ -1,5 +1,6 @@
 import { inTimeOrder, type ScanFact, type ScanKind } from './facts';
 import { SECOND } from './units';
+import type { RolloutStatus } from './vocabulary';
 
 export const DUPLICATE_WINDOW = 30 * SECOND;
 
@@ -39,4 +40,13 @@ export function isDuplicateRead(read: Read, accepted: readonly Read[]): boolean 
         isStickerRead(other),
     )
   );
+}
+
+/** `history` is a room's statuses, oldest first. The first also covers earlier times. */
+export function wasInService(
+  history: readonly { since: number; status: RolloutStatus }[],
+  at: number,
+): boolean {
+  const current = history.filter(({ since }) => since <= at).pop() ?? history[0];
+  return current?.status === 'active';
 }

@@ -1,6 +1,8 @@
 import { accounts } from './010-accounts';
 import { jobs } from './020-jobs';
 import { places } from './030-places';
+import { shifts } from './040-shifts';
+import { planning } from './050-planning';
 import type { Migration } from './schema-tools';
 
 /** Run in the order of their names. A released migration never changes. */
@@ -8,4 +10,6 @@ export const migrations: Record<string, Migration> = {
   '010-accounts': accounts,
   '020-jobs': jobs,
   '030-places': places,
+  '040-shifts': shifts,
+  '050-planning': planning,
 };

@@ -1,15 +1,30 @@
 import type { AccountTokenRow, OrganisationRow, SessionRow, UserRow } from './accounts';
+import type { RefusalRow, ScanRow, ShiftEventRow, SkipRow } from './facts';
+import type { ComplianceRow, ShiftRow, ShiftTimeRow } from './figures';
 import type { JobRow } from './jobs';
 import type { BuildingRow, RoomRow, StickerRow } from './places';
+import type { AssignmentRow, PatternRow, ReplacementRow, RouteRow, RouteStopRow } from './planning';
 
 export interface Tables {
   accountTokens: AccountTokenRow;
+  assignments: AssignmentRow;
   buildings: BuildingRow;
+  compliance: ComplianceRow;
   jobs: JobRow;
   organisations: OrganisationRow;
+  patterns: PatternRow;
+  refusals: RefusalRow;
+  replacements: ReplacementRow;
   rooms: RoomRow;
+  routeStops: RouteStopRow;
+  routes: RouteRow;
+  scans: ScanRow;
   secrets: { name: string; value: string };
   sessions: SessionRow;
+  shiftEvents: ShiftEventRow;
+  shiftTimes: ShiftTimeRow;
+  shifts: ShiftRow;
+  skips: SkipRow;
   stickers: StickerRow;
   users: UserRow;
 }
