@@ -39,7 +39,6 @@ export function DoorPlate({ number, size = 'small', current }: Props): ReactNode
           color={current ? 'onAccent' : 'onSign'}
           align="center"
           numberOfLines={2}
-          tabular
         >
           {number}
         </Text>

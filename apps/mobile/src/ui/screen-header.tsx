@@ -52,7 +52,7 @@ export function ScreenHeader({
         <Text level={1} variant={isDesk ? 'title' : 'heading'} numberOfLines={2}>
           {title}
         </Text>
-        <TextOrNode variant={isDesk ? 'body' : 'caption'} color="muted" numberOfLines={2}>
+        <TextOrNode variant={isDesk ? 'body' : 'caption'} color="muted" numberOfLines={1}>
           {subtitle}
         </TextOrNode>
       </Stack>
@@ -86,6 +86,6 @@ function PhoneActions({ actions }: { actions: readonly Action[] }): ReactNode {
 
 const styles = StyleSheet.create({
   phone: { minHeight: 68, paddingHorizontal: space.lg, paddingVertical: space.xs },
-  desk: { minHeight: 96, paddingHorizontal: space.xxl, paddingVertical: space.lg },
+  desk: { minHeight: 88, paddingHorizontal: space.xxl, paddingVertical: space.md },
   back: { marginLeft: -space.md, marginRight: -space.xs },
 });

@@ -38,7 +38,7 @@ export function Screen({ fill, narrow, footer, children, ...header }: Props): Re
       style={[styles.grow, { backgroundColor: colors.ground }]}
     >
       <View role="main" style={[styles.grow, safeArea]}>
-        <View style={!isDesk && { borderBottomWidth: 1, borderColor: colors.rule }}>
+        <View style={{ borderBottomWidth: 1, borderColor: colors.rule }}>
           <ScreenHeader {...header} />
         </View>
         {banner}
@@ -69,7 +69,7 @@ export function Screen({ fill, narrow, footer, children, ...header }: Props): Re
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   phoneBody: { paddingHorizontal: space.lg, paddingTop: space.lg },
-  deskBody: { paddingHorizontal: space.xxl, paddingTop: space.sm },
+  deskBody: { paddingHorizontal: space.xxl, paddingTop: space.xl },
   narrow: { maxWidth: 760 },
   scrolling: { flexGrow: 1, gap: space.xl, paddingBottom: space.xl },
   footer: { borderTopWidth: 1, paddingTop: space.md, paddingBottom: space.md },

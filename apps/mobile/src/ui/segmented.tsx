@@ -30,7 +30,7 @@ export function Segmented<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.bar, { backgroundColor: colors.band }]}
+      style={[styles.bar, { backgroundColor: colors.band, outlineColor: colors.outline }]}
     >
       {options.map((option) => (
         <Segment
@@ -103,7 +103,13 @@ export function Segment({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderRadius: radius, maxWidth: '100%' },
+  bar: {
+    flexDirection: 'row',
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    borderRadius: radius,
+    maxWidth: '100%',
+  },
   strip: { flexGrow: 0, flexShrink: 0, maxWidth: '100%' },
   segment: {
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { useTheme } from './theme';
 import { fonts, typeScale, type ColorName, type TextVariant } from './tokens';
@@ -17,6 +17,11 @@ interface Props extends TextProps {
 /** Overpass's capitals sit a tenth of an em above the middle of their line. */
 const BASELINE_DROP = 0.1;
 
+/** Overpass’s middle dot is set with no width, so it would cling to the next word. */
+function widenDots(child: ReactNode): ReactNode {
+  return typeof child === 'string' ? child.replaceAll('·', '·\u00a0') : child;
+}
+
 export function Text({
   variant = 'body',
   color = 'ink',
@@ -25,6 +30,7 @@ export function Text({
   tabular,
   level,
   style,
+  children,
   ...rest
 }: Props): ReactNode {
   const { colors } = useTheme();
@@ -41,7 +47,9 @@ export function Text({
         tabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? widenDots(children) : Children.map(children, widenDots)}
+    </NativeText>
   );
 }
 

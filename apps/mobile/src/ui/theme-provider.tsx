@@ -40,7 +40,8 @@ export function ThemeProvider({ choice = 'system', children }: Props): ReactNode
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <NoticesProvider>
         <View style={{ flex: 1, backgroundColor: theme.colors.ground }}>
-          <NoticeOutlet>{ready && children}</NoticeOutlet>
+          {ready && children}
+          <NoticeOutlet />
         </View>
       </NoticesProvider>
     </ThemeContext>

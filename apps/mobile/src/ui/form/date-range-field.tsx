@@ -80,6 +80,7 @@ interface ChooserProps extends DateLimits {
 function RangeChooser({ chosen, presets, onPick, ...limits }: ChooserProps): ReactNode {
   const { t } = useTranslation();
   const [first, setFirst] = useState<string>();
+  const current = presets.find(({ from, to }) => from === chosen?.from && to === chosen.to);
 
   function pickDay(date: string): void {
     if (first === undefined) setFirst(date);
@@ -93,7 +94,7 @@ function RangeChooser({ chosen, presets, onPick, ...limits }: ChooserProps): Rea
           <Segment
             key={preset.label}
             option={{ value: preset, label: preset.label }}
-            chosen={!first && preset.from === chosen?.from && preset.to === chosen.to}
+            chosen={!first && preset === current}
             onPress={() => onPick(preset)}
           />
         ))}

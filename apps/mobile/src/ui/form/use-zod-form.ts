@@ -94,9 +94,8 @@ export function useZodForm<Values extends FieldValues, Output>({
   }
 
   function showUnplacedError(): void {
-    setProblem(
-      Object.entries(check(form.getValues())).find(([name]) => !shown.has(name))?.[1].message,
-    );
+    const errors = Object.entries(check(form.getValues()));
+    if (!errors.some(([name]) => shown.has(name))) setProblem(errors[0]?.[1].message);
   }
 
   return {

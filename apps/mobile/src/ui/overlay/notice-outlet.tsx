@@ -4,38 +4,33 @@ import { ConfirmDialog } from './confirm-dialog';
 import { useNotices } from './notices';
 import { Toast } from './toast';
 
-/**
- * Shows the toast and the question over its children while it is the topmost layer. One outlet at
- * the root would not do: a modal covers it, and iOS presents a second modal only from the first.
- */
-export function NoticeOutlet({ children }: { children: ReactNode }): ReactNode {
-  const id = useId();
-  const store = useNotices();
-  const { outlets, question, toast } = useStore(store);
-  const onTop = outlets.at(-1) === id;
-  return (
-    <>
-      <Registration id={id} />
-      {children}
-      {onTop && toast && (
-        <Toast
-          key={toast.id}
-          toast={toast}
-          onDismiss={() => store.setState({ toast: undefined })}
-        />
-      )}
-      {onTop && question && <ConfirmDialog question={question} onAnswer={question.answer} />}
-    </>
-  );
-}
-
-/** Comes before the children, so that an outlet registers before any that mounts inside it. */
-function Registration({ id }: { id: string }): ReactNode {
+/** Counts a sheet among the open ones, and tells whether anything lies over it. */
+export function useLayer(): { layer: string; covered: boolean } {
+  const layer = useId();
   const store = useNotices();
   useEffect(() => {
-    store.setState(({ outlets }) => ({ outlets: [...outlets, id] }));
+    store.setState(({ layers }) => ({ layers: [...layers, layer] }));
     return () =>
-      store.setState(({ outlets }) => ({ outlets: outlets.filter((other) => other !== id) }));
-  }, [store, id]);
-  return null;
+      store.setState(({ layers }) => ({ layers: layers.filter((other) => other !== layer) }));
+  }, [store, layer]);
+  const covered = useStore(
+    store,
+    ({ layers, question }) => question !== undefined || layers.slice(0, -1).includes(layer),
+  );
+  return { layer, covered };
+}
+
+/**
+ * Shows the toast and the question while its layer is on top; the page has no layer. One outlet at
+ * the root would not do: a modal covers it, and iOS presents a second modal only from the first.
+ */
+export function NoticeOutlet({ layer }: { layer?: string }): ReactNode {
+  const { layers, question, toast } = useStore(useNotices());
+  if (layers.at(-1) !== layer) return null;
+  return (
+    <>
+      {toast && <Toast toast={toast} />}
+      {question && <ConfirmDialog question={question} onAnswer={question.answer} />}
+    </>
+  );
 }

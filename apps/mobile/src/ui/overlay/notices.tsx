@@ -17,21 +17,20 @@ interface ToastOptions {
 }
 
 export interface ToastMessage extends ToastOptions {
-  id: number;
   text: string;
 }
 
 interface Notices {
   question?: Question & { answer: (confirmed: boolean) => void };
   toast?: ToastMessage;
-  /** The page and each open sheet. The last is on top, and shows the notices. */
-  outlets: readonly string[];
+  /** The open sheets. The last is on top, and shows the notices. */
+  layers: readonly string[];
 }
 
 const NoticesContext = createContext<StoreApi<Notices> | null>(null);
 
 export function NoticesProvider({ children }: { children: ReactNode }): ReactNode {
-  const [store] = useState(() => createStore<Notices>(() => ({ outlets: [] })));
+  const [store] = useState(() => createStore<Notices>(() => ({ layers: [] })));
   return <NoticesContext value={store}>{children}</NoticesContext>;
 }
 
@@ -61,9 +60,5 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
 /** Says briefly what has just happened. */
 export function useToast(): (text: string, options?: ToastOptions) => void {
   const store = useNotices();
-  return useCallback(
-    (text, options) =>
-      store.setState(({ toast }) => ({ toast: { ...options, text, id: (toast?.id ?? 0) + 1 } })),
-    [store],
-  );
+  return useCallback((text, options) => store.setState({ toast: { ...options, text } }), [store]);
 }

@@ -16,8 +16,10 @@ interface Props {
   label: string;
   onClose: () => void;
   style?: StyleProp<ViewStyle>;
-  /** Wraps everything in the modal, the backdrop included. */
-  frame?: (content: ReactNode) => ReactNode;
+  /** Another panel lies over it. */
+  covered?: boolean;
+  /** Drawn over the panel and its backdrop. */
+  above?: ReactNode;
   children: ReactNode;
 }
 
@@ -25,13 +27,7 @@ interface Props {
  * A surface over the page: at the bottom on a phone, in the middle at a desk. React Native's own
  * Modal traps the keyboard's focus, closes on Escape and Back, and keeps React's contexts.
  */
-export function Panel({
-  label,
-  onClose,
-  style,
-  frame = (content) => content,
-  children,
-}: Props): ReactNode {
+export function Panel({ label, onClose, style, covered, above, children }: Props): ReactNode {
   const { colors } = useTheme();
   const isDesk = useIsDesk();
   const insets = useSafeAreaInsets();
@@ -46,18 +42,18 @@ export function Panel({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
-      {frame(
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
-          <Backdrop onPress={onClose} />
-          <View
-            style={[styles.stage, isDesk ? styles.middle : { paddingTop: insets.top + space.xl }]}
-          >
-            <View style={[styles.panel, isDesk && styles.dialog, surface, style]}>{children}</View>
-          </View>
-        </KeyboardAvoidingView>,
-      )}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
+        <Backdrop onPress={onClose} />
+        <View
+          style={[styles.stage, isDesk ? styles.middle : { paddingTop: insets.top + space.xl }]}
+        >
+          <View style={[styles.panel, isDesk && styles.dialog, surface, style]}>{children}</View>
+        </View>
+      </KeyboardAvoidingView>
+      {above}
     </Modal>
   );
 }

@@ -7,7 +7,7 @@ import { Row, Stack } from '../layout';
 import { Text, TextOrNode } from '../text';
 import { useIsDesk, useTheme } from '../theme';
 import { space } from '../tokens';
-import { NoticeOutlet } from './notice-outlet';
+import { NoticeOutlet, useLayer } from './notice-outlet';
 import { Panel } from './panel';
 
 export interface SheetProps {
@@ -40,13 +40,15 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isDesk = useIsDesk();
+  const { layer, covered } = useLayer();
   const gutter = { paddingHorizontal: isDesk ? space.xl : space.lg, borderColor: colors.rule };
   const hasButtons = Boolean(mainAction ?? otherAction);
   return (
     <Panel
       label={title}
       onClose={onClose}
-      frame={(content) => <NoticeOutlet>{content}</NoticeOutlet>}
+      covered={covered}
+      above={<NoticeOutlet layer={layer} />}
       style={[fill && styles.tall, wide && isDesk && styles.wide]}
     >
       <Row style={[gutter, styles.header]}>

@@ -1,62 +1,76 @@
-import type { ReactNode } from 'react';
+import { SECOND } from '@ronde/rules';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../icon';
 import { Row } from '../layout';
 import { Text } from '../text';
 import { useIsDesk, useTheme } from '../theme';
-import { fonts, radius, space, typeScale } from '../tokens';
-import type { ToastMessage } from './notices';
+import { radius, space, target } from '../tokens';
+import { Touchable } from '../touchable';
+import { useNotices, type ToastMessage } from './notices';
 
-export function Toast({
-  toast,
-  onDismiss,
-}: {
-  toast: ToastMessage;
-  onDismiss: () => void;
-}): ReactNode {
+const ABOVE_TABS_AND_MAIN_ACTION = 156;
+
+export function Toast({ toast }: { toast: ToastMessage }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isDesk = useIsDesk();
+  const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + (useIsDesk() ? space.xl : ABOVE_TABS_AND_MAIN_ACTION);
+  const store = useNotices();
   const { text, undo, danger } = toast;
-  const ink = danger ? 'onDanger' : 'onSign';
+  const ink = danger ? 'onDanger' : 'ground';
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const seconds = toast.undo || toast.danger ? 10 : 4;
+    const timer = setTimeout(() => store.setState({ toast: undefined }), seconds * SECOND);
+    return () => clearTimeout(timer);
+  }, [store, toast]);
+
   return (
-    <Snackbar
-      visible
-      elevation={0}
-      onDismiss={onDismiss}
-      duration={undo || danger ? Snackbar.DURATION_LONG : Snackbar.DURATION_SHORT}
-      action={
-        undo && {
-          label: t('common.undo'),
-          onPress: () => void undo(),
-          textColor: colors[ink],
-          labelStyle: styles.undo,
-        }
-      }
-      wrapperStyle={isDesk ? styles.atDesk : styles.onPhone}
-      style={[
-        styles.toast,
-        isDesk && styles.narrow,
-        { backgroundColor: danger ? colors.danger : colors.sign },
-      ]}
-    >
-      <Row gap="md">
-        <Icon name={danger ? 'triangle-alert' : 'check'} color={ink} />
-        <Text variant="strong" color={ink}>
-          {text}
-        </Text>
+    <View style={[styles.stage, { bottom }]}>
+      <Row
+        role={danger ? 'alert' : 'status'}
+        gap="none"
+        style={[styles.toast, { backgroundColor: danger ? colors.danger : colors.ink }]}
+      >
+        <Row gap="md" style={styles.message}>
+          <Icon name={danger ? 'triangle-alert' : 'check'} color={ink} />
+          <Text variant="strong" color={ink}>
+            {text}
+          </Text>
+        </Row>
+        {undo && (
+          <Touchable
+            style={styles.undo}
+            onPress={() => {
+              store.setState({ toast: undefined });
+              undo();
+            }}
+          >
+            <Text weight="heavy" color={ink} style={styles.underlined}>
+              {t('common.undo')}
+            </Text>
+          </Touchable>
+        )}
       </Row>
-    </Snackbar>
+    </View>
   );
 }
 
+// Only Undo takes a press; whatever else lies under the toast stays usable.
 const styles = StyleSheet.create({
-  // Clear of the tabs and the main action.
-  onPhone: { bottom: 144 },
-  atDesk: { bottom: space.lg, alignItems: 'center' },
-  toast: { borderRadius: radius, marginHorizontal: space.lg },
-  narrow: { width: 480 },
-  undo: { fontFamily: fonts.heavy, fontSize: typeScale.body.size },
+  stage: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: { maxWidth: '100%', borderRadius: radius, pointerEvents: 'box-none' },
+  message: { flexShrink: 1, maxWidth: 560, padding: space.lg, pointerEvents: 'none' },
+  undo: { minHeight: target.large, justifyContent: 'center', paddingHorizontal: space.lg },
+  underlined: { textDecorationLine: 'underline' },
 });

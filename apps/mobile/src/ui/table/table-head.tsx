@@ -66,7 +66,7 @@ export function TableHead<Item>({
         );
       })}
       {hasActions && (
-        <View role="columnheader" aria-label={t('ui.actions')} style={{ width: target.regular }} />
+        <View role="cell" aria-label={t('ui.actions')} style={{ width: target.regular }} />
       )}
     </Row>
   );
