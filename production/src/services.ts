@@ -11,6 +11,7 @@ export async function openServices(env: Environment): Promise<Services> {
     clock: { now: Date.now },
     mailer: env.SMTP_URL ? createSmtpMailer(env.SMTP_URL, env.MAIL_FROM) : null,
     sms: null,
+    push: null,
     log,
     settings: {
       publicUrl,

@@ -28,6 +28,7 @@ export async function startServer({
   const channels = {
     mailer: createTestChannel(),
     sms: createTestChannel(),
+    push: createTestChannel(),
   };
   const services = {
     clock: createTestClock(now),

@@ -4,7 +4,9 @@ import type { Database, Db, Transaction } from './db/database';
 import type { OrganisationRow, UserRow } from './db/tables/accounts';
 import type { Clock } from './ports/clock';
 import type { Mailer } from './ports/mailer';
+import type { PushChannel } from './ports/push-channel';
 import type { SmsSender } from './ports/sms-sender';
+import type { Shutdown } from './shutdown';
 
 export interface Settings {
   /** Where phones reach the API, with no closing slash. */
@@ -24,6 +26,7 @@ export interface Services {
   clock: Clock;
   mailer: Mailer | null;
   sms: SmsSender | null;
+  push: PushChannel | null;
   log: FastifyBaseLogger;
   settings: Settings;
 }
@@ -44,6 +47,7 @@ export interface Context extends Omit<Services, 'db'> {
   write<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
   listen: Database['listen'];
   tokens: SessionTokens;
+  shutdown: Shutdown;
 }
 
 export interface Caller {

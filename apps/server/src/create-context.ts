@@ -1,5 +1,6 @@
 import type { Context, Services } from './context';
 import { loadSessionTokens } from './features/sessions/service';
+import { createShutdown } from './shutdown';
 
 export async function createContext(services: Services): Promise<Context> {
   const { db, clock } = services;
@@ -9,5 +10,6 @@ export async function createContext(services: Services): Promise<Context> {
     write: (work) => db.transaction((tx) => work({ ...tx, now: clock.now() })),
     listen: db.listen,
     tokens: await loadSessionTokens(services),
+    shutdown: createShutdown(),
   };
 }

@@ -24,6 +24,7 @@ export async function createServer(services: Services): Promise<Server> {
   mountHandlers(http, ctx, handlers, (token) => authenticate(ctx, token));
   if (ctx.settings.webRoot) await serveWebApp(http, ctx.settings.webRoot);
   http.addHook('onListen', () => jobs.start());
+  http.addHook('preClose', () => ctx.shutdown.begin());
   http.addHook('onClose', () => jobs.stop());
   return { http, jobs, ctx };
 }

@@ -6,4 +6,5 @@ export { openDatabase, type DatabaseAddress } from './db/open';
 export { foundOrganisation } from './features/invites/service';
 export type { Clock } from './ports/clock';
 export type { Mail, Mailer } from './ports/mailer';
+export { UndeliverablePush, type Push, type PushChannel } from './ports/push-channel';
 export type { Sms, SmsSender } from './ports/sms-sender';

@@ -1,6 +1,7 @@
 import { assignmentEndpoints } from './features/assignments';
 import { healthEndpoints } from './features/health';
 import { inviteEndpoints } from './features/invites';
+import { notificationEndpoints } from './features/notifications';
 import { organisationEndpoints } from './features/organisations';
 import { placeEndpoints } from './features/places';
 import { replacementEndpoints } from './features/replacements';
@@ -17,6 +18,7 @@ export const endpoints = {
   ...assignmentEndpoints,
   ...healthEndpoints,
   ...inviteEndpoints,
+  ...notificationEndpoints,
   ...organisationEndpoints,
   ...placeEndpoints,
   ...replacementEndpoints,

@@ -6,6 +6,7 @@ export * from './endpoints';
 export * from './features/assignments';
 export * from './features/health';
 export * from './features/invites';
+export * from './features/notifications';
 export * from './features/organisations';
 export * from './features/own-work';
 export * from './features/places';

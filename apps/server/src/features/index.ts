@@ -3,6 +3,8 @@ import type { JobHandler } from '../jobs/job';
 import { deliveryJobs } from './deliveries/jobs';
 import { healthHandlers } from './health/handlers';
 import { inviteHandlers } from './invites/handlers';
+import { notificationHandlers } from './notifications/handlers';
+import { notificationJobs } from './notifications/jobs';
 import { organisationHandlers } from './organisations/handlers';
 import { placeHandlers } from './places/handlers';
 import { sessionHandlers } from './sessions/handlers';
@@ -12,6 +14,7 @@ import { userHandlers } from './users/handlers';
 export const handlers: Handler[] = [
   ...healthHandlers,
   ...inviteHandlers,
+  ...notificationHandlers,
   ...organisationHandlers,
   ...placeHandlers,
   ...sessionHandlers,
@@ -22,4 +25,5 @@ export const handlers: Handler[] = [
 export const jobHandlers: JobHandler[] = [
   // A kind with no handler here stays due, which /health reports.
   ...deliveryJobs,
+  ...notificationJobs,
 ];

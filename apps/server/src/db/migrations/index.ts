@@ -1,5 +1,6 @@
 import { accounts } from './010-accounts';
 import { jobs } from './020-jobs';
+import { notifications } from './025-notifications';
 import { places } from './030-places';
 import { shifts } from './040-shifts';
 import { planning } from './050-planning';
@@ -9,6 +10,7 @@ import type { Migration } from './schema-tools';
 export const migrations: Record<string, Migration> = {
   '010-accounts': accounts,
   '020-jobs': jobs,
+  '025-notifications': notifications,
   '030-places': places,
   '040-shifts': shifts,
   '050-planning': planning,

@@ -2,6 +2,7 @@ import type { AccountTokenRow, OrganisationRow, SessionRow, UserRow } from './ac
 import type { RefusalRow, ScanRow, ShiftEventRow, SkipRow } from './facts';
 import type { ComplianceRow, ShiftRow, ShiftTimeRow } from './figures';
 import type { JobRow } from './jobs';
+import type { DeviceRow, EventCounterRow, EventRow } from './notifications';
 import type { BuildingRow, RoomRow, StickerRow } from './places';
 import type { AssignmentRow, PatternRow, ReplacementRow, RouteRow, RouteStopRow } from './planning';
 
@@ -10,6 +11,9 @@ export interface Tables {
   assignments: AssignmentRow;
   buildings: BuildingRow;
   compliance: ComplianceRow;
+  devices: DeviceRow;
+  eventCounters: EventCounterRow;
+  events: EventRow;
   jobs: JobRow;
   organisations: OrganisationRow;
   patterns: PatternRow;

@@ -18,3 +18,8 @@ export function findDeliveries(db: Db, orgId: string, causes: string[]): Promise
 export async function cancelDeliveries(db: Db, cause: string): Promise<void> {
   await db.deleteFrom('jobs').where('cause', '=', cause).where('state', '=', 'pending').execute();
 }
+
+/** For a message that its channel accepted, and later reported as lost. */
+export async function markUndelivered(db: Db, id: string, lastError: string): Promise<void> {
+  await db.updateTable('jobs').set({ state: 'failed', lastError }).where('id', '=', id).execute();
+}

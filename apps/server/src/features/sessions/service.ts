@@ -27,7 +27,11 @@ export async function loadSessionTokens({ db, settings }: Services): Promise<Ses
 }
 
 export async function authenticate(ctx: Context, token: string): Promise<Caller> {
-  const sessionId = await ctx.tokens.sessionIdOf(token);
+  return authenticateSession(ctx, await ctx.tokens.sessionIdOf(token));
+}
+
+/** Also how a connection that stays open checks that its session still stands. */
+export async function authenticateSession(ctx: Context, sessionId?: string): Promise<Caller> {
   const caller = sessionId && (await findCaller(ctx.db, sessionId));
   const now = ctx.clock.now();
   if (!caller || caller.session.expiresAt <= now) throw new Problem('unauthenticated');

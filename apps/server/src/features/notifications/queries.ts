@@ -1,0 +1,113 @@
+import type { Db } from '../../db/database';
+import { json } from '../../db/json';
+import type { DeviceRow, EventRow } from '../../db/tables/notifications';
+
+const BATCH_SIZE = 1000;
+
+/**
+ * The counter's row stays locked until the transaction ends, so a user's events commit in the order
+ * of their positions and a reader misses none. It never lags the clock, so after a restore new
+ * events still come after every cursor that was handed out before it.
+ */
+export async function appendEvent(db: Db, event: Omit<EventRow, 'position'>): Promise<void> {
+  const { position } = await db
+    .insertInto('eventCounters')
+    .values({ userId: event.userId, position: event.sentAt })
+    .onConflict((conflict) =>
+      conflict.column('userId').doUpdateSet((eb) => ({
+        position: eb
+          .case()
+          .when('eventCounters.position', '<', eb.ref('excluded.position'))
+          .then(eb.ref('excluded.position'))
+          .else(eb('eventCounters.position', '+', eb.lit(1)))
+          .end(),
+      })),
+    )
+    .returning('position')
+    .executeTakeFirstOrThrow();
+  await db
+    .insertInto('events')
+    .values({ ...event, position, subject: json(event.subject) })
+    .execute();
+}
+
+export async function findLatestPosition(db: Db, userId: string): Promise<number> {
+  const counter = await db
+    .selectFrom('eventCounters')
+    .select('position')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return counter?.position ?? 0;
+}
+
+export function findEventsAfter(db: Db, userId: string, position: number): Promise<EventRow[]> {
+  return db
+    .selectFrom('events')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('position', '>', position)
+    .orderBy('position')
+    .limit(BATCH_SIZE)
+    .execute();
+}
+
+/** Takes the token over from whoever used the phone before. */
+export async function saveDevice(db: Db, { token, ...owner }: DeviceRow): Promise<void> {
+  await db
+    .insertInto('devices')
+    .values({ token, ...owner })
+    .onConflict((conflict) => conflict.column('token').doUpdateSet(owner))
+    .execute();
+}
+
+export async function deleteDevice(
+  db: Db,
+  match: { sessionId: string } | { token: string; registeredAt: number },
+): Promise<void> {
+  await db
+    .deleteFrom('devices')
+    .where((eb) => eb.and(match))
+    .execute();
+}
+
+export async function deleteDevicesOf(db: Db, userId: string): Promise<void> {
+  const sessions = db.selectFrom('sessions').select('id').where('userId', '=', userId);
+  await db.deleteFrom('devices').where('sessionId', 'in', sessions).execute();
+}
+
+/** Those whose session still stands. */
+export function findDevices(
+  db: Db,
+  userIds: string[],
+  now: number,
+): Promise<(DeviceRow & { userId: string })[]> {
+  return db
+    .selectFrom('sessions')
+    .innerJoin('devices', 'devices.sessionId', 'sessions.id')
+    .selectAll('devices')
+    .select('sessions.userId')
+    .where('sessions.userId', 'in', userIds)
+    .where('sessions.expiresAt', '>', now)
+    .execute();
+}
+
+export async function findReachableByPush(
+  db: Db,
+  orgId: string,
+  now: number,
+): Promise<Set<string>> {
+  const users = await db
+    .selectFrom('users')
+    .innerJoin('sessions', 'sessions.userId', 'users.id')
+    .innerJoin('devices', 'devices.sessionId', 'sessions.id')
+    .select('users.id')
+    .where('users.orgId', '=', orgId)
+    .where('sessions.expiresAt', '>', now)
+    .execute();
+  return new Set(users.map(({ id }) => id));
+}
+
+export async function sessionExists(db: Db, id: string): Promise<boolean> {
+  const session = db.selectFrom('sessions').select('id').where('id', '=', id);
+  return (await session.executeTakeFirst()) !== undefined;
+}

@@ -1,0 +1,73 @@
+import type { EventSubject, Volume } from '@ronde/contract';
+import { groupBy, HOUR, type Language } from '@ronde/rules';
+import type { Tx } from '../../context';
+import type { UserRow } from '../../db/tables/accounts';
+import { newId } from '../../ids';
+import type { JobKind } from '../../jobs/job';
+import type { Push } from '../../ports/push-channel';
+import { deliver } from '../deliveries/service';
+import { appendEvent, findDevices } from './queries';
+
+export { deleteDevicesOf, findReachableByPush } from './queries';
+
+export const byPush: JobKind<{ key: string; userId: string; push: Push }> = { name: 'push' };
+
+/** It shows on a locked phone, so it holds no note and no message. */
+export interface NotificationText {
+  title: string;
+  body: string;
+}
+
+export interface Notification {
+  event: EventSubject;
+  text: (language: Language) => NotificationText;
+  volume?: Volume;
+  /** Its pushes never queue behind ordinary ones. */
+  urgent?: boolean;
+  /** What its deliveries are filed under, such as `ticket:ID`. */
+  cause: string;
+  /** In an hour, if left out. */
+  giveUpAt?: number;
+}
+
+type Recipient = Pick<UserRow, 'id' | 'language' | 'active'>;
+
+/** Writes each recipient's event, and a push for each of their phones, along with the cause. */
+export async function notify(
+  tx: Tx,
+  recipients: Recipient[],
+  notification: Notification,
+): Promise<void> {
+  const { event: subject, text, volume = 'normal' } = notification;
+  // Counters are locked in one order, so that two notifications don't wait for each other.
+  const present = recipients
+    .filter(({ active }) => active)
+    .sort((a, b) => a.id.localeCompare(b.id));
+  for (const { id: userId, language } of present) {
+    await appendEvent(tx.db, { userId, subject, ...text(language), volume, sentAt: tx.now });
+    tx.signal(eventsTopic(userId));
+  }
+  await repeatPush(tx, present, notification);
+}
+
+/** Pushes to the recipients' phones without adding an event. */
+export async function repeatPush(
+  tx: Tx,
+  recipients: Recipient[],
+  { event, text, volume = 'normal', urgent, cause, giveUpAt = tx.now + HOUR }: Notification,
+): Promise<void> {
+  const userIds = recipients.map(({ id }) => id);
+  const devices = groupBy(await findDevices(tx.db, userIds, tx.now), ({ userId }) => userId);
+  for (const { id: userId, language } of recipients) {
+    for (const { token } of devices.get(userId) ?? []) {
+      const key = newId();
+      const push = { to: token, ...text(language), data: event, volume };
+      const envelope = { key, cause, recipientId: userId, urgent, giveUpAt };
+      await deliver(tx, byPush, { key, userId, push }, envelope);
+    }
+  }
+}
+
+export function eventsTopic(userId: string): string {
+  return `events:${userId}`;
+}
