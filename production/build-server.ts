@@ -32,5 +32,5 @@ async function bundle(workspace: string, entries: string[]): Promise<void> {
   });
 }
 
-await bundle('apps/server', ['index']);
+await bundle('apps/server', ['index', 'worker']);
 await bundle('production', ['serve', 'admin']);

@@ -1,6 +1,6 @@
 import { createSmtpMailer, openDatabase, type Services } from '@ronde/server';
 import { pino } from 'pino';
-import { WEB_ROOT } from './paths';
+import { WEB_ROOT, WORKER_FILE } from './paths';
 import { databaseAddress, type Environment } from './settings';
 
 export async function openServices(env: Environment): Promise<Services> {
@@ -13,6 +13,7 @@ export async function openServices(env: Environment): Promise<Services> {
     sms: null,
     push: null,
     log,
+    workerFile: WORKER_FILE,
     settings: {
       publicUrl,
       appUrl: `${publicUrl}/app`,

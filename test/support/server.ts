@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { createApi } from '@ronde/client';
 import { createServer, openDatabase } from '@ronde/server';
 import { pino } from 'pino';
@@ -34,6 +35,7 @@ export async function startServer({
     clock: createTestClock(now),
     log: pino({ level: 'error' }),
     settings,
+    workerFile: resolve(import.meta.dirname, '../../dev/server/source-worker.mjs'),
     ...channels,
     ...replaced,
   };

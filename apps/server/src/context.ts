@@ -7,6 +7,7 @@ import type { Mailer } from './ports/mailer';
 import type { PushChannel } from './ports/push-channel';
 import type { SmsSender } from './ports/sms-sender';
 import type { Shutdown } from './shutdown';
+import type { Tasks } from './tasks/task';
 
 export interface Settings {
   /** Where phones reach the API, with no closing slash. */
@@ -29,6 +30,8 @@ export interface Services {
   push: PushChannel | null;
   log: FastifyBaseLogger;
   settings: Settings;
+  /** The path of a module that Node can load as `worker.ts`. */
+  workerFile: string;
 }
 
 export interface SessionTokens {
@@ -48,6 +51,7 @@ export interface Context extends Omit<Services, 'db'> {
   listen: Database['listen'];
   tokens: SessionTokens;
   shutdown: Shutdown;
+  tasks: Tasks;
 }
 
 export interface Caller {

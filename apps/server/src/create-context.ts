@@ -1,6 +1,7 @@
 import type { Context, Services } from './context';
 import { loadSessionTokens } from './features/sessions/service';
 import { createShutdown } from './shutdown';
+import { createTasks } from './tasks/pool';
 
 export async function createContext(services: Services): Promise<Context> {
   const { db, clock } = services;
@@ -9,6 +10,7 @@ export async function createContext(services: Services): Promise<Context> {
     db: db.reader,
     write: (work) => db.transaction((tx) => work({ ...tx, now: clock.now() })),
     listen: db.listen,
+    tasks: createTasks(services.workerFile, db.address),
     tokens: await loadSessionTokens(services),
     shutdown: createShutdown(),
   };

@@ -26,5 +26,6 @@ export async function createServer(services: Services): Promise<Server> {
   http.addHook('onListen', () => jobs.start());
   http.addHook('preClose', () => ctx.shutdown.begin());
   http.addHook('onClose', () => jobs.stop());
+  http.addHook('onClose', () => ctx.tasks.close());
   return { http, jobs, ctx };
 }

@@ -1,5 +1,6 @@
 export * from './core/endpoint';
 export * from './core/fields';
+export * from './core/files';
 export * from './core/list';
 export * from './core/problem';
 export * from './endpoints';

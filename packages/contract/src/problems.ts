@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { fileProblems } from './core/files';
 import { commonProblems, type ProblemDetails } from './core/problem';
 import { assignmentProblems } from './features/assignments';
 import { inviteProblems } from './features/invites';
@@ -16,6 +17,7 @@ import { userProblems } from './features/users';
 /** Every `code` that an error or a refusal can carry. */
 export const problems = {
   ...commonProblems,
+  ...fileProblems,
   ...assignmentProblems,
   ...inviteProblems,
   ...organisationProblems,

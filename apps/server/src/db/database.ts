@@ -15,7 +15,10 @@ export interface Transaction {
   signal: (topic: string) => void;
 }
 
+export type DatabaseAddress = { sqliteFile: string } | { postgresUrl: string };
+
 export interface Database {
+  address: DatabaseAddress;
   reader: Db;
   transaction: <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
   /** `look` may be called when nothing has changed. Returns the way to stop listening. */

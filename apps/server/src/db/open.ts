@@ -1,9 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { Database } from './database';
-import { openPostgres } from './postgres';
-import { openSqlite } from './sqlite';
-
-export type DatabaseAddress = { sqliteFile: string } | { postgresUrl: string };
+import type { Database, DatabaseAddress, Db } from './database';
+import { openPostgres, readPostgres } from './postgres';
+import { openSqlite, readSqlite } from './sqlite';
 
 /** Opens the database and brings its tables up to date. */
 export function openDatabase(address: DatabaseAddress, log: FastifyBaseLogger): Promise<Database> {
@@ -12,4 +10,14 @@ export function openDatabase(address: DatabaseAddress, log: FastifyBaseLogger): 
     // The error itself carries the connection, password included.
     log.warn({ reason: String(error) }, 'lost a connection to PostgreSQL'),
   );
+}
+
+/** Gives `work` one unchanging view of the database, on a read-only connection of its own. */
+export function readDatabase<T>(
+  address: DatabaseAddress,
+  work: (db: Db) => Promise<T>,
+): Promise<T> {
+  return 'sqliteFile' in address
+    ? readSqlite(address.sqliteFile, work)
+    : readPostgres(address.postgresUrl, work);
 }

@@ -1,4 +1,5 @@
 import { SECOND } from '@ronde/rules';
+import { noop } from 'es-toolkit';
 import { Kysely, sql } from 'kysely';
 import pg from 'pg';
 import type { Database, Db, Transaction } from './database';
@@ -15,10 +16,10 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-export async function openPostgres(
+function connect(
   url: string,
   onError: (error: unknown) => void,
-): Promise<Database> {
+): { config: pg.ClientConfig; root: Db } {
   const config = {
     connectionString: url,
     types,
@@ -29,7 +30,28 @@ export async function openPostgres(
   const pool = new pg.Pool(config).on('error', onError);
   // The pool stops watching a connection while it is lent out; unheard, its error ends the process.
   pool.on('connect', (client) => client.on('error', onError));
-  const root: Db = new Kysely({ dialect: new RondePostgresDialect({ pool }) });
+  return { config, root: new Kysely({ dialect: new RondePostgresDialect({ pool }) }) };
+}
+
+export async function readPostgres<T>(url: string, work: (db: Db) => Promise<T>): Promise<T> {
+  // A lost connection also fails the next query, which is report enough.
+  const { root } = connect(url, noop);
+  try {
+    return await root
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .setAccessMode('read only')
+      .execute(work);
+  } finally {
+    await root.destroy();
+  }
+}
+
+export async function openPostgres(
+  url: string,
+  onError: (error: unknown) => void,
+): Promise<Database> {
+  const { config, root } = connect(url, onError);
   // Compared byte by byte, as in SQLite, so that both sort and page alike.
   await migrate(root, sql`text collate "C"`).catch(async (error: unknown) => {
     await root.destroy();
@@ -73,6 +95,7 @@ export async function openPostgres(
   }
 
   return {
+    address: { postgresUrl: url },
     reader: root,
     listen: signals.listen,
     transaction,

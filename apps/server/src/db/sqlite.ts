@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { sql } from 'kysely';
-import type { Database } from './database';
+import type { Database, Db } from './database';
 import { createGroupCommit } from './group-commit';
 import { migrate } from './migrate';
 import { createSignals } from './signals';
@@ -17,6 +17,7 @@ export async function openSqlite(file: string): Promise<Database> {
   const signals = createSignals();
 
   return {
+    address: { sqliteFile: file },
     reader: reader.db,
     listen: signals.listen,
     async transaction(work) {
@@ -38,4 +39,12 @@ export async function openSqlite(file: string): Promise<Database> {
       writer.connection.close();
     },
   };
+}
+
+export function readSqlite<T>(file: string, work: (db: Db) => Promise<T>): Promise<T> {
+  const { db, connection } = connectSqlite(file, { readonly: true });
+  return db
+    .transaction()
+    .execute(work)
+    .finally(() => connection.close());
 }

@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { SERVER_TIME_HEADER } from '@ronde/contract';
 import { MINUTE, SECOND } from '@ronde/rules';
@@ -50,6 +51,7 @@ export async function createHttp({ log, clock, settings }: Context): Promise<Fas
     threshold: 4096,
     globalDecompression: false,
   });
+  await app.register(multipart);
   await app.register(rateLimit, {
     max: settings.rateLimitPerMinute,
     timeWindow: MINUTE,

@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Caller, Context } from '../context';
 import { Problem } from '../problem';
 import type { Handler } from './handlers';
+import { readMultipartBody } from './multipart';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -48,10 +49,12 @@ export function mountHandlers(
         ...(endpoint.params && { params: endpoint.params }),
         ...(endpoint.query && { querystring: endpoint.query }),
         ...(endpoint.body && { body: endpoint.body }),
+        ...(endpoint.multipart && { consumes: ['multipart/form-data'] }),
         response: { 200: endpoint.response, '4xx': errorBody },
       },
       // Before the body is read, so that a stranger learns nothing from the input checks.
       onRequest: (request) => admit(request, endpoint, authenticate),
+      preValidation: endpoint.multipart ? [readMultipartBody] : [],
       async handler(request, reply) {
         const { caller, params, query, body } = request;
         const result = await handle(ctx, { caller, params, query, body, request, reply });

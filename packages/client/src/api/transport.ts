@@ -1,6 +1,7 @@
 import { errorBody, SERVER_TIME_HEADER, type Endpoint } from '@ronde/contract';
 import { SECOND } from '@ronde/rules';
 import { ApiError, UnreachableError } from './errors';
+import { FILE_TIMEOUT, toMultipart } from './files';
 
 const TIMEOUT = 10 * SECOND;
 const NOT_MODIFIED = 304;
@@ -17,8 +18,6 @@ export interface CallOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
   headers?: Record<string, string>;
-  /** Sent in place of a JSON body. */
-  form?: FormData;
 }
 
 export interface CallInput {
@@ -45,7 +44,7 @@ export async function send<T>(
   endpoint: Endpoint,
   input: CallInput,
   read: (response: Response) => Promise<T>,
-  { signal, timeoutMs = TIMEOUT, headers, form }: CallOptions = {},
+  { signal, timeoutMs = endpoint.multipart ? FILE_TIMEOUT : TIMEOUT, headers }: CallOptions = {},
 ): Promise<T> {
   // React Native has neither AbortSignal.timeout nor AbortSignal.any.
   const controller = new AbortController();
@@ -58,10 +57,11 @@ export async function send<T>(
       method: endpoint.method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(input.body !== undefined && { 'content-type': 'application/json' }),
+        ...(input.body !== undefined &&
+          !endpoint.multipart && { 'content-type': 'application/json' }),
         ...headers,
       },
-      body: form ?? JSON.stringify(input.body),
+      body: endpoint.multipart ? toMultipart(input.body) : JSON.stringify(input.body),
       signal: controller.signal,
     });
     const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));

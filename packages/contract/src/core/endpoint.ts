@@ -12,6 +12,8 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** The body is `{options, file}`, and travels as a multipart form. */
+  multipart?: boolean;
   response: z.ZodType;
   /** Set on a queued call, whose items are checked and refused one by one. */
   item?: z.ZodType;

@@ -12,6 +12,8 @@ export const problems: Record<ProblemCode, string> = {
   not_found: 'Cet élément est introuvable. Il a peut-être été supprimé.',
   module_off: 'Ce module est désactivé pour votre organisation.',
   too_large: 'La taille dépasse ce que le serveur accepte.',
+  bad_form: 'Envoyez un formulaire multipart : « options » en JSON, puis un seul « file ».',
+  file_too_large: 'Ce fichier dépasse {{max}} Mo. Divisez-le en plusieurs fichiers.',
   too_fast: 'Trop de tentatives. Réessayez dans {{seconds}} s.',
   server_error: 'Une erreur s’est produite sur le serveur. Réessayez.',
   unavailable: 'Le serveur n’est pas disponible. Réessayez sous peu.',

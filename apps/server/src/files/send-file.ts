@@ -1,0 +1,25 @@
+import type { TableFormat } from '@ronde/contract';
+import { searchKey } from '@ronde/rules';
+import type { FastifyReply } from 'fastify';
+
+interface Download {
+  /** Any words; the extension is added. */
+  name: string;
+  format: TableFormat | 'pdf';
+  bytes: Uint8Array;
+}
+
+const CONTENT_TYPES: Record<Download['format'], string> = {
+  csv: 'text/csv; charset=utf-8',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  pdf: 'application/pdf',
+};
+
+/** Answers with a file to save, under a name that is safe in a header and on any disk. */
+export function sendFile(reply: FastifyReply, { name, format, bytes }: Download): FastifyReply {
+  const words = searchKey(name).match(/[a-z\d]+/g) ?? ['ronde'];
+  return reply
+    .type(CONTENT_TYPES[format])
+    .header('content-disposition', `attachment; filename="${words.join('-')}.${format}"`)
+    .send(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength));
+}
