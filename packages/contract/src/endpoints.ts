@@ -1,5 +1,7 @@
+import { alertEndpoints } from './features/alerts';
 import { assignmentEndpoints } from './features/assignments';
 import { healthEndpoints } from './features/health';
+import { heartbeatEndpoints } from './features/heartbeats';
 import { inviteEndpoints } from './features/invites';
 import { notificationEndpoints } from './features/notifications';
 import { organisationEndpoints } from './features/organisations';
@@ -15,8 +17,10 @@ import { uploadEndpoints } from './features/uploads';
 import { userEndpoints } from './features/users';
 
 export const endpoints = {
+  ...alertEndpoints,
   ...assignmentEndpoints,
   ...healthEndpoints,
+  ...heartbeatEndpoints,
   ...inviteEndpoints,
   ...notificationEndpoints,
   ...organisationEndpoints,

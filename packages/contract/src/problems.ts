@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { fileProblems } from './core/files';
 import { commonProblems, type ProblemDetails } from './core/problem';
+import { alertProblems } from './features/alerts';
 import { assignmentProblems } from './features/assignments';
 import { inviteProblems } from './features/invites';
 import { organisationProblems } from './features/organisations';
@@ -18,6 +19,7 @@ import { userProblems } from './features/users';
 export const problems = {
   ...commonProblems,
   ...fileProblems,
+  ...alertProblems,
   ...assignmentProblems,
   ...inviteProblems,
   ...organisationProblems,

@@ -1,3 +1,4 @@
+export * from './alerts';
 export * from './breaks';
 export * from './calendar';
 export * from './clock-skew';

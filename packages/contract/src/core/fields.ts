@@ -57,6 +57,11 @@ export function clearable<T>(field: z.ZodType<T, string>): Clearable<T> {
     .optional();
 }
 
+/** An optional field of a call that matters too much to be refused over it. */
+export function droppedIfBad<T extends z.ZodType>(field: T): z.ZodCatch<z.ZodOptional<T>> {
+  return field.optional().catch(undefined);
+}
+
 const MAX_RANGE_DAYS = 731;
 
 /** Inclusive work dates. Add fields with `safeExtend`, which keeps these checks. */

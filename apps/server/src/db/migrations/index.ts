@@ -4,6 +4,7 @@ import { notifications } from './025-notifications';
 import { places } from './030-places';
 import { shifts } from './040-shifts';
 import { planning } from './050-planning';
+import { safety } from './070-safety';
 import type { Migration } from './schema-tools';
 
 /** Run in the order of their names. A released migration never changes. */
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   '030-places': places,
   '040-shifts': shifts,
   '050-planning': planning,
+  '070-safety': safety,
 };

@@ -5,9 +5,12 @@ import type { JobRow } from './jobs';
 import type { DeviceRow, EventCounterRow, EventRow } from './notifications';
 import type { BuildingRow, RoomRow, StickerRow } from './places';
 import type { AssignmentRow, PatternRow, ReplacementRow, RouteRow, RouteStopRow } from './planning';
+import type { AlertRecipientRow, AlertRow, WatchRow } from './safety';
 
 export interface Tables {
   accountTokens: AccountTokenRow;
+  alertRecipients: AlertRecipientRow;
+  alerts: AlertRow;
   assignments: AssignmentRow;
   buildings: BuildingRow;
   compliance: ComplianceRow;
@@ -31,4 +34,5 @@ export interface Tables {
   skips: SkipRow;
   stickers: StickerRow;
   users: UserRow;
+  watches: WatchRow;
 }
