@@ -8,6 +8,7 @@ runProgram(async () => {
   const services = await openServices(env);
   if (!services.mailer)
     services.log.warn('SMTP_URL is not set: no invitation or alert goes out by e-mail');
+  if (!services.push) services.log.warn('EXPO_ACCESS_TOKEN is not set: no push reaches a phone');
   const { http } = await createServer(services);
   await http.listen({ host: env.HOST, port: env.PORT });
 

@@ -1,5 +1,7 @@
 import { createSmtpMailer, openDatabase, type Services } from '@ronde/server';
 import { pino } from 'pino';
+import { Agent } from 'undici';
+import { createExpoPush } from './expo-push';
 import { WEB_ROOT, WORKER_FILE } from './paths';
 import { databaseAddress, type Environment } from './settings';
 
@@ -11,7 +13,9 @@ export async function openServices(env: Environment): Promise<Services> {
     clock: { now: Date.now },
     mailer: env.SMTP_URL ? createSmtpMailer(env.SMTP_URL, env.MAIL_FROM) : null,
     sms: null,
-    push: null,
+    push: env.EXPO_ACCESS_TOKEN
+      ? createExpoPush({ accessToken: env.EXPO_ACCESS_TOKEN, dispatcher: new Agent() })
+      : null,
     log,
     workerFile: WORKER_FILE,
     settings: {

@@ -14,6 +14,7 @@ const schema = z.object({
   SESSION_SECRET: z.string().min(16).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().default('Ronde <ronde@localhost>'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
 });
 export type Environment = z.output<typeof schema>;
