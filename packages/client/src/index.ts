@@ -1,4 +1,16 @@
+export type { AccountCore, AccountState } from './account/core';
+export type { Account } from './account/create-account';
+export type { HeldSticker, PlacedRoom, PlaceIndex } from './account/places';
+export * from './action-error';
 export * from './api/create-api';
 export * from './api/errors';
 export type { DownloadedFile } from './api/files';
 export * from './api/transport';
+export * from './create-client';
+export type { BreakLength, Night, ReadResult } from './night/night';
+export type { NightState } from './night/night-state';
+export type { Entry } from './outbox/entries';
+export { unsettledItems, type OutboxState } from './outbox/outbox';
+export type { KnownPerson } from './people';
+export type * from './ports';
+export type { Readable } from './support/store';

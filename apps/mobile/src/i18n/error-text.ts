@@ -1,4 +1,4 @@
-import { ApiError, UnreachableError } from '@ronde/client';
+import { ActionError, ApiError, UnreachableError } from '@ronde/client';
 import { problems, type ProblemCode, type ProblemDetails } from '@ronde/contract';
 import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
@@ -22,6 +22,7 @@ export function useErrorText(): (error: unknown) => string {
   const { t } = useTranslation();
   return useCallback(
     (error) => {
+      if (error instanceof ActionError) return t(`errors.${error.reason}`);
       if (error instanceof ApiError)
         return problemText(t, error.code, error.details) ?? error.message;
       return t(error instanceof UnreachableError ? 'errors.unreachable' : 'errors.unexpected');

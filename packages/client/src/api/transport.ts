@@ -6,12 +6,19 @@ import { FILE_TIMEOUT, toMultipart } from './files';
 const TIMEOUT = 10 * SECOND;
 const NOT_MODIFIED = 304;
 
+export interface CallWatcher {
+  /** An answer really came from the server. It may be an error. */
+  answered(serverTime: number): void;
+  /** Not told of a call that its caller gave up. */
+  failed?(error: ApiError | UnreachableError): void;
+}
+
 export interface Connection {
   serverUrl: string;
   fetch: typeof fetch;
   token?: string;
-  /** Called with each answer that really came from the server, errors included. */
-  onAnswer?: (answer: { status: number; serverTime: number }) => void;
+  /** Called as each call begins. */
+  watch?: () => CallWatcher;
 }
 
 export interface CallOptions {
@@ -40,7 +47,7 @@ function pathOf({ path }: Endpoint, { params, query = {} }: CallInput): string {
 
 /** Makes one call and hands a successful answer to `read`. Throws ApiError or UnreachableError. */
 export async function send<T>(
-  { serverUrl, fetch, token, onAnswer }: Connection,
+  { serverUrl, fetch, token, watch }: Connection,
   endpoint: Endpoint,
   input: CallInput,
   read: (response: Response) => Promise<T>,
@@ -52,6 +59,7 @@ export async function send<T>(
   const timer = setTimeout(abort, timeoutMs);
   signal?.addEventListener('abort', abort);
   if (signal?.aborted) abort();
+  const watcher = watch?.();
   try {
     const response = await fetch(serverUrl + pathOf(endpoint, input), {
       method: endpoint.method,
@@ -66,11 +74,13 @@ export async function send<T>(
     });
     const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
     if (!serverTime) throw new Error(`Something else answered, with status ${response.status}.`);
-    onAnswer?.({ status: response.status, serverTime });
+    watcher?.answered(serverTime);
     if (response.ok || response.status === NOT_MODIFIED) return await read(response);
     throw new ApiError(response.status, errorBody.parse(await response.json()));
-  } catch (error) {
-    throw error instanceof ApiError ? error : new UnreachableError(error);
+  } catch (cause) {
+    const error = cause instanceof ApiError ? cause : new UnreachableError(cause);
+    if (!signal?.aborted) watcher?.failed?.(error);
+    throw error;
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abort);

@@ -1,0 +1,17 @@
+import { createNight, type Night } from '../night/night';
+import type { AccountCore, Phone, Session } from './core';
+import { createCore } from './create-core';
+
+/** All that the phone does for one person, from sign-in until their session closes. */
+export interface Account extends AccountCore {
+  night: Night;
+}
+
+export function createAccount(phone: Phone, session: Session): Account {
+  const core = createCore(phone, session);
+  const night = createNight(core);
+  return {
+    ...core,
+    night,
+  };
+}

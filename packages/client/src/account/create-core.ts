@@ -1,0 +1,68 @@
+import { toInstant } from '@ronde/contract';
+import { createStore } from 'zustand/vanilla';
+import { createApi } from '../api/create-api';
+import type { Connection } from '../api/transport';
+import { createOutbox } from '../outbox/outbox';
+import { createScope } from '../support/scope';
+import { cachedShelf, keptShelf } from '../support/shelf';
+import type { AccountCore, AccountState, Phone, Session } from './core';
+import { createRefresh, stayInTouch } from './refresh';
+import { leave, watchCall, watchExpiry } from './session';
+import { createSnapshotCache } from './snapshot-cache';
+
+export function createCore(phone: Phone, { serverUrl, token, me }: Session): AccountCore {
+  const { services, time, foreground } = phone;
+  const { clock, fetch, newId } = services;
+  const userId = me.user.id;
+  const scope = createScope(clock);
+  const storage = keptShelf(services.storage, userId);
+  const cache = cachedShelf(services.storage, userId);
+
+  const connection: Connection = { serverUrl, fetch, token, watch: () => watchCall(state, time) };
+  const api = createApi(connection);
+  const outbox = createOutbox({ api, clock, scope, storage, cache });
+  const snapshots = createSnapshotCache(connection, cache);
+  const state = createStore<AccountState>(() => ({
+    ...me,
+    ...snapshots.held(),
+    refreshedAt: null,
+    online: true,
+    expired: false,
+    rejection: null,
+    signedOut: false,
+    holds: 0,
+  }));
+  const holds = new Set<object>();
+
+  const core: AccountCore = {
+    userId,
+    serverUrl,
+    api,
+    connection,
+    state,
+    outbox,
+    storage,
+    scope,
+    time,
+    foreground,
+    newId,
+    stamp: ({ phoneTime, clockOffsetMs } = time.read()) => ({
+      id: newId(),
+      at: toInstant(phoneTime),
+      clockOffsetMs,
+    }),
+    refresh: createRefresh({ state, snapshots, outbox, scope, time }),
+    holdSession() {
+      const hold = {};
+      state.setState({ holds: holds.add(hold).size });
+      return () => {
+        if (holds.delete(hold)) state.setState({ holds: holds.size });
+      };
+    },
+    leave: () => leave(core, state),
+  };
+
+  watchExpiry(core, state);
+  stayInTouch(core, state, services.network);
+  return core;
+}
