@@ -6,6 +6,7 @@ export * from './collections';
 export * from './compliance';
 export * from './facts';
 export type { NightPlan, StopSkip, StopVisit, StopWork, WorkedShift } from './filling';
+export * from './motion';
 export * from './night';
 export * from './night-outcome';
 export * from './night-stops';
