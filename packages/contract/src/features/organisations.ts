@@ -86,7 +86,27 @@ export const organisation = settings.extend({
 });
 export type Organisation = z.output<typeof organisation>;
 
+export const SETUP_STEPS = [
+  'building',
+  'rooms',
+  'stickers',
+  'employees',
+  'route',
+  'night',
+  'drill',
+] as const;
+
+const setup = z.record(z.enum(SETUP_STEPS), z.boolean());
+export type Setup = z.output<typeof setup>;
+
 export const organisationEndpoints = defineEndpoints({
+  getSetup: {
+    method: 'GET',
+    path: '/admin/setup',
+    summary: 'Which steps of the set-up checklist are done',
+    access: 'admin',
+    response: setup,
+  },
   updateOrganisation: {
     method: 'PATCH',
     path: '/admin/organisation',

@@ -4,6 +4,7 @@ export const vocabulary = {
     supervisor: 'Supervisor',
     admin: 'Administrator',
   },
+  deactivated: 'Deactivated',
   module: {
     time: 'Time',
     charts: 'Charts',

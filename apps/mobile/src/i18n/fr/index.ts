@@ -5,3 +5,5 @@ export { problems } from './problems';
 export { ui } from './ui';
 export { validation } from './validation';
 export { vocabulary } from './vocabulary';
+export { navigation } from './navigation';
+export { shell } from './shell';

@@ -6,6 +6,7 @@ export const vocabulary: typeof english = {
     supervisor: 'Superviseur',
     admin: 'Administrateur',
   },
+  deactivated: 'Compte désactivé',
   module: {
     time: 'Temps',
     charts: 'Graphiques',

@@ -2,8 +2,11 @@ import { organisationEndpoints } from '@ronde/contract';
 import { RULE_TYPES } from '@ronde/rules';
 import { implement } from '../../http/handlers';
 import { setAlertRule, toAlertRule, updateOrganisation } from './service';
+import { readSetup } from './setup-queries';
 
 export const organisationHandlers = implement(organisationEndpoints, {
+  getSetup: ({ db }, { caller }) => readSetup(db, caller.orgId),
+
   updateOrganisation: (ctx, { caller, body }) =>
     ctx.write((tx) => updateOrganisation(tx, caller.orgId, body)),
 

@@ -1,0 +1,62 @@
+const { join, relative } = require('node:path');
+const { version } = require('./package.json');
+
+const SIGN_BLUE = '#0050C8';
+const appId = process.env.APP_ID ?? 'com.example.ronde';
+
+/**
+ * `dev/` builds from this config too, so files are named from the project that is being built.
+ * @param {import('expo/config').ConfigContext} context
+ * @returns {import('expo/config').ExpoConfig}
+ */
+module.exports = ({ projectRoot }) => {
+  const file = (path) => `./${relative(projectRoot, join(__dirname, path))}`;
+  return {
+    name: 'Ronde',
+    slug: 'ronde',
+    scheme: 'ronde',
+    version,
+    platforms: ['android', 'ios', 'web'],
+    userInterfaceStyle: 'automatic',
+    icon: file('assets/icon.png'),
+    ios: {
+      bundleIdentifier: appId,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: appId,
+      // A restored backup would hold an outbox without the session that can send it.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: file('assets/mark.png'),
+        monochromeImage: file('assets/mark.png'),
+        backgroundColor: SIGN_BLUE,
+      },
+      // Libraries ask for these on behalf of features that the app does not use.
+      blockedPermissions: [
+        'android.permission.ACCESS_BACKGROUND_LOCATION',
+        'android.permission.ACCESS_COARSE_LOCATION',
+        'android.permission.ACCESS_FINE_LOCATION',
+        'android.permission.ACTIVITY_RECOGNITION',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.RECORD_AUDIO',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+    },
+    web: { output: 'single', favicon: file('assets/favicon.png') },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        { image: file('assets/mark.png'), imageWidth: 240, backgroundColor: SIGN_BLUE },
+      ],
+      ['react-native-localize', { locales: ['en', 'fr'] }],
+    ],
+    // Set for the web export alone, since it would reach the phones' bundles too.
+    experiments: { baseUrl: process.env.WEB_BASE_PATH },
+    extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+  };
+};

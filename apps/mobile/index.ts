@@ -1,0 +1,6 @@
+import { commonAdapters } from './src/adapters';
+import { start } from './src/start';
+
+start({
+  ...commonAdapters(),
+});

@@ -1,0 +1,36 @@
+import type { Services } from '../ports/services';
+import { createAlarm } from './alarm';
+import { clipboard } from './clipboard';
+import { clock } from './clock';
+import { deviceLanguage } from './device-language';
+import { createDialler } from './dialler';
+import { createFiles } from './files';
+import { network } from './network';
+import { newId } from './new-id';
+import { createNotifications } from './notifications';
+import { secrets } from './secrets';
+import { defaultServerUrl } from './server-url';
+import { storage } from './storage';
+
+/** What each entry point brings itself, since `dev/` has a stand-in for it. */
+type LeftToEntry = never;
+
+/** The real services that work wherever the app runs. */
+export function commonAdapters(): Omit<Services, LeftToEntry> {
+  return {
+    alarm: createAlarm(),
+    clipboard,
+    clock,
+    defaultServerUrl,
+    deviceLanguage,
+    dialler: createDialler(),
+    // A browser refuses `fetch` as a method of anything but its window.
+    fetch: (...call) => fetch(...call),
+    files: createFiles(),
+    network,
+    newId,
+    notifications: createNotifications(),
+    secrets,
+    storage,
+  };
+}

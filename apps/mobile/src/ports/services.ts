@@ -1,0 +1,17 @@
+import type { ClientServices } from '@ronde/client';
+import type { Language } from '@ronde/rules';
+import type { Alarm } from './alarm';
+import type { Clipboard } from './clipboard';
+import type { Dialler } from './dialler';
+import type { Files } from './files';
+import type { Notifications } from './notifications';
+
+/** All that the app asks of the device. An entry point hands it to `start`. */
+export interface Services extends ClientServices {
+  alarm: Alarm;
+  clipboard: Clipboard;
+  deviceLanguage: () => Language;
+  dialler: Dialler;
+  files: Files;
+  notifications: Notifications;
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+/** At the right of every screen's title. */
+export function TopBar(): ReactNode {
+  return null;
+}
+
+/** Under every screen's title. */
+export function Banners(): ReactNode {
+  return null;
+}
+
+/** Mounted once for as long as someone is signed in: what takes over the screen, and listeners. */
+export function Overlays(): ReactNode {
+  return null;
+}

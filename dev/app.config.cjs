@@ -1,0 +1,1 @@
+module.exports = require('@ronde/mobile/app.config.cjs');

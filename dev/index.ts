@@ -1,0 +1,17 @@
+import { commonAdapters } from '@ronde/mobile/src/adapters';
+import { start } from '@ronde/mobile/src/start';
+import { DevFrame } from './phone/dev-frame';
+import { standIns } from './phone/stand-ins';
+
+const real = commonAdapters();
+
+start(
+  {
+    ...real,
+    ...standIns.network.around(real),
+  },
+  DevFrame,
+);
+
+// For the browser's console, and for tests that drive the app from outside.
+Object.assign(globalThis, { standIns });

@@ -1,0 +1,25 @@
+import { AccountProvider, useClient } from '@ronde/mobile/src/runtime';
+import type { ComponentType, ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { NetworkSection } from './network-section';
+import { SignInSection } from './sign-in-section';
+
+/** These may use the account's hooks. */
+const SIGNED_IN_SECTIONS: ComponentType[] = [];
+
+export function Sections(): ReactNode {
+  const account = useStore(useClient().state, (state) => state.account);
+  return (
+    <>
+      {account && (
+        <AccountProvider account={account}>
+          {SIGNED_IN_SECTIONS.map((Section, place) => (
+            <Section key={place} />
+          ))}
+        </AccountProvider>
+      )}
+      <NetworkSection />
+      <SignInSection />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import { exportWeb } from '@ronde/production/expo';
+
+await exportWeb('dev');

@@ -1,0 +1,42 @@
+import { ApiError, createApi } from '@ronde/client';
+import { DAY } from '@ronde/rules';
+import { DEMO_PASSWORD, EMPTY_COMPANY } from '../../demo-people';
+import type { DevServer } from '../dev-server';
+import type { Demo, DemoStep } from './demo';
+import { foundEmptyCompany, hirePeople } from './people';
+import { buildPlaces } from './places';
+
+/** In order, once the people and the buildings exist. */
+const steps: DemoStep[] = [];
+
+/** Short of a session's lifetime, so that everyone is still signed in when the present comes. */
+const COMPANY_AGE = 29 * DAY;
+
+async function isSeeded({ url }: DevServer): Promise<boolean> {
+  const body = { email: EMPTY_COMPANY.admin.email, password: DEMO_PASSWORD };
+  try {
+    await createApi({ serverUrl: url, fetch }).login({ body });
+    return true;
+  } catch (error) {
+    if (error instanceof ApiError) return false;
+    throw error;
+  }
+}
+
+/** Makes the demo companies through the real API, unless the database has them from an earlier run. */
+export async function seedDemo(server: DevServer): Promise<Demo | undefined> {
+  if (await isSeeded(server)) return undefined;
+  const now = server.clock.now();
+  const aheadBy = now - Date.now();
+
+  server.clock.set(now - COMPANY_AGE);
+  const [newcomer, people] = await Promise.all([foundEmptyCompany(server), hirePeople(server)]);
+  const { zone } = (await people.helene.api.getMe()).organisation;
+  const demo = { server, now, zone, newcomer, people, buildings: await buildPlaces(people.helene) };
+  for (const step of steps) await step(demo);
+
+  server.clock.set(Date.now() + aheadBy);
+  await server.jobs.settle();
+  server.inbox.messages.length = 0;
+  return demo;
+}

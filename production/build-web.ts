@@ -1,0 +1,3 @@
+import { exportWeb, precompress } from './expo';
+
+await precompress(await exportWeb('apps/mobile'));
