@@ -1,6 +1,6 @@
 import type { RoomLabel } from '@ronde/contract';
 import type { ReactNode } from 'react';
-import { useFormat } from '../i18n';
+import { useFormat, type Format } from '../i18n';
 import { DoorPlate, Row, Stack, Text } from '../ui';
 
 interface Props {
@@ -8,17 +8,28 @@ interface Props {
   size?: 'small' | 'medium';
 }
 
+/** The two lines that go beside a room's door plate. */
+export function describeRoom(
+  room: Props['room'],
+  format: Format,
+): { label: string; detail: string } {
+  const floor = format.floor(room.floor);
+  return room.name
+    ? { label: room.name, detail: `${room.buildingName} · ${floor}` }
+    : { label: room.buildingName, detail: floor };
+}
+
 /** Says which room and where: its door plate, its name if it has one, its building and floor. */
 export function RoomSign({ room, size = 'small' }: Props): ReactNode {
-  const floor = useFormat().floor(room.floor);
+  const { label, detail } = describeRoom(room, useFormat());
   const small = size === 'small';
   return (
     <Row gap="md" style={{ flexShrink: 1 }}>
       <DoorPlate number={room.roomNumber} size={size} />
       <Stack gap="none" style={{ flexShrink: 1 }}>
-        <Text variant={small ? 'strong' : 'heading'}>{room.name ?? room.buildingName}</Text>
+        <Text variant={small ? 'strong' : 'heading'}>{label}</Text>
         <Text variant={small ? 'caption' : 'body'} color="muted">
-          {room.name ? `${room.buildingName} · ${floor}` : floor}
+          {detail}
         </Text>
       </Stack>
     </Row>

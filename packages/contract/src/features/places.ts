@@ -42,6 +42,19 @@ export const building = z.object({
 });
 export type Building = z.output<typeof building>;
 
+/** How many rooms there are, how many have a sticker, and how many are active. */
+const coverage = z.object({ rooms: z.int(), tagged: z.int(), active: z.int() });
+export type Coverage = z.output<typeof coverage>;
+
+const floorCoverage = coverage.extend({ floor: z.string() });
+export type FloorCoverage = z.output<typeof floorCoverage>;
+
+const buildingCoverage = building.extend(coverage.shape);
+export type BuildingCoverage = z.output<typeof buildingCoverage>;
+
+const buildingDetail = buildingCoverage.extend({ floors: z.array(floorCoverage) });
+export type BuildingDetail = z.output<typeof buildingDetail>;
+
 export const buildingInput = z.object({ name: text(1, 120), address: clearable(text(1, 300)) });
 export type BuildingInput = z.output<typeof buildingInput>;
 
@@ -123,6 +136,22 @@ export const placeEndpoints = defineEndpoints({
     access: 'employee',
     query: pageQuery,
     response: listOf(building),
+  },
+  listCoverage: {
+    method: 'GET',
+    path: '/admin/buildings',
+    summary: 'List buildings with how much of each is tagged and active',
+    access: 'admin',
+    query: pageQuery,
+    response: listOf(buildingCoverage),
+  },
+  getBuilding: {
+    method: 'GET',
+    path: '/buildings/:id',
+    summary: 'A building and its floors, from the lowest up',
+    access: 'employee',
+    params: byId,
+    response: buildingDetail,
   },
   createBuilding: {
     method: 'POST',

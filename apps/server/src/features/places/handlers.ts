@@ -1,12 +1,15 @@
 import { placeEndpoints } from '@ronde/contract';
 import { implement } from '../../http/handlers';
 import { createBuilding, deleteBuilding, updateBuilding } from './buildings';
+import { getBuilding, listCoverage } from './coverage';
 import { pageOfBuildings } from './queries';
 import { createRoom, deleteRoom, getRoom, listRooms, updateRoom } from './rooms';
 import { createSticker, deleteSticker, updateSticker } from './stickers';
 
 export const placeHandlers = implement(placeEndpoints, {
   listBuildings: ({ db }, { caller, query }) => pageOfBuildings(db, caller.orgId, query),
+  listCoverage: ({ db }, { caller, query }) => listCoverage(db, caller.orgId, query),
+  getBuilding: ({ db }, { caller, params }) => getBuilding(db, caller.orgId, params.id),
   createBuilding: (ctx, { caller, body }) =>
     ctx.write((tx) => createBuilding(tx, caller.orgId, body)),
   updateBuilding: (ctx, { caller, params, body }) =>

@@ -1,0 +1,80 @@
+import { allPages } from '@ronde/client';
+import type { Building, BuildingDetail, RoomDetail, RoomQuery } from '@ronde/contract';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useApi } from '../../runtime';
+
+const PAGE_SIZE = 100;
+const TYPING_PAUSE_MS = 200;
+
+export function useBuildings(): UseQueryResult<Building[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['places', 'buildings'],
+    queryFn: () => allPages((query) => api.listBuildings({ query })),
+  });
+}
+
+/** With its floors, from the lowest up. */
+export function useBuilding(id: string): UseQueryResult<BuildingDetail> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['places', 'building', id],
+    queryFn: () => api.getBuilding({ params: { id } }),
+  });
+}
+
+export function useRoom(id: string): UseQueryResult<RoomDetail> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['places', 'room', id],
+    queryFn: () => api.getRoom({ params: { id } }),
+  });
+}
+
+function useAfterTyping(text: string): string {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
+
+function itemsOf({ pages }: { pages: { items: RoomDetail[] }[] }): RoomDetail[] {
+  return pages.flatMap(({ items }) => items);
+}
+
+/** Searched by the server and read a page at a time, so that 30,000 rooms cost no more than 100. */
+export function useRooms({
+  search: typed = '',
+  ...scope
+}: Pick<RoomQuery, 'buildingId' | 'floor' | 'search'>): {
+  query: UseInfiniteQueryResult<RoomDetail[]>;
+  loadMore: () => void;
+} {
+  const api = useApi();
+  const search = useAfterTyping(typed.trim());
+  const place = `${scope.buildingId}/${scope.floor}`;
+  const query = useInfiniteQuery({
+    queryKey: ['places', 'rooms', place, search],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.listRooms({ query: { ...scope, search, cursor, limit: PAGE_SIZE } }, { signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    // The last matches stay while the next ones load, but never another floor's rooms.
+    placeholderData: (data, previous) => (previous?.queryKey[2] === place ? data : undefined),
+    select: itemsOf,
+  });
+  return {
+    query,
+    loadMore() {
+      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    },
+  };
+}

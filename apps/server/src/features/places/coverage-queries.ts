@@ -1,0 +1,39 @@
+import type { Coverage, FloorCoverage } from '@ronde/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db } from '../../db/database';
+import type { Tables } from '../../db/tables';
+
+function countRooms(
+  db: Db,
+  key: { orgId: string; buildingId?: string },
+): SelectQueryBuilder<Tables, 'rooms', Coverage> {
+  return db
+    .selectFrom('rooms')
+    .select(({ fn, exists, selectFrom }) => {
+      const sticker = selectFrom('stickers')
+        .select('id')
+        .whereRef('roomId', '=', 'rooms.id')
+        .where('stickers.deletedAt', 'is', null);
+      return [
+        fn.countAll<number>().as('rooms'),
+        fn.countAll<number>().filterWhere(exists(sticker)).as('tagged'),
+        fn.countAll<number>().filterWhere('rolloutStatus', '=', 'active').as('active'),
+      ];
+    })
+    .where((eb) => eb.and(key))
+    .where('deletedAt', 'is', null);
+}
+
+export async function countByBuilding(db: Db, orgId: string): Promise<Map<string, Coverage>> {
+  const rows = await countRooms(db, { orgId }).select('buildingId').groupBy('buildingId').execute();
+  return new Map(rows.map(({ buildingId, ...coverage }) => [buildingId, coverage]));
+}
+
+/** One row for each spelling of a floor. */
+export function countByFloor(db: Db, orgId: string, buildingId: string): Promise<FloorCoverage[]> {
+  return countRooms(db, { orgId, buildingId })
+    .select('floor')
+    .groupBy('floor')
+    .orderBy('floor')
+    .execute();
+}
