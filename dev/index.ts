@@ -8,6 +8,7 @@ const real = commonAdapters();
 start(
   {
     ...real,
+    nfc: standIns.nfc,
     ...standIns.network.around(real),
   },
   DevFrame,

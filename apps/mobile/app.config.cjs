@@ -53,6 +53,14 @@ module.exports = ({ projectRoot }) => {
         'expo-splash-screen',
         { image: file('assets/mark.png'), imageWidth: 240, backgroundColor: SIGN_BLUE },
       ],
+      [
+        'react-native-nfc-manager',
+        {
+          nfcPermission: 'Ronde reads the sticker of each room that you clean.',
+          // Only UIDs are read, and the App Store has turned down builds that ask for NDEF.
+          includeNdefEntitlement: false,
+        },
+      ],
       ['react-native-localize', { locales: ['en', 'fr'] }],
     ],
     // Set for the web export alone, since it would reach the phones' bundles too.

@@ -4,7 +4,7 @@ import {
   type Nfc,
   type NfcRequest,
   type NfcStatus,
-} from '../../apps/mobile/src/ports/nfc';
+} from '@ronde/mobile/src/ports/nfc';
 
 interface ReaderState {
   status: NfcStatus;

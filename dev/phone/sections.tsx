@@ -2,10 +2,11 @@ import { AccountProvider, useClient } from '@ronde/mobile/src/runtime';
 import type { ComponentType, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { NetworkSection } from './network-section';
+import { NfcSection } from './nfc-section';
 import { SignInSection } from './sign-in-section';
 
 /** These may use the account's hooks. */
-const SIGNED_IN_SECTIONS: ComponentType[] = [];
+const SIGNED_IN_SECTIONS: ComponentType[] = [NfcSection];
 
 export function Sections(): ReactNode {
   const account = useStore(useClient().state, (state) => state.account);

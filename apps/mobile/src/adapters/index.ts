@@ -5,6 +5,7 @@ import { clock } from './clock';
 import { deviceLanguage } from './device-language';
 import { createDialler } from './dialler';
 import { createFiles } from './files';
+import { createHaptics } from './haptics';
 import { network } from './network';
 import { newId } from './new-id';
 import { createNotifications } from './notifications';
@@ -13,7 +14,7 @@ import { defaultServerUrl } from './server-url';
 import { storage } from './storage';
 
 /** What each entry point brings itself, since `dev/` has a stand-in for it. */
-type LeftToEntry = never;
+type LeftToEntry = 'nfc';
 
 /** The real services that work wherever the app runs. */
 export function commonAdapters(): Omit<Services, LeftToEntry> {
@@ -27,6 +28,7 @@ export function commonAdapters(): Omit<Services, LeftToEntry> {
     // A browser refuses `fetch` as a method of anything but its window.
     fetch: (...call) => fetch(...call),
     files: createFiles(),
+    haptics: createHaptics(),
     network,
     newId,
     notifications: createNotifications(),

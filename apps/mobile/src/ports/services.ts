@@ -4,6 +4,8 @@ import type { Alarm } from './alarm';
 import type { Clipboard } from './clipboard';
 import type { Dialler } from './dialler';
 import type { Files } from './files';
+import type { Haptics } from './haptics';
+import type { Nfc } from './nfc';
 import type { Notifications } from './notifications';
 
 /** All that the app asks of the device. An entry point hands it to `start`. */
@@ -13,5 +15,7 @@ export interface Services extends ClientServices {
   deviceLanguage: () => Language;
   dialler: Dialler;
   files: Files;
+  haptics: Haptics;
+  nfc: Nfc;
   notifications: Notifications;
 }

@@ -3,4 +3,5 @@ export { useAccount, useClient, useServices } from './contexts';
 export { useLanguage, useThemeChoice } from './preferences';
 export { RuntimeProvider } from './runtime-provider';
 export { useApi, useHasRole, useMe, useModule } from './use-me';
+export { useTagReader, type TagReader } from './use-tag-reader';
 export { useWrite } from './use-write';

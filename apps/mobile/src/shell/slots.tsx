@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { AutoCloseOffer } from '../features/shifts/auto-close-offer';
+import { OfflineBanner } from '../widgets/offline-banner';
 
 /** At the right of every screen's title. */
 export function TopBar(): ReactNode {
@@ -7,10 +9,18 @@ export function TopBar(): ReactNode {
 
 /** Under every screen's title. */
 export function Banners(): ReactNode {
-  return null;
+  return (
+    <>
+      <OfflineBanner />
+    </>
+  );
 }
 
 /** Mounted once for as long as someone is signed in: what takes over the screen, and listeners. */
 export function Overlays(): ReactNode {
-  return null;
+  return (
+    <>
+      <AutoCloseOffer />
+    </>
+  );
 }

@@ -25,6 +25,7 @@ export interface Session {
 export interface AccountState extends Me, Holdings {
   /** When the server last confirmed the snapshot. Null until it has since the app started. */
   refreshedAt: number | null;
+  refreshFailed: boolean;
   /** The server answered the latest call. */
   online: boolean;
   /** The session has run out or was revoked. */

@@ -26,6 +26,7 @@ export function createCore(phone: Phone, { serverUrl, token, me }: Session): Acc
     ...me,
     ...snapshots.held(),
     refreshedAt: null,
+    refreshFailed: false,
     online: true,
     expired: false,
     rejection: null,

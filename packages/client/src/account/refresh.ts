@@ -26,13 +26,15 @@ export function createRefresh(parts: RefreshParts): AccountCore['refresh'] {
     try {
       await snapshots.download();
     } catch {
+      state.setState({ refreshFailed: true });
       return false;
     }
     const held = snapshots.held();
     if (scope.closed || !held.snapshot) return false;
     const { user, organisation, sessionExpiresAt } = held.snapshot;
     const saved = snapshots.save();
-    state.setState({ ...held, user, organisation, sessionExpiresAt, refreshedAt: time.now() });
+    const me = { user, organisation, sessionExpiresAt };
+    state.setState({ ...held, ...me, refreshedAt: time.now(), refreshFailed: false });
     outbox.settle(sent, saved);
     return true;
   }

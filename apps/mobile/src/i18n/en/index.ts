@@ -7,3 +7,7 @@ export { validation } from './validation';
 export { vocabulary } from './vocabulary';
 export { navigation } from './navigation';
 export { shell } from './shell';
+export { myRoute } from './my-route';
+export { outbox } from './outbox';
+export { scans } from './scans';
+export { shifts } from './shifts';

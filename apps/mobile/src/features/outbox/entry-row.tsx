@@ -1,0 +1,34 @@
+import type { Entry } from '@ronde/client';
+import { correctTime } from '@ronde/rules';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { problemText, useFormat } from '../../i18n';
+import { DoorPlate, ListRow, Status } from '../../ui';
+import { usePlaces } from '../shifts/queries';
+
+function titleOf(t: TFunction, entry: Entry): string {
+  if (entry.call === 'uploadScans') return t(`scans.kind.${entry.item.kind}`);
+  if (entry.call === 'uploadShiftEvents') return t(`outbox.shiftEvent.${entry.item.kind}`);
+  return t(entry.call === 'uploadSkips' ? 'myRoute.cantClean' : 'outbox.ticket');
+}
+
+export function EntryRow({ entry }: { entry: Entry }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const places = usePlaces();
+  const { item, reason, message } = entry;
+  const room = 'roomId' in item ? places.room(item.roomId) : undefined;
+  const phoneTime = Date.parse('scannedAt' in item ? item.scannedAt : item.at);
+  return (
+    <ListRow
+      title={titleOf(t, entry)}
+      subtitle={format.dateTime(correctTime(phoneTime, item.clockOffsetMs ?? 0).at)}
+      trailing={room && <DoorPlate number={room.roomNumber} />}
+    >
+      {reason !== undefined && (
+        <Status tone="wait" label={problemText(t, reason) ?? message ?? t('common.unknown')} />
+      )}
+    </ListRow>
+  );
+}

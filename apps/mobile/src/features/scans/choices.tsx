@@ -1,0 +1,37 @@
+import { SCAN_KINDS, type ScanFact } from '@ronde/rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../runtime';
+import { Segmented } from '../../ui';
+import { useNight, useRecord } from '../shifts/queries';
+
+/** A read's follow-up, or the read itself while it has none. */
+export function useLatestChoice(read: ScanFact): ScanFact {
+  return useNight(
+    ({ activeShift }) =>
+      activeShift?.scans.findLast(({ followUpOf }) => followUpOf === read.id) ?? read,
+  );
+}
+
+/** Arrive and Task done, with the stored one selected. */
+export function Choices({ read }: { read: ScanFact }): ReactNode {
+  const { t } = useTranslation();
+  const { night } = useAccount();
+  const record = useRecord();
+  const chosen = useLatestChoice(read);
+  return (
+    <Segmented
+      large
+      label={t('scans.choices')}
+      value={chosen.kind}
+      options={SCAN_KINDS.map((kind) => ({
+        value: kind,
+        label: t(`scans.kind.${kind}`),
+        icon: kind === chosen.kind ? 'check' : undefined,
+      }))}
+      onChange={(kind) => {
+        if (chosen === read && kind !== read.kind) void record(() => night.followUp(read.id));
+      }}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import type { PlacedRoom, ReadResult } from '@ronde/client';
+import { MINUTE } from '@ronde/rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n';
+import { useModule } from '../../runtime';
+import { Band, DoorPlate, Icon, Row, Stack, Status, Text, tones } from '../../ui';
+import { RoomInstructions } from '../../widgets/room-instructions';
+import { useNight } from '../shifts/queries';
+import { useLatestChoice } from './choices';
+
+interface Props {
+  room: PlacedRoom;
+  read: ReadResult;
+}
+
+export function RoomCard({ room, read }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const showsTime = useModule('time');
+  const scan = useLatestChoice(read.scan);
+  const spentMs = useNight(
+    ({ activeShift }) =>
+      activeShift?.visits.findLast(({ scanIds }) => scanIds.includes(scan.id))?.durationMs,
+  );
+  const done = scan.kind === 'done';
+  const tone = done ? 'good' : 'accent';
+  const where = [
+    room.buildingName,
+    format.floor(room.floor),
+    t(`vocabulary.covering.${room.floorCovering}`),
+  ];
+
+  return (
+    <Stack gap="lg">
+      <Band tone={tone} role="region" aria-label={t('scans.card')} aria-live="polite">
+        <Row>
+          <Icon name={done ? 'circle-check' : 'door-open'} size={26} color={tones[tone].strong} />
+          <Stack grow>
+            <Text variant="heading" color={tones[tone].strong} tabular>
+              {t(`scans.saved.${scan.kind}`, { time: format.time(scan.at) })}
+            </Text>
+          </Stack>
+          {done && showsTime && spentMs != null && (
+            <Text variant="strong" color="good" tabular>
+              {format.duration(spentMs / MINUTE)}
+            </Text>
+          )}
+        </Row>
+        <DoorPlate number={room.roomNumber} size="large" />
+        <Stack gap="xs">
+          {room.name !== null && <Text variant="heading">{room.name}</Text>}
+          <Text>{where.join(' · ')}</Text>
+        </Stack>
+        {read.outcome === 'duplicate' && scan === read.scan && (
+          <Status filled tone="wait" icon="repeat" label={t('scans.duplicate')} />
+        )}
+        {!scan.inService && (
+          <Status filled tone="wait" icon="circle-pause" label={t('scans.notInService')} />
+        )}
+        {scan.stickerId === null && <Status icon="hand" label={t('scans.manual')} />}
+      </Band>
+      <RoomInstructions room={room} />
+    </Stack>
+  );
+}

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Columns, Screen, type Action } from '../../ui';
+import { useStartShift } from '../../widgets/use-start-shift';
+import { useAccountState, useNight, usePlaces } from '../shifts/queries';
+import { CantCleanButton } from './cant-clean-button';
+import { Choices } from './choices';
+import { NextRoom } from './next-room';
+import { NfcPrompt } from './nfc-prompt';
+import { RoomCard } from './room-card';
+import { RoomPicker, type PickReason } from './room-picker';
+import { FailureSign, Sign } from './signs';
+import { useScanner } from './use-scanner';
+
+export function ScanScreen(): ReactNode {
+  const { t } = useTranslation();
+  const places = usePlaces();
+  const onShift = useNight(({ activeShift }) => activeShift !== null);
+  const expired = useAccountState((account) => account.expired);
+  const startShift = useStartShift();
+  const { reader, attempt, pick } = useScanner();
+  const [picking, setPicking] = useState<PickReason | null>(null);
+  const frame = { narrow: true, back: '/home', title: t('scans.title') };
+
+  if (expired) {
+    const goHome = { label: t('shifts.home'), onPress: () => router.dismissTo('/home') };
+    return (
+      <Screen {...frame} mainAction={goHome}>
+        <Sign
+          tone="wait"
+          icon="key-round"
+          title={t('errors.session_expired')}
+          message={t('shifts.expiredHint')}
+        />
+      </Screen>
+    );
+  }
+  if (!onShift) {
+    return (
+      <Screen {...frame} mainAction={startShift}>
+        <Sign
+          tone="wait"
+          icon="clock"
+          title={t('errors.no_shift')}
+          message={t('scans.noShiftHint')}
+        />
+      </Screen>
+    );
+  }
+
+  const read = attempt?.outcome === 'failed' ? null : attempt;
+  const room = read ? places.room(read.scan.roomId) : undefined;
+  const ready = reader.status === 'ready';
+  const unavailable = reader.status === 'off' || reader.status === 'missing';
+
+  function mainAction(): Action | undefined {
+    if (unavailable)
+      return { label: t('scans.pick'), icon: 'hand', onPress: () => setPicking('noNfc') };
+    if (ready && !reader.listening)
+      return { label: t('scans.readSticker'), icon: 'nfc', onPress: reader.listen };
+  }
+
+  async function pickRoom(roomId: string): Promise<void> {
+    setPicking(null);
+    await pick(roomId);
+  }
+
+  return (
+    <Screen
+      {...frame}
+      subtitle={reader.listening ? t('scans.armed') : undefined}
+      footer={read && <Choices read={read.scan} />}
+      mainAction={mainAction()}
+    >
+      {attempt?.outcome === 'failed' && <FailureSign error={attempt.error} />}
+      {read && room && <RoomCard room={room} read={read} />}
+      {!attempt && ready && (
+        <Sign tone="accent" icon="nfc" title={t('scans.prompt')} message={t('scans.promptHint')} />
+      )}
+      {unavailable && <NfcPrompt reader={reader} />}
+      <NextRoom />
+      <Columns min={150} gap="sm">
+        <CantCleanButton />
+        <Button
+          large
+          label={t('scans.stickerMissing')}
+          onPress={() => setPicking('stickerMissing')}
+        />
+      </Columns>
+      {picking && (
+        <RoomPicker reason={picking} onPick={pickRoom} onClose={() => setPicking(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReadResult } from '@ronde/client';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useServices, useTagReader, type TagReader } from '../../runtime';
+import { useNight } from '../shifts/queries';
+
+export type Attempt = ReadResult | { outcome: 'failed'; error: unknown };
+
+interface Scanner {
+  reader: TagReader;
+  /** The latest try on this screen, or else the read of the room that the person is in. */
+  attempt: Attempt | null;
+  /** A manual scan. Says whether it was saved. */
+  pick: (roomId: string) => Promise<boolean>;
+}
+
+export function useScanner(): Scanner {
+  const { t } = useTranslation();
+  const { night } = useAccount();
+  const { haptics, nfc } = useServices();
+  const shift = useNight(({ activeShift }) => activeShift);
+  const [latest, setLatest] = useState<{ attempt: Attempt; shiftId?: string }>();
+  const tries = useRef(0);
+
+  async function tell(scan: () => ReadResult | Promise<ReadResult>): Promise<boolean> {
+    const turn = ++tries.current;
+    let attempt: Attempt;
+    try {
+      attempt = await scan();
+    } catch (error) {
+      attempt = { outcome: 'failed', error };
+    }
+    haptics.buzz(attempt.outcome);
+    // An unknown tag waits on the server, and must not take the screen from a later read.
+    if (turn === tries.current) setLatest({ attempt, shiftId: shift?.id });
+    return attempt.outcome === 'saved';
+  }
+
+  const reader = useTagReader({
+    // Off shift, an iPhone's sheet would only cover "Start shift first."
+    enabled: shift !== null || nfc.staysArmed,
+    prompt: t('scans.prompt'),
+    onTag: (tagUid) => tell(() => night.read(tagUid)),
+  });
+
+  const inRoom = shift?.lastScan?.kind === 'arrive';
+  const lastRead = inRoom ? shift.scans.findLast(({ followUpOf }) => !followUpOf) : undefined;
+  const standing: Attempt | null = lastRead ? { outcome: 'saved', scan: lastRead } : null;
+  return {
+    reader,
+    attempt: latest && latest.shiftId === shift?.id ? latest.attempt : standing,
+    pick: (roomId) => tell(() => ({ outcome: 'saved', scan: night.pick(roomId) })),
+  };
+}

@@ -1,0 +1,58 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useMe } from '../../runtime';
+import { Button, Screen, type Action } from '../../ui';
+import { useStartShift } from '../../widgets/use-start-shift';
+import { BreakSheet } from './break-sheet';
+import { useNight, useRecord } from './queries';
+import { RouteSummary } from './route-summary';
+import { ShiftNotices } from './shift-notices';
+import { ShiftState } from './shift-state';
+import { Whereabouts } from './whereabouts';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useMe();
+  const { night, refresh } = useAccount();
+  const onShift = useNight(({ activeShift }) => activeShift !== null);
+  const onBreak = useNight(({ currentBreak }) => currentBreak !== null);
+  const record = useRecord();
+  const startShift = useStartShift();
+  const [choosingBreak, setChoosingBreak] = useState(false);
+  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+
+  const scan: Action = {
+    label: t('scans.title'),
+    icon: 'nfc',
+    onPress: () => router.navigate('/scan'),
+  };
+  const takeBreak: Action = {
+    label: t('shifts.break'),
+    icon: 'coffee',
+    onPress: () => setChoosingBreak(true),
+  };
+  const backToWork: Action = {
+    label: t('shifts.backToWork'),
+    icon: 'play',
+    onPress: () => record(night.endBreak),
+  };
+  const atWork = onBreak ? { main: backToWork, other: scan } : { main: scan, other: takeBreak };
+  const { main, other } = onShift ? atWork : { main: startShift, other: scan };
+
+  return (
+    <Screen
+      narrow
+      title={t('shifts.home')}
+      subtitle={`${user.displayName} · ${user.employeeCode}`}
+      mainAction={main}
+      footer={<Button large {...other} />}
+    >
+      <ShiftNotices />
+      <ShiftState />
+      <Whereabouts />
+      <RouteSummary />
+      {choosingBreak && <BreakSheet onClose={() => setChoosingBreak(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+export const outbox = {
+  title: 'Not sent yet',
+  offline: 'Offline – {{pending}} pending',
+  online: 'Online – {{pending}} pending',
+  refusedCount_one: '{{count}} action was refused',
+  refusedCount_other: '{{count}} actions were refused',
+  seeWhy: 'See why',
+  pending: 'Pending',
+  pendingHint: 'These are safe on this phone, and go by themselves when there is signal.',
+  sendNow: 'Send now',
+  refused: 'Refused',
+  refusedHint: 'The server did not accept these. Your supervisor can see them too.',
+  empty: 'Everything has been sent',
+  emptyHint: 'What you do without signal waits here until it can go.',
+  shiftEvent: {
+    start: 'Start of shift',
+    end: 'End of shift',
+    break_start: 'Start of break',
+    break_end: 'End of break',
+  },
+  ticket: 'Ticket',
+};

@@ -1,0 +1,52 @@
+import { SECOND } from '@ronde/rules';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountState, useOutbox } from '../features/shifts/queries';
+import { Banner, Touchable } from '../ui';
+
+const GOOD_NEWS_LASTS = 6 * SECOND;
+
+const openUnsent = (): void => router.navigate('/unsent');
+
+/** What the server doesn't have yet, and what it refused. */
+export function OfflineBanner(): ReactNode {
+  const { t } = useTranslation();
+  const online = useAccountState((account) => account.online);
+  const stalled = useOutbox((outbox) => outbox.stalled);
+  const pending = useOutbox((outbox) => outbox.pending.length);
+  const refused = useOutbox((outbox) => outbox.refused.length);
+  const listIsOpen = usePathname() === '/unsent';
+  const offline = !online || stalled;
+
+  // A backlog is counted down to 0 in plain view, so that nobody wonders where it went.
+  const [backlog, setBacklog] = useState(false);
+  if (offline && pending > 0 && !backlog) setBacklog(true);
+  const cleared = backlog && !offline && pending === 0;
+  useEffect(() => {
+    if (!cleared) return;
+    const timer = setTimeout(() => setBacklog(false), GOOD_NEWS_LASTS);
+    return () => clearTimeout(timer);
+  }, [cleared]);
+
+  return (
+    <>
+      {offline && (
+        <Touchable onPress={openUnsent}>
+          <Banner flush tone="wait" icon="cloud-off" title={t('outbox.offline', { pending })} />
+        </Touchable>
+      )}
+      {!offline && backlog && (
+        <Banner flush tone="good" icon="cloud-upload" title={t('outbox.online', { pending })} />
+      )}
+      {refused > 0 && !listIsOpen && (
+        <Banner
+          flush
+          tone="wait"
+          title={t('outbox.refusedCount', { count: refused })}
+          action={{ label: t('outbox.seeWhy'), onPress: openUnsent }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountState, useNight } from '../features/shifts/queries';
+import { useFormat } from '../i18n';
+import { useAccount } from '../runtime';
+import { EmptyState, Figure, Loading, ProgressBar, Row, space, Status } from '../ui';
+
+/** Today's "12 / 25", over all of the signed-in person's routes. */
+export function RouteProgress({ onPress }: { onPress?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { routes, progress } = useNight((night) => night);
+  const { visited, planned } = progress;
+  const finished = planned > 0 && visited === planned;
+  const assignments = routes.map(({ assignment }) => assignment);
+  return (
+    <Figure
+      label={assignments.map(({ routeName }) => routeName).join(' + ')}
+      value={format.fraction(visited, planned)}
+      fraction={t('myRoute.stopsVisited')}
+      onPress={onPress}
+    >
+      <ProgressBar
+        label={t('myRoute.progress')}
+        value={visited}
+        total={planned}
+        tone={finished ? 'good' : 'accent'}
+      />
+      <Row wrap gap="lg" style={{ marginTop: space.sm, rowGap: space.xs }}>
+        {finished && <Status tone="good" label={t('myRoute.finished')} />}
+        {assignments.flatMap(({ id, plannedStartAt, plannedEndAt, coveringFor }) => [
+          plannedStartAt !== null && (
+            <Status
+              key={id}
+              icon="clock"
+              label={`${format.time(plannedStartAt)} – ${format.time(plannedEndAt)}`}
+            />
+          ),
+          coveringFor !== null && (
+            <Status
+              key={`${id} cover`}
+              icon="arrow-left-right"
+              label={t('myRoute.coveringFor', { name: coveringFor })}
+            />
+          ),
+        ])}
+      </Row>
+    </Figure>
+  );
+}
+
+/** Tells "you have no route" from "the phone doesn't know yet". */
+export function NoRoute({ compact }: { compact?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { refresh } = useAccount();
+  const downloaded = useAccountState(({ snapshot }) => snapshot !== null);
+  const failed = useAccountState(({ refreshFailed }) => refreshFailed);
+  if (downloaded)
+    return (
+      <EmptyState
+        compact={compact}
+        icon="route"
+        title={t('myRoute.none')}
+        message={t('myRoute.noneHint')}
+      />
+    );
+  if (!failed) return <Loading />;
+  return (
+    <EmptyState
+      compact={compact}
+      tone="wait"
+      icon="cloud-off"
+      title={t('myRoute.notDownloaded')}
+      message={t('myRoute.notDownloadedHint')}
+      action={{ label: t('common.retry'), onPress: refresh }}
+    />
+  );
+}
