@@ -4,6 +4,7 @@ export { createContext } from './create-context';
 export { createServer, type Server } from './create-server';
 export type { DatabaseAddress } from './db/database';
 export { openDatabase } from './db/open';
+export { rebuildFigures } from './features/figures/service';
 export { foundOrganisation } from './features/invites/service';
 export type { Clock } from './ports/clock';
 export type { Mail, Mailer } from './ports/mailer';

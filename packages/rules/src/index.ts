@@ -11,6 +11,7 @@ export * from './night';
 export * from './night-outcome';
 export * from './night-stops';
 export * from './own-night';
+export * from './patterns';
 export * from './scanning';
 export * from './segments';
 export * from './shift-span';

@@ -18,6 +18,8 @@ export type StopState = (typeof STOP_STATES)[number];
 export interface StopOutcome extends StopWork {
   /** Its place in the night's list, from 1. */
   order: number;
+  /** Where it is in the assignment's copy, which also holds the stops that were removed. */
+  index: number;
   roomId: string;
   buildingId: string;
   expectedMinutes: number;
@@ -64,9 +66,11 @@ function stateOf({ stop, visit, deadline }: Slot): StopState {
 
 function stopsOf({ slots }: Sheet, now: number): StopOutcome[] {
   return slots
-    .filter(({ stop, visit }) => visit !== null || stop.plan !== 'removed')
-    .map((slot, index) => ({
-      order: index + 1,
+    .map((slot, index) => ({ slot, index }))
+    .filter(({ slot }) => slot.visit !== null || slot.stop.plan !== 'removed')
+    .map(({ slot, index }, position) => ({
+      order: position + 1,
+      index,
       roomId: slot.stop.roomId,
       buildingId: slot.stop.buildingId,
       expectedMinutes: slot.stop.expectedMinutes,

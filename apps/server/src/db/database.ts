@@ -9,8 +9,8 @@ type TableWithId = {
 
 export interface Transaction {
   db: Db;
-  /** Makes other transactions that lock this row wait, so that check-then-write is safe. */
-  lock: (table: TableWithId, id: string) => Promise<void>;
+  /** Makes other transactions that lock these rows wait, so that check-then-write is safe. */
+  lock: (table: TableWithId, ...ids: string[]) => Promise<void>;
   /** Once committed, tells the topic's listeners on every server to look at their rows again. */
   signal: (topic: string) => void;
 }

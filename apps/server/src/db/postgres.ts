@@ -47,6 +47,18 @@ export async function readPostgres<T>(url: string, work: (db: Db) => Promise<T>)
   }
 }
 
+/** Locks in the order of the ids, which avoids most deadlocks, and asks for each row only once. */
+function rowLocker(db: Db): Transaction['lock'] {
+  const held = new Set<string>();
+  return async (table, ...ids) => {
+    const wanted = ids.filter((id) => !held.has(`${table} ${id}`));
+    if (wanted.length === 0) return;
+    const rows = sql`select from ${sql.table(table)} where id = any(${wanted}) order by id`;
+    await sql`${rows} for no key update`.execute(db);
+    for (const id of wanted) held.add(`${table} ${id}`);
+  };
+}
+
 export async function openPostgres(
   url: string,
   onError: (error: unknown) => void,
@@ -71,11 +83,7 @@ export async function openPostgres(
         const result = await work({
           db,
           signal: (topic) => topics.add(topic),
-          async lock(table, id) {
-            await sql`select from ${sql.table(table)} where id = ${id} for no key update`.execute(
-              db,
-            );
-          },
+          lock: rowLocker(db),
         });
         if (topics.size > 0) {
           await sql`select pg_notify(${SIGNAL_CHANNEL}, unnest(${[...topics]}::text[]))`.execute(

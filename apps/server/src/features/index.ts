@@ -1,5 +1,6 @@
 import type { Handler } from '../http/handlers';
 import type { JobHandler } from '../jobs/job';
+import { assignmentHandlers } from './assignments/handlers';
 import { deliveryJobs } from './deliveries/jobs';
 import { healthHandlers } from './health/handlers';
 import { inviteHandlers } from './invites/handlers';
@@ -7,18 +8,33 @@ import { notificationHandlers } from './notifications/handlers';
 import { notificationJobs } from './notifications/jobs';
 import { organisationHandlers } from './organisations/handlers';
 import { placeHandlers } from './places/handlers';
+import { replacementHandlers } from './replacements/handlers';
+import { routeHandlers } from './routes/handlers';
+import { scanHandlers } from './scans/handlers';
+import { scheduleHandlers } from './schedule/handlers';
+import { scheduleJobs } from './schedule/jobs';
 import { sessionHandlers } from './sessions/handlers';
+import { shiftHandlers } from './shifts/handlers';
+import { shiftJobs } from './shifts/jobs';
 import { snapshotHandlers } from './snapshot/handlers';
+import { uploadHandlers } from './uploads/handlers';
 import { userHandlers } from './users/handlers';
 
 export const handlers: Handler[] = [
+  ...assignmentHandlers,
   ...healthHandlers,
   ...inviteHandlers,
   ...notificationHandlers,
   ...organisationHandlers,
   ...placeHandlers,
+  ...replacementHandlers,
+  ...routeHandlers,
+  ...scanHandlers,
+  ...scheduleHandlers,
   ...sessionHandlers,
+  ...shiftHandlers,
   ...snapshotHandlers,
+  ...uploadHandlers,
   ...userHandlers,
 ];
 
@@ -26,4 +42,6 @@ export const jobHandlers: JobHandler[] = [
   // A kind with no handler here stays due, which /health reports.
   ...deliveryJobs,
   ...notificationJobs,
+  ...scheduleJobs,
+  ...shiftJobs,
 ];

@@ -19,6 +19,10 @@ export const assignmentProblems = defineProblems({
     field: 'userId',
   },
   night_over: { status: 409, message: 'This night is over, and past nights don’t change.' },
+  night_replaced: {
+    status: 409,
+    message: 'A substitute has this night. Undo the replacement, or record another.',
+  },
   night_started: { status: 409, message: 'This night has begun. Record a replacement instead.' },
 });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
 import { text } from '../core/fields';
+import { snapshotWork } from './own-work';
 import { building, room, sticker } from './places';
 import { me } from './sessions';
 
@@ -12,6 +13,7 @@ const places = z.object({
 export type Places = z.output<typeof places>;
 
 const snapshot = me.extend({
+  work: snapshotWork,
   placesVersion: z.string(),
   /** Null when the phone already holds this version: places are large and seldom change. */
   places: places.nullable(),

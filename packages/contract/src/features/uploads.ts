@@ -1,3 +1,4 @@
+import { DAY } from '@ronde/rules';
 import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
 import { id, instant } from '../core/fields';
@@ -5,6 +6,7 @@ import { listOf, pageQuery } from '../core/list';
 import { defineProblems } from '../core/problem';
 
 export const MAX_UPLOAD_ITEMS = 500;
+const MAX_CLOCK_ERROR = 200 * 365 * DAY;
 
 export const uploadProblems = defineProblems({
   id_reused: { status: 409, message: 'Something else was already saved under this id.' },
@@ -15,7 +17,7 @@ export const uploadProblems = defineProblems({
 export const queuedItem = z.object({
   id,
   /** Server time minus phone time when the item was made. */
-  clockOffsetMs: z.number().nullish(),
+  clockOffsetMs: z.number().min(-MAX_CLOCK_ERROR).max(MAX_CLOCK_ERROR).nullish(),
 });
 
 const upload = z.object({ sentAt: instant, items: z.array(z.unknown()).max(MAX_UPLOAD_ITEMS) });

@@ -58,6 +58,7 @@ export const problems: Record<ProblemCode, string> = {
   person_inactive: 'Le compte de cette personne est désactivé.',
   already_assigned: 'Cette personne a déjà cette route à cette date.',
   night_over: 'Cette nuit est terminée, et les nuits passées ne changent plus.',
+  night_replaced: 'Cette nuit fait l’objet d’un remplacement. Annulez-le ou inscrivez-en un autre.',
   night_started: 'Cette nuit est commencée. Inscrivez plutôt un remplacement.',
   no_weekdays: 'Choisissez au moins un jour.',
   pattern_reversed: 'La récurrence se termine avant de commencer.',

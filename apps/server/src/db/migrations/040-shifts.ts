@@ -18,6 +18,7 @@ export const shifts: Migration = async ({ table, index, text }) => {
     .addColumn('lastRoomId', text)
     .addColumn('lastScanAt', 'bigint')
     .addColumn('lastScanKind', text)
+    .addColumn('lastSyncAt', 'bigint', required)
     .addColumn('factCount', 'integer', required)
     .addColumn('breaks', 'json', required)
     .addColumn('flags', 'json', required)

@@ -1,5 +1,5 @@
 // What phones upload. These rows are only ever added.
-import type { ScanKind, ShiftEventKind, SkipReason } from '@ronde/rules';
+import type { BREAK_MINUTES, ScanKind, ShiftEventKind, SkipReason } from '@ronde/rules';
 
 /** What is kept of every item of a queued call. */
 export interface QueuedRow {
@@ -17,7 +17,7 @@ export interface QueuedRow {
 export interface ShiftEventRow extends QueuedRow {
   shiftId: string;
   kind: ShiftEventKind;
-  minutes: number | null;
+  minutes: (typeof BREAK_MINUTES)[number] | null;
 }
 
 /** The code, building, floor and `inService` are kept as they were, so later edits change no night. */

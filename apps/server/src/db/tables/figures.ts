@@ -29,6 +29,8 @@ export interface ShiftSummary {
   lastRoomId: string | null;
   lastScanAt: number | null;
   lastScanKind: ScanKind | null;
+  /** When an event or a scan of it last reached the server, or 0 if none has. */
+  lastSyncAt: number;
   /** Its events and scans. It grows whenever data arrives. */
   factCount: number;
 }

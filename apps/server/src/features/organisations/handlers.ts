@@ -1,6 +1,7 @@
 import { organisationEndpoints } from '@ronde/contract';
 import { RULE_TYPES } from '@ronde/rules';
 import { implement } from '../../http/handlers';
+import { reviseOpenNights } from '../assignments/service';
 import { setAlertRule, toAlertRule, updateOrganisation } from './service';
 import { readSetup } from './setup-queries';
 
@@ -16,5 +17,9 @@ export const organisationHandlers = implement(organisationEndpoints, {
   }),
 
   setAlertRule: (ctx, { caller, params, body }) =>
-    ctx.write((tx) => setAlertRule(tx, caller.orgId, { ...params, ...body })),
+    ctx.write(async (tx) => {
+      const rule = await setAlertRule(tx, caller.orgId, { ...params, ...body });
+      if (rule.type === 'missed_stop') await reviseOpenNights(tx, caller.orgId);
+      return rule;
+    }),
 });

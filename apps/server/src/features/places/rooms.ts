@@ -6,7 +6,9 @@ import { mapPage } from '../../db/page';
 import type { RoomRow, TextKeys } from '../../db/tables/places';
 import { newId } from '../../ids';
 import { found, Problem } from '../../problem';
+import { followRoomChanges } from '../routes/service';
 import { beginPlacesChange } from './changes';
+import { archiveDeletedRooms } from './history-queries';
 import {
   deleteStickers,
   findLiveBuilding,
@@ -67,7 +69,9 @@ export async function updateRoom(
   changes: Partial<RoomInput>,
 ): Promise<RoomDetail> {
   await beginPlacesChange(tx, orgId);
-  return store(tx, { ...found(await findLiveRoom(tx.db, { orgId, id })), ...changes });
+  const room = await store(tx, { ...found(await findLiveRoom(tx.db, { orgId, id })), ...changes });
+  await followRoomChanges(tx, orgId, [id]);
+  return room;
 }
 
 /** From now on the room is out of service, and its tags are free to be registered elsewhere. */
@@ -76,7 +80,8 @@ export async function deleteRoom(tx: Tx, orgId: string, id: string): Promise<Rem
   const room = found(await findLiveRoom(tx.db, { orgId, id }));
   await saveRoom(tx.db, completed({ ...room, rolloutStatus: 'paused', deletedAt: tx.now }, tx.now));
   await deleteStickers(tx.db, { orgId, roomId: id }, tx.now);
-  return { id, archived: room.archived };
+  await followRoomChanges(tx, orgId, [id]);
+  return { id, archived: (await archiveDeletedRooms(tx.db, orgId, [id])) > 0 };
 }
 
 export async function getRoom(db: Db, orgId: string, id: string): Promise<RoomDetail> {

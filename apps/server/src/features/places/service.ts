@@ -1,1 +1,2 @@
+export { archiveDeletedRooms } from './history-queries';
 export { findRoomLabels, readPlaces } from './queries';

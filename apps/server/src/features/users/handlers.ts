@@ -2,6 +2,7 @@ import { userEndpoints } from '@ronde/contract';
 import { mapPage } from '../../db/page';
 import { implement } from '../../http/handlers';
 import { deleteDevicesOf } from '../notifications/service';
+import { freeComingNights } from '../schedule/service';
 import { accessTopic, endSessions } from '../sessions/service';
 import { findUser, pageOfUsers } from './queries';
 import { toUser, updateUser } from './service';
@@ -25,6 +26,7 @@ export const userHandlers = implement(userEndpoints, {
       // A deactivated person's sessions stay, to tell them why; they must not come back to life.
       if (user.active && !before?.active) await endSessions(tx, { userId: id });
       if (!user.active) await deleteDevicesOf(tx.db, id);
+      if (!user.active) await freeComingNights(tx, orgId, { userId: id });
       tx.signal(accessTopic(id));
       return toUser(user);
     }),

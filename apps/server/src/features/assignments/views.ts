@@ -1,0 +1,49 @@
+import { toInstant, type Assignment, type AssignmentStop, type RoomLabel } from '@ronde/contract';
+import { MINUTE, nightState, progressOf, unique, type StopOutcome } from '@ronde/rules';
+import type { Db } from '../../db/database';
+import type { OrganisationRow } from '../../db/tables/accounts';
+import { found } from '../../problem';
+import { readOutcomes } from '../figures/service';
+import { findRoomLabels } from '../places/service';
+import { findNightNames, type NightKey } from './queries';
+
+function toStop(stop: StopOutcome, room: RoomLabel, showsTime: boolean): AssignmentStop {
+  const { visit, skip } = stop;
+  return {
+    ...stop,
+    room,
+    deadline: toInstant(stop.deadline),
+    visit: visit && {
+      ...visit,
+      startAt: toInstant(visit.startAt),
+      minutes: showsTime && visit.durationMs !== null ? visit.durationMs / MINUTE : null,
+    },
+    skip: skip && { reason: skip.reason, note: skip.note ?? null, at: toInstant(skip.at) },
+  };
+}
+
+export async function viewAssignments(
+  db: Db,
+  organisation: OrganisationRow,
+  nights: NightKey[],
+  now: number,
+): Promise<Assignment[]> {
+  const outcomes = await readOutcomes(db, organisation.id, nights, now);
+  const names = await findNightNames(
+    db,
+    nights.map(({ id }) => id),
+  );
+  const roomIds = unique(outcomes.flatMap(({ stops }) => stops.map(({ roomId }) => roomId)));
+  const rooms = await findRoomLabels(db, organisation.id, roomIds);
+  const showsTime = organisation.settings.enabledModules.includes('time');
+
+  return outcomes.map(({ assignment, stops }) => ({
+    ...assignment,
+    ...found(names.get(assignment.id)),
+    plannedStartAt: toInstant(assignment.plannedStartAt),
+    plannedEndAt: toInstant(assignment.plannedEndAt),
+    state: nightState(assignment, now),
+    progress: progressOf(stops),
+    stops: stops.map((stop) => toStop(stop, found(rooms.get(stop.roomId)), showsTime)),
+  }));
+}

@@ -1,0 +1,89 @@
+import {
+  groupBy,
+  judgeNights,
+  timelineOf,
+  type Holders,
+  type NightOutcome,
+  type Timeline,
+} from '@ronde/rules';
+import type { Db } from '../../db/database';
+import type { ShiftRow } from '../../db/tables/figures';
+import type { AssignmentRow } from '../../db/tables/planning';
+import { findCrew, scopeOf, withHolders, type Crew } from './crews';
+import {
+  findAssignments,
+  findEvents,
+  findScans,
+  findShifts,
+  findSkips,
+  type Scope,
+  type StoredEvent,
+  type StoredScan,
+  type StoredSkip,
+} from './queries';
+
+/** A shift with its facts, in no particular order, and all that follows from them. */
+export interface ShiftTimeline extends ShiftRow, Timeline {
+  events: StoredEvent[];
+  scans: StoredScan[];
+  skips: StoredSkip[];
+}
+
+export type AssignmentOutcome = NightOutcome<AssignmentRow & Holders>;
+
+export interface CrewWork {
+  shifts: ShiftTimeline[];
+  outcomes: AssignmentOutcome[];
+}
+
+/** In the order of `shifts`, by three queries however many there are. */
+export async function readTimelines(db: Db, shifts: ShiftRow[]): Promise<ShiftTimeline[]> {
+  if (shifts.length === 0) return [];
+  const ids = shifts.map(({ id }) => id);
+  const events = groupBy(await findEvents(db, ids), ({ shiftId }) => shiftId);
+  const scans = groupBy(await findScans(db, ids), ({ shiftId }) => shiftId);
+  const skips = groupBy(await findSkips(db, ids), ({ shiftId }) => shiftId);
+  return shifts.map((row) => {
+    const shift = {
+      ...row,
+      events: events.get(row.id) ?? [],
+      scans: scans.get(row.id) ?? [],
+      skips: skips.get(row.id) ?? [],
+    };
+    return Object.assign(shift, timelineOf(shift));
+  });
+}
+
+export async function judgeCrew(
+  db: Db,
+  crew: Crew,
+  shiftRows: ShiftRow[],
+  now: number,
+): Promise<CrewWork> {
+  const shifts = await readTimelines(db, shiftRows);
+  const assignments = withHolders(await findAssignments(db, crew.orgId, crew), crew.replacements);
+  return { shifts, outcomes: judgeNights(assignments, shifts, now) };
+}
+
+/** The shifts and assignments of these people on these dates, and of all who share one with them. */
+export async function readCrewWork(
+  db: Db,
+  orgId: string,
+  scope: Scope,
+  now: number,
+): Promise<CrewWork> {
+  const crew = await findCrew(db, orgId, scope);
+  return judgeCrew(db, crew, await findShifts(db, orgId, crew), now);
+}
+
+/** These assignments stop by stop, in their order, by six queries however many there are. */
+export async function readOutcomes(
+  db: Db,
+  orgId: string,
+  assignments: readonly Pick<AssignmentRow, 'id' | 'userId' | 'date'>[],
+  now: number,
+): Promise<AssignmentOutcome[]> {
+  const { outcomes } = await readCrewWork(db, orgId, scopeOf(assignments), now);
+  const byId = new Map(outcomes.map((outcome) => [outcome.assignment.id, outcome]));
+  return assignments.flatMap(({ id }) => byId.get(id) ?? []);
+}

@@ -1,0 +1,96 @@
+import { countsFrom, groupBy, sharesOf, sumBy } from '@ronde/rules';
+import { isEqual } from 'es-toolkit';
+import type { Tx } from '../../context';
+import type {
+  ComplianceRow,
+  PlacedShift,
+  ShiftRow,
+  ShiftSummary,
+  ShiftTimeRow,
+} from '../../db/tables/figures';
+import type { Crew } from './crews';
+import { findShifts } from './queries';
+import { judgeCrew, type AssignmentOutcome, type ShiftTimeline } from './reading';
+import { replaceCompliance, replaceShiftTimes, saveShifts, setAttendance } from './summary-queries';
+
+export function blankSummary({ startAt }: Pick<PlacedShift, 'startAt'>): ShiftSummary {
+  return {
+    inRoomMs: 0,
+    betweenRoomsMs: 0,
+    breakMs: 0,
+    unaccountedMs: 0,
+    breaks: [],
+    flags: [],
+    lastFactAt: startAt,
+    lastRoomId: null,
+    lastScanAt: null,
+    lastScanKind: null,
+    lastSyncAt: 0,
+    factCount: 0,
+  };
+}
+
+function shiftRowOf(shift: ShiftTimeline): ShiftRow {
+  const { events, scans, skips, segments, visits, activityMs, lastScan, ...row } = shift;
+  return {
+    ...row,
+    inRoomMs: activityMs.in_room,
+    betweenRoomsMs: activityMs.between_rooms,
+    breakMs: activityMs.break,
+    unaccountedMs: activityMs.unaccounted,
+    lastRoomId: lastScan?.roomId ?? null,
+    lastScanAt: lastScan?.at ?? null,
+    lastScanKind: lastScan?.kind ?? null,
+    lastSyncAt: [...events, ...scans].reduce((last, fact) => Math.max(last, fact.syncedAt), 0),
+    factCount: events.length + scans.length,
+  };
+}
+
+function timeRowsOf({
+  id: shiftId,
+  orgId,
+  workDate,
+  userId,
+  scans,
+  segments,
+}: ShiftTimeline): ShiftTimeRow[] {
+  const segmentsByScan = groupBy(segments, ({ scanId }) => scanId);
+  const timed = scans.filter(({ id }) => segmentsByScan.has(id));
+  const floors = groupBy(timed, ({ buildingId, floor }) => `${buildingId} ${floor}`);
+  return [...floors.values()].map((arrives) => {
+    const [{ buildingId, floor }] = arrives;
+    const spent = arrives.flatMap(({ id }) => segmentsByScan.get(id) ?? []);
+    const inRoomMs = sumBy(spent, ({ startAt, endAt }) => endAt - startAt);
+    return { shiftId, buildingId, floor, orgId, workDate, userId, inRoomMs };
+  });
+}
+
+function complianceRowsOf(outcome: AssignmentOutcome): ComplianceRow[] {
+  const { assignment, started, onShift } = outcome;
+  return sharesOf(outcome).map((share) => ({
+    ...share,
+    assignmentId: assignment.id,
+    orgId: assignment.orgId,
+    workDate: assignment.date,
+    routeId: assignment.routeId,
+    countsFrom: countsFrom({ ...assignment, started, onShift }),
+  }));
+}
+
+/** Rewrites a locked crew's summaries from its facts. Nothing is ever added to a running total. */
+export async function summarise({ db, now }: Tx, crew: Crew): Promise<void> {
+  const before = await findShifts(db, crew.orgId, crew);
+  const { shifts, outcomes } = await judgeCrew(db, crew, before, now);
+
+  const changed = shifts.map(shiftRowOf).filter((row, index) => !isEqual(row, before[index]));
+  const shiftIds = shifts.map(({ id }) => id);
+  const assignmentIds = outcomes.map(({ assignment }) => assignment.id);
+  await saveShifts(db, changed);
+  await replaceShiftTimes(db, shiftIds, shifts.flatMap(timeRowsOf));
+  await replaceCompliance(db, assignmentIds, outcomes.flatMap(complianceRowsOf));
+
+  for (const { assignment, started, onShift } of outcomes) {
+    if (assignment.started === started && assignment.onShift === onShift) continue;
+    await setAttendance(db, assignment.id, { started, onShift });
+  }
+}

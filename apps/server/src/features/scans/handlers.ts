@@ -1,0 +1,21 @@
+import { scanEndpoints } from '@ronde/contract';
+import { mapPage } from '../../db/page';
+import { implement } from '../../http/handlers';
+import { visibleUserId } from '../shifts/service';
+import { receiveUpload } from '../uploads/service';
+import { pageOfScans } from './queries';
+import { scanQueue, skipQueue } from './queues';
+import { toScan } from './service';
+
+export const scanHandlers = implement(scanEndpoints, {
+  uploadScans: (ctx, { caller, body }) =>
+    ctx.write((tx) => receiveUpload(tx, caller, body, scanQueue)),
+
+  uploadSkips: (ctx, { caller, body }) =>
+    ctx.write((tx) => receiveUpload(tx, caller, body, skipQueue)),
+
+  async listScans({ db }, { caller, query }) {
+    const userId = visibleUserId(caller, query.userId);
+    return mapPage(await pageOfScans(db, caller.orgId, { ...query, userId }), toScan);
+  },
+});

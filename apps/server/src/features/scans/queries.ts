@@ -1,0 +1,92 @@
+import type { Page, WorkQuery } from '@ronde/contract';
+import { DAY } from '@ronde/rules';
+import { writeAll } from '../../db/bulk';
+import type { Db } from '../../db/database';
+import { readPage } from '../../db/page';
+import type { ScanRow, SkipRow } from '../../db/tables/facts';
+import type { RoomRow } from '../../db/tables/places';
+
+const ROOM = ['id', 'orgId', 'buildingId', 'floor', 'statusHistory', 'deletedAt'] as const;
+export type ScannedRoom = Pick<RoomRow, (typeof ROOM)[number]>;
+
+export function findScansById(db: Db, ids: string[]): Promise<ScanRow[]> {
+  return db.selectFrom('scans').selectAll().where('id', 'in', ids).execute();
+}
+
+export function findSkipsById(db: Db, ids: string[]): Promise<SkipRow[]> {
+  return db.selectFrom('skips').selectAll().where('id', 'in', ids).execute();
+}
+
+// These two include what was deleted. They test the organisation afterwards, since SQLite would
+// otherwise walk its index on that column rather than look up the ids.
+export async function findRooms(
+  db: Db,
+  orgId: string,
+  named: { roomId: string }[],
+): Promise<Map<string, ScannedRoom>> {
+  const ids = named.map(({ roomId }) => roomId);
+  const rooms = await db.selectFrom('rooms').select(ROOM).where('id', 'in', ids).execute();
+  return new Map(rooms.filter((room) => room.orgId === orgId).map((room) => [room.id, room]));
+}
+
+export async function findStickerIds(
+  db: Db,
+  orgId: string,
+  named: { stickerId: string | null }[],
+): Promise<Set<string>> {
+  const ids = named.flatMap(({ stickerId }) => stickerId ?? []);
+  const stickers = await db
+    .selectFrom('stickers')
+    .select(['id', 'orgId'])
+    .where('id', 'in', ids)
+    .execute();
+  return new Set(stickers.filter((sticker) => sticker.orgId === orgId).map(({ id }) => id));
+}
+
+/** A person's scans between two instants, and every follow-up in their shifts of that day. */
+export function findNeighbours(
+  db: Db,
+  { orgId, userId }: { orgId: string; userId: string },
+  from: number,
+  until: number,
+): Promise<Pick<ScanRow, 'at' | 'stickerId' | 'followUpOf'>[]> {
+  const shifts = db
+    .selectFrom('shifts')
+    .select('id')
+    .where((eb) => eb.and({ orgId, userId }))
+    .where((eb) => eb.between('startAt', from - DAY, until));
+  return db
+    .selectFrom('scans')
+    .select(['at', 'stickerId', 'followUpOf'])
+    .where('shiftId', 'in', shifts)
+    .where((eb) => eb.between('at', from, until).or('followUpOf', 'is not', null))
+    .execute();
+}
+
+export function insertScans(db: Db, scans: ScanRow[]): Promise<void> {
+  return writeAll(scans, (part) => db.insertInto('scans').values(part));
+}
+
+export function insertSkips(db: Db, skips: SkipRow[]): Promise<void> {
+  return writeAll(skips, (part) => db.insertInto('skips').values(part));
+}
+
+export function pageOfScans(
+  db: Db,
+  orgId: string,
+  query: WorkQuery,
+): Promise<Page<ScanRow & { workDate: string }>> {
+  const scans = db
+    .selectFrom('shifts')
+    .innerJoin('scans', 'scans.shiftId', 'shifts.id')
+    .selectAll('scans')
+    .select('workDate')
+    .where((eb) => eb.and({ 'shifts.orgId': orgId, 'shifts.userId': query.userId }))
+    .where((eb) => eb.between('workDate', query.from, query.to));
+  return readPage(scans, query, {
+    by: [
+      ['at', 'number'],
+      ['scans.id', 'text'],
+    ],
+  });
+}
