@@ -15,7 +15,7 @@ export type AlertKind = 'sos' | RuleType;
 /** These ring. The others are about lateness, and never do. */
 export const SAFETY_KINDS: readonly AlertKind[] = ['sos', 'inactivity', 'no_contact'];
 
-export const REPEAT_EVERY = MINUTE;
+const REPEAT_EVERY = MINUTE;
 
 /** Unacknowledged for this long, an alert goes to the admins too. */
 export const ESCALATE_AFTER = 3 * MINUTE;
@@ -31,14 +31,24 @@ interface Colleague {
   joined: boolean;
 }
 
-/** Who hears first of a safety alert. A drill has nobody in trouble. */
-export function firstResponders<T extends Colleague>(
+/** Who should know of a safety alert that has gone unacknowledged for `waited` ms. */
+export function respondersAfter<T extends Colleague>(
+  waited: number,
   staff: readonly T[],
   roles: readonly Role[],
   inTroubleId: string | null,
 ): T[] {
   const others = staff.filter(({ id }) => id !== inTroubleId);
-  const named = others.filter(({ role }) => roles.includes(role));
-  if (named.some(({ joined }) => joined)) return named;
-  return others.filter(({ role }) => hasRole(role, 'supervisor'));
+  const nobodyNamed = !others.some(({ role, joined }) => joined && roles.includes(role));
+  return others.filter(
+    ({ role }) =>
+      roles.includes(role) ||
+      (nobodyNamed && hasRole(role, 'supervisor')) ||
+      (waited >= ESCALATE_AFTER && role === 'admin'),
+  );
+}
+
+/** Counted from the alert's arrival, so that one slow repeat delays neither the next nor escalation. */
+export function nextRepeatAt(receivedAt: number, now: number): number {
+  return now + REPEAT_EVERY - ((now - receivedAt) % REPEAT_EVERY);
 }

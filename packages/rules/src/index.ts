@@ -22,5 +22,6 @@ export * from './timeline';
 export * from './units';
 export * from './visits';
 export * from './vocabulary';
+export * from './watch';
 export * from './work-date';
 export * from './zone';

@@ -1,0 +1,128 @@
+// When the server, watching from afar, takes a silence or a delay to mean something.
+import type { ProtectionState } from './alerts';
+import { breakAt, breakTimeBefore, type Break } from './breaks';
+import { sumBy } from './collections';
+import type { NightOutcome, StopOutcome } from './night-outcome';
+import { AUTO_CLOSE_AFTER, type ShiftSpan } from './shift-span';
+import { MINUTE } from './units';
+
+const SILENT_AFTER = 5 * MINUTE;
+const NO_SIGNAL_MARGIN_MINUTES = 10;
+const OUTAGE_GRACE = 3 * MINUTE;
+
+interface Contact {
+  /** When the server last stored one of the shift's events or scans. */
+  lastSyncAt: number;
+  heartbeatAt: number | null;
+}
+
+/** Only the shift's own traffic counts: a browser left open elsewhere must not hide a dead phone. */
+export function lastContactAt({ lastSyncAt, heartbeatAt }: Contact): number {
+  return Math.max(lastSyncAt, heartbeatAt ?? 0);
+}
+
+type Stop = Pick<StopOutcome, 'roomId' | 'expectedMinutes' | 'state' | 'skip'>;
+
+/** The work expected where there is no signal: in the last room, and at the next stops in a row. */
+export function minutesOutOfSignal(
+  stops: readonly Stop[],
+  lastRoomId: string | null,
+  noSignalRoomIds: ReadonlySet<string>,
+): number {
+  const runFrom = (index: number): number => {
+    const ahead = stops.slice(index).filter(({ state, skip }) => state === 'pending' && !skip);
+    const backInSignal = ahead.findIndex(({ roomId }) => !noSignalRoomIds.has(roomId));
+    const run = backInSignal < 0 ? ahead : ahead.slice(0, backInSignal);
+    return sumBy(run, ({ expectedMinutes }) => expectedMinutes);
+  };
+  const here = stops
+    .filter(({ roomId, state }) => roomId === lastRoomId && state !== 'pending')
+    .pop();
+  if (!here) return runFrom(0);
+  // Someone who has passed a stop by may go back to it, or carry on from where they are.
+  const ahead = Math.max(runFrom(0), runFrom(stops.indexOf(here)));
+  return ahead + (noSignalRoomIds.has(here.roomId) ? here.expectedMinutes : 0);
+}
+
+/** How many minutes of silence so much work out of signal excuses. */
+export function excusedMinutes(noSignalMinutes: number): number {
+  return noSignalMinutes > 0 ? noSignalMinutes + NO_SIGNAL_MARGIN_MINUTES : 0;
+}
+
+interface Silence {
+  since: number;
+  thresholdMinutes: number;
+  noSignalMinutes: number;
+  breaks: readonly Break[];
+  /** When the server came back from its last outage. */
+  serverUpSince: number;
+}
+
+export function noContactDeadline(silence: Silence): number {
+  const { since, thresholdMinutes, noSignalMinutes, breaks, serverUpSince } = silence;
+  const breakLeft = breakTimeBefore(breaks, Infinity) - breakTimeBefore(breaks, since);
+  const limit = Math.max(thresholdMinutes, excusedMinutes(noSignalMinutes)) * MINUTE + breakLeft;
+  return Math.max(since + limit, serverUpSince + OUTAGE_GRACE);
+}
+
+/** A phone can find signal again beside someone unconscious, so contact alone proves nothing. */
+export function showsLifeSince(
+  shift: ShiftSpan & { movedAt: number | null; lastScanAt: number | null },
+  since: number,
+): boolean {
+  const { startAt, endAt, state, movedAt, lastScanAt } = shift;
+  const closedByNextShift = endAt !== null && endAt < startAt + AUTO_CLOSE_AFTER;
+  return state === 'ended' || closedByNextShift || Math.max(movedAt ?? 0, lastScanAt ?? 0) > since;
+}
+
+/** `night` is judged as of `caughtUpAt`: the last contact at which the phone had nothing pending. */
+export function brokenRouteRules(
+  { stops, expectedEndAt }: Pick<NightOutcome, 'stops' | 'expectedEndAt'>,
+  caughtUpAt: number,
+  overrunMinutes: number,
+): ('missed_stop' | 'route_overrun')[] {
+  const broken = {
+    missed_stop: stops.some(({ state, overdue }) => state === 'late' || overdue),
+    route_overrun:
+      stops.some(({ state }) => state === 'pending') &&
+      caughtUpAt > (expectedEndAt ?? Infinity) + overrunMinutes * MINUTE,
+  };
+  return (['missed_stop', 'route_overrun'] as const).filter((rule) => broken[rule]);
+}
+
+export function startsLate(plannedStartAt: number, thresholdMinutes: number, now: number): boolean {
+  return now > plannedStartAt + thresholdMinutes * MINUTE;
+}
+
+/** How someone on shift stands, worst first. */
+export const STANDINGS = [
+  'alert',
+  'silent',
+  'unknown',
+  'not_monitored',
+  'still',
+  'on_break',
+  'moving',
+] as const;
+export type Standing = (typeof STANDINGS)[number];
+
+interface Watched extends Contact {
+  motion: ProtectionState | null;
+  motionSince: number | null;
+  breaks: readonly Break[];
+  /** Of a safety alert that is not resolved. */
+  alertRaisedAt: number | null;
+}
+
+/** An old heartbeat says nothing of the present, so it reads as unknown and never as moving. */
+export function standingOf(shift: Watched, now: number): { standing: Standing; since: number } {
+  const { alertRaisedAt, heartbeatAt, motion, motionSince } = shift;
+  const contactAt = lastContactAt(shift);
+  const rest = breakAt(shift.breaks, now);
+  if (alertRaisedAt !== null) return { standing: 'alert', since: alertRaisedAt };
+  if (now - contactAt >= SILENT_AFTER) return { standing: 'silent', since: contactAt };
+  if (rest) return { standing: 'on_break', since: rest.startAt };
+  if (heartbeatAt === null || motion === null || now - heartbeatAt >= SILENT_AFTER)
+    return { standing: 'unknown', since: heartbeatAt ?? contactAt };
+  return { standing: motion, since: motionSince ?? heartbeatAt };
+}
