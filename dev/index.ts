@@ -1,6 +1,7 @@
 import { commonAdapters } from '@ronde/mobile/src/adapters';
 import { start } from '@ronde/mobile/src/start';
 import { DevFrame } from './phone/dev-frame';
+import { createLocalPush } from './phone/local-push';
 import { standIns } from './phone/stand-ins';
 
 const real = commonAdapters();
@@ -10,6 +11,7 @@ start(
     ...real,
     nfc: standIns.nfc,
     ...standIns.network.around(real),
+    push: createLocalPush(real.notifications, real.newId()),
   },
   DevFrame,
 );

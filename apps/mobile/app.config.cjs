@@ -23,6 +23,7 @@ module.exports = ({ projectRoot }) => {
       bundleIdentifier: appId,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
     android: {
       package: appId,
@@ -47,6 +48,14 @@ module.exports = ({ projectRoot }) => {
     },
     web: { output: 'single', favicon: file('assets/favicon.png') },
     plugins: [
+      [
+        'expo-notifications',
+        {
+          icon: file('assets/notification-icon.png'),
+          color: SIGN_BLUE,
+          sounds: [file('assets/alarm.wav')],
+        },
+      ],
       ['expo-router', { sitemap: false }],
       ['expo-secure-store', { faceIDPermission: false }],
       [

@@ -1,8 +1,12 @@
 import { commonAdapters } from './src/adapters';
 import { createNfc } from './src/adapters/nfc';
+import { createPushChannel } from './src/adapters/push-channel';
 import { start } from './src/start';
 
+const common = commonAdapters();
+
 start({
-  ...commonAdapters(),
+  ...common,
+  push: createPushChannel(common.notifications),
   nfc: createNfc(),
 });

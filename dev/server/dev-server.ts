@@ -13,6 +13,7 @@ import { pino } from 'pino';
 import { createDevClock, type DevClock } from './clock';
 import { addDevRoutes } from './dev-routes';
 import { openInbox, type Inbox } from './inbox';
+import { localPush } from './local-push';
 
 interface Options extends Partial<Pick<Settings, 'publicUrl' | 'appUrl' | 'webRoot'>> {
   host?: string;
@@ -57,7 +58,7 @@ export async function startDevServer(options: Options = {}): Promise<DevServer> 
     settings,
     mailer: createSmtpMailer(inbox.smtpUrl, 'Ronde <ronde@example.com>'),
     sms: inbox.sms,
-    push: null,
+    push: localPush,
     workerFile: join(import.meta.dirname, 'source-worker.mjs'),
   });
   addDevRoutes(server, clock, inbox);

@@ -1,11 +1,11 @@
-import type { Volume } from '@ronde/contract';
+import { ALARM_SOUND, type Volume } from '@ronde/contract';
 import { SECOND } from '@ronde/rules';
 import { UndeliverablePush, type PushChannel } from '@ronde/server';
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage } from 'expo-server-sdk';
 import type { Dispatcher } from 'undici';
 
 const PRESENTATION: Record<Volume, Partial<ExpoPushMessage>> = {
-  loud: { priority: 'high', sound: 'default', interruptionLevel: 'time-sensitive' },
+  loud: { priority: 'high', sound: ALARM_SOUND, interruptionLevel: 'time-sensitive' },
   normal: { priority: 'high', sound: 'default', interruptionLevel: 'active' },
   quiet: { priority: 'normal', interruptionLevel: 'passive' },
 };

@@ -76,7 +76,7 @@ test('an alert goes out visible, at high priority and on the alarm channel', asy
       body: 'Room 304',
       data: event,
       priority: 'high',
-      sound: 'default',
+      sound: 'alarm.wav',
       channelId: 'loud',
       interruptionLevel: 'time-sensitive',
     },

@@ -14,7 +14,7 @@ import { defaultServerUrl } from './server-url';
 import { storage } from './storage';
 
 /** What each entry point brings itself, since `dev/` has a stand-in for it. */
-type LeftToEntry = 'nfc';
+type LeftToEntry = 'nfc' | 'push';
 
 /** The real services that work wherever the app runs. */
 export function commonAdapters(): Omit<Services, LeftToEntry> {

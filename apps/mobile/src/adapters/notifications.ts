@@ -1,4 +1,4 @@
-import { eventSubject, VOLUMES, type Volume } from '@ronde/contract';
+import { ALARM_SOUND, eventSubject, VOLUMES, type Volume } from '@ronde/contract';
 import { SECOND } from '@ronde/rules';
 import * as Expo from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
@@ -11,6 +11,7 @@ import type {
 const CHANNELS: Record<Volume, Omit<Expo.NotificationChannelInput, 'name'>> = {
   loud: {
     importance: Expo.AndroidImportance.MAX,
+    sound: ALARM_SOUND,
     // At the alarm's volume, which people leave up at night.
     audioAttributes: { usage: Expo.AndroidAudioUsage.ALARM },
     bypassDnd: true,
@@ -21,10 +22,10 @@ const CHANNELS: Record<Volume, Omit<Expo.NotificationChannelInput, 'name'>> = {
   quiet: { importance: Expo.AndroidImportance.LOW, sound: null },
 };
 
-const INTERRUPTION: Record<Volume, Expo.InterruptionLevel> = {
-  loud: 'timeSensitive',
-  normal: 'active',
-  quiet: 'passive',
+const PRESENTATION: Record<Volume, Expo.NotificationContentInput> = {
+  loud: { sound: ALARM_SOUND, interruptionLevel: 'timeSensitive' },
+  normal: { sound: true, interruptionLevel: 'active' },
+  quiet: { sound: false, interruptionLevel: 'passive' },
 };
 
 function toPermission(status: Expo.NotificationPermissionsStatus): NotificationPermission {
@@ -38,13 +39,7 @@ async function post(
 ): Promise<void> {
   await Expo.scheduleNotificationAsync({
     identifier: id,
-    content: {
-      title,
-      body,
-      data: { ...subject },
-      sound: volume !== 'quiet',
-      interruptionLevel: INTERRUPTION[volume],
-    },
+    content: { title, body, data: { ...subject }, ...PRESENTATION[volume] },
     trigger,
   });
 }

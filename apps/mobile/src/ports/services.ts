@@ -7,6 +7,7 @@ import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Nfc } from './nfc';
 import type { Notifications } from './notifications';
+import type { PushChannel } from './push-channel';
 
 /** All that the app asks of the device. An entry point hands it to `start`. */
 export interface Services extends ClientServices {
@@ -18,4 +19,5 @@ export interface Services extends ClientServices {
   haptics: Haptics;
   nfc: Nfc;
   notifications: Notifications;
+  push: PushChannel;
 }

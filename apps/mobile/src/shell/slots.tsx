@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AutoCloseOffer } from '../features/shifts/auto-close-offer';
 import { OfflineBanner } from '../widgets/offline-banner';
+import { NotificationListener } from '../features/notifications/notification-listener';
 
 /** At the right of every screen's title. */
 export function TopBar(): ReactNode {
@@ -21,6 +22,7 @@ export function Overlays(): ReactNode {
   return (
     <>
       <AutoCloseOffer />
+      <NotificationListener />
     </>
   );
 }

@@ -25,6 +25,9 @@ export type EventSubject = z.output<typeof eventSubject>;
 export const VOLUMES = ['loud', 'normal', 'quiet'] as const;
 export type Volume = (typeof VOLUMES)[number];
 
+/** The file in the app that a loud notification plays. */
+export const ALARM_SOUND = 'alarm.wav';
+
 const userEvent = eventSubject.and(
   z.object({
     sentAt: instant,

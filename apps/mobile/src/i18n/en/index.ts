@@ -11,3 +11,4 @@ export { myRoute } from './my-route';
 export { outbox } from './outbox';
 export { scans } from './scans';
 export { shifts } from './shifts';
+export { notifications } from './notifications';
