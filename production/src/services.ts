@@ -3,16 +3,18 @@ import { pino } from 'pino';
 import { Agent } from 'undici';
 import { createExpoPush } from './expo-push';
 import { WEB_ROOT, WORKER_FILE } from './paths';
-import { databaseAddress, type Environment } from './settings';
+import { databaseAddress, twilioAccount, type Environment } from './settings';
+import { createTwilioSms } from './twilio-sms';
 
 export async function openServices(env: Environment): Promise<Services> {
   const log = pino();
   const publicUrl = (env.PUBLIC_URL ?? `http://localhost:${env.PORT}`).replace(/\/+$/, '');
+  const twilio = twilioAccount(env);
   return {
     db: await openDatabase(databaseAddress(env), log),
     clock: { now: Date.now },
     mailer: env.SMTP_URL ? createSmtpMailer(env.SMTP_URL, env.MAIL_FROM) : null,
-    sms: null,
+    sms: twilio && createTwilioSms(twilio),
     push: env.EXPO_ACCESS_TOKEN
       ? createExpoPush({ accessToken: env.EXPO_ACCESS_TOKEN, dispatcher: new Agent() })
       : null,

@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import type { DatabaseAddress } from '@ronde/server';
 import { z } from 'zod';
+import type { TwilioAccount } from './twilio-sms';
 
 const schema = z.object({
   HOST: z.string().default('0.0.0.0'),
@@ -15,6 +16,9 @@ const schema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().default('Ronde <ronde@localhost>'),
   EXPO_ACCESS_TOKEN: z.string().optional(),
+  TWILIO_ACCOUNT_SID: z.string().startsWith('AC').optional(),
+  TWILIO_AUTH_TOKEN: z.string().optional(),
+  TWILIO_FROM: z.string().optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
 });
 export type Environment = z.output<typeof schema>;
@@ -30,4 +34,12 @@ export function databaseAddress({ DATABASE_URL, DATA_DIR }: Environment): Databa
   return DATABASE_URL
     ? { postgresUrl: DATABASE_URL }
     : { sqliteFile: resolve(DATA_DIR, 'ronde.sqlite') };
+}
+
+/** Null when SMS is not set up. Half an account is an error, lest an alert silently go without. */
+export function twilioAccount(env: Environment): TwilioAccount | null {
+  const { TWILIO_ACCOUNT_SID: accountSid, TWILIO_AUTH_TOKEN: authToken, TWILIO_FROM: from } = env;
+  if (accountSid && authToken && from) return { accountSid, authToken, from };
+  if (!accountSid && !authToken && !from) return null;
+  throw new Error('TWILIO_ACCOUNT_SID, TWILIO_AUTH_TOKEN, TWILIO_FROM: Set all three, or none');
 }

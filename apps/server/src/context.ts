@@ -2,6 +2,7 @@ import type { Role } from '@ronde/rules';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database, Db, Transaction } from './db/database';
 import type { OrganisationRow, UserRow } from './db/tables/accounts';
+import type { Uptime } from './jobs/uptime';
 import type { Clock } from './ports/clock';
 import type { Mailer } from './ports/mailer';
 import type { PushChannel } from './ports/push-channel';
@@ -50,6 +51,7 @@ export interface Context extends Omit<Services, 'db'> {
   write<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
   listen: Database['listen'];
   tokens: SessionTokens;
+  uptime: Uptime;
   shutdown: Shutdown;
   tasks: Tasks;
 }

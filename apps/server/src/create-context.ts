@@ -1,5 +1,6 @@
 import type { Context, Services } from './context';
 import { loadSessionTokens } from './features/sessions/service';
+import { createUptime } from './jobs/uptime';
 import { createShutdown } from './shutdown';
 import { createTasks } from './tasks/pool';
 
@@ -13,5 +14,6 @@ export async function createContext(services: Services): Promise<Context> {
     tasks: createTasks(services.workerFile, db.address),
     tokens: await loadSessionTokens(services),
     shutdown: createShutdown(),
+    uptime: createUptime(clock),
   };
 }

@@ -3,6 +3,7 @@ import type { Context, Services } from './context';
 import { createContext } from './create-context';
 import { handlers, jobHandlers } from './features';
 import { authenticate } from './features/sessions/service';
+import { startPatrols } from './features/watch/jobs';
 import { serveApiDocs } from './http/api-docs';
 import { createHttp } from './http/create-http';
 import { mountHandlers } from './http/mount';
@@ -18,6 +19,7 @@ export interface Server {
 
 export async function createServer(services: Services): Promise<Server> {
   const ctx = await createContext(services);
+  await ctx.write(startPatrols);
   const jobs = createJobRunner(ctx, jobHandlers);
   const http = await createHttp(ctx);
   await serveApiDocs(http);

@@ -6,6 +6,7 @@ export type { DatabaseAddress } from './db/database';
 export { openDatabase } from './db/open';
 export { rebuildFigures } from './features/figures/service';
 export { foundOrganisation } from './features/invites/service';
+export { PermanentFailure } from './jobs/job';
 export type { Clock } from './ports/clock';
 export type { Mail, Mailer } from './ports/mailer';
 export { UndeliverablePush, type Push, type PushChannel } from './ports/push-channel';

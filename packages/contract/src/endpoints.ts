@@ -1,5 +1,6 @@
 import { alertEndpoints } from './features/alerts';
 import { assignmentEndpoints } from './features/assignments';
+import { dashboardEndpoints } from './features/dashboard';
 import { healthEndpoints } from './features/health';
 import { heartbeatEndpoints } from './features/heartbeats';
 import { inviteEndpoints } from './features/invites';
@@ -19,6 +20,7 @@ import { userEndpoints } from './features/users';
 export const endpoints = {
   ...alertEndpoints,
   ...assignmentEndpoints,
+  ...dashboardEndpoints,
   ...healthEndpoints,
   ...heartbeatEndpoints,
   ...inviteEndpoints,

@@ -6,6 +6,7 @@ export * from './core/problem';
 export * from './endpoints';
 export * from './features/alerts';
 export * from './features/assignments';
+export * from './features/dashboard';
 export * from './features/health';
 export * from './features/heartbeats';
 export * from './features/invites';

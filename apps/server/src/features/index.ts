@@ -1,5 +1,8 @@
 import type { Handler } from '../http/handlers';
 import type { JobHandler } from '../jobs/job';
+import { alertHandlers } from './alerts/handlers';
+import { alertJobs } from './alerts/jobs';
+import { dashboardHandlers } from './dashboard/handlers';
 import { assignmentHandlers } from './assignments/handlers';
 import { deliveryJobs } from './deliveries/jobs';
 import { healthHandlers } from './health/handlers';
@@ -19,8 +22,12 @@ import { shiftJobs } from './shifts/jobs';
 import { snapshotHandlers } from './snapshot/handlers';
 import { uploadHandlers } from './uploads/handlers';
 import { userHandlers } from './users/handlers';
+import { watchHandlers } from './watch/handlers';
+import { watchJobs } from './watch/jobs';
 
 export const handlers: Handler[] = [
+  ...alertHandlers,
+  ...dashboardHandlers,
   ...assignmentHandlers,
   ...healthHandlers,
   ...inviteHandlers,
@@ -36,12 +43,15 @@ export const handlers: Handler[] = [
   ...snapshotHandlers,
   ...uploadHandlers,
   ...userHandlers,
+  ...watchHandlers,
 ];
 
 export const jobHandlers: JobHandler[] = [
   // A kind with no handler here stays due, which /health reports.
+  ...alertJobs,
   ...deliveryJobs,
   ...notificationJobs,
   ...scheduleJobs,
   ...shiftJobs,
+  ...watchJobs,
 ];

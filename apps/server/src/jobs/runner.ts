@@ -59,6 +59,7 @@ export function createJobRunner(ctx: Context, handlers: JobHandler[]): JobRunner
       .then(async () => {
         roundIsWaiting = false;
         for (const lane of await findDueLanes(ctx.db, ctx.clock.now())) await fill(lane);
+        ctx.uptime.confirm();
       })
       .catch(report);
     return latestRound;

@@ -5,6 +5,6 @@ export interface Sms {
 }
 
 export interface SmsSender {
-  /** Resolves once the carrier has accepted it. */
+  /** Resolves once the carrier has accepted it. Anything but a `PermanentFailure` is retried. */
   send(sms: Sms): Promise<void>;
 }

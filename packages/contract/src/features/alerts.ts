@@ -96,7 +96,8 @@ const responder = z.object({ userId: id, name: z.string(), role: z.enum(ROLES) }
 
 const recipient = responder.extend({
   toldAt: instant,
-  channels: z.record(z.enum(ALERT_CHANNELS), delivery),
+  /** Lateness goes by push alone. */
+  channels: z.partialRecord(z.enum(ALERT_CHANNELS), delivery),
 });
 export type AlertRecipient = z.output<typeof recipient>;
 

@@ -39,13 +39,15 @@ export const safety: Migration = async ({ table, index, text }) => {
     .execute();
 
   await table('watches')
-    .addColumn('shiftId', text, primary)
+    .addColumn('shiftId', text, (column) => ownedBy('shifts')(column).primaryKey())
     .addColumn('heartbeatAt', 'bigint')
     .addColumn('motion', text)
     .addColumn('motionSince', 'bigint')
     .addColumn('battery', 'integer')
     .addColumn('movedAt', 'bigint')
     .addColumn('caughtUpAt', 'bigint')
+    .addColumn('judgedUpTo', 'bigint')
     .addColumn('remindedAt', 'bigint')
     .execute();
+  await index('assignments', 'closesAt').execute();
 };

@@ -33,7 +33,7 @@ export interface AlertRecipientRow {
   userId: string;
   toldAt: number;
   /** Which channels could reach them at the time. */
-  reach: Reach;
+  reach: Partial<Reach>;
 }
 
 /** What a shift's phone last said, apart from its uploads. Overwritten, so it keeps no trail. */
@@ -46,6 +46,8 @@ export interface WatchRow {
   /** The last heartbeat that showed motion, and the last with nothing pending. */
   movedAt: number | null;
   caughtUpAt: number | null;
+  /** The `caughtUpAt` as of which its routes were last checked for lateness. */
+  judgedUpTo: number | null;
   /** When they were reminded to end the shift. */
   remindedAt: number | null;
 }

@@ -7,7 +7,7 @@ import type { ComplianceRow, ShiftRow, ShiftTimeRow } from '../../db/tables/figu
 const DERIVED = {
   ...incoming('workDate', 'startAt', 'endAt', 'state', 'correction'),
   ...incoming('inRoomMs', 'betweenRoomsMs', 'breakMs', 'unaccountedMs', 'breaks', 'flags'),
-  ...incoming('lastFactAt', 'lastRoomId', 'lastScanAt', 'lastScanKind', 'factCount'),
+  ...incoming('lastFactAt', 'lastRoomId', 'lastScanAt', 'lastScanKind', 'lastSyncAt', 'factCount'),
 };
 
 export function saveShifts(db: Db, shifts: ShiftRow[]): Promise<void> {

@@ -1,0 +1,96 @@
+// Deliveries are rows in the alert's own transaction: a restart or a hanging channel loses none.
+import type { User } from '@ronde/contract';
+import {
+  DAY,
+  isSafetyKind,
+  nextRepeatAt,
+  respondersAfter,
+  type Language,
+  type Role,
+} from '@ronde/rules';
+import type { Context, Tx } from '../../context';
+import type { OrganisationRow } from '../../db/tables/accounts';
+import type { AlertRow } from '../../db/tables/safety';
+import { byMail, bySms, deliver } from '../deliveries/service';
+import {
+  findReachableByPush,
+  notify,
+  repeatPush,
+  type Notification,
+} from '../notifications/service';
+import { zoneOf } from '../organisations/service';
+import { findActiveUsers, toUser } from '../users/service';
+import { describeAlert } from './describe';
+import { findRecipients, insertRecipient } from './queries';
+import { causeOf, reachOf } from './reach';
+import { alertText, type AlertText } from './text';
+
+async function whoShouldKnow(
+  tx: Tx,
+  { settings }: OrganisationRow,
+  alert: AlertRow,
+): Promise<User[]> {
+  const { kind, orgId, userId } = alert;
+  const roles: Role[] = kind === 'sos' ? ['supervisor'] : settings.alertRules[kind].notifyRoles;
+  const staff = (await findActiveUsers(tx.db, orgId, [...roles, 'supervisor', 'admin'])).map(
+    toUser,
+  );
+  if (isSafetyKind(kind))
+    return respondersAfter(tx.now - alert.receivedAt, staff, roles, alert.drill ? null : userId);
+  // One employee's lateness is no other employee's business.
+  return staff.filter(
+    ({ id, role }) => roles.includes(role) && (role !== 'employee' || id === userId),
+  );
+}
+
+/** Tells those who should know by now and don't, and pushes again to those who do. */
+export async function announce(
+  ctx: Context,
+  tx: Tx,
+  organisation: OrganisationRow,
+  row: AlertRow,
+): Promise<void> {
+  const alert = await describeAlert(tx.db, organisation, row);
+  const url = `${ctx.settings.appUrl}/alerts/${alert.id}`;
+  const text = (language: Language): AlertText =>
+    alertText(alert, language, zoneOf(organisation), url);
+  const rings = isSafetyKind(alert.kind);
+  const timing = { cause: causeOf(row), urgent: rings, giveUpAt: tx.now + DAY };
+  const notification: Notification = {
+    ...timing,
+    event: { type: 'alert', alertId: alert.id },
+    text(language) {
+      const { title, body } = text(language);
+      return { title, body };
+    },
+    volume: rings ? 'loud' : 'quiet',
+  };
+
+  const people = await whoShouldKnow(tx, organisation, row);
+  const told = new Set((await findRecipients(tx.db, alert.id)).map(({ userId }) => userId));
+  const newcomers = people.filter(({ id }) => !told.has(id));
+  await notify(tx, newcomers, notification);
+  await repeatPush(
+    tx,
+    people.filter(({ id }) => told.has(id)),
+    { ...notification, giveUpAt: nextRepeatAt(row.receivedAt, tx.now) },
+  );
+
+  const withPhones = await findReachableByPush(tx.db, organisation.id, tx.now);
+  for (const person of newcomers) {
+    const reach = reachOf(ctx, person, withPhones);
+    await insertRecipient(tx.db, {
+      alertId: alert.id,
+      userId: person.id,
+      toldAt: tx.now,
+      reach: rings ? reach : { push: reach.push },
+    });
+    if (!rings) continue;
+    const { title, full } = text(person.language);
+    const envelope = { ...timing, recipientId: person.id };
+    if (ctx.mailer && person.email)
+      await deliver(tx, byMail, { to: person.email, subject: title, text: full }, envelope);
+    if (ctx.sms && person.phone)
+      await deliver(tx, bySms, { to: person.phone, text: full }, envelope);
+  }
+}

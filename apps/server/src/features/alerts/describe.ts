@@ -1,0 +1,61 @@
+import { toInstant, type Alert } from '@ronde/contract';
+import type { Db } from '../../db/database';
+import type { OrganisationRow } from '../../db/tables/accounts';
+import type { AlertRow } from '../../db/tables/safety';
+import { found } from '../../problem';
+import { findAlertRooms, findPeople, findRouteNames } from './queries';
+
+/** Alerts as people read them, with names and places. */
+export async function describeAlerts(
+  db: Db,
+  { id: orgId, settings }: OrganisationRow,
+  rows: AlertRow[],
+): Promise<Alert[]> {
+  if (rows.length === 0) return [];
+  const people = await findPeople(
+    db,
+    rows.flatMap((row) => [row.userId, row.handledBy, row.resolvedBy]),
+  );
+  const rooms = await findAlertRooms(
+    db,
+    orgId,
+    rows.flatMap((row) => [row.lastRoomId, row.nextRoomId]),
+  );
+  const routeNames = await findRouteNames(
+    db,
+    rows.map((row) => row.assignmentId),
+  );
+
+  return rows.map(({ kind, ...row }) => ({
+    ...row,
+    kind,
+    ...(kind === 'sos' || kind === 'inactivity'
+      ? { type: kind, ruleType: null }
+      : { type: 'rule', ruleType: kind }),
+    ruleId: kind === 'sos' ? null : settings.alertRules[kind].id,
+    userName: found(people.get(row.userId)).displayName,
+    userPhone: found(people.get(row.userId)).phone,
+    lastRoom: rooms.get(row.lastRoomId) ?? null,
+    nextRoom: rooms.get(row.nextRoomId) ?? null,
+    routeName: routeNames.get(row.assignmentId) ?? null,
+    handledByName: people.get(row.handledBy)?.displayName ?? null,
+    resolvedByName: people.get(row.resolvedBy)?.displayName ?? null,
+    raisedAt: toInstant(row.raisedAt),
+    receivedAt: toInstant(row.receivedAt),
+    lastRoomAt: toInstant(row.lastRoomAt),
+    silentSince: toInstant(row.silentSince),
+    contactRenewedAt: toInstant(row.contactRenewedAt),
+    okAt: toInstant(row.okAt),
+    acknowledgedAt: toInstant(row.acknowledgedAt),
+    resolvedAt: toInstant(row.resolvedAt),
+  }));
+}
+
+export async function describeAlert(
+  db: Db,
+  organisation: OrganisationRow,
+  row: AlertRow,
+): Promise<Alert> {
+  const [alert] = await describeAlerts(db, organisation, [row]);
+  return found(alert);
+}

@@ -1,0 +1,54 @@
+import { lastContactAt, showsLifeSince } from '@ronde/rules';
+import type { Caller, Context, Tx } from '../../context';
+import type { AlertRow } from '../../db/tables/safety';
+import { found, Problem } from '../../problem';
+import { changeAlert, findAlert, findBrokenSilences, findPeople } from './queries';
+
+export async function lockAlert(tx: Tx, orgId: string, id: string): Promise<AlertRow | undefined> {
+  await tx.lock('alerts', id);
+  return findAlert(tx.db, orgId, id);
+}
+
+export async function acknowledgeAlert(tx: Tx, caller: Caller, id: string): Promise<AlertRow> {
+  const { state, handledBy } = found(await lockAlert(tx, caller.orgId, id));
+  if (state === 'resolved') throw new Problem('alert_resolved');
+  if (state === 'acknowledged') {
+    const people = await findPeople(tx.db, [handledBy]);
+    throw new Problem('alert_acknowledged', { name: found(people.get(handledBy)).displayName });
+  }
+  return changeAlert(tx.db, id, {
+    state: 'acknowledged',
+    handledBy: caller.userId,
+    acknowledgedAt: tx.now,
+  });
+}
+
+export async function resolveAlert(
+  tx: Tx,
+  caller: Caller,
+  id: string,
+  note: string,
+): Promise<AlertRow> {
+  const { state } = found(await lockAlert(tx, caller.orgId, id));
+  if (state === 'resolved') throw new Problem('alert_resolved');
+  if (state === 'open') throw new Problem('alert_not_acknowledged');
+  return changeAlert(tx.db, id, {
+    state: 'resolved',
+    resolvedBy: caller.userId,
+    resolvedAt: tx.now,
+    note,
+  });
+}
+
+/** Notes on no-contact alerts that the phone is back, and whether its owner is too. */
+export async function noteRenewedContact(ctx: Context): Promise<void> {
+  for (const { id, silentSince, contactRenewedAt, ...shift } of await findBrokenSilences(ctx.db)) {
+    const heardAt = lastContactAt(shift) > silentSince ? lastContactAt(shift) : null;
+    const changes = {
+      contactRenewedAt: contactRenewedAt ?? heardAt,
+      okAt: showsLifeSince(shift, silentSince) ? (heardAt ?? ctx.clock.now()) : null,
+    };
+    if (changes.okAt !== null || changes.contactRenewedAt !== contactRenewedAt)
+      await ctx.write(({ db }) => changeAlert(db, id, changes));
+  }
+}

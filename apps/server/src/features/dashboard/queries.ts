@@ -1,0 +1,88 @@
+import type { Db } from '../../db/database';
+import type { UserRow } from '../../db/tables/accounts';
+import type { ComplianceRow, ShiftRow } from '../../db/tables/figures';
+import type { AssignmentRow } from '../../db/tables/planning';
+import type { WatchRow } from '../../db/tables/safety';
+
+type Named = Pick<UserRow, 'displayName' | 'phone'>;
+
+export type ActiveShift = ShiftRow &
+  Named &
+  Pick<WatchRow, 'heartbeatAt' | 'motion' | 'motionSince' | 'battery'> & {
+    noSignal: boolean | null;
+  };
+
+/** By name. */
+export function findActiveShifts(db: Db, orgId: string): Promise<ActiveShift[]> {
+  return db
+    .selectFrom('shifts')
+    .innerJoin('users', 'users.id', 'shifts.userId')
+    .leftJoin('watches', 'watches.shiftId', 'shifts.id')
+    .leftJoin('rooms', 'rooms.id', 'shifts.lastRoomId')
+    .selectAll('shifts')
+    .select(['displayName', 'phone', 'heartbeatAt', 'motion', 'motionSince', 'battery', 'noSignal'])
+    .where('shifts.orgId', '=', orgId)
+    .where('state', '=', 'active')
+    .orderBy('users.sortKey')
+    .execute();
+}
+
+export type RouteShare = Pick<ComplianceRow, 'assignmentId' | 'planned' | 'visited' | 'late'> & {
+  shiftId: string;
+  routeName: string;
+  buildingName: string;
+};
+
+/** The stored counts of the routes that people on shift hold, the largest share first. */
+export function findSharesUnderWay(db: Db, orgId: string): Promise<RouteShare[]> {
+  return db
+    .selectFrom('shifts')
+    .innerJoin('assignments', (join) =>
+      join
+        .onRef('assignments.orgId', '=', 'shifts.orgId')
+        .onRef('assignments.userId', '=', 'shifts.userId')
+        .onRef('assignments.date', '=', 'shifts.workDate'),
+    )
+    .innerJoin('compliance', 'compliance.assignmentId', 'assignments.id')
+    .innerJoin('routes', 'routes.id', 'assignments.routeId')
+    .innerJoin('buildings', 'buildings.id', 'compliance.buildingId')
+    .select(['shifts.id as shiftId', 'assignmentId', 'planned', 'visited', 'late'])
+    .select(['routes.name as routeName', 'buildings.name as buildingName'])
+    .where('shifts.orgId', '=', orgId)
+    .where('shifts.state', '=', 'active')
+    .where('onShift', '=', true)
+    .orderBy('planned', 'desc')
+    .orderBy('assignmentId')
+    .execute();
+}
+
+type UnstartedNight = Named & { routeName: string } & Pick<
+    AssignmentRow,
+    | 'id'
+    | 'userId'
+    | 'date'
+    | 'plannedStartAt'
+    | 'plannedEndAt'
+    | 'closesAt'
+    | 'started'
+    | 'onShift'
+  >;
+
+export function findUnstartedNights(
+  db: Db,
+  orgId: string,
+  dates: string[],
+): Promise<UnstartedNight[]> {
+  return db
+    .selectFrom('assignments')
+    .innerJoin('users', 'users.id', 'assignments.userId')
+    .innerJoin('routes', 'routes.id', 'assignments.routeId')
+    .select(['assignments.id', 'userId', 'date', 'plannedStartAt', 'plannedEndAt', 'closesAt'])
+    .select(['started', 'onShift', 'displayName', 'phone', 'routes.name as routeName'])
+    .where('assignments.orgId', '=', orgId)
+    .where('date', 'in', dates)
+    .where('started', '=', false)
+    .orderBy('plannedStartAt', (order) => order.asc().nullsLast())
+    .orderBy('users.sortKey')
+    .execute();
+}

@@ -1,0 +1,186 @@
+// The patrol serves every organisation at once, so its searches are not scoped by one.
+import type { Heartbeat } from '@ronde/contract';
+import { AUTO_CLOSE_AFTER, DAY, HOUR, type AlertKind } from '@ronde/rules';
+import { expressionBuilder, sql, type Expression, type NotNull, type SqlBool } from 'kysely';
+import type { Db } from '../../db/database';
+import type { Tables } from '../../db/tables';
+import type { UserRow } from '../../db/tables/accounts';
+import type { ShiftRow } from '../../db/tables/figures';
+import type { AssignmentRow } from '../../db/tables/planning';
+import type { WatchRow } from '../../db/tables/safety';
+
+export async function isOnShift(db: Db, userId: string, id: string): Promise<boolean> {
+  const shift = await db
+    .selectFrom('shifts')
+    .select(['userId', 'state'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return shift?.userId === userId && shift.state === 'active';
+}
+
+export async function saveHeartbeat(db: Db, heartbeat: Heartbeat, now: number): Promise<void> {
+  const { shiftId, motion, pending, battery } = heartbeat;
+  const news = {
+    heartbeatAt: now,
+    motion,
+    battery: battery === undefined ? null : Math.round(battery),
+    ...(motion === 'moving' && { movedAt: now }),
+    ...(pending === 0 && { caughtUpAt: now }),
+  };
+  const motionSince = sql<number>`case when watches.motion = excluded.motion
+    then watches."motionSince" else excluded."motionSince" end`;
+  await db
+    .insertInto('watches')
+    .values({ shiftId, ...news, motionSince: now })
+    .onConflict((conflict) => conflict.column('shiftId').doUpdateSet({ ...news, motionSince }))
+    .execute();
+}
+
+export type SilentShift = ShiftRow & Pick<WatchRow, 'heartbeatAt'>;
+
+/** Active shifts with no contact after `since`, and no alert yet for that silence. */
+export function findSilentShifts(db: Db, since: number): Promise<SilentShift[]> {
+  const heartbeatAt = sql<number>`coalesce(watches."heartbeatAt", 0)`;
+  return db
+    .selectFrom('shifts')
+    .leftJoin('watches', 'watches.shiftId', 'shifts.id')
+    .selectAll('shifts')
+    .select('heartbeatAt')
+    .where('state', '=', 'active')
+    .where('lastSyncAt', '<=', since)
+    .where(heartbeatAt, '<=', since)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('alerts')
+            .select('alerts.id')
+            .whereRef('alerts.shiftId', '=', 'shifts.id')
+            .whereRef('silentSince', '>=', 'lastSyncAt')
+            .where('silentSince', '>=', heartbeatAt),
+        ),
+      ),
+    )
+    .execute();
+}
+
+export async function findNoSignalRooms(db: Db, roomIds: string[]): Promise<Set<string>> {
+  const rooms = await db
+    .selectFrom('rooms')
+    .select('id')
+    .where('id', 'in', roomIds)
+    .where('noSignal', '=', true)
+    .execute();
+  return new Set(rooms.map(({ id }) => id));
+}
+
+function hasNoAlert(kind: AlertKind): Expression<SqlBool> {
+  const eb = expressionBuilder<Tables, 'assignments'>();
+  const alert = eb
+    .selectFrom('alerts')
+    .select('alerts.id')
+    .whereRef('assignmentId', '=', 'assignments.id')
+    .where('kind', '=', kind);
+  return eb.not(eb.exists(alert));
+}
+
+/** A day, and the hour that a change of the clocks can add. */
+const LONGEST_NIGHT = DAY + HOUR;
+
+type AwaitedNight = Pick<AssignmentRow, 'id' | 'orgId' | 'userId'> & { plannedStartAt: number };
+
+export function findAwaitedNights(db: Db, now: number): Promise<AwaitedNight[]> {
+  return db
+    .selectFrom('assignments')
+    .select(['id', 'orgId', 'userId', 'plannedStartAt'])
+    .where('closesAt', '>', now)
+    .where('closesAt', '<=', now + LONGEST_NIGHT)
+    .where('plannedStartAt', '<', now)
+    .where('started', '=', false)
+    .where(hasNoAlert('late_start'))
+    .$narrowType<{ plannedStartAt: NotNull }>()
+    .execute();
+}
+
+export type CaughtUpShift = ShiftRow & { caughtUpAt: number };
+
+/** Shifts on a route whose phone has caught up since they were last judged, longest waiting first. */
+export function findShiftsToJudge(db: Db, limit: number): Promise<CaughtUpShift[]> {
+  const judgedUpTo = sql<number>`coalesce("judgedUpTo", 0)`;
+  return db
+    .selectFrom('shifts')
+    .innerJoin('watches', 'watches.shiftId', 'shifts.id')
+    .selectAll('shifts')
+    .select('caughtUpAt')
+    .where('state', '=', 'active')
+    .where('caughtUpAt', '>', judgedUpTo)
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('assignments')
+          .select('assignments.id')
+          .whereRef('assignments.orgId', '=', 'shifts.orgId')
+          .whereRef('assignments.userId', '=', 'shifts.userId')
+          .whereRef('date', '=', 'workDate')
+          .where(eb.or([hasNoAlert('missed_stop'), hasNoAlert('route_overrun')])),
+      ),
+    )
+    .orderBy(judgedUpTo)
+    .limit(limit)
+    .$narrowType<{ caughtUpAt: NotNull }>()
+    .execute();
+}
+
+export async function markJudged(db: Db, shiftId: string, judgedUpTo: number): Promise<void> {
+  await db.updateTable('watches').set({ judgedUpTo }).where('shiftId', '=', shiftId).execute();
+}
+
+type Overstayer = Pick<UserRow, 'id' | 'language' | 'active'> & { shiftId: string };
+
+/** People still on shift after their planned end, with no other route under way, not yet reminded. */
+export function findOverstayers(db: Db, now: number): Promise<Overstayer[]> {
+  return db
+    .selectFrom('assignments')
+    .innerJoin('shifts', (join) =>
+      join
+        .onRef('shifts.orgId', '=', 'assignments.orgId')
+        .onRef('shifts.userId', '=', 'assignments.userId')
+        .onRef('shifts.startAt', '<', 'assignments.plannedEndAt'),
+    )
+    .innerJoin('users', 'users.id', 'shifts.userId')
+    .leftJoin('watches', 'watches.shiftId', 'shifts.id')
+    .select(['users.id', 'language', 'active', 'shifts.id as shiftId'])
+    .where('closesAt', '<=', now)
+    .where('closesAt', '>', now - AUTO_CLOSE_AFTER)
+    .where('shifts.state', '=', 'active')
+    .where('remindedAt', 'is', null)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('assignments as other')
+            .select('other.id')
+            .whereRef('other.orgId', '=', 'shifts.orgId')
+            .whereRef('other.userId', '=', 'shifts.userId')
+            .whereRef('other.date', '>=', 'shifts.workDate')
+            .where('other.plannedStartAt', '<=', now)
+            .where('other.plannedEndAt', '>', now),
+        ),
+      ),
+    )
+    .execute();
+}
+
+/** False when they had been reminded already. */
+export async function markReminded(db: Db, shiftId: string, remindedAt: number): Promise<boolean> {
+  const marked = await db
+    .insertInto('watches')
+    .values({ shiftId, remindedAt })
+    .onConflict((conflict) =>
+      conflict
+        .column('shiftId')
+        .doUpdateSet({ remindedAt })
+        .where('watches.remindedAt', 'is', null),
+    )
+    .returning('shiftId')
+    .executeTakeFirst();
+  return marked !== undefined;
+}

@@ -1,0 +1,30 @@
+import { SECOND } from '@ronde/rules';
+import type { Clock } from '../ports/clock';
+
+const OUTAGE_AFTER = 30 * SECOND;
+
+/** How long this server has been able to hear phones, so that its own absence isn't blamed on them. */
+export interface Uptime {
+  since(): number;
+  /** Called every second or so, for as long as the process runs and the database works. */
+  confirm(): void;
+}
+
+export function createUptime(clock: Clock): Uptime {
+  let upSince = clock.now();
+  // Elapsed time, since setting the clock is not an outage.
+  let confirmedAt = performance.now();
+
+  function since(): number {
+    const interrupted = performance.now() - confirmedAt > OUTAGE_AFTER;
+    return interrupted ? clock.now() : Math.min(upSince, clock.now());
+  }
+
+  return {
+    since,
+    confirm() {
+      upSince = since();
+      confirmedAt = performance.now();
+    },
+  };
+}
