@@ -1,5 +1,11 @@
 import { allPages } from '@ronde/client';
-import type { Building, BuildingDetail, RoomDetail, RoomQuery } from '@ronde/contract';
+import type {
+  Building,
+  BuildingDetail,
+  FloorCoverage,
+  RoomDetail,
+  RoomQuery,
+} from '@ronde/contract';
 import {
   useInfiniteQuery,
   useQuery,
@@ -26,6 +32,15 @@ export function useBuilding(id: string): UseQueryResult<BuildingDetail> {
   return useQuery({
     queryKey: ['places', 'building', id],
     queryFn: () => api.getBuilding({ params: { id } }),
+  });
+}
+
+export function useFloors(id: string): UseQueryResult<FloorCoverage[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['places', 'building', id],
+    queryFn: () => api.getBuilding({ params: { id } }),
+    select: ({ floors }) => floors,
   });
 }
 
