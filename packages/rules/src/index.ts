@@ -25,3 +25,4 @@ export * from './vocabulary';
 export * from './watch';
 export * from './work-date';
 export * from './zone';
+export * from './no-signal';

@@ -3,11 +3,11 @@ import type { ProtectionState } from './alerts';
 import { breakAt, breakTimeBefore, type Break } from './breaks';
 import { sumBy } from './collections';
 import type { NightOutcome, StopOutcome } from './night-outcome';
+import { excusedSilence } from './no-signal';
 import { AUTO_CLOSE_AFTER, type ShiftSpan } from './shift-span';
 import { MINUTE } from './units';
 
 const SILENT_AFTER = 5 * MINUTE;
-const NO_SIGNAL_MARGIN_MINUTES = 10;
 const OUTAGE_GRACE = 3 * MINUTE;
 
 interface Contact {
@@ -46,7 +46,7 @@ export function minutesOutOfSignal(
 
 /** How many minutes of silence so much work out of signal excuses. */
 export function excusedMinutes(noSignalMinutes: number): number {
-  return noSignalMinutes > 0 ? noSignalMinutes + NO_SIGNAL_MARGIN_MINUTES : 0;
+  return excusedSilence(noSignalMinutes);
 }
 
 interface Silence {

@@ -50,3 +50,5 @@ export { fonts, radius, space, target, tones, type ColorName, type Tone } from '
 export { Touchable } from './touchable';
 export { useAttempt } from './use-attempt';
 export { useSearch } from './use-search';
+export { ViewSwitch } from './view-switch';
+export { useLeaveGuard } from './form/use-leave-guard';

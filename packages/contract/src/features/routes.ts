@@ -61,7 +61,9 @@ const routeSummary = z.object({
 export type RouteSummary = z.output<typeof routeSummary>;
 
 const route = routeSummary.extend({
-  stops: z.array(routeStop.extend({ room: roomLabel, inService: z.boolean() })),
+  stops: z.array(
+    routeStop.extend({ room: roomLabel, inService: z.boolean(), noSignal: z.boolean() }),
+  ),
 });
 export type Route = z.output<typeof route>;
 

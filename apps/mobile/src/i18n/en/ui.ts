@@ -10,6 +10,7 @@ export const ui = {
   offline: 'No connection',
   offlineHint: 'This will load when the server can be reached.',
   stale: 'Not up to date · last loaded {{age}}',
+  view: 'View',
   optional: 'Optional',
   choose: 'Choose',
   chosen_one: '{{count}} selected',

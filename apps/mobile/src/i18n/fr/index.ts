@@ -12,3 +12,6 @@ export { outbox } from './outbox';
 export { scans } from './scans';
 export { shifts } from './shifts';
 export { notifications } from './notifications';
+export { routes } from './routes';
+export { schedule } from './schedule';
+export { replacements } from './replacements';

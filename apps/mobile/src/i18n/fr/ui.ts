@@ -12,6 +12,7 @@ export const ui: typeof english = {
   offline: 'Aucune connexion',
   offlineHint: 'Le contenu s’affichera dès que le serveur répondra.',
   stale: 'Pas à jour · dernier chargement {{age}}',
+  view: 'Affichage',
   optional: 'Facultatif',
   choose: 'Choisir',
   chosen_one: '{{count}} sélectionné',

@@ -75,12 +75,12 @@ export function findRoute(db: Db, orgId: string, id: string): Promise<RouteRow |
 export async function findCurrentStops(
   db: Db,
   routeIds: string[],
-): Promise<(RouteStopRow & CurrentStop)[]> {
+): Promise<(RouteStopRow & CurrentStop & { noSignal: boolean })[]> {
   const stops = await db
     .selectFrom('routeStops')
     .innerJoin('rooms', 'rooms.id', 'routeStops.roomId')
     .selectAll('routeStops')
-    .select(['buildingId', 'rolloutStatus'])
+    .select(['buildingId', 'rolloutStatus', 'noSignal'])
     .where('routeId', 'in', routeIds)
     .orderBy('order')
     .execute();

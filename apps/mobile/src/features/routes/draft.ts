@@ -1,0 +1,44 @@
+import { routeStop, type RoomDetail, type Route, type RouteStop } from '@ronde/contract';
+
+/** A stop being edited. Its order is its place in the list, and its key follows it there. */
+export interface DraftStop extends Omit<Route['stops'][number], 'order' | 'expectedMinutes'> {
+  key: number;
+  expectedMinutes: number | null;
+}
+
+const FIRST_GUESS_MINUTES = 10;
+
+export function toDraft(stops: Route['stops']): DraftStop[] {
+  return stops.map((stop, key) => ({ ...stop, key }));
+}
+
+export function toStops(draft: readonly DraftStop[]): RouteStop[] {
+  return draft.map(({ roomId, expectedMinutes }, index) => ({
+    roomId,
+    order: index + 1,
+    expectedMinutes: expectedMinutes ?? NaN,
+  }));
+}
+
+export function withRooms(draft: readonly DraftStop[], rooms: readonly RoomDetail[]): DraftStop[] {
+  const firstKey = Math.max(0, ...draft.map(({ key }) => key + 1));
+  const added = rooms.map((room, index) => ({
+    key: firstKey + index,
+    roomId: room.id,
+    room,
+    expectedMinutes: FIRST_GUESS_MINUTES,
+    inService: room.rolloutStatus === 'active',
+    noSignal: room.noSignal,
+  }));
+  return [...draft, ...added];
+}
+
+export function moved(draft: readonly DraftStop[], from: number, to: number): DraftStop[] {
+  const stops = [...draft];
+  stops.splice(to, 0, ...stops.splice(from, 1));
+  return stops;
+}
+
+export function hasBadMinutes({ expectedMinutes }: DraftStop): boolean {
+  return !routeStop.shape.expectedMinutes.safeParse(expectedMinutes).success;
+}

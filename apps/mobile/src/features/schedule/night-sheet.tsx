@@ -1,0 +1,104 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n';
+import { useModule } from '../../runtime';
+import { Band, ListRow, Sheet, Stack, Text, useAttempt, useConfirm } from '../../ui';
+import { AssignSheet } from '../../widgets/planning/assign-sheet';
+import { NightStatus } from '../../widgets/planning/night-status';
+import { plannedTimesText } from '../../widgets/planning/planned-times';
+import { ReplacementSheet } from '../../widgets/planning/replacement-sheet';
+import type { HeldNight } from '../../widgets/planning/route-night';
+import { ChangeNightSheet } from './change-night-sheet';
+import { PatternSheet } from './pattern-sheet';
+import { useDeleteAssignment, usePatterns } from './queries';
+
+/** One person's night on a route, and what can still be done about it. */
+export function NightSheet({
+  night,
+  onClose,
+}: {
+  night: HeldNight;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const canReplace = useModule('replacements');
+  const deletion = useDeleteAssignment();
+  const [step, setStep] = useState<'replace' | 'change' | 'pattern' | 'add'>();
+  const { route, date, entry } = night;
+  const { id, state } = entry;
+  const pattern = usePatterns().data?.find((other) => other.id === entry.patternId);
+  const notBegun = state === 'upcoming' || state === 'awaited';
+
+  if (step === 'replace') return <ReplacementSheet night={night} onClose={onClose} />;
+  if (step === 'add') return <AssignSheet route={route} date={date} onClose={onClose} />;
+  if (step === 'pattern' && pattern) return <PatternSheet pattern={pattern} onClose={onClose} />;
+  if (step === 'change' && id)
+    return <ChangeNightSheet id={id} night={night} canReassign={notBegun} onClose={onClose} />;
+
+  async function remove(assignmentId: string): Promise<void> {
+    const confirmed = await confirm({
+      title: t('schedule.removeNightTitle', { name: entry.userName }),
+      message: `${route.routeName} · ${format.day(date)}`,
+      confirmLabel: t('common.remove'),
+      danger: true,
+    });
+    if (
+      confirmed &&
+      (await attempt(deletion.mutateAsync(assignmentId), t('schedule.nightRemoved')))
+    )
+      onClose();
+  }
+
+  return (
+    <Sheet
+      title={route.routeName}
+      subtitle={format.longDate(date)}
+      onClose={onClose}
+      otherAction={
+        id && notBegun
+          ? {
+              label: t('schedule.removeNight'),
+              icon: 'trash',
+              danger: true,
+              loading: deletion.isPending,
+              onPress: () => remove(id),
+            }
+          : undefined
+      }
+    >
+      <Band gap="xs">
+        <Text variant="heading">{entry.userName}</Text>
+        <Text>{plannedTimesText(entry) ?? t('schedule.anyTime')}</Text>
+        <NightStatus entry={entry} />
+      </Band>
+      {!id && <Text color="muted">{t('schedule.farAhead')}</Text>}
+      <Stack gap="none">
+        {canReplace && state !== 'over' && (
+          <ListRow
+            icon="arrow-left-right"
+            title={t('replacements.record')}
+            onPress={() => setStep('replace')}
+          />
+        )}
+        {id && state !== 'over' && (
+          <ListRow
+            icon="pencil"
+            title={t('schedule.changeNight')}
+            onPress={() => setStep('change')}
+          />
+        )}
+        {pattern && (
+          <ListRow
+            icon="repeat"
+            title={t('schedule.changePattern')}
+            onPress={() => setStep('pattern')}
+          />
+        )}
+        <ListRow icon="user-plus" title={t('schedule.addPerson')} onPress={() => setStep('add')} />
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,132 @@
+import { assignmentInput, date, patternInput, type ScheduleRow } from '@ronde/contract';
+import { weekdayOf } from '@ronde/rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useRoutes } from '../../features/routes/queries';
+import { useCreateAssignment, useCreatePattern } from '../../features/schedule/queries';
+import {
+  ChoiceField,
+  Columns,
+  DateField,
+  FormSheet,
+  PickerField,
+  useToast,
+  useZodForm,
+} from '../../ui';
+import { PersonField } from '../person-field';
+import { usePickerStatus } from '../use-picker-status';
+import { PlannedTimesFields, type PlannedTimes } from './planned-times';
+import { WeekdaysField } from './weekdays';
+
+const schema = z.discriminatedUnion('weekly', [
+  assignmentInput.safeExtend({ weekly: z.literal(false) }),
+  patternInput.safeExtend({ weekly: z.literal(true), date }),
+]);
+
+const WORKWEEK = [1, 2, 3, 4, 5];
+const WEEKEND = [6, 7];
+
+interface Props {
+  date: string;
+  route?: ScheduleRow;
+  weekly?: boolean;
+  onClose: () => void;
+}
+
+/** A route usually runs at the same hours as on its other nights. */
+function usualTimes(route: ScheduleRow | undefined): PlannedTimes {
+  const timed = route?.nights
+    .flatMap(({ assignments }) => assignments)
+    .find(({ plannedStart }) => plannedStart);
+  return { plannedStart: timed?.plannedStart ?? null, plannedEnd: timed?.plannedEnd ?? null };
+}
+
+/** Gives someone a route, for one night or every week. */
+export function AssignSheet({ date: firstDate, route, weekly = false, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const routes = useRoutes();
+  const routesStatus = usePickerStatus(routes);
+  const createAssignment = useCreateAssignment();
+  const createPattern = useCreatePattern();
+  const form = useZodForm<z.input<typeof schema>, z.output<typeof schema>>({
+    schema,
+    defaults: {
+      ...usualTimes(route),
+      weekly,
+      routeId: route?.routeId ?? '',
+      userId: '',
+      date: firstDate,
+      weekdays: WEEKEND.includes(weekdayOf(firstDate)) ? WEEKEND : WORKWEEK,
+      endsOn: null,
+    },
+    submit: async (values) => {
+      if (values.weekly) await createPattern.mutateAsync({ ...values, startsOn: values.date });
+      else await createAssignment.mutateAsync(values);
+      onClose();
+      toast(t('schedule.wasAssigned'));
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('schedule.assignTitle')}
+      subtitle={route?.routeName}
+      submitLabel={t('schedule.assign')}
+      onClose={onClose}
+    >
+      {!route && (
+        <PickerField
+          form={form}
+          name="routeId"
+          label={t('common.route')}
+          icon="route"
+          {...routesStatus}
+          options={routes.data?.map(({ id, name }) => ({ value: id, label: name })) ?? []}
+        />
+      )}
+      <PersonField form={form} name="userId" label={t('common.employee')} />
+      <ChoiceField
+        inline
+        form={form}
+        name="weekly"
+        label={t('schedule.repeat')}
+        options={[
+          { value: false, label: t('schedule.once') },
+          { value: true, label: t('schedule.weekly'), icon: 'repeat' },
+        ]}
+      />
+      {form.watch('weekly') ? (
+        <>
+          <WeekdaysField
+            form={form}
+            name="weekdays"
+            label={t('schedule.nights')}
+            hint={t('schedule.nightHint')}
+          />
+          <Columns min={180} gap="md">
+            <DateField form={form} name="date" label={t('schedule.startsOn')} />
+            <DateField
+              form={form}
+              name="endsOn"
+              label={t('schedule.endsOn')}
+              placeholder={t('schedule.noEnd')}
+              min={form.watch('date')}
+              optional
+            />
+          </Columns>
+        </>
+      ) : (
+        <DateField
+          form={form}
+          name="date"
+          label={t('common.date')}
+          hint={t('schedule.nightHint')}
+        />
+      )}
+      <PlannedTimesFields form={form} />
+    </FormSheet>
+  );
+}
