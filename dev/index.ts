@@ -9,6 +9,8 @@ const real = commonAdapters();
 start(
   {
     ...real,
+    clock: standIns.clock,
+    motion: standIns.motion.around(real.motion),
     nfc: standIns.nfc,
     ...standIns.network.around(real),
     push: createLocalPush(real.notifications, real.newId()),

@@ -2,6 +2,9 @@ const { join, relative } = require('node:path');
 const { version } = require('./package.json');
 
 const SIGN_BLUE = '#0050C8';
+const WHY_LOCATION =
+  'During a shift, this keeps the safety watch running while the screen is locked. Your position is never recorded.';
+const WHY_MOTION = 'During a shift, Ronde calls for help if you stop moving.';
 const appId = process.env.APP_ID ?? 'com.example.ronde';
 
 /**
@@ -22,6 +25,8 @@ module.exports = ({ projectRoot }) => {
     ios: {
       bundleIdentifier: appId,
       supportsTablet: true,
+      // For the alarm. expo-audio's own switch would also declare a media service on Android.
+      infoPlist: { UIBackgroundModes: ['audio'] },
       config: { usesNonExemptEncryption: false },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
@@ -46,6 +51,7 @@ module.exports = ({ projectRoot }) => {
         'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
     },
+    locales: { fr: file('assets/permissions.fr.json') },
     web: { output: 'single', favicon: file('assets/favicon.png') },
     plugins: [
       [
@@ -56,6 +62,22 @@ module.exports = ({ projectRoot }) => {
           sounds: [file('assets/alarm.wav')],
         },
       ],
+      '@ronde/mobile/plugins/with-background-service.cjs',
+      [
+        'expo-audio',
+        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      ],
+      [
+        'expo-location',
+        {
+          isIosBackgroundLocationEnabled: true,
+          locationWhenInUsePermission: WHY_LOCATION,
+          locationAlwaysAndWhenInUsePermission: WHY_LOCATION,
+          locationAlwaysPermission: false,
+          motionUsagePermission: WHY_MOTION,
+        },
+      ],
+      ['expo-sensors', { motionPermission: WHY_MOTION }],
       ['expo-router', { sitemap: false }],
       ['expo-secure-store', { faceIDPermission: false }],
       [

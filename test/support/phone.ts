@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createClient } from '@ronde/client';
 import { v7 as newId } from 'uuid';
+import { createTestMotion } from '../stand-ins/motion';
 import { createTestNetwork } from '../stand-ins/network';
 import { createPhoneClock } from '../stand-ins/phone-clock';
 import { createTestSecrets, createTestStorage } from '../stand-ins/storage';
@@ -28,11 +29,22 @@ export async function createPhone(server, replaced = {}) {
     secrets: createTestSecrets(),
     clock: createPhoneClock(server.clock),
     network,
+    motion: createTestMotion(),
+    batteryPercent: async () => 80,
     fetch: network.fetch,
     newId: () => newId(),
     defaultServerUrl: server.url,
     ...replaced,
   };
+
+  /** A sample at each whole second, up to `end` or the phone's next timer. */
+  function sampleMotionUntil(end) {
+    const first = (Math.floor(server.clock.now() / 1000) + 1) * 1000;
+    for (let at = first; at <= Math.min(end, services.clock.nextDueAt()); at += 1000) {
+      server.clock.set(at);
+      services.motion.sample();
+    }
+  }
 
   const phone = {
     ...services,
@@ -76,6 +88,7 @@ export async function createPhone(server, replaced = {}) {
       const end = new Date(at).getTime();
       await phone.settle();
       do {
+        sampleMotionUntil(end);
         await server.travelTo(Math.min(end, services.clock.nextDueAt()));
         await phone.settle();
       } while (server.clock.now() < end);

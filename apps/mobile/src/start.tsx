@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { createClient } from '@ronde/client';
 import { registerRootComponent } from 'expo';
 import { Fragment, type ComponentType, type ReactNode } from 'react';
+import { attendDevices } from './features/safety/attend-devices';
 import type { Services } from './ports/services';
 import { Router } from './router';
 import { RuntimeProvider } from './runtime';
@@ -15,6 +16,7 @@ export function start(
   Frame: ComponentType<{ children: ReactNode }> = Fragment,
 ): void {
   const client = createClient(services);
+  void client.then((opened) => attendDevices(opened, services));
   registerRootComponent(() => (
     <RuntimeProvider services={services} client={client}>
       <Frame>

@@ -5,6 +5,8 @@ import { createAccount, type Account } from './account/create-account';
 import { createApi, type Api } from './api/create-api';
 import { createPeople, type KnownPerson } from './people';
 import type { ClientServices } from './ports';
+import { startPocketTest, type PocketReport } from './safety/pocket-test';
+import { createHolds, type Holds } from './support/holds';
 import { keptShelf } from './support/shelf';
 import type { Readable } from './support/store';
 import { createTime, type Time } from './time';
@@ -22,6 +24,10 @@ export interface ClientState {
 export interface Client {
   state: Readable<ClientState>;
   time: Time;
+  /** Held while the app must go on running with the screen locked. */
+  awake: Holds;
+  /** Answers with the way to cancel. */
+  startPocketTest: (onDone: (report: PocketReport) => void) => () => void;
   setServerUrl: (serverUrl: string) => void;
   /** The API with no session. */
   publicApi: () => Api;
@@ -41,6 +47,7 @@ export async function createClient(services: ClientServices): Promise<Client> {
   const time = createTime(services.clock, shelf);
   const people = createPeople(services, shelf);
   const foreground = createStore(() => true);
+  const phone = { services, time, foreground, awake: createHolds() };
   let stopVouching = time.holdAwake();
   /** By person: the one who is signed in, and those whose sessions are still sending. */
   const accounts = new Map<string, Account>();
@@ -70,12 +77,14 @@ export async function createClient(services: ClientServices): Promise<Client> {
     if (current !== account) return;
     const { expired, rejection } = account.state.getState();
     const reason = rejection ?? 'unauthenticated';
-    const stays = reason === 'unauthenticated' && account.night.state.getState().activeShift;
+    const atRisk =
+      account.night.state.getState().activeShift ?? account.safety.alerts.getState().offerCall;
+    const stays = reason === 'unauthenticated' && atRisk;
     if (expired && !stays) signOut(reason);
   }
 
   function openAccount(session: Session): Account {
-    const account = createAccount({ services, time, foreground }, session);
+    const account = createAccount(phone, session);
     const { userId, serverUrl, scope } = account;
     accounts.set(userId, account);
     scope.onClose(account.night.state.subscribe(() => review(account)));
@@ -134,6 +143,8 @@ export async function createClient(services: ClientServices): Promise<Client> {
   return {
     state,
     time,
+    awake: phone.awake,
+    startPocketTest: (onDone) => startPocketTest(phone, onDone),
     setServerUrl(serverUrl) {
       shelf.tryWrite('server', serverUrl);
       state.setState({ serverUrl });

@@ -14,4 +14,7 @@ export type { Entry } from './outbox/entries';
 export { unsettledItems, type OutboxState } from './outbox/outbox';
 export type { KnownPerson } from './people';
 export type * from './ports';
+export type { OwnAlert } from './safety/own-alert';
+export { POCKET_TEST_LENGTH, type PocketReport } from './safety/pocket-test';
+export { switchFor } from './support/holds';
 export type { Readable } from './support/store';

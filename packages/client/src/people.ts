@@ -1,6 +1,7 @@
 import type { Me } from '@ronde/contract';
 import { countPending } from './outbox/outbox';
 import type { ClientServices } from './ports';
+import { isUnsent, loadAlerts } from './safety/own-alert';
 import { cachedShelf, keptShelf, type Shelf } from './support/shelf';
 
 interface Profile extends Me {
@@ -26,6 +27,10 @@ export interface People {
   setToken(userId: string, token: string | null): Promise<void>;
 }
 
+function countUnsent(shelf: Shelf): number {
+  return countPending(shelf) + loadAlerts(shelf).filter(isUnsent).length;
+}
+
 /** A store that can't be written stops no sign-in: the session then lasts until the app closes. */
 export function createPeople({ storage, secrets }: ClientServices, shelf: Shelf): People {
   let profiles = shelf.read<Profile[]>('people') ?? [];
@@ -41,7 +46,7 @@ export function createPeople({ storage, secrets }: ClientServices, shelf: Shelf)
     list: () =>
       profiles.map((profile) => ({
         ...profile,
-        pending: countPending(keptShelf(storage, profile.user.id)),
+        pending: countUnsent(keptShelf(storage, profile.user.id)),
       })),
     add: (profile) => save([profile, ...others(profile.user.id)]),
     update: (profile) =>

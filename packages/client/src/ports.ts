@@ -1,3 +1,5 @@
+import type { Acceleration } from '@ronde/rules';
+
 export interface KeyValueStore {
   get(key: string): string | undefined;
   /** Returns only once the value would outlive the app, and throws otherwise. */
@@ -27,11 +29,18 @@ export interface NetworkSignal {
   subscribe(listener: (connected: boolean) => void): () => void;
 }
 
+/** It samples only while it has a listener. Arriving samples are the only proof that it works. */
+export interface MotionSensor {
+  subscribe(listener: (sample: Acceleration) => void): () => void;
+}
+
 export interface ClientServices {
   storage: KeyValueStore;
   secrets: SecretStore;
   clock: Clock;
   network: NetworkSignal;
+  motion: MotionSensor;
+  batteryPercent: () => Promise<number | undefined>;
   fetch: typeof fetch;
   /** UUIDs that rise with time, so that two actions in one millisecond keep their order. */
   newId: () => string;

@@ -1,11 +1,14 @@
 import type { Services } from '../ports/services';
 import { createAlarm } from './alarm';
+import { createBackground } from './background';
+import { batteryPercent } from './battery';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { deviceLanguage } from './device-language';
 import { createDialler } from './dialler';
 import { createFiles } from './files';
 import { createHaptics } from './haptics';
+import { createMotionSensor } from './motion';
 import { network } from './network';
 import { newId } from './new-id';
 import { createNotifications } from './notifications';
@@ -20,6 +23,8 @@ type LeftToEntry = 'nfc' | 'push';
 export function commonAdapters(): Omit<Services, LeftToEntry> {
   return {
     alarm: createAlarm(),
+    background: createBackground(),
+    batteryPercent,
     clipboard,
     clock,
     defaultServerUrl,
@@ -29,6 +34,7 @@ export function commonAdapters(): Omit<Services, LeftToEntry> {
     fetch: (...call) => fetch(...call),
     files: createFiles(),
     haptics: createHaptics(),
+    motion: createMotionSensor(),
     network,
     newId,
     notifications: createNotifications(),

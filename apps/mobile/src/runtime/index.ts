@@ -1,6 +1,6 @@
 export { AccountProvider } from './account-provider';
 export { useAccount, useClient, useServices } from './contexts';
-export { useLanguage, useThemeChoice } from './preferences';
+export { currentLanguage, useLanguage, useThemeChoice } from './preferences';
 export { RuntimeProvider } from './runtime-provider';
 export { useApi, useHasRole, useMe, useModule } from './use-me';
 export { useTagReader, type TagReader } from './use-tag-reader';

@@ -3,6 +3,7 @@ import { Redirect, Stack, usePathname, useUnstableGlobalHref } from 'expo-router
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { TouchWatch } from '../features/safety/touch-watch';
 import { AccountProvider, useClient } from '../runtime';
 import { ScreenSlots, useIsDesk } from '../ui';
 import { ScreenCrash } from './crash';
@@ -19,8 +20,10 @@ export function SignedInLayout(): ReactNode {
   if (!account) return <ToSignIn andBack={cameByLink} />;
   return (
     <AccountProvider account={account}>
-      <Frame />
-      <Overlays />
+      <TouchWatch>
+        <Frame />
+        <Overlays />
+      </TouchWatch>
     </AccountProvider>
   );
 }

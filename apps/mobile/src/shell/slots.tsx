@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
+import { OwnAlertBanner } from '../features/safety/own-alert-banner';
+import { SafetyOverlay } from '../features/safety/safety-overlay';
+import { SosButton } from '../features/safety/sos-button';
 import { AutoCloseOffer } from '../features/shifts/auto-close-offer';
 import { OfflineBanner } from '../widgets/offline-banner';
 import { NotificationListener } from '../features/notifications/notification-listener';
 
 /** At the right of every screen's title. */
 export function TopBar(): ReactNode {
-  return null;
+  return <SosButton />;
 }
 
 /** Under every screen's title. */
 export function Banners(): ReactNode {
   return (
     <>
+      <OwnAlertBanner />
       <OfflineBanner />
     </>
   );
@@ -23,6 +27,7 @@ export function Overlays(): ReactNode {
     <>
       <AutoCloseOffer />
       <NotificationListener />
+      <SafetyOverlay />
     </>
   );
 }

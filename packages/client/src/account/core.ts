@@ -3,6 +3,7 @@ import type { Api } from '../api/create-api';
 import type { Connection } from '../api/transport';
 import type { Outbox } from '../outbox/outbox';
 import type { ClientServices } from '../ports';
+import type { Holds } from '../support/holds';
 import type { Scope } from '../support/scope';
 import type { Shelf } from '../support/shelf';
 import type { Readable } from '../support/store';
@@ -14,6 +15,8 @@ export interface Phone {
   services: ClientServices;
   time: Time;
   foreground: Readable<boolean>;
+  /** Held while the app must go on running with the screen locked. */
+  awake: Holds;
 }
 
 export interface Session {

@@ -1,12 +1,14 @@
 import { createNight, type Night } from '../night/night';
 import { createEventFeed, type EventFeed } from '../notifications/event-feed';
 import { createPushRegistration, type RegisterForPush } from '../notifications/push-registration';
+import { createSafety, type Safety } from '../safety/create-safety';
 import type { AccountCore, Phone, Session } from './core';
 import { createCore } from './create-core';
 
 /** All that the phone does for one person, from sign-in until their session closes. */
 export interface Account extends AccountCore {
   night: Night;
+  safety: Safety;
   events: EventFeed;
   registerForPush: RegisterForPush;
 }
@@ -17,6 +19,7 @@ export function createAccount(phone: Phone, session: Session): Account {
   return {
     ...core,
     night,
+    safety: createSafety(phone, core, night),
     events: createEventFeed(core),
     registerForPush: createPushRegistration(core),
   };

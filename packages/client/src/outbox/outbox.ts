@@ -35,6 +35,8 @@ export interface Outbox {
   add<Call extends QueuedCall>(call: Call, item: QueuedItem<Call>): void;
   /** Sends now, without waiting for the next retry. */
   flush(): void;
+  /** Before each upload, `urgent` is called, and any promise that it answers with is waited for. */
+  giveWayTo(urgent: () => Promise<unknown> | undefined): void;
   dismissRefused(): void;
   /** Lets go of sent entries that a snapshot holds. They stay on disk until one is saved too. */
   settle(entries: readonly Entry[], snapshotSaved: boolean): void;
@@ -86,6 +88,8 @@ export function createOutbox({ api, clock, scope, storage, cache }: OutboxParts)
     return { pending, sent, refused: without(disk.refused.load(), pending), stalled: false };
   });
 
+  let sendUrgent: (() => Promise<unknown> | undefined) | undefined;
+
   /** Says whether the whole batch was judged. */
   function fileVerdicts(batch: readonly Entry[], verdicts: readonly Verdict[]): boolean {
     const byId = new Map(verdicts.map((verdict) => [verdict.id, verdict]));
@@ -119,6 +123,8 @@ export function createOutbox({ api, clock, scope, storage, cache }: OutboxParts)
       const { pending } = state.getState();
       const call = pending[0]?.call;
       if (!call) return;
+      const urgent = sendUrgent?.();
+      if (urgent) await urgent;
       const batch = nextBatch(pending, call);
       const items = batch.map(({ item }) => item);
       const { results } = await api[call]({ body: { sentAt: toInstant(clock.now()), items } });
@@ -137,6 +143,9 @@ export function createOutbox({ api, clock, scope, storage, cache }: OutboxParts)
   return {
     state,
     flush,
+    giveWayTo(urgent) {
+      sendUrgent = urgent;
+    },
     add(call, item) {
       const { pending, sent } = state.getState();
       const order = ((pending.at(-1) ?? sent.at(-1))?.order ?? 0) + 1;

@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useMe } from '../../runtime';
 import { Button, Screen, type Action } from '../../ui';
+import { OwnProtection } from '../../widgets/own-protection';
 import { useStartShift } from '../../widgets/use-start-shift';
 import { BreakSheet } from './break-sheet';
 import { useNight, useRecord } from './queries';
@@ -50,6 +51,7 @@ export function HomeScreen(): ReactNode {
     >
       <ShiftNotices />
       <ShiftState />
+      {onShift && <OwnProtection />}
       <Whereabouts />
       <RouteSummary />
       {choosingBreak && <BreakSheet onClose={() => setChoosingBreak(false)} />}

@@ -15,3 +15,4 @@ export { notifications } from './notifications';
 export { routes } from './routes';
 export { schedule } from './schedule';
 export { replacements } from './replacements';
+export { safety } from './safety';

@@ -1,0 +1,101 @@
+import { switchFor, type Account, type Client } from '@ronde/client';
+import { MINUTE, SECOND } from '@ronde/rules';
+import type { TFunction } from 'i18next';
+import { AppState } from 'react-native';
+import { createI18n } from '../../i18n';
+import type { LocalNotification } from '../../ports/notifications';
+import type { Services } from '../../ports/services';
+import { currentLanguage } from '../../runtime';
+
+const PROMPT_ID = 'are-you-ok';
+
+/** A running app gets this long to withdraw the prompt that stands in for it. */
+const PROMPT_MARGIN = 10 * SECOND;
+
+interface Parts {
+  client: Client;
+  services: Services;
+  translator: () => TFunction;
+}
+
+/** Runs a device's calls one after another. One that fails holds up none of the rest. */
+function createQueue(): (task: () => Promise<void>) => void {
+  let last = Promise.resolve();
+  return (task) => {
+    last = last.then(task).catch((error) => console.warn('A safety service failed.', error));
+  };
+}
+
+function stayAwakeWhenNeeded({ client, services: { background }, translator }: Parts): void {
+  const inTurn = createQueue();
+  const vouchForClock = switchFor(() => client.time.holdAwake());
+  let surelyRunning = false;
+
+  async function reconcile(): Promise<void> {
+    if (!client.awake.state.getState()) {
+      surelyRunning = false;
+      vouchForClock(false);
+      await background.stop();
+    } else if (!surelyRunning) {
+      const t = translator();
+      // The system may undo a start made from the background, so that one is made again in front.
+      const inFront = AppState.currentState === 'active';
+      const notice = { title: t('safety.service.title'), body: t('safety.service.body') };
+      const running = await background.start(notice);
+      surelyRunning = running && inFront;
+      vouchForClock(running);
+    }
+  }
+
+  inTurn(reconcile);
+  client.awake.state.subscribe(() => inTurn(reconcile));
+  AppState.addEventListener('change', (state) => state === 'active' && inTurn(reconcile));
+}
+
+function askAloud({ services, translator }: Parts, { safety, scope, time }: Account): void {
+  const { alarm, notifications } = services;
+  const inTurn = createQueue();
+  const setSounding = switchFor(alarm.start);
+  let planned: number | 'now' | null | undefined;
+
+  function prompt(body: 'countdown' | 'stopped'): LocalNotification & { id: string } {
+    const t = translator();
+    const title = t('safety.countdown.title');
+    return { id: PROMPT_ID, title, body: t(`safety.prompt.${body}`), volume: 'loud' };
+  }
+
+  function follow(): void {
+    const { askAt, alertAt } = scope.closed ? {} : safety.monitor.getState();
+    setSounding(alertAt != null);
+    // Whole minutes, so that a walk moves it once a minute and not at every step.
+    const backupAt = askAt ? Math.ceil((askAt + PROMPT_MARGIN) / MINUTE) * MINUTE : null;
+    const plan = alertAt ? 'now' : backupAt;
+    if (plan === planned) return;
+    planned = plan;
+    inTurn(async () => {
+      await notifications.cancel(PROMPT_ID);
+      if (typeof plan === 'number')
+        await notifications.schedule(prompt('stopped'), plan - time.now());
+      else if (plan === 'now' && AppState.currentState !== 'active')
+        await notifications.show(prompt('countdown'));
+    });
+  }
+
+  follow();
+  safety.monitor.subscribe(follow);
+  scope.onClose(follow);
+}
+
+/** Works the background service, the alarm and its notifications. It needs no screen. */
+export function attendDevices(client: Client, services: Services): void {
+  const i18n = createI18n('en');
+  const translator = (): TFunction => i18n.getFixedT(currentLanguage(client, services));
+  const parts = { client, services, translator };
+  stayAwakeWhenNeeded(parts);
+
+  const { account: first } = client.state.getState();
+  if (first) askAloud(parts, first);
+  client.state.subscribe(({ account }, before) => {
+    if (account && account !== before.account) askAloud(parts, account);
+  });
+}

@@ -1,0 +1,65 @@
+import type { ProtectionState } from '@ronde/rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useFormat } from '../i18n';
+import { useAccount, useMe, useModule } from '../runtime';
+import { Banner, Icon, Row, Stack, Text, tones, type IconName, type Tone } from '../ui';
+import { BackgroundAccessNotice } from './background-access-notice';
+
+type Shown = ProtectionState | 'paused';
+
+const LOOKS: Record<Shown, { tone: Tone; icon: IconName }> = {
+  moving: { tone: 'good', icon: 'shield-check' },
+  still: { tone: 'wait', icon: 'shield' },
+  not_monitored: { tone: 'wait', icon: 'shield-off' },
+  paused: { tone: 'neutral', icon: 'circle-pause' },
+};
+
+function useProtection(): [Shown, explanation: string] {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { safety, night } = useAccount();
+  const isOn = useModule('inactivity');
+  const duration = format.duration(useMe().organisation.inactivityMinutes);
+  const { protection, askAt } = useStore(safety.monitor);
+  const { elsewhere } = useStore(safety.duty);
+  const breakEndAt = useStore(night.state, ({ currentBreak }) => currentBreak?.endAt);
+
+  if (!isOn) return [protection, t('safety.protection.moduleOff')];
+  if (elsewhere) return [protection, t('safety.protection.elsewhere')];
+  if (breakEndAt)
+    return ['paused', t('safety.protection.onBreak', { time: format.time(breakEndAt) })];
+  if (protection === 'not_monitored')
+    return [protection, t('safety.protection.silent', { duration })];
+  if (protection === 'moving') return [protection, t('safety.protection.watching', { duration })];
+  if (askAt === null) return [protection, t('safety.protection.alerted')];
+  return [protection, t('safety.protection.asksAt', { time: format.time(askAt) })];
+}
+
+/** What watches over the person who holds this phone. For someone on shift. */
+export function OwnProtection(): ReactNode {
+  const { t } = useTranslation();
+  const isOn = useModule('inactivity');
+  const unheardOf = useStore(useAccount().safety.unheardOf);
+  const [shown, explanation] = useProtection();
+  const { tone, icon } = LOOKS[shown];
+  const color = tones[isOn ? tone : 'neutral'].strong;
+  return (
+    <Stack gap="sm">
+      {isOn && unheardOf && (
+        <Banner tone="wait" icon="signal" title={t('safety.protection.unheardOf')} />
+      )}
+      <Row gap="md">
+        <Icon name={icon} color={color} size={32} />
+        <Stack grow gap="none">
+          <Text variant="lead" color={color}>
+            {t(`safety.protection.${shown}`)}
+          </Text>
+          <Text color="muted">{explanation}</Text>
+        </Stack>
+      </Row>
+      {isOn && <BackgroundAccessNotice />}
+    </Stack>
+  );
+}

@@ -1,0 +1,68 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { AccountCore } from '../account/core';
+import type { Night } from '../night/night';
+import type { Readable } from '../support/store';
+
+const KEY = 'shift-elsewhere';
+
+export interface DutyState {
+  /** The active shift, while its owner is signed in here. */
+  shiftId: string | null;
+  /** It is being worked with another device. */
+  elsewhere: boolean;
+}
+
+export interface Duty {
+  state: Readable<DutyState>;
+  /** This device is being carried. */
+  claim: () => void;
+}
+
+/**
+ * Decides whether this is the device that its owner carries. A browser left open at the desk sees
+ * the same shift, and must neither raise an alert nor vouch for a phone that has died. A device
+ * stands down only on proof: a fact made elsewhere since it last started, moved or scanned.
+ */
+export function createDuty(core: AccountCore, night: Night): Duty {
+  const { outbox, storage, time } = core;
+  const seen = new Set<string>();
+  const state = createStore<DutyState>(() => ({ shiftId: null, elsewhere: false }));
+  let claimedAt = time.factTime();
+  let leftShiftId = storage.read<string | null>(KEY) ?? null;
+
+  function leaveToOthers(shiftId: string | null): void {
+    if (shiftId !== leftShiftId) storage.tryWrite(KEY, shiftId);
+    leftShiftId = shiftId;
+  }
+
+  function publish(): void {
+    const { activeShift } = night.state.getState();
+    const shiftId = activeShift && !core.state.getState().signedOut ? activeShift.id : null;
+    const next = { shiftId, elsewhere: shiftId !== null && shiftId === leftShiftId };
+    if (!shallow(next, state.getState())) state.setState(next);
+  }
+
+  function claim(): void {
+    claimedAt = time.factTime();
+    leaveToOthers(null);
+    publish();
+  }
+
+  function readFacts(): void {
+    const { events = [], scans = [] } = night.state.getState().activeShift ?? {};
+    const queued = new Set(outbox.state.getState().pending.map(({ item }) => item.id));
+    for (const { id, at, shiftId } of [...events, ...scans]) {
+      if (seen.has(id)) continue;
+      seen.add(id);
+      if (queued.has(id)) claim();
+      else if (at > claimedAt) leaveToOthers(shiftId);
+    }
+    publish();
+  }
+
+  readFacts();
+  night.state.subscribe(readFacts);
+  core.state.subscribe(publish);
+  return { state, claim };
+}
