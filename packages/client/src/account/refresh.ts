@@ -1,4 +1,4 @@
-import { MINUTE } from '@ronde/rules';
+import { MINUTE, SECOND } from '@ronde/rules';
 import type { StoreApi } from 'zustand/vanilla';
 import type { NetworkSignal } from '../ports';
 import type { AccountCore, AccountState } from './core';
@@ -7,6 +7,7 @@ import type { SnapshotCache } from './snapshot-cache';
 
 const IN_HAND_INTERVAL = MINUTE;
 const IN_POCKET_INTERVAL = 5 * MINUTE;
+const REST = 10 * SECOND;
 
 interface RefreshParts extends Pick<AccountCore, 'outbox' | 'scope' | 'time'> {
   state: StoreApi<AccountState>;
@@ -53,6 +54,8 @@ export function stayInTouch(
   state: StoreApi<AccountState>,
   network: NetworkSignal,
 ): void {
+  let resting = false;
+
   function catchUp(): void {
     // A moment later, so that an alert that waits for the same signal goes first.
     void Promise.resolve().then(() => {
@@ -65,7 +68,13 @@ export function stayInTouch(
     network.subscribe((connected) => (connected ? catchUp() : setOnline(state, false))),
   );
   scope.onClose(foreground.subscribe((inHand) => inHand && catchUp()));
-  state.subscribe(({ online }, before) => online && !before.online && catchUp());
+  state.subscribe(({ online }, before) => {
+    if (!online || before.online || resting) return;
+    // Behind a proxy that passes some calls and blocks others, each round would set off the next.
+    resting = true;
+    scope.after(REST, () => (resting = false));
+    catchUp();
+  });
   outbox.state.subscribe(({ pending }, before) => {
     if (pending.length === 0 && before.pending.length > 0) void refresh();
   });

@@ -49,7 +49,12 @@ export function leave({ api, outbox, scope }: AccountCore, state: State): void {
   });
   function check(): void {
     const { rejection, holds } = state.getState();
-    if (rejection) return scope.close();
+    if (rejection) {
+      scope.close();
+      // The server still honours a session whose role fell short, and would go on sending it pushes.
+      if (rejection === 'forbidden') api.logout().catch(() => undefined);
+      return;
+    }
     if (loggingOut || holds > 0 || outbox.state.getState().pending.length > 0) return;
     loggingOut = true;
     logOut();

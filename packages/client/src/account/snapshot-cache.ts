@@ -72,8 +72,10 @@ export function createSnapshotCache(connection: Connection, cache: Shelf): Snaps
       });
     },
     save() {
+      const changed = written.get('snapshot') !== snapshot;
       const saved = keep('snapshot', snapshot);
-      keep('places', places);
+      // Places that are too large for the store are costly to offer it again at every refresh.
+      if (changed) keep('places', places);
       return saved;
     },
   };
