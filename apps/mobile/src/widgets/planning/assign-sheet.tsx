@@ -1,4 +1,4 @@
-import { assignmentInput, date, patternInput, type ScheduleRow } from '@ronde/contract';
+import { assignmentInput, date, patternInput, weekdays, type ScheduleRow } from '@ronde/contract';
 import { weekdayOf } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,8 +19,9 @@ import { usePickerStatus } from '../use-picker-status';
 import { PlannedTimesFields, type PlannedTimes } from './planned-times';
 import { WeekdaysField } from './weekdays';
 
+// One night carries the weekly fields along unused, so that switching back loses nothing.
 const schema = z.discriminatedUnion('weekly', [
-  assignmentInput.safeExtend({ weekly: z.literal(false) }),
+  assignmentInput.safeExtend({ weekly: z.literal(false), weekdays, endsOn: date.nullish() }),
   patternInput.safeExtend({ weekly: z.literal(true), date }),
 ]);
 
@@ -50,7 +51,7 @@ export function AssignSheet({ date: firstDate, route, weekly = false, onClose }:
   const routesStatus = usePickerStatus(routes);
   const createAssignment = useCreateAssignment();
   const createPattern = useCreatePattern();
-  const form = useZodForm<z.input<typeof schema>, z.output<typeof schema>>({
+  const form = useZodForm({
     schema,
     defaults: {
       ...usualTimes(route),
