@@ -1,11 +1,11 @@
 // Guarantee: once a transaction has called the right `refresh…`, every summary is what the rules
 // make of the stored facts, whatever order and batches those came in.
-import { groupBy, localDate, type ShiftCorrection } from '@ronde/rules';
+import { addDays, groupBy, localDate, type ShiftCorrection } from '@ronde/rules';
 import type { Context, Tx } from '../../context';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import type { ShiftRow } from '../../db/tables/figures';
 import { getOrganisation, zoneOf } from '../organisations/service';
-import { lockCrew, scopeOf } from './crews';
+import { findCrew, lockCrew, scopeOf } from './crews';
 import { placeShifts } from './placing';
 import { findShiftsById, findWorkedDates, type Scope } from './queries';
 import { blankSummary, summarise } from './summaries';
@@ -17,6 +17,22 @@ export type { AssignmentOutcome, ShiftTimeline } from './reading';
 
 type Organisation = Pick<OrganisationRow, 'id' | 'timezone'>;
 type NewShift = Pick<ShiftRow, 'id' | 'userId' | 'startAt'>;
+
+/**
+ * Locks a person, together with whoever shares their night at that time. Taking these locks at
+ * once keeps two of a crew who upload together from waiting for each other.
+ */
+export async function lockWithCrew(
+  tx: Tx,
+  organisation: Organisation,
+  userId: string,
+  at: number,
+): Promise<void> {
+  const date = localDate(zoneOf(organisation), Math.min(at, tx.now));
+  const scope = { userIds: [userId], dates: [addDays(date, -1), date] };
+  const crew = await findCrew(tx.db, organisation.id, scope);
+  await tx.lock('users', ...crew.userIds);
+}
 
 /** After a change that moves no shift: new scans, or new stops. */
 export async function refreshSummaries(tx: Tx, orgId: string, scope: Scope): Promise<void> {

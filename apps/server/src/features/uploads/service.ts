@@ -6,6 +6,7 @@ import type { z } from 'zod';
 import type { Caller, Tx } from '../../context';
 import type { QueuedRow, RefusalRow } from '../../db/tables/facts';
 import { fingerprint, newId } from '../../ids';
+import { lockWithCrew } from '../figures/service';
 import { insertRefusals } from './queries';
 
 const KEPT_CHARACTERS = 2000;
@@ -134,7 +135,7 @@ export async function receiveUpload<I extends Item>(
   const valid = readings.flatMap((reading) => ('item' in reading ? [reading.item] : []));
 
   // One person's uploads take turns, so a retry that overtakes its first try finds it stored.
-  await tx.lock('users', userId);
+  await lockWithCrew(tx, caller.organisation, userId, valid[0]?.at ?? now);
   const rulings =
     valid.length > 0 ? await applyInOrder(valid, await queue.open(tx, caller, valid), now) : [];
 

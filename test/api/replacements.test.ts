@@ -1,0 +1,96 @@
+import { beforeEach, expect, test } from 'vitest';
+import { createCrew, MONDAY, nightTime, shiftOf } from '../support/night';
+import { serverForFile } from '../support/vitest-server';
+
+const server = await serverForFile();
+beforeEach(() => server.clock.set(nightTime('21:00')));
+
+const query = { date: MONDAY };
+const nightsOf = async (person) => (await person.api.listAssignments({ query })).items;
+
+test('the route moves to the substitute, who never sees the reason', async () => {
+  const { supervisor, ana, ben, addPerson, assign, replace } = await createCrew(server);
+  const night = await assign(ana);
+  const replacement = await replace(ana, ben);
+  expect(replacement).toMatchObject({ reason: 'Flu', createdBy: supervisor.id, warnings: [] });
+  expect(await nightsOf(ana)).toEqual([]);
+  expect(await nightsOf(ben)).toMatchObject([{ id: night.id, replacementId: replacement.id }]);
+
+  const seen = [
+    await ben.api.listReplacements({ query }),
+    (await ben.api.getSnapshot({ query: {} })).work,
+  ];
+  expect(seen).toMatchObject([
+    { items: [{ absentName: 'Ana' }] },
+    { assignments: [{ coveringFor: 'Ana' }] },
+  ]);
+  expect(JSON.stringify(seen)).not.toContain('Flu');
+  expect((await (await addPerson()).api.listReplacements({ query })).items).toEqual([]);
+});
+
+test('a busy substitute is a warning, before saving and after', async () => {
+  const { supervisor, ana, ben, route, assign, replace } = await createCrew(server);
+  await assign(ana);
+  await assign(ben);
+  const handover = { ...query, routeId: route.id, absentUserId: ana.id, substituteUserId: ben.id };
+  const warned = { warnings: ['substitute_already_assigned'] };
+  expect(await supervisor.api.checkReplacement({ query: handover })).toEqual(warned);
+  expect(await replace(ana, ben)).toMatchObject(warned);
+  expect(await nightsOf(ben)).toHaveLength(2);
+});
+
+test('only the holder can be replaced, by someone else, once, with the module on', async () => {
+  const { admin, ana, ben, assign, replace } = await createCrew(server);
+  await assign(ana);
+  await expect(replace(ana, ana)).rejects.toMatchObject({ status: 400 });
+  await expect(replace(ben, ana)).rejects.toMatchObject({ code: 'route_not_held' });
+  const race = await Promise.allSettled([replace(ana, ben), replace(ana, admin)]);
+  expect(race.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  await admin.api.updateOrganisation({ body: { enabledModules: [] } });
+  await expect(replace(ben, ana)).rejects.toMatchObject({ code: 'module_off' });
+});
+
+test('a chain is undone from its end', async () => {
+  const { admin, supervisor, ana, ben, assign, replace } = await createCrew(server);
+  const undo = (params) => supervisor.api.undoReplacement({ params });
+  await assign(ana);
+  const first = await replace(ana, ben);
+  const second = await replace(ben, admin);
+  await expect(undo(first)).rejects.toMatchObject({ code: 'replacement_superseded' });
+
+  await undo(second);
+  expect(await nightsOf(ben)).toMatchObject([{ replacementId: first.id }]);
+  expect((await supervisor.api.listReplacements({ query })).items).toMatchObject([
+    { id: first.id, canUndo: true },
+  ]);
+  await undo(first);
+  expect(await nightsOf(ana)).toMatchObject([{ replacementId: null }]);
+});
+
+test('made mid-shift, it gives the route 90%, and the two people 4/4 and 5/6', async () => {
+  const { ana, ben, rooms, assign, replace } = await createCrew(server, Array(10).fill(10));
+  const night = await assign(ana);
+  const [first, second] = [shiftOf(server, ana), shiftOf(server, ben)];
+  server.clock.set(nightTime('00:30'));
+  await first.start('22:00');
+  await replace(ana, ben);
+
+  server.clock.set(nightTime('03:00'));
+  await second.start('01:00');
+  await Promise.all([
+    first.sendScans(...rooms.slice(0, 4).map((room, index) => first.arrive(room, `22:${index}0`))),
+    second.sendScans(
+      ...rooms.slice(4, 9).map((room, index) => second.arrive(room, `01:${index}0`)),
+    ),
+  ]);
+
+  expect(await nightsOf(ben)).toMatchObject([{ progress: { percent: 90, late: 0 } }]);
+  const shares = server.ctx.db
+    .selectFrom('compliance')
+    .selectAll()
+    .where('assignmentId', '=', night.id);
+  expect(await shares.orderBy('planned').execute()).toMatchObject([
+    { userId: ana.id, visited: 4, planned: 4 },
+    { userId: ben.id, visited: 5, planned: 6 },
+  ]);
+});
