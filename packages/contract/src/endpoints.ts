@@ -3,9 +3,11 @@ import { assignmentEndpoints } from './features/assignments';
 import { dashboardEndpoints } from './features/dashboard';
 import { healthEndpoints } from './features/health';
 import { heartbeatEndpoints } from './features/heartbeats';
+import { activationEndpoints } from './features/activations';
 import { inviteEndpoints } from './features/invites';
 import { notificationEndpoints } from './features/notifications';
 import { organisationEndpoints } from './features/organisations';
+import { passwordEndpoints } from './features/passwords';
 import { placeEndpoints } from './features/places';
 import { replacementEndpoints } from './features/replacements';
 import { routeEndpoints } from './features/routes';
@@ -18,6 +20,7 @@ import { uploadEndpoints } from './features/uploads';
 import { userEndpoints } from './features/users';
 
 export const endpoints = {
+  ...activationEndpoints,
   ...alertEndpoints,
   ...assignmentEndpoints,
   ...dashboardEndpoints,
@@ -26,6 +29,7 @@ export const endpoints = {
   ...inviteEndpoints,
   ...notificationEndpoints,
   ...organisationEndpoints,
+  ...passwordEndpoints,
   ...placeEndpoints,
   ...replacementEndpoints,
   ...routeEndpoints,

@@ -3,8 +3,10 @@ import { fileProblems } from './core/files';
 import { commonProblems, type ProblemDetails } from './core/problem';
 import { alertProblems } from './features/alerts';
 import { assignmentProblems } from './features/assignments';
+import { activationProblems } from './features/activations';
 import { inviteProblems } from './features/invites';
 import { organisationProblems } from './features/organisations';
+import { passwordProblems } from './features/passwords';
 import { placeProblems } from './features/places';
 import { replacementProblems } from './features/replacements';
 import { routeProblems } from './features/routes';
@@ -18,11 +20,13 @@ import { userProblems } from './features/users';
 /** Every `code` that an error or a refusal can carry. */
 export const problems = {
   ...commonProblems,
+  ...activationProblems,
   ...fileProblems,
   ...alertProblems,
   ...assignmentProblems,
   ...inviteProblems,
   ...organisationProblems,
+  ...passwordProblems,
   ...placeProblems,
   ...replacementProblems,
   ...routeProblems,

@@ -3,6 +3,7 @@ import type { JobHandler } from '../jobs/job';
 import { alertHandlers } from './alerts/handlers';
 import { alertJobs } from './alerts/jobs';
 import { dashboardHandlers } from './dashboard/handlers';
+import { activationHandlers } from './activations/handlers';
 import { assignmentHandlers } from './assignments/handlers';
 import { deliveryJobs } from './deliveries/jobs';
 import { healthHandlers } from './health/handlers';
@@ -10,6 +11,8 @@ import { inviteHandlers } from './invites/handlers';
 import { notificationHandlers } from './notifications/handlers';
 import { notificationJobs } from './notifications/jobs';
 import { organisationHandlers } from './organisations/handlers';
+import { passwordHandlers } from './passwords/handlers';
+import { passwordJobs } from './passwords/jobs';
 import { placeHandlers } from './places/handlers';
 import { replacementHandlers } from './replacements/handlers';
 import { routeHandlers } from './routes/handlers';
@@ -28,11 +31,13 @@ import { watchJobs } from './watch/jobs';
 export const handlers: Handler[] = [
   ...alertHandlers,
   ...dashboardHandlers,
+  ...activationHandlers,
   ...assignmentHandlers,
   ...healthHandlers,
   ...inviteHandlers,
   ...notificationHandlers,
   ...organisationHandlers,
+  ...passwordHandlers,
   ...placeHandlers,
   ...replacementHandlers,
   ...routeHandlers,
@@ -51,6 +56,7 @@ export const jobHandlers: JobHandler[] = [
   ...alertJobs,
   ...deliveryJobs,
   ...notificationJobs,
+  ...passwordJobs,
   ...scheduleJobs,
   ...shiftJobs,
   ...watchJobs,

@@ -1,5 +1,7 @@
 import type { Task } from '../tasks/task';
+import { slipsTask } from './activations/tasks';
 
 export const tasks: Task<never, unknown>[] = [
   // Apart from the handlers' list, so that a thread loads only what its tasks need.
+  slipsTask,
 ];

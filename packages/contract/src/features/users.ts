@@ -1,7 +1,7 @@
 import { LANGUAGES, ROLES } from '@ronde/rules';
 import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
-import { byId, clearable, id, text } from '../core/fields';
+import { byId, clearable, done, id, text } from '../core/fields';
 import { listOf, pageQuery } from '../core/list';
 import { defineProblems, failsAs } from '../core/problem';
 
@@ -15,12 +15,13 @@ export const userProblems = defineProblems({
     field: 'email',
   },
   code_in_use: { status: 409, message: 'Someone else has this code.', field: 'employeeCode' },
+  deactivated: { status: 409, message: '{{name}}’s account is deactivated.' },
   last_admin: { status: 409, message: 'The organisation needs at least one administrator.' },
 });
 
 export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
-const employeeCode = z
+export const employeeCode = z
   .string()
   .trim()
   .refine((code) => /^[A-Za-z0-9]{6}$/.test(code), failsAs(userProblems, 'bad_employee_code'))
@@ -52,6 +53,17 @@ export const user = person.extend({
 });
 export type User = z.output<typeof user>;
 
+const invitation = z.object({
+  /** `hand` is a code that the admin printed or read out. */
+  by: z.enum(['mail', 'sms', 'hand']),
+  state: z.enum(['sending', 'sent', 'retrying', 'failed', 'not_set_up', 'expired']),
+});
+export type Invitation = z.output<typeof invitation>;
+
+/** With what became of their invitation or activation code, until they use it. */
+const listedUser = user.extend({ invitation: invitation.nullable() });
+export type ListedUser = z.output<typeof listedUser>;
+
 export const newUser = z.object({
   email,
   displayName: text(1, 120),
@@ -62,7 +74,11 @@ export const newUser = z.object({
 });
 export type NewUser = z.output<typeof newUser>;
 
-export const userChanges = newUser.omit({ email: true }).extend({ active: z.boolean() }).partial();
+/** Staff need no e-mail address. */
+export const userInput = newUser.extend({ email: clearable(email) });
+export type UserInput = z.output<typeof userInput>;
+
+export const userChanges = userInput.extend({ active: z.boolean() }).partial();
 export type UserChanges = z.output<typeof userChanges>;
 
 export const userEndpoints = defineEndpoints({
@@ -80,7 +96,31 @@ export const userEndpoints = defineEndpoints({
     summary: 'List accounts by name',
     access: 'admin',
     query: pageQuery,
-    response: listOf(user),
+    response: listOf(listedUser),
+  },
+  createUser: {
+    method: 'POST',
+    path: '/admin/users',
+    summary: 'Create an account, with or without an e-mail address, and send nothing',
+    access: 'admin',
+    body: userInput,
+    response: user,
+  },
+  signOutUser: {
+    method: 'POST',
+    path: '/admin/users/:id/sign-out',
+    summary: 'End all of someone’s sessions',
+    access: 'admin',
+    params: byId,
+    response: done,
+  },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Choose the language of one’s own mail and notifications',
+    access: 'employee',
+    body: user.pick({ language: true }),
+    response: user,
   },
   updateUser: {
     method: 'PATCH',

@@ -1,4 +1,5 @@
 import { accounts } from './010-accounts';
+import { signIn } from './015-sign-in';
 import { jobs } from './020-jobs';
 import { notifications } from './025-notifications';
 import { places } from './030-places';
@@ -10,6 +11,7 @@ import type { Migration } from './schema-tools';
 /** Run in the order of their names. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
   '010-accounts': accounts,
+  '015-sign-in': signIn,
   '020-jobs': jobs,
   '025-notifications': notifications,
   '030-places': places,

@@ -32,6 +32,21 @@ export interface AccountTokenRow {
   /** The fingerprint of the token. */
   id: string;
   userId: string;
-  purpose: 'invite';
+  purpose: 'invite' | 'reset' | 'activation';
   expiresAt: number;
+}
+
+/** Recent guesses from one source at one account. */
+export interface AttemptRow {
+  source: string;
+  target: string;
+  count: number;
+  forgottenAt: number;
+}
+
+/** A device on which the user has signed in. */
+export interface KnownDeviceRow {
+  /** The fingerprint of the user's id and the device's key. */
+  id: string;
+  userId: string;
 }

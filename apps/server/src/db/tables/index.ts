@@ -1,4 +1,11 @@
-import type { AccountTokenRow, OrganisationRow, SessionRow, UserRow } from './accounts';
+import type {
+  AccountTokenRow,
+  AttemptRow,
+  KnownDeviceRow,
+  OrganisationRow,
+  SessionRow,
+  UserRow,
+} from './accounts';
 import type { RefusalRow, ScanRow, ShiftEventRow, SkipRow } from './facts';
 import type { ComplianceRow, ShiftRow, ShiftTimeRow } from './figures';
 import type { JobRow } from './jobs';
@@ -12,12 +19,14 @@ export interface Tables {
   alertRecipients: AlertRecipientRow;
   alerts: AlertRow;
   assignments: AssignmentRow;
+  attempts: AttemptRow;
   buildings: BuildingRow;
   compliance: ComplianceRow;
   devices: DeviceRow;
   eventCounters: EventCounterRow;
   events: EventRow;
   jobs: JobRow;
+  knownDevices: KnownDeviceRow;
   organisations: OrganisationRow;
   patterns: PatternRow;
   refusals: RefusalRow;

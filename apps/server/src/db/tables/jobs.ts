@@ -4,7 +4,7 @@ export interface JobRow {
   kind: string;
   payload: object;
   urgent: boolean;
-  /** What it is about, such as `invite:USER_ID`. */
+  /** What it is about, such as `account-token:ID`. */
   cause: string | null;
   recipientId: string | null;
   state: 'pending' | 'done' | 'failed';

@@ -5,19 +5,40 @@ export async function insertToken(db: Db, row: AccountTokenRow): Promise<void> {
   await db.insertInto('accountTokens').values(row).execute();
 }
 
-/** Deleting is what spends a token, so of two requests only one gets its user. */
-export async function spendToken(
+export function findTokenHolder(
   db: Db,
-  token: Pick<AccountTokenRow, 'id' | 'purpose'>,
+  { id, purpose }: Pick<AccountTokenRow, 'id' | 'purpose'>,
   now: number,
 ): Promise<UserRow | undefined> {
-  const spent = await db
-    .deleteFrom('accountTokens')
-    .where((eb) => eb.and(token))
+  return db
+    .selectFrom('accountTokens')
+    .innerJoin('users', 'users.id', 'accountTokens.userId')
+    .selectAll('users')
+    .where('accountTokens.id', '=', id)
+    .where('purpose', '=', purpose)
     .where('expiresAt', '>', now)
-    .returning('userId')
     .executeTakeFirst();
-  return (
-    spent && db.selectFrom('users').selectAll().where('id', '=', spent.userId).executeTakeFirst()
-  );
+}
+
+/** The invitations and activation codes, those that last longest at the end. */
+export function findOffers(db: Db, userIds: string[]): Promise<AccountTokenRow[]> {
+  return db
+    .selectFrom('accountTokens')
+    .selectAll()
+    .where('userId', 'in', userIds)
+    .where('purpose', '!=', 'reset')
+    .orderBy('expiresAt')
+    .execute();
+}
+
+export async function deleteTokens(
+  db: Db,
+  match: { userId: string; purpose?: AccountTokenRow['purpose'] },
+): Promise<string[]> {
+  const deleted = await db
+    .deleteFrom('accountTokens')
+    .where((eb) => eb.and(match))
+    .returning('id')
+    .execute();
+  return deleted.map(({ id }) => id);
 }

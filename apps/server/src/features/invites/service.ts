@@ -1,19 +1,51 @@
-import type { Invite, NewUser, SignedIn } from '@ronde/contract';
+import type { Invite, NewUser } from '@ronde/contract';
 import { DAY, type Language } from '@ronde/rules';
 import type { Context, Settings, Tx } from '../../context';
-import type { OrganisationRow } from '../../db/tables/accounts';
-import { fingerprint, newSecret } from '../../ids';
+import type { OrganisationRow, UserRow } from '../../db/tables/accounts';
+import { newSecret } from '../../ids';
 import { Problem } from '../../problem';
-import { byMail, deliver } from '../deliveries/service';
+import { byMail } from '../deliveries/service';
 import { createOrganisation } from '../organisations/service';
-import { hashPassword, openSession } from '../sessions/service';
-import { changeUser, createUser, toUser } from '../users/service';
-import { insertToken, spendToken } from './queries';
+import { createUser, toUser } from '../users/service';
 import { inviteMail } from './text';
+import { deliverToken, issueToken, revokeTokens } from './tokens';
+
+export { deliverToken, issueToken, readInvitations, redeemToken, revokeTokens } from './tokens';
 
 const INVITE_DAYS = 7;
 
 type Invitee = NewUser & { language: Language };
+
+/** Mails a new link, in place of any earlier link or code. */
+export async function sendInvite(
+  tx: Tx,
+  settings: Settings,
+  organisation: OrganisationRow,
+  user: UserRow,
+): Promise<Invite> {
+  const { id: userId, displayName: name, email } = user;
+  if (user.passwordHash) throw new Problem('already_joined', { name });
+  if (!user.active) throw new Problem('deactivated', { name });
+  if (!email) throw new Problem('no_email', { name });
+
+  await revokeTokens(tx.db, { userId });
+  const secret = newSecret();
+  const token = await issueToken(tx, {
+    userId,
+    purpose: 'invite',
+    secret,
+    lifetime: INVITE_DAYS * DAY,
+  });
+  const url = `${settings.appUrl}/invite?token=${secret}`;
+  const mail = inviteMail[user.language]({
+    name,
+    organisation: organisation.name,
+    url,
+    days: INVITE_DAYS,
+  });
+  await deliverToken(tx, token, byMail, { ...mail, to: email });
+  return { user: toUser(user), inviteUrl: url };
+}
 
 export async function inviteUser(
   tx: Tx,
@@ -21,28 +53,7 @@ export async function inviteUser(
   organisation: OrganisationRow,
   invitee: Invitee,
 ): Promise<Invite> {
-  const user = await createUser(tx, organisation.id, invitee);
-  const token = newSecret();
-  await insertToken(tx.db, {
-    id: fingerprint(token),
-    userId: user.id,
-    purpose: 'invite',
-    expiresAt: tx.now + INVITE_DAYS * DAY,
-  });
-  const url = `${settings.appUrl}/invite?token=${token}`;
-  const mail = inviteMail[user.language]({
-    name: user.displayName,
-    organisation: organisation.name,
-    url,
-    days: INVITE_DAYS,
-  });
-  await deliver(
-    tx,
-    byMail,
-    { ...mail, to: invitee.email },
-    { cause: `invite:${user.id}`, recipientId: user.id, giveUpAt: tx.now + DAY },
-  );
-  return { user: toUser(user), inviteUrl: url };
+  return sendInvite(tx, settings, organisation, await createUser(tx, organisation.id, invitee));
 }
 
 /** Creates an empty organisation and invites its first admin. */
@@ -53,18 +64,5 @@ export function foundOrganisation(
   return ctx.write(async (tx) => {
     const organisation = await createOrganisation(tx, name, timezone);
     return inviteUser(tx, ctx.settings, organisation, { ...admin, role: 'admin' });
-  });
-}
-
-export async function acceptInvite(
-  ctx: Context,
-  token: string,
-  password: string,
-): Promise<SignedIn> {
-  const passwordHash = await hashPassword(password);
-  return openSession(ctx, async ({ db, now }) => {
-    const user = await spendToken(db, { id: fingerprint(token), purpose: 'invite' }, now);
-    if (!user || user.passwordHash) throw new Problem('link_expired');
-    return changeUser(db, user, { passwordHash });
   });
 }

@@ -3,7 +3,7 @@ import { implement } from '../../http/handlers';
 import { endSessions, signIn, toMe } from './service';
 
 export const sessionHandlers = implement(sessionEndpoints, {
-  login: (ctx, { body }) => signIn(ctx, body),
+  login: (ctx, { body, request }) => signIn(ctx, body, request.ip),
 
   logout: (ctx, { caller }) =>
     ctx.write((tx) => endSessions(tx, { userId: caller.userId, id: caller.session.id })),

@@ -31,13 +31,20 @@ export async function extendSession(db: Db, { id, expiresAt }: Caller['session']
   await db.updateTable('sessions').set({ expiresAt }).where('id', '=', id).execute();
 }
 
+export interface SessionMatch {
+  userId: string;
+  id?: string;
+  except?: string;
+}
+
 export async function deleteSessions(
   db: Db,
-  match: { userId: string; id?: string },
+  { except = '', ...match }: SessionMatch,
 ): Promise<void> {
   await db
     .deleteFrom('sessions')
     .where((eb) => eb.and(match))
+    .where('id', '!=', except)
     .execute();
 }
 

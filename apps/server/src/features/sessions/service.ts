@@ -2,15 +2,25 @@ import { toInstant, type Credentials, type Me, type SignedIn } from '@ronde/cont
 import { DAY } from '@ronde/rules';
 import type { Caller, Context, Services, SessionTokens, Tx } from '../../context';
 import type { UserRow } from '../../db/tables/accounts';
-import { newSecret } from '../../ids';
+import { fingerprint, newSecret } from '../../ids';
 import { Problem } from '../../problem';
 import { getOrganisation, toOrganisation } from '../organisations/service';
-import { findUser, toUser } from '../users/service';
+import { findAccount, findUser, toUser } from '../users/service';
 import { hashPassword, passwordMatches } from './passwords';
-import { deleteSessions, extendSession, findCaller, insertSession, keepSecret } from './queries';
+import {
+  deleteSessions,
+  extendSession,
+  findCaller,
+  insertSession,
+  keepSecret,
+  type SessionMatch,
+} from './queries';
+import { throttled } from './throttle';
+import { findKnownDevice, rememberDevice } from './throttle-queries';
 import { createSessionTokens } from './tokens';
 
-export { hashPassword };
+export { hashPassword, passwordMatches };
+export { throttled, waitAfter } from './throttle';
 
 const SESSION_LIFETIME = 30 * DAY;
 
@@ -44,9 +54,14 @@ export async function authenticateSession(ctx: Context, sessionId?: string): Pro
   return { ...caller, session };
 }
 
+function deviceIdOf(user: UserRow, deviceKey: string): string {
+  return fingerprint(`${user.id}:${deviceKey}`);
+}
+
 /** Opens a session for the user whom `identify` vouches for, in the same transaction. */
 export async function openSession(
   ctx: Context,
+  deviceKey: string | undefined,
   identify: (tx: Tx) => Promise<UserRow>,
 ): Promise<SignedIn> {
   const { token, sessionId } = await ctx.tokens.issue();
@@ -60,20 +75,37 @@ export async function openSession(
       expiresAt: tx.now + SESSION_LIFETIME,
     };
     await insertSession(tx.db, session);
+    if (deviceKey)
+      await rememberDevice(tx.db, { id: deviceIdOf(user, deviceKey), userId: user.id });
     const organisation = await getOrganisation(tx.db, user.orgId);
     return { token, ...toMe({ user, organisation, session }, tx.now) };
   });
 }
 
-export async function signIn(ctx: Context, { email, password }: Credentials): Promise<SignedIn> {
-  const user = await findUser(ctx.db, { email });
-  if (!(await passwordMatches(password, user?.passwordHash)) || !user)
-    throw new Problem('wrong_credentials');
-  return openSession(ctx, () => Promise.resolve(user));
+export async function signIn(
+  ctx: Context,
+  { password, deviceKey, ...name }: Credentials,
+  address: string,
+): Promise<SignedIn> {
+  const user = await findAccount(ctx.db, name);
+  const device =
+    user && deviceKey ? await findKnownDevice(ctx.db, deviceIdOf(user, deviceKey)) : undefined;
+  const attempt = { source: device?.id ?? address, target: Object.values(name).join(' ') };
+  const { id, orgId, passwordHash } = await throttled(ctx, attempt, async () => {
+    if (!(await passwordMatches(password, user?.passwordHash)) || !user)
+      throw new Problem('wrong_credentials');
+    return user;
+  });
+  return openSession(ctx, deviceKey, async ({ db }) => {
+    // The password may have been changed while this one was being checked.
+    const current = await findUser(db, { orgId, id });
+    if (current?.passwordHash !== passwordHash) throw new Problem('wrong_credentials');
+    return current;
+  });
 }
 
 /** Ends the session named, or else all of that person's. */
-export async function endSessions(tx: Tx, match: { userId: string; id?: string }): Promise<void> {
+export async function endSessions(tx: Tx, match: SessionMatch): Promise<void> {
   await deleteSessions(tx.db, match);
   tx.signal(accessTopic(match.userId));
 }

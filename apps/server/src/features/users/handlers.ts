@@ -1,11 +1,27 @@
 import { userEndpoints } from '@ronde/contract';
+import type { Db } from '../../db/database';
 import { mapPage } from '../../db/page';
+import type { UserRow } from '../../db/tables/accounts';
 import { implement } from '../../http/handlers';
+import { found } from '../../problem';
+import { readInvitations, revokeTokens } from '../invites/service';
 import { deleteDevicesOf } from '../notifications/service';
 import { freeComingNights } from '../schedule/service';
 import { accessTopic, endSessions } from '../sessions/service';
 import { findUser, pageOfUsers } from './queries';
-import { toUser, updateUser } from './service';
+import { changeUser, createUser, toUser, updateUser } from './service';
+
+/** A link or a code that went to an address or a number since corrected may be in the wrong hands. */
+async function revokeMisdirectedTokens(db: Db, before: UserRow, after: UserRow): Promise<void> {
+  const userId = after.id;
+  if (!after.active || (before.email && after.email !== before.email))
+    await revokeTokens(db, { userId });
+  else if (
+    (before.phone && after.phone !== before.phone) ||
+    after.employeeCode !== before.employeeCode
+  )
+    await revokeTokens(db, { userId, purpose: 'activation' });
+}
 
 export const userHandlers = implement(userEndpoints, {
   listPeople: async ({ db }, { caller, query }) =>
@@ -16,17 +32,38 @@ export const userHandlers = implement(userEndpoints, {
       active,
     })),
 
-  listUsers: async ({ db }, { caller, query }) =>
-    mapPage(await pageOfUsers(db, caller.orgId, query), toUser),
+  async listUsers(ctx, { caller: { orgId }, query }) {
+    const page = await pageOfUsers(ctx.db, orgId, query);
+    const userIds = page.items.map(({ id }) => id);
+    const invitations = await readInvitations(ctx, orgId, userIds);
+    return mapPage(page, (user) => ({
+      ...toUser(user),
+      invitation: invitations.get(user.id) ?? null,
+    }));
+  },
+
+  createUser: (ctx, { caller: { orgId, user }, body }) =>
+    ctx.write(async (tx) =>
+      toUser(await createUser(tx, orgId, { language: user.language, ...body })),
+    ),
+
+  signOutUser: (ctx, { caller: { orgId }, params: { id } }) =>
+    ctx.write(async (tx) =>
+      endSessions(tx, { userId: found(await findUser(tx.db, { orgId, id })).id }),
+    ),
+
+  updateMe: (ctx, { caller, body }) =>
+    ctx.write(async ({ db }) => toUser(await changeUser(db, caller.user, body))),
 
   updateUser: (ctx, { caller: { orgId }, params: { id }, body }) =>
     ctx.write(async (tx) => {
-      const before = await findUser(tx.db, { orgId, id });
+      const before = found(await findUser(tx.db, { orgId, id }));
       const user = await updateUser(tx, orgId, id, body);
       // A deactivated person's sessions stay, to tell them why; they must not come back to life.
-      if (user.active && !before?.active) await endSessions(tx, { userId: id });
+      if (user.active && !before.active) await endSessions(tx, { userId: id });
       if (!user.active) await deleteDevicesOf(tx.db, id);
       if (!user.active) await freeComingNights(tx, orgId, { userId: id });
+      await revokeMisdirectedTokens(tx.db, before, user);
       tx.signal(accessTopic(id));
       return toUser(user);
     }),

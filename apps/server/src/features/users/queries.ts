@@ -1,4 +1,4 @@
-import type { Page, PageQuery } from '@ronde/contract';
+import type { AccountName, Page, PageQuery } from '@ronde/contract';
 import type { Role } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import { readPage } from '../../db/page';
@@ -12,6 +12,17 @@ export function findUser(db: Db, key: UserKey): Promise<UserRow | undefined> {
     .selectFrom('users')
     .selectAll()
     .where((eb) => eb.and(key))
+    .executeTakeFirst();
+}
+
+export function findAccount(db: Db, name: AccountName): Promise<UserRow | undefined> {
+  if ('email' in name) return findUser(db, { email: name.email });
+  return db
+    .selectFrom('users')
+    .innerJoin('organisations', 'organisations.id', 'users.orgId')
+    .selectAll('users')
+    .where('slug', '=', name.organisation)
+    .where('employeeCode', '=', name.employeeCode)
     .executeTakeFirst();
 }
 

@@ -1,13 +1,13 @@
-import type { NewUser, User, UserChanges } from '@ronde/contract';
+import type { User, UserChanges, UserInput } from '@ronde/contract';
 import { naturalKey, type Language } from '@ronde/rules';
 import type { Tx } from '../../context';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import { newId, newReadableCode } from '../../ids';
 import { found, Problem } from '../../problem';
-import { changeUser, findActiveUsers, findUser, insertUser } from './queries';
+import { changeUser, findAccount, findActiveUsers, findUser, insertUser } from './queries';
 
-export { changeUser, findActiveUsers, findUser };
+export { changeUser, findAccount, findActiveUsers, findUser };
 
 async function unusedCode(db: Db, orgId: string): Promise<string> {
   const employeeCode = newReadableCode(6);
@@ -22,7 +22,7 @@ async function assertCodeIsFree(db: Db, orgId: string, employeeCode?: string): P
 export async function createUser(
   tx: Tx,
   orgId: string,
-  input: NewUser & { language: Language },
+  input: UserInput & { language: Language },
 ): Promise<UserRow> {
   await tx.lock('organisations', orgId);
   await assertCodeIsFree(tx.db, orgId, input.employeeCode);
@@ -30,6 +30,7 @@ export async function createUser(
     ...input,
     id: newId(),
     orgId,
+    email: input.email ?? null,
     phone: input.phone ?? null,
     employeeCode: input.employeeCode ?? (await unusedCode(tx.db, orgId)),
     sortKey: naturalKey(input.displayName),
@@ -55,7 +56,9 @@ export async function updateUser(
 ): Promise<UserRow> {
   await tx.lock('organisations', orgId);
   const user = found(await findUser(tx.db, { orgId, id }));
-  const { role, active, displayName, employeeCode } = { ...user, ...changes };
+  const { role, active, displayName, employeeCode, email } = { ...user, ...changes };
+  if (email && email !== user.email && (await findUser(tx.db, { email })))
+    throw new Problem('email_in_use');
   if (employeeCode !== user.employeeCode) await assertCodeIsFree(tx.db, orgId, employeeCode);
   if (user.role === 'admin' && !(active && role === 'admin')) await assertAnotherAdmin(tx.db, user);
   return changeUser(tx.db, user, { ...changes, sortKey: naturalKey(displayName) });

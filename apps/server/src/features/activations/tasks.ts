@@ -1,0 +1,85 @@
+import { encode } from 'uqr';
+import type { OrganisationRow } from '../../db/tables/accounts';
+import { writePdf, type Pdf } from '../../files/write-pdf';
+import { defineTask } from '../../tasks/task';
+import type { IssuedCode } from './service';
+import { slipText } from './text';
+
+interface Slips {
+  codes: IssuedCode[];
+  organisation: OrganisationRow;
+  serverUrl: string;
+}
+
+// In points, on a Letter page.
+const SLIPS_PER_PAGE = 4;
+const SLIP_HEIGHT = 186;
+const MARGIN = 40;
+const TOP = 24;
+const QR_SIDE = 120;
+const WORDS_LEFT = MARGIN + QR_SIDE + 24;
+const WORDS_WIDTH = 388;
+
+function drawQrCode(pdf: Pdf, url: string, top: number): void {
+  const { data, size } = encode(url, { ecc: 'M', border: 0 });
+  const cell = QR_SIDE / size;
+  data.forEach((row, y) =>
+    row.forEach((isDark, x) => isDark && pdf.rect(MARGIN + x * cell, top + y * cell, cell, cell)),
+  );
+  pdf.fill('black');
+}
+
+function drawSlip(
+  pdf: Pdf,
+  top: number,
+  { user, code, url, expiresAt }: IssuedCode,
+  { organisation, serverUrl }: Slips,
+): void {
+  const words = slipText[user.language];
+
+  /** What must be typed is shrunk to fit, and never cut. */
+  function line(text: string, x: number, y: number, size: number, width: number): void {
+    const natural = pdf.font('bold').fontSize(size).widthOfString(text);
+    pdf.fontSize(size * Math.min(1, width / natural));
+    pdf.text(text, WORDS_LEFT + x, top + y, { lineBreak: false });
+  }
+  function fact(label: string, value: string, column: number, y: number, size: number): void {
+    const x = (column * WORDS_WIDTH) / 2;
+    pdf
+      .font('regular')
+      .fontSize(8)
+      .text(label, WORDS_LEFT + x, top + y, { lineBreak: false });
+    line(value, x, y + 11, size, WORDS_WIDTH / 2 - 8);
+  }
+
+  drawQrCode(pdf, url, top + 20);
+  const lastDay = new Date(expiresAt).toLocaleDateString(`${user.language}-CA`, {
+    dateStyle: 'long',
+    timeZone: organisation.timezone,
+  });
+  pdf.font('regular').fontSize(8);
+  pdf.text(words.until(lastDay), MARGIN, top + 152, { width: QR_SIDE, align: 'center' });
+
+  line(user.displayName, 0, 18, 17, WORDS_WIDTH);
+  pdf
+    .font('regular')
+    .fontSize(9.5)
+    .text(words.howTo, WORDS_LEFT, top + 44, { width: WORDS_WIDTH, lineGap: 2 });
+  fact(words.employeeCode, user.employeeCode, 0, 88, 19);
+  fact(words.code, code, 1, 88, 19);
+  fact(words.organisation, organisation.slug, 0, 136, 11);
+  fact(words.server, serverUrl, 1, 136, 11);
+
+  const cut = top + SLIP_HEIGHT;
+  pdf.moveTo(0, cut).lineTo(pdf.page.width, cut).dash(4, {}).lineWidth(0.5).stroke('gray');
+}
+
+export const slipsTask = defineTask('activation-slips', (_db, slips: Slips) =>
+  writePdf({ margin: 0 }, (pdf) =>
+    slips.codes.forEach((code, index) => {
+      const place = index % SLIPS_PER_PAGE;
+      if (place === 0 && index > 0) pdf.addPage();
+      drawSlip(pdf, TOP + place * SLIP_HEIGHT, code, slips);
+    }),
+  ),
+);

@@ -1,0 +1,64 @@
+import type { AccountName, PasswordChange } from '@ronde/contract';
+import { HOUR } from '@ronde/rules';
+import type { Caller, Context, Settings, Tx } from '../../context';
+import { newSecret } from '../../ids';
+import type { JobKind } from '../../jobs/job';
+import { Problem } from '../../problem';
+import { issueCode } from '../activations/service';
+import { byMail } from '../deliveries/service';
+import { deliverToken, issueToken, revokeTokens } from '../invites/service';
+import {
+  endSessions,
+  hashPassword,
+  passwordMatches,
+  throttled,
+  waitAfter,
+} from '../sessions/service';
+import { changeUser, findAccount } from '../users/service';
+import { resetMail } from './text';
+
+const RESET_LIFETIME = HOUR;
+
+/** In a quarter of an hour. Earlier links stay good, so a stranger's requests lock nobody out. */
+const MOST_RESETS = 3;
+
+/** A job, so that the time an answer takes doesn't tell whether the account exists. */
+export const resetRequest: JobKind<AccountName> = { name: 'password-reset' };
+
+export async function sendReset(tx: Tx, settings: Settings, name: AccountName): Promise<void> {
+  const user = await findAccount(tx.db, name);
+  if (!user?.active) return;
+  if (await waitAfter(tx, { source: user.id, target: 'reset' }, MOST_RESETS)) return;
+
+  if (user.email) {
+    const secret = newSecret();
+    const token = await issueToken(tx, {
+      userId: user.id,
+      purpose: 'reset',
+      secret,
+      lifetime: RESET_LIFETIME,
+    });
+    const url = `${settings.appUrl}/reset-password?token=${secret}`;
+    const mail = resetMail[user.language](user.displayName, url);
+    await deliverToken(tx, token, byMail, { ...mail, to: user.email });
+  } else if (user.phone && user.passwordHash) {
+    await issueCode(tx, settings, user, { lifetime: RESET_LIFETIME, smsTo: user.phone });
+  }
+}
+
+export async function changePassword(
+  ctx: Context,
+  { user, session }: Caller,
+  { currentPassword, newPassword }: PasswordChange,
+): Promise<void> {
+  await throttled(ctx, { source: session.id, target: user.id }, async () => {
+    if (!(await passwordMatches(currentPassword, user.passwordHash)))
+      throw new Problem('wrong_password');
+  });
+  const passwordHash = await hashPassword(newPassword);
+  await ctx.write(async (tx) => {
+    await changeUser(tx.db, user, { passwordHash });
+    await revokeTokens(tx.db, { userId: user.id });
+    await endSessions(tx, { userId: user.id, except: session.id });
+  });
+}
