@@ -22,6 +22,8 @@ import {
 
 const RETRY_INTERVAL = 30 * SECOND;
 const FOLLOW_INTERVAL = 5 * SECOND;
+/** After this long without an answer, the battery matters more than a few seconds. */
+const FOLLOW_CLOSELY_FOR = 5 * MINUTE;
 const OFFER_CALL_AFTER = 3 * MINUTE;
 
 export interface AlertsState {
@@ -93,7 +95,8 @@ export function createAlertSender(
     if (!alert || (alert.stage === 'resolved' && !isUnsent(alert))) return;
     const age = Math.max(waited, time.now() - alert.raisedAt);
     if (!alert.overdue && age >= OFFER_CALL_AFTER) change(id, () => ({ ...alert, overdue: true }));
-    if (alert.stage === 'open' || waited % RETRY_INTERVAL === 0) void send(alert);
+    const isFresh = alert.stage === 'open' && age < FOLLOW_CLOSELY_FOR;
+    if (isFresh || waited % RETRY_INTERVAL === 0) void send(alert);
     scope.after(FOLLOW_INTERVAL, () => pursue(id, waited + FOLLOW_INTERVAL));
   }
 
