@@ -11,7 +11,8 @@ import { guarded } from './guard';
 import { Sidebar } from './sidebar';
 import { Banners, Overlays, TopBar } from './slots';
 
-const slots = { topBar: <TopBar />, banner: <Banners /> };
+const deskSlots = { topBar: <TopBar />, banner: <Banners /> };
+const phoneSlots = { ...deskSlots, back: '/more' };
 
 export function SignedInLayout(): ReactNode {
   const account = useStore(useClient().state, (state) => state.account);
@@ -51,7 +52,7 @@ function Frame(): ReactNode {
     <View style={styles.frame}>
       {isDesk && <Sidebar />}
       <View style={styles.screens}>
-        <ScreenSlots value={slots}>
+        <ScreenSlots value={isDesk ? deskSlots : phoneSlots}>
           <Stack
             screenOptions={{ headerShown: false, animation: isDesk ? 'none' : 'default' }}
             screenLayout={guarded}

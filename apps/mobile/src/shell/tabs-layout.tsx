@@ -7,7 +7,7 @@ import { TabBar } from './tab-bar';
 export function TabsLayout(): ReactNode {
   const isDesk = useIsDesk();
   const outer = use(ScreenSlots);
-  const slots = useMemo(() => ({ ...outer, aboveTabs: !isDesk }), [outer, isDesk]);
+  const slots = useMemo(() => ({ ...outer, back: undefined, aboveTabs: !isDesk }), [outer, isDesk]);
   return (
     <ScreenSlots value={slots}>
       <Tabs

@@ -7,6 +7,8 @@ interface Slots {
   banner?: ReactNode;
   /** A tab bar below the screen already keeps it clear of the home bar. */
   aboveTabs?: boolean;
+  /** For a screen that names no way back of its own, where no menu is in sight. */
+  back?: string;
 }
 
 /** What the frame around the screens puts on each of them. */

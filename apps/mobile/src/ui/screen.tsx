@@ -22,7 +22,7 @@ export function Screen({ fill, narrow, footer, children, ...header }: Props): Re
   const { colors } = useTheme();
   const isDesk = useIsDesk();
   const insets = useSafeAreaInsets();
-  const { banner, aboveTabs } = useContext(ScreenSlots);
+  const { banner, aboveTabs, back } = useContext(ScreenSlots);
   const bottomAction = isDesk ? undefined : header.mainAction;
   const body = [isDesk ? styles.deskBody : styles.phoneBody, narrow && isDesk && styles.narrow];
   const safeArea = {
@@ -39,7 +39,7 @@ export function Screen({ fill, narrow, footer, children, ...header }: Props): Re
     >
       <View role="main" style={[styles.grow, safeArea]}>
         <View style={{ borderBottomWidth: 1, borderColor: colors.rule }}>
-          <ScreenHeader {...header} />
+          <ScreenHeader {...header} back={header.back ?? back} />
         </View>
         {banner}
         {fill ? (

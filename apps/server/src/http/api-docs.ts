@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 
 /** Describes the handlers that are mounted after it. */
 export async function serveApiDocs(app: FastifyInstance): Promise<void> {
@@ -12,7 +12,7 @@ export async function serveApiDocs(app: FastifyInstance): Promise<void> {
       openapi: '3.1.0',
       info: {
         title: 'Ronde',
-        version,
+        version: manifest.version,
         description: 'Calls are grouped by the lowest role that may make them.',
       },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },

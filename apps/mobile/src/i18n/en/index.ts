@@ -16,3 +16,5 @@ export { routes } from './routes';
 export { schedule } from './schedule';
 export { replacements } from './replacements';
 export { safety } from './safety';
+export { signIn } from './sign-in';
+export { settings } from './settings';
