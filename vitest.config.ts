@@ -23,6 +23,7 @@ export default defineConfig({
           testTimeout: 30_000,
         },
       },
+      { test: { name: 'devices', include: ['test/devices/*.test.ts'], testTimeout: 30_000 } },
       { test: { ...onRealServer, name: 'sqlite', env: { TEST_DIALECT: 'sqlite' } } },
       ...(process.env.TEST_DATABASE_URL ? [postgres] : []),
     ],

@@ -5,7 +5,7 @@ import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { attendDevices } from './features/safety/attend-devices';
 import type { Services } from './ports/services';
 import { Router } from './router';
-import { RuntimeProvider } from './runtime';
+import { currentLanguage, RuntimeProvider } from './runtime';
 
 /**
  * Runs the app on these services. The client starts here and not in a component, because a phone
@@ -16,7 +16,9 @@ export function start(
   Frame: ComponentType<{ children: ReactNode }> = Fragment,
 ): void {
   const client = createClient(services);
-  void client.then((opened) => attendDevices(opened, services));
+  void client.then((opened) =>
+    attendDevices(opened, services, () => currentLanguage(opened, services)),
+  );
   registerRootComponent(() => (
     <RuntimeProvider services={services} client={client}>
       <Frame>

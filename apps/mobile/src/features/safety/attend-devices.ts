@@ -1,11 +1,10 @@
 import { switchFor, type Account, type Client } from '@ronde/client';
-import { MINUTE, SECOND } from '@ronde/rules';
+import { MINUTE, SECOND, type Language } from '@ronde/rules';
 import type { TFunction } from 'i18next';
 import { AppState } from 'react-native';
 import { createI18n } from '../../i18n';
 import type { LocalNotification } from '../../ports/notifications';
 import type { Services } from '../../ports/services';
-import { currentLanguage } from '../../runtime';
 
 const PROMPT_ID = 'are-you-ok';
 
@@ -87,9 +86,9 @@ function askAloud({ services, translator }: Parts, { safety, scope, time }: Acco
 }
 
 /** Works the background service, the alarm and its notifications. It needs no screen. */
-export function attendDevices(client: Client, services: Services): void {
+export function attendDevices(client: Client, services: Services, language: () => Language): void {
   const i18n = createI18n('en');
-  const translator = (): TFunction => i18n.getFixedT(currentLanguage(client, services));
+  const translator = (): TFunction => i18n.getFixedT(language());
   const parts = { client, services, translator };
   stayAwakeWhenNeeded(parts);
 

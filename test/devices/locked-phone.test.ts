@@ -1,0 +1,71 @@
+import { attendDevices } from '@ronde/mobile/src/features/safety/attend-devices';
+import { HOUR, MINUTE } from '@ronde/rules';
+import { expect, it, vi } from 'vitest';
+import { createTestNotifications } from '../stand-ins/notifications';
+import { createTestAlarm, createTestBackground } from '../stand-ins/safety-devices';
+import { loneWorker } from '../support/lone-worker';
+
+const AppState = vi.hoisted(() => ({
+  currentState: 'background',
+  addEventListener: (_event, listener) => (AppState.onChange = listener),
+}));
+vi.mock('react-native', () => ({ AppState }));
+
+/** The system has woken the app in the middle of a shift, with no screen. */
+async function wokenAt(time, { language = 'en', background = createTestBackground() } = {}) {
+  const worker = await loneWorker(time);
+  const { phone } = worker;
+  const devices = {
+    alarm: createTestAlarm(),
+    background,
+    notifications: createTestNotifications(),
+  };
+  AppState.currentState = 'background';
+  await phone.restart();
+  phone.client.setForeground(false);
+  attendDevices(phone.client, devices, () => language);
+  await phone.settle();
+  return { ...worker, ...devices };
+}
+
+it('runs the background service until the shift has ended', async () => {
+  const { phone, background, notifications } = await wokenAt('01:00');
+  expect(background.notice.title).toBe('Ronde is looking out for you');
+  phone.night.endShift();
+  await phone.settle();
+  expect([background.notice, notifications.scheduled.size]).toEqual([null, 0]);
+});
+
+it('starts a service that the system refused as soon as the app is opened', async () => {
+  const background = createTestBackground();
+  vi.spyOn(background, 'start').mockResolvedValueOnce(false);
+  await wokenAt('01:00', { background });
+  expect(background.notice).toBeNull();
+  AppState.onChange((AppState.currentState = 'active'));
+  await expect.poll(() => background.notice).not.toBeNull();
+});
+
+it('sounds and notifies for as long as the countdown runs, in the person’s language', async () => {
+  const { phone, until, alarm, notifications } = await wokenAt('01:00', { language: 'fr' });
+  phone.motion.mode = 'still';
+  phone.clock.setError(HOUR);
+  await until('01:04:59');
+  expect([alarm.isSounding(), notifications.shown]).toEqual([false, []]);
+  await until('01:05');
+  expect([alarm.isSounding(), notifications.scheduled.size]).toEqual([true, 0]);
+  expect(notifications.shown).toMatchObject([{ title: 'Est-ce que ça va?', volume: 'loud' }]);
+  phone.account.safety.confirmOk();
+  await phone.settle();
+  expect([alarm.isSounding(), notifications.shown]).toEqual([false, []]);
+});
+
+it('keeps a prompt scheduled just past the deadline, and moves it once a minute', async () => {
+  const { until, notifications } = await wokenAt('01:00');
+  const schedule = vi.spyOn(notifications, 'schedule');
+  await until('01:10');
+  expect(schedule).toHaveBeenCalledTimes(10);
+  for (const [, inMs] of schedule.mock.calls) {
+    expect(inMs).toBeGreaterThan(5 * MINUTE);
+    expect(inMs).toBeLessThan(6.5 * MINUTE);
+  }
+});
