@@ -1,7 +1,7 @@
 import type { ClientServices } from '@ronde/client';
 import { createStore, type StoreApi } from 'zustand';
 
-type Connection = Pick<ClientServices, 'fetch' | 'network'>;
+type Connection = Pick<ClientServices, 'fetch' | 'network' | 'openSocket'>;
 
 export interface NetworkSwitch {
   online: StoreApi<boolean>;
@@ -23,6 +23,12 @@ export function createNetworkSwitch(): NetworkSwitch {
         init?.signal?.addEventListener('abort', abort);
         const stopWatching = online.subscribe(abort);
         return real.fetch(input, { ...init, signal: controller.signal }).finally(stopWatching);
+      },
+      // The client closes a socket that is open by itself, when it hears that the network is gone.
+      openSocket(url, handlers) {
+        if (online.getState()) return real.openSocket(url, handlers);
+        const refusal = setTimeout(handlers.onClose);
+        return { send: () => undefined, close: () => clearTimeout(refusal) };
       },
       network: {
         subscribe(listener) {

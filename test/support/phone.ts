@@ -1,7 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { createClient } from '@ronde/client';
+import { createClient, socketOpener } from '@ronde/client';
 import { v7 as newId } from 'uuid';
 import { createTestMotion } from '../stand-ins/motion';
+import { WebSocket } from 'ws';
 import { createTestNetwork } from '../stand-ins/network';
 import { createPhoneClock } from '../stand-ins/phone-clock';
 import { createTestSecrets, createTestStorage } from '../stand-ins/storage';
@@ -32,6 +33,7 @@ export async function createPhone(server, replaced = {}) {
     motion: createTestMotion(),
     batteryPercent: async () => 80,
     fetch: network.fetch,
+    openSocket: socketOpener(WebSocket),
     newId: () => newId(),
     defaultServerUrl: server.url,
     ...replaced,

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Context, Services } from './context';
 import { createContext } from './create-context';
 import { handlers, jobHandlers } from './features';
+import { serveChatSocket } from './features/chat/socket';
 import { authenticate } from './features/sessions/service';
 import { startPatrols } from './features/watch/jobs';
 import { serveApiDocs } from './http/api-docs';
@@ -22,6 +23,7 @@ export async function createServer(services: Services): Promise<Server> {
   await ctx.write(startPatrols);
   const jobs = createJobRunner(ctx, jobHandlers);
   const http = await createHttp(ctx);
+  await serveChatSocket(http, ctx);
   await serveApiDocs(http);
   mountHandlers(http, ctx, handlers, (token) => authenticate(ctx, token));
   if (ctx.settings.webRoot) await serveWebApp(http, ctx.settings.webRoot);

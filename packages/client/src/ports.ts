@@ -34,6 +34,12 @@ export interface MotionSensor {
   subscribe(listener: (sample: Acceleration) => void): () => void;
 }
 
+/** Opens a WebSocket. No handler is called before it returns, or after `close`. */
+export type OpenSocket = (
+  url: string,
+  handlers: { onOpen: () => void; onText: (text: string) => void; onClose: () => void },
+) => { send: (text: string) => void; close: () => void };
+
 export interface ClientServices {
   storage: KeyValueStore;
   secrets: SecretStore;
@@ -42,6 +48,7 @@ export interface ClientServices {
   motion: MotionSensor;
   batteryPercent: () => Promise<number | undefined>;
   fetch: typeof fetch;
+  openSocket: OpenSocket;
   /** UUIDs that rise with time, so that two actions in one millisecond keep their order. */
   newId: () => string;
   /** Used until someone gives another. Null when only the user can know it. */

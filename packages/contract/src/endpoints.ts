@@ -1,6 +1,7 @@
 import { alertEndpoints } from './features/alerts';
 import { assignmentEndpoints } from './features/assignments';
 import { dashboardEndpoints } from './features/dashboard';
+import { chatEndpoints } from './features/chat';
 import { healthEndpoints } from './features/health';
 import { heartbeatEndpoints } from './features/heartbeats';
 import { activationEndpoints } from './features/activations';
@@ -16,6 +17,7 @@ import { scheduleEndpoints } from './features/schedule';
 import { sessionEndpoints } from './features/sessions';
 import { shiftEndpoints } from './features/shifts';
 import { snapshotEndpoints } from './features/snapshot';
+import { ticketEndpoints } from './features/tickets';
 import { uploadEndpoints } from './features/uploads';
 import { userEndpoints } from './features/users';
 
@@ -24,6 +26,7 @@ export const endpoints = {
   ...alertEndpoints,
   ...assignmentEndpoints,
   ...dashboardEndpoints,
+  ...chatEndpoints,
   ...healthEndpoints,
   ...heartbeatEndpoints,
   ...inviteEndpoints,
@@ -38,6 +41,7 @@ export const endpoints = {
   ...sessionEndpoints,
   ...shiftEndpoints,
   ...snapshotEndpoints,
+  ...ticketEndpoints,
   ...uploadEndpoints,
   ...userEndpoints,
 };

@@ -4,6 +4,7 @@ import { commonProblems, type ProblemDetails } from './core/problem';
 import { alertProblems } from './features/alerts';
 import { assignmentProblems } from './features/assignments';
 import { activationProblems } from './features/activations';
+import { chatProblems } from './features/chat';
 import { inviteProblems } from './features/invites';
 import { organisationProblems } from './features/organisations';
 import { passwordProblems } from './features/passwords';
@@ -14,6 +15,7 @@ import { scanProblems } from './features/scans';
 import { scheduleProblems } from './features/schedule';
 import { sessionProblems } from './features/sessions';
 import { shiftProblems } from './features/shifts';
+import { ticketProblems } from './features/tickets';
 import { uploadProblems } from './features/uploads';
 import { userProblems } from './features/users';
 
@@ -24,6 +26,7 @@ export const problems = {
   ...fileProblems,
   ...alertProblems,
   ...assignmentProblems,
+  ...chatProblems,
   ...inviteProblems,
   ...organisationProblems,
   ...passwordProblems,
@@ -34,6 +37,7 @@ export const problems = {
   ...scheduleProblems,
   ...sessionProblems,
   ...shiftProblems,
+  ...ticketProblems,
   ...uploadProblems,
   ...userProblems,
 };

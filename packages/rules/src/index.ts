@@ -18,6 +18,7 @@ export * from './shift-span';
 export * from './statistics';
 export * from './tag-uid';
 export * from './text';
+export * from './tickets';
 export * from './timeline';
 export * from './units';
 export * from './visits';

@@ -1,3 +1,4 @@
+import { socketOpener } from '@ronde/client';
 import type { Services } from '../ports/services';
 import { createAlarm } from './alarm';
 import { createBackground } from './background';
@@ -38,6 +39,7 @@ export function commonAdapters(): Omit<Services, LeftToEntry> {
     network,
     newId,
     notifications: createNotifications(),
+    openSocket: socketOpener(WebSocket),
     secrets,
     storage,
   };

@@ -5,6 +5,7 @@ import { alertJobs } from './alerts/jobs';
 import { dashboardHandlers } from './dashboard/handlers';
 import { activationHandlers } from './activations/handlers';
 import { assignmentHandlers } from './assignments/handlers';
+import { chatHandlers } from './chat/handlers';
 import { deliveryJobs } from './deliveries/jobs';
 import { healthHandlers } from './health/handlers';
 import { inviteHandlers } from './invites/handlers';
@@ -23,6 +24,7 @@ import { sessionHandlers } from './sessions/handlers';
 import { shiftHandlers } from './shifts/handlers';
 import { shiftJobs } from './shifts/jobs';
 import { snapshotHandlers } from './snapshot/handlers';
+import { ticketHandlers } from './tickets/handlers';
 import { uploadHandlers } from './uploads/handlers';
 import { userHandlers } from './users/handlers';
 import { watchHandlers } from './watch/handlers';
@@ -33,6 +35,7 @@ export const handlers: Handler[] = [
   ...dashboardHandlers,
   ...activationHandlers,
   ...assignmentHandlers,
+  ...chatHandlers,
   ...healthHandlers,
   ...inviteHandlers,
   ...notificationHandlers,
@@ -46,6 +49,7 @@ export const handlers: Handler[] = [
   ...sessionHandlers,
   ...shiftHandlers,
   ...snapshotHandlers,
+  ...ticketHandlers,
   ...uploadHandlers,
   ...userHandlers,
   ...watchHandlers,

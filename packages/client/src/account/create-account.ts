@@ -1,3 +1,4 @@
+import { createChat, type Chat } from '../chat/chat';
 import { createNight, type Night } from '../night/night';
 import { createEventFeed, type EventFeed } from '../notifications/event-feed';
 import { createPushRegistration, type RegisterForPush } from '../notifications/push-registration';
@@ -9,6 +10,7 @@ import { createCore } from './create-core';
 export interface Account extends AccountCore {
   night: Night;
   safety: Safety;
+  chat: Chat;
   events: EventFeed;
   registerForPush: RegisterForPush;
 }
@@ -20,6 +22,7 @@ export function createAccount(phone: Phone, session: Session): Account {
     ...core,
     night,
     safety: createSafety(phone, core, night),
+    chat: createChat(core, phone.services.openSocket),
     events: createEventFeed(core),
     registerForPush: createPushRegistration(core),
   };

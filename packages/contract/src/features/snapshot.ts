@@ -4,6 +4,7 @@ import { text } from '../core/fields';
 import { snapshotWork } from './own-work';
 import { building, room, sticker } from './places';
 import { me } from './sessions';
+import { ticketWithNotes } from './tickets';
 
 const places = z.object({
   buildings: z.array(building),
@@ -14,6 +15,7 @@ export type Places = z.output<typeof places>;
 
 const snapshot = me.extend({
   work: snapshotWork,
+  tickets: z.array(ticketWithNotes),
   placesVersion: z.string(),
   /** Null when the phone already holds this version: places are large and seldom change. */
   places: places.nullable(),

@@ -75,4 +75,12 @@ export const problems: Record<ProblemCode, string> = {
   route_not_held: 'La personne absente n’a pas cette route à cette date.',
   replacement_superseded:
     'Ce remplacement est déjà annulé, ou un autre plus récent doit l’être d’abord.',
+  ticket_not_found: 'Ce billet a été supprimé ou ne vous est plus assigné.',
+  ticket_cancelled: 'Ce billet a été annulé.',
+  ticket_done: 'Ce billet est terminé. Seul un superviseur peut le rouvrir.',
+  move_out_of_order: 'Un billet est d’abord assigné, puis commencé, puis terminé.',
+  ticket_not_held: 'Ce billet est assigné à quelqu’un d’autre.',
+  ticket_not_raised:
+    'Seuls un superviseur et la personne qui a ouvert le billet peuvent le modifier.',
+  bad_direct_channel: 'Une conversation privée se tient entre vous et une seule autre personne.',
 };

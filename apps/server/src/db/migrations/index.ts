@@ -6,6 +6,8 @@ import { places } from './030-places';
 import { shifts } from './040-shifts';
 import { planning } from './050-planning';
 import { safety } from './070-safety';
+import { tickets } from './110-tickets';
+import { chat } from './120-chat';
 import type { Migration } from './schema-tools';
 
 /** Run in the order of their names. A released migration never changes. */
@@ -18,4 +20,6 @@ export const migrations: Record<string, Migration> = {
   '040-shifts': shifts,
   '050-planning': planning,
   '070-safety': safety,
+  '110-tickets': tickets,
+  '120-chat': chat,
 };

@@ -6,6 +6,7 @@ import type {
   SessionRow,
   UserRow,
 } from './accounts';
+import type { ChannelMemberRow, ChannelRow, MessageRow } from './chat';
 import type { RefusalRow, ScanRow, ShiftEventRow, SkipRow } from './facts';
 import type { ComplianceRow, ShiftRow, ShiftTimeRow } from './figures';
 import type { JobRow } from './jobs';
@@ -13,6 +14,13 @@ import type { DeviceRow, EventCounterRow, EventRow } from './notifications';
 import type { BuildingRow, RoomRow, StickerRow } from './places';
 import type { AssignmentRow, PatternRow, ReplacementRow, RouteRow, RouteStopRow } from './planning';
 import type { AlertRecipientRow, AlertRow, WatchRow } from './safety';
+import type {
+  TicketChangeRow,
+  TicketMoveRow,
+  TicketNoteRow,
+  TicketReportRow,
+  TicketRow,
+} from './tickets';
 
 export interface Tables {
   accountTokens: AccountTokenRow;
@@ -21,12 +29,15 @@ export interface Tables {
   assignments: AssignmentRow;
   attempts: AttemptRow;
   buildings: BuildingRow;
+  channelMembers: ChannelMemberRow;
+  channels: ChannelRow;
   compliance: ComplianceRow;
   devices: DeviceRow;
   eventCounters: EventCounterRow;
   events: EventRow;
   jobs: JobRow;
   knownDevices: KnownDeviceRow;
+  messages: MessageRow;
   organisations: OrganisationRow;
   patterns: PatternRow;
   refusals: RefusalRow;
@@ -42,6 +53,11 @@ export interface Tables {
   shifts: ShiftRow;
   skips: SkipRow;
   stickers: StickerRow;
+  ticketChanges: TicketChangeRow;
+  ticketMoves: TicketMoveRow;
+  ticketNotes: TicketNoteRow;
+  ticketReports: TicketReportRow;
+  tickets: TicketRow;
   users: UserRow;
   watches: WatchRow;
 }

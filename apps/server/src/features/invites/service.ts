@@ -4,6 +4,7 @@ import type { Context, Settings, Tx } from '../../context';
 import type { OrganisationRow, UserRow } from '../../db/tables/accounts';
 import { newSecret } from '../../ids';
 import { Problem } from '../../problem';
+import { createTeamChannel } from '../chat/service';
 import { byMail } from '../deliveries/service';
 import { createOrganisation } from '../organisations/service';
 import { createUser, toUser } from '../users/service';
@@ -63,6 +64,7 @@ export function foundOrganisation(
 ): Promise<Invite> {
   return ctx.write(async (tx) => {
     const organisation = await createOrganisation(tx, name, timezone);
+    await createTeamChannel(tx, organisation.id);
     return inviteUser(tx, ctx.settings, organisation, { ...admin, role: 'admin' });
   });
 }

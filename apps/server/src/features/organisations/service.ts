@@ -67,6 +67,11 @@ export async function lockOrganisation(tx: Tx, orgId: string): Promise<Organisat
   return getOrganisation(tx.db, orgId);
 }
 
+/** Signalled when the module switches are saved, for open connections. */
+export function modulesTopic(orgId: string): string {
+  return `modules:${orgId}`;
+}
+
 export async function updateOrganisation(
   tx: Tx,
   orgId: string,
@@ -79,6 +84,7 @@ export async function updateOrganisation(
   if (inactivityMinutes) settings.alertRules.inactivity.threshold = inactivityMinutes;
   const updated = { ...row, name, timezone: canonicalTimezone(timezone), settings };
   await saveOrganisation(tx.db, updated);
+  if (changes.enabledModules) tx.signal(modulesTopic(orgId));
   return toOrganisation(updated, tx.now);
 }
 

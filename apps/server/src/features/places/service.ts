@@ -1,2 +1,2 @@
 export { archiveDeletedRooms } from './history-queries';
-export { findRoomLabels, readPlaces } from './queries';
+export { findLiveRoom, findRoomLabels, readPlaces } from './queries';

@@ -21,6 +21,7 @@ import {
   findRoute,
   lockNights,
 } from '../assignments/service';
+import { notify } from '../notifications/service';
 import { lockOrganisation } from '../organisations/service';
 import { fillPattern, findPatterns, readSchedule } from '../schedule/service';
 import { visibleUserId } from '../shifts/service';
@@ -31,6 +32,7 @@ import {
   pageOfReplacements,
   type NamedReplacement,
 } from './queries';
+import { substituteText } from './text';
 
 function toReplacement(
   caller: Caller,
@@ -80,6 +82,15 @@ export async function checkReplacement(
   return { warnings: busy ? ['substitute_already_assigned'] : [] };
 }
 
+async function tellSubstitute(tx: Tx, replacement: NamedReplacement): Promise<void> {
+  const { id, orgId, substituteUserId, routeName, date } = replacement;
+  await notify(tx, [found(await findUser(tx.db, { orgId, id: substituteUserId }))], {
+    event: { type: 'replacement', replacementId: id, date },
+    cause: `replacement:${id}`,
+    text: (language) => substituteText[language](routeName, date),
+  });
+}
+
 export async function createReplacement(
   tx: Tx,
   caller: Caller,
@@ -108,7 +119,9 @@ export async function createReplacement(
     undoneAt: null,
   });
   await changeNight(tx, organisation, night, { userId: input.substituteUserId, replacementId: id });
-  return { ...toReplacement(caller, await getReplacement(tx.db, orgId, id)), warnings };
+  const replacement = await getReplacement(tx.db, orgId, id);
+  if (input.substituteUserId !== caller.userId) await tellSubstitute(tx, replacement);
+  return { ...toReplacement(caller, replacement), warnings };
 }
 
 export async function undoReplacement(tx: Tx, caller: Caller, id: string): Promise<Replacement> {

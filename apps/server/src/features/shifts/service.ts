@@ -4,8 +4,16 @@ import type { Caller } from '../../context';
 import type { Db } from '../../db/database';
 import type { ShiftRow } from '../../db/tables/figures';
 import { findShiftsById } from '../figures/service';
+import { findActiveShifts } from './queries';
 
-export { findActiveShifts } from './queries';
+export { findActiveShifts };
+
+export async function isOnShift(
+  db: Db,
+  person: { orgId: string; userId: string },
+): Promise<boolean> {
+  return (await findActiveShifts(db, person)).length > 0;
+}
 
 /** Whose work a list shows: an employee's own, or whoever a supervisor asks for, if anyone. */
 export function visibleUserId(caller: Caller, asked?: string): string | undefined {

@@ -67,3 +67,18 @@ export function changeUser(
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+/** By id. */
+export async function findNames(
+  db: Db,
+  orgId: string,
+  ids: string[],
+): Promise<Map<string, string>> {
+  const users = await db
+    .selectFrom('users')
+    .select(['id', 'displayName'])
+    .where('orgId', '=', orgId)
+    .where('id', 'in', ids)
+    .execute();
+  return new Map(users.map(({ id, displayName }) => [id, displayName]));
+}

@@ -5,9 +5,16 @@ import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import { newId, newReadableCode } from '../../ids';
 import { found, Problem } from '../../problem';
-import { changeUser, findAccount, findActiveUsers, findUser, insertUser } from './queries';
+import {
+  changeUser,
+  findAccount,
+  findActiveUsers,
+  findNames,
+  findUser,
+  insertUser,
+} from './queries';
 
-export { changeUser, findAccount, findActiveUsers, findUser };
+export { changeUser, findAccount, findActiveUsers, findNames, findUser };
 
 async function unusedCode(db: Db, orgId: string): Promise<string> {
   const employeeCode = newReadableCode(6);

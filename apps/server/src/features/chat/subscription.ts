@@ -1,0 +1,42 @@
+import type { ServerFrame } from '@ronde/contract';
+import { HOUR } from '@ronde/rules';
+import type { Caller, Context } from '../../context';
+import { Problem } from '../../problem';
+import { modulesTopic } from '../organisations/service';
+import { accessTopic, authenticateSession } from '../sessions/service';
+import { channelsTopic } from './channels';
+import { oneAtATime, type Follower, type Hub } from './hub';
+import { findChannels } from './queries';
+
+const READY = JSON.stringify({ type: 'ready' } satisfies ServerFrame);
+
+/** Follows a person's channels for as long as they have the right to. Returns the way to stop. */
+export function subscribe(ctx: Context, hub: Hub, caller: Caller, follower: Follower): () => void {
+  const following = new Map<string, () => void>();
+  let stopped = false;
+
+  const review = oneAtATime(async () => {
+    const { organisation } = await authenticateSession(ctx, caller.session.id);
+    if (!organisation.settings.enabledModules.includes('chat')) throw new Problem('module_off');
+    const joined = (await findChannels(ctx.db, caller)).filter(({ id }) => !following.has(id));
+    if (stopped || joined.length === 0) return;
+    for (const channel of joined) following.set(channel.id, hub.follow(channel, follower));
+    follower.send(READY);
+  }, follower.fail);
+
+  const topics = [
+    accessTopic(caller.userId),
+    channelsTopic(caller.userId),
+    modulesTopic(caller.orgId),
+  ];
+  const listeners = topics.map((topic) => ctx.listen(topic, review));
+  // No signal tells of a session that has simply run out.
+  const timer = setInterval(review, HOUR);
+  review();
+
+  return () => {
+    stopped = true;
+    clearInterval(timer);
+    [...listeners, ...following.values()].forEach((stop) => stop());
+  };
+}
