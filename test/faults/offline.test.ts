@@ -346,6 +346,41 @@ describe('a wrong clock', () => {
     expect(items[0].stops[0]).toMatchObject({ state: 'visited', visit: { minutes: 15 } });
   });
 
+  const unseen = {
+    'in the settings, with the app behind': (change) => {
+      phone.client.setForeground(false);
+      change();
+      phone.client.setForeground(true);
+    },
+    'while the app is shut': (change) => {
+      phone.kill();
+      change();
+      return phone.restart();
+    },
+  };
+  const unseenChanges = Object.keys(unseen).flatMap((how) => [2, -2].map((hours) => [hours, how]));
+
+  test.each(unseenChanges)(
+    'moved %i h %s, offline: every scan has its true time',
+    async (hours, how) => {
+      await startShift();
+      await phone.setOnline(false);
+      await at('22:05');
+      await phone.tap(rooms[0]);
+      await at('22:08');
+      await unseen[how](() => phone.clock.setError(hours * HOUR));
+      await at('22:10');
+      await phone.tap(rooms[1]);
+      await phone.restart();
+      await at('22:15');
+      await phone.tap(rooms[2]);
+      await phone.setOnline(true);
+      expect((await storedScans()).map(({ correctedAt }) => correctedAt)).toEqual(
+        ['22:05', '22:10', '22:15'].map((time) => nightTime(time)),
+      );
+    },
+  );
+
   test('a right clock that slept and syncs days late is not corrected', async () => {
     await startShift();
     await phone.setOnline(false);

@@ -14,7 +14,7 @@ export * from './create-client';
 export type { BreakLength, Night, ReadResult } from './night/night';
 export type { NightState } from './night/night-state';
 export type { EventFeed } from './notifications/event-feed';
-export type { Entry } from './outbox/entries';
+export { phoneTimeOf, type Entry } from './outbox/entries';
 export { unsettledItems, type OutboxState } from './outbox/outbox';
 export type { KnownPerson } from './people';
 export type * from './ports';

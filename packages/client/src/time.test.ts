@@ -75,5 +75,22 @@ test('a clock that a flat battery reset goes on from the last known time', () =>
   pass(10 * MINUTE);
   clock.setError(-100_000 * HOUR);
   restart();
-  expect(time.now()).toBe(phoneTime);
+  expect(time.now()).toBe(phoneTime + 1);
+});
+
+test('of several stretches in doubt, the one that fits the error is blamed', () => {
+  const hindsights = [];
+  time.onHindsight((hindsight) => hindsights.push(hindsight));
+  function sleep(ms) {
+    pass(ms);
+    clock.sleptFor(ms);
+    time.now();
+  }
+  sleep(3 * HOUR);
+  clock.setError(2 * HOUR);
+  const since = time.now();
+  sleep(HOUR);
+  time.learn(truth.now(), time.now());
+  expect(hindsights).toEqual([{ since, by: -2 * HOUR }]);
+  expect(time.inDoubt()).toBe(false);
 });

@@ -7,6 +7,8 @@
  *   backdate honest work, so a change is believed only if the phone was awake throughout, or if it
  *   puts a wrong clock right.
  * - A restart loses the monotonic clock. The offset stands, unless time would have run backwards.
+ * - Each sleep and restart stays in doubt until the next contact. If that shows the time to be out,
+ *   the one that best explains it is blamed, and what was dated since is corrected.
  */
 import { correctTime, SECOND } from '@ronde/rules';
 import type { Clock } from './ports';
@@ -14,11 +16,26 @@ import type { Shelf } from './support/shelf';
 
 /** The two clocks part by this little without anyone touching them. */
 const DRIFT = 2 * SECOND;
+const DOUBTS_KEPT = 50;
 
 export interface Reading {
   phoneTime: number;
   /** Server time minus phone time. */
   clockOffsetMs: number;
+}
+
+/** A stretch that only the wall clock measured. */
+interface Doubt {
+  /** When it ended, by `now`. */
+  at: number;
+  length: number;
+  restart: boolean;
+}
+
+/** `now` was out from `since` onwards, and `by` must be added to what it said. */
+export interface Hindsight {
+  since: number;
+  by: number;
 }
 
 export interface Time {
@@ -29,6 +46,9 @@ export interface Time {
   read(): Reading;
   /** From the answer to a call that was made at `askedAt`, by `now`. */
   learn(serverTime: number, askedAt: number): void;
+  /** The next contact may bring a hindsight. */
+  inDoubt(): boolean;
+  onHindsight(listener: (hindsight: Hindsight) => void): () => void;
   /** Vouches that the phone doesn't sleep, until the function that it answers with is called. */
   holdAwake(): () => void;
 }
@@ -39,14 +59,43 @@ function isRight(offset: number): boolean {
 
 function offsetAfterRestart(last: Reading | undefined, phoneTime: number): number {
   if (!last || phoneTime >= last.phoneTime - DRIFT) return last?.clockOffsetMs ?? 0;
-  return Math.max(0, last.phoneTime + last.clockOffsetMs - phoneTime);
+  const justAfterLast = last.phoneTime + last.clockOffsetMs + 1;
+  return Math.max(0, justAfterLast - phoneTime);
+}
+
+/** A clock can be set back unseen only across a restart, and forward only by a doubt's length. */
+function blame(doubts: readonly Doubt[], error: number): Doubt | undefined {
+  if (isRight(error)) return undefined;
+  return doubts
+    .filter(({ length, restart }) =>
+      error < 0 ? restart : length > error || isRight(length - error),
+    )
+    .sort((a, b) => a.length - b.length)[0];
 }
 
 export function createTime(clock: Clock, shelf: Shelf): Time {
   let wall = clock.now();
   let monotonic = clock.monotonic();
-  let offset = offsetAfterRestart(shelf.read<Reading>('clock'), wall);
+  const last = shelf.read<Reading>('clock');
+  let offset = offsetAfterRestart(last, wall);
+  let doubts = shelf.read<Doubt[]>('clock-doubts') ?? [];
   const holds = new Set<object>();
+  const listeners = new Set<(hindsight: Hindsight) => void>();
+  if (last) doubt(wall - last.phoneTime, true);
+
+  function doubt(length: number, restart: boolean): void {
+    if (isRight(length)) return;
+    doubts = [...doubts, { at: wall + offset, length, restart }].slice(-DOUBTS_KEPT);
+    shelf.tryWrite('clock-doubts', doubts);
+  }
+
+  /** `error` is how far `now` has turned out to be ahead. */
+  function settleDoubts(error: number): void {
+    const cause = blame(doubts, error);
+    doubts = [];
+    shelf.remove('clock-doubts');
+    if (cause) listeners.forEach((listener) => listener({ since: cause.at, by: -error }));
+  }
 
   function save(): Reading {
     const reading = { phoneTime: wall, clockOffsetMs: offset };
@@ -63,6 +112,8 @@ export function createTime(clock: Clock, shelf: Shelf): Time {
     if (jump < -DRIFT || (jump > DRIFT && (holds.size > 0 || putRight))) {
       offset -= jump;
       save();
+    } else {
+      doubt(jump, false);
     }
     return wall + offset;
   }
@@ -79,9 +130,16 @@ export function createTime(clock: Clock, shelf: Shelf): Time {
     },
     learn(serverTime, askedAt) {
       // The server read its clock at some point during the call, so a slow answer proves nothing.
-      if (serverTime <= now() && serverTime >= askedAt) return;
-      offset = serverTime - wall;
-      save();
+      const error = serverTime <= now() && serverTime >= askedAt ? 0 : wall + offset - serverTime;
+      offset -= error;
+      if (error !== 0) save();
+      const latest = doubts.at(-1);
+      if (latest && (error !== 0 || askedAt >= latest.at)) settleDoubts(error);
+    },
+    inDoubt: () => doubts.length > 0,
+    onHindsight(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
     },
     holdAwake() {
       const hold = {};

@@ -20,7 +20,7 @@ export function createCore(phone: Phone, { serverUrl, token, me }: Session): Acc
 
   const connection: Connection = { serverUrl, fetch, token, watch: () => watchCall(state, time) };
   const api = createApi(connection);
-  const outbox = createOutbox({ api, clock, scope, storage, cache });
+  const outbox = createOutbox({ api, clock, time, scope, storage, cache });
   const snapshots = createSnapshotCache(connection, cache);
   const state = createStore<AccountState>(() => ({
     ...me,

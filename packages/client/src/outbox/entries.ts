@@ -19,6 +19,11 @@ export type Entry = {
   message?: string;
 };
 
+/** What the phone's clock showed when the action was made. */
+export function phoneTimeOf({ item }: Entry): number {
+  return Date.parse('scannedAt' in item ? item.scannedAt : item.at);
+}
+
 const FORMAT = 1;
 
 /** It names its call by path, which outlives any renaming in the code. */

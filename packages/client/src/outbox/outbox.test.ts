@@ -4,6 +4,7 @@ import { createPhoneClock } from '../../../../test/stand-ins/phone-clock';
 import { createTestStorage } from '../../../../test/stand-ins/storage';
 import { createScope } from '../support/scope';
 import { cachedShelf, keptShelf } from '../support/shelf';
+import { createTime } from '../time';
 import { createOutbox, unsettledItems } from './outbox';
 
 const storeAll = (items) => items.map(({ id }) => ({ id, outcome: 'stored' }));
@@ -18,6 +19,7 @@ function open(store, judge = storeAll) {
   const outbox = createOutbox({
     api: { uploadScans: upload, uploadShiftEvents: upload },
     clock,
+    time: createTime(clock, keptShelf(store, 'phone')),
     scope: createScope(clock),
     storage: keptShelf(store, 'ana'),
     cache: cachedShelf(store, 'ana'),

@@ -16,7 +16,8 @@ import { retrying } from '../support/retry';
 import type { Scope } from '../support/scope';
 import type { Shelf } from '../support/shelf';
 import type { Readable } from '../support/store';
-import { entryFolder, type Entry, type QueuedCall, type QueuedItem } from './entries';
+import type { Hindsight, Time } from '../time';
+import { entryFolder, phoneTimeOf, type Entry, type QueuedCall, type QueuedItem } from './entries';
 
 /** Well under the server's limit, so that a batch gets through one bar of signal in time. */
 const BATCH_SIZE = 100;
@@ -43,8 +44,9 @@ export interface Outbox {
 }
 
 interface OutboxParts {
-  api: Pick<Api, QueuedCall>;
+  api: Pick<Api, QueuedCall | 'getMe'>;
   clock: Clock;
+  time: Time;
   scope: Scope;
   storage: Shelf;
   cache: Shelf;
@@ -75,7 +77,7 @@ function without(entries: readonly Entry[], others: readonly Entry[]): Entry[] {
   return entries.filter(({ item }) => !ids.has(item.id));
 }
 
-export function createOutbox({ api, clock, scope, storage, cache }: OutboxParts): Outbox {
+export function createOutbox({ api, clock, time, scope, storage, cache }: OutboxParts): Outbox {
   const disk = {
     pending: entryFolder(storage, 'outbox'),
     refused: entryFolder(storage, 'refused'),
@@ -118,14 +120,27 @@ export function createOutbox({ api, clock, scope, storage, cache }: OutboxParts)
     return judged.length === batch.length;
   }
 
+  /** Only the offset changes: the time that the phone showed is never rewritten. */
+  function redate({ since, by }: Hindsight): void {
+    const pending = state.getState().pending.map((entry) => {
+      const offset = entry.item.clockOffsetMs ?? 0;
+      if (phoneTimeOf(entry) + offset < since) return entry;
+      const redated = { ...entry, item: { ...entry.item, clockOffsetMs: offset + by } } as Entry;
+      disk.pending.trySave(redated);
+      return redated;
+    });
+    state.setState({ pending });
+  }
+
   async function drain(): Promise<void> {
-    for (;;) {
-      const { pending } = state.getState();
-      const call = pending[0]?.call;
+    while (!scope.closed) {
+      const call = state.getState().pending[0]?.call;
       if (!call) return;
       const urgent = sendUrgent?.();
       if (urgent) await urgent;
-      const batch = nextBatch(pending, call);
+      // Any answer tells the time. Without one first, a clock set forward would get items refused.
+      if (time.inDoubt()) await api.getMe();
+      const batch = nextBatch(state.getState().pending, call);
       const items = batch.map(({ item }) => item);
       const { results } = await api[call]({ body: { sentAt: toInstant(clock.now()), items } });
       if (scope.closed) return;
@@ -133,6 +148,7 @@ export function createOutbox({ api, clock, scope, storage, cache }: OutboxParts)
     }
   }
 
+  scope.onClose(time.onHindsight(redate));
   const flush = retrying(scope, () =>
     drain().catch((error: unknown) => {
       if (!state.getState().stalled) state.setState({ stalled: true });

@@ -1,4 +1,4 @@
-import type { Entry } from '@ronde/client';
+import { phoneTimeOf, type Entry } from '@ronde/client';
 import { correctTime } from '@ronde/rules';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -19,11 +19,10 @@ export function EntryRow({ entry }: { entry: Entry }): ReactNode {
   const places = usePlaces();
   const { item, reason, message } = entry;
   const room = 'roomId' in item ? places.room(item.roomId) : undefined;
-  const phoneTime = Date.parse('scannedAt' in item ? item.scannedAt : item.at);
   return (
     <ListRow
       title={titleOf(t, entry)}
-      subtitle={format.dateTime(correctTime(phoneTime, item.clockOffsetMs ?? 0).at)}
+      subtitle={format.dateTime(correctTime(phoneTimeOf(entry), item.clockOffsetMs ?? 0).at)}
       trailing={room && <DoorPlate number={room.roomNumber} />}
     >
       {reason !== undefined && (

@@ -5,6 +5,8 @@ import { useAccount } from '../../runtime';
 import { Segmented } from '../../ui';
 import { useNight, useRecord } from '../shifts/queries';
 
+export const KIND_ICONS = { arrive: 'door-open', done: 'circle-check' } as const;
+
 /** A read's follow-up, or the read itself while it has none. */
 export function useLatestChoice(read: ScanFact): ScanFact {
   return useNight(
@@ -27,7 +29,7 @@ export function Choices({ read }: { read: ScanFact }): ReactNode {
       options={SCAN_KINDS.map((kind) => ({
         value: kind,
         label: t(`scans.kind.${kind}`),
-        icon: kind === chosen.kind ? 'check' : undefined,
+        icon: KIND_ICONS[kind],
       }))}
       onChange={(kind) => {
         if (chosen === read && kind !== read.kind) void record(() => night.followUp(read.id));

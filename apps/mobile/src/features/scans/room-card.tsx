@@ -7,7 +7,7 @@ import { useModule } from '../../runtime';
 import { Band, DoorPlate, Icon, Row, Stack, Status, Text, tones } from '../../ui';
 import { RoomInstructions } from '../../widgets/room-instructions';
 import { useNight } from '../shifts/queries';
-import { useLatestChoice } from './choices';
+import { KIND_ICONS, useLatestChoice } from './choices';
 
 interface Props {
   room: PlacedRoom;
@@ -35,7 +35,7 @@ export function RoomCard({ room, read }: Props): ReactNode {
     <Stack gap="lg">
       <Band tone={tone} role="region" aria-label={t('scans.card')} aria-live="polite">
         <Row>
-          <Icon name={done ? 'circle-check' : 'door-open'} size={26} color={tones[tone].strong} />
+          <Icon name={KIND_ICONS[scan.kind]} size={26} color={tones[tone].strong} />
           <Stack grow>
             <Text variant="heading" color={tones[tone].strong} tabular>
               {t(`scans.saved.${scan.kind}`, { time: format.time(scan.at) })}

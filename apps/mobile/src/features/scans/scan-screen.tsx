@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Columns, Screen, type Action } from '../../ui';
+import { Button, Columns, Screen, Stack, type Action } from '../../ui';
 import { useStartShift } from '../../widgets/use-start-shift';
 import { useAccountState, useNight, usePlaces } from '../shifts/queries';
 import { CantCleanButton } from './cant-clean-button';
@@ -78,16 +78,20 @@ export function ScanScreen(): ReactNode {
       {!attempt && ready && (
         <Sign tone="accent" icon="nfc" title={t('scans.prompt')} message={t('scans.promptHint')} />
       )}
-      {unavailable && <NfcPrompt reader={reader} />}
-      <NextRoom />
-      <Columns min={150} gap="sm">
-        <CantCleanButton />
-        <Button
-          large
-          label={t('scans.stickerMissing')}
-          onPress={() => setPicking('stickerMissing')}
-        />
-      </Columns>
+      {unavailable && !read && <NfcPrompt reader={reader} />}
+      {/* At the bottom whatever is above, so that a thumb learns where these are. */}
+      <Stack gap="lg" style={{ marginTop: 'auto' }}>
+        <NextRoom />
+        <Columns min={150} gap="sm">
+          <CantCleanButton />
+          <Button
+            large
+            label={t('scans.stickerMissing')}
+            onPress={() => setPicking('stickerMissing')}
+          />
+        </Columns>
+      </Stack>
+      {reader.status === 'off' && read && <NfcPrompt reader={reader} />}
       {picking && (
         <RoomPicker reason={picking} onPick={pickRoom} onClose={() => setPicking(null)} />
       )}

@@ -12,18 +12,18 @@ export function Whereabouts(): ReactNode {
   const format = useFormat();
   const places = usePlaces();
   const { activeShift, currentBreak, nextStop } = useNight((night) => night);
-  if (!activeShift) return null;
   if (currentBreak) return <BreakClock taken={currentBreak} />;
 
-  const opening = openingScan(activeShift.scans);
+  const opening = openingScan(activeShift?.scans ?? []);
   const here = opening && places.room(opening.roomId);
   const next = nextStop && places.room(nextStop.roomId);
   const inRoom =
     here && t('shifts.inRoom', { room: here.roomNumber, time: format.time(opening.at) });
   if (next) {
+    const tone = activeShift ? 'accent' : 'neutral';
     return (
-      <Band tone="accent">
-        <Status tone="accent" icon="arrow-right" label={t('myRoute.next')} />
+      <Band tone={tone}>
+        <Status tone={tone} icon="arrow-right" label={t('myRoute.next')} />
         <RoomSign room={next} size="medium" />
         {inRoom && <Status icon="door-open" label={inRoom} />}
       </Band>
