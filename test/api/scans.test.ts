@@ -190,3 +190,26 @@ test('a full batch is taken, and a larger one is not', async () => {
   await expect(shift.sendScans(...scans)).rejects.toMatchObject({ status: 400 });
   expect(await shift.sendScans(...scans.slice(1))).toEqual(Array(500).fill('stored'));
 });
+
+test('uploads that arrive together are each judged as their own sender’s', async () => {
+  const { supervisor, ana, ben, rooms, shift } = await onShift();
+  const colleague = shiftOf(server, ben);
+  await colleague.start('22:00');
+  const outcomes = await Promise.all(
+    rooms.flatMap((room, index) => [
+      shift.sendScans(shift.arrive(room, `22:1${index}`), null),
+      colleague.sendScans(shift.done(room, '22:30'), colleague.arrive(room, `22:1${index}:05`)),
+    ]),
+  );
+  expect(outcomes).toEqual(
+    rooms.flatMap(() => [
+      ['stored', 'bad_input'],
+      ['shift_not_found', 'stored'],
+    ]),
+  );
+  expect((await scansSeenBy(supervisor)).map(({ employeeCode }) => employeeCode)).toEqual(
+    rooms.flatMap(() => [ana.employeeCode, ben.employeeCode]),
+  );
+  const { items } = await supervisor.api.listShifts({ query: monday });
+  expect(items.map(({ lastRoomId }) => lastRoomId)).toEqual([rooms[3].id, rooms[3].id]);
+});

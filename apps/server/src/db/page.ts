@@ -12,7 +12,7 @@ interface Order<DB, From extends keyof DB> {
   descending?: boolean;
 }
 
-function decodeCursor(cursor: string, types: KeyType[]): unknown[] {
+export function decodeCursor(cursor: string, types: KeyType[]): unknown[] {
   try {
     const keys = JSON.parse(Buffer.from(cursor, 'base64url').toString()) as unknown[];
     return types.map((type, index) => KEY_TYPES[type].parse(keys[index]));

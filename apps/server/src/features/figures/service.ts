@@ -19,18 +19,20 @@ type Organisation = Pick<OrganisationRow, 'id' | 'timezone'>;
 type NewShift = Pick<ShiftRow, 'id' | 'userId' | 'startAt'>;
 
 /**
- * Locks a person, together with whoever shares their night at that time. Taking these locks at
+ * Locks people, together with whoever shares their night at the time given. Taking these locks at
  * once keeps two of a crew who upload together from waiting for each other.
  */
-export async function lockWithCrew(
+export async function lockWithCrews(
   tx: Tx,
   organisation: Organisation,
-  userId: string,
-  at: number,
+  people: { userId: string; at: number }[],
 ): Promise<void> {
-  const date = localDate(zoneOf(organisation), Math.min(at, tx.now));
-  const scope = { userIds: [userId], dates: [addDays(date, -1), date] };
-  const crew = await findCrew(tx.db, organisation.id, scope);
+  const zone = zoneOf(organisation);
+  const { userIds, dates } = scopeOf(
+    people.map(({ userId, at }) => ({ userId, date: localDate(zone, Math.min(at, tx.now)) })),
+  );
+  const withEves = dates.flatMap((date) => [addDays(date, -1), date]);
+  const crew = await findCrew(tx.db, organisation.id, { userIds, dates: withEves });
   await tx.lock('users', ...crew.userIds);
 }
 

@@ -2,14 +2,15 @@ import { scanEndpoints } from '@ronde/contract';
 import { mapPage } from '../../db/page';
 import { implement } from '../../http/handlers';
 import { visibleUserId } from '../shifts/service';
-import { receiveUpload } from '../uploads/service';
+import { pooled, receiveUpload } from '../uploads/service';
 import { pageOfScans } from './queries';
 import { scanQueue, skipQueue } from './queues';
 import { toScan } from './service';
 
+const receiveScans = pooled(scanQueue);
+
 export const scanHandlers = implement(scanEndpoints, {
-  uploadScans: (ctx, { caller, body }) =>
-    ctx.write((tx) => receiveUpload(tx, caller, body, scanQueue)),
+  uploadScans: (ctx, { caller, body }) => receiveScans(ctx, caller, body),
 
   uploadSkips: (ctx, { caller, body }) =>
     ctx.write((tx) => receiveUpload(tx, caller, body, skipQueue)),

@@ -2,7 +2,7 @@ import type { Page, WorkQuery } from '@ronde/contract';
 import { DAY } from '@ronde/rules';
 import { writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
-import { readPage } from '../../db/page';
+import { decodeCursor, readPage } from '../../db/page';
 import type { ScanRow, SkipRow } from '../../db/tables/facts';
 import type { RoomRow } from '../../db/tables/places';
 
@@ -43,23 +43,27 @@ export async function findStickerIds(
   return new Set(stickers.filter((sticker) => sticker.orgId === orgId).map(({ id }) => id));
 }
 
-/** A person's scans between two instants, and every follow-up in their shifts of that day. */
+export type Neighbour = Pick<ScanRow, 'userId' | 'at' | 'stickerId' | 'followUpOf'>;
+
+/** These people's scans between two instants, and all follow-ups in the shifts that ran then. */
 export function findNeighbours(
   db: Db,
-  { orgId, userId }: { orgId: string; userId: string },
-  from: number,
-  until: number,
-): Promise<Pick<ScanRow, 'at' | 'stickerId' | 'followUpOf'>[]> {
+  orgId: string,
+  near: { userIds: string[]; dates: string[]; from: number; until: number },
+): Promise<Neighbour[]> {
   const shifts = db
     .selectFrom('shifts')
     .select('id')
-    .where((eb) => eb.and({ orgId, userId }))
-    .where((eb) => eb.between('startAt', from - DAY, until));
+    .where('orgId', '=', orgId)
+    .where('userId', 'in', near.userIds)
+    .where('workDate', 'in', near.dates)
+    .where('startAt', '<=', near.until)
+    .where((eb) => eb('endAt', 'is', null).or('endAt', '>=', near.from));
   return db
     .selectFrom('scans')
-    .select(['at', 'stickerId', 'followUpOf'])
+    .select(['userId', 'at', 'stickerId', 'followUpOf'])
     .where('shiftId', 'in', shifts)
-    .where((eb) => eb.between('at', from, until).or('followUpOf', 'is not', null))
+    .where((eb) => eb.between('at', near.from, near.until).or('followUpOf', 'is not', null))
     .execute();
 }
 
@@ -71,18 +75,31 @@ export function insertSkips(db: Db, skips: SkipRow[]): Promise<void> {
   return writeAll(skips, (part) => db.insertInto('skips').values(part));
 }
 
-export function pageOfScans(
+export async function pageOfScans(
   db: Db,
   orgId: string,
   query: WorkQuery,
 ): Promise<Page<ScanRow & { workDate: string }>> {
-  const scans = db
+  const [after = 0] = query.cursor ? (decodeCursor(query.cursor, ['number']) as number[]) : [];
+  const shifts = db
     .selectFrom('shifts')
+    .where((eb) => eb.and({ 'shifts.orgId': orgId, 'shifts.userId': query.userId }))
+    .where((eb) => eb.between('workDate', query.from, query.to))
+    .where('lastFactAt', '>=', after - DAY);
+
+  // By the time that this many shifts have made their last scan the page is full, so the scans
+  // of later shifts, which can be millions, need not be sorted.
+  const full = await shifts
+    .select('lastFactAt')
+    .where('lastScanAt', '>', after)
+    .orderBy('lastFactAt')
+    .limit(1)
+    .offset(query.limit)
+    .executeTakeFirst();
+  const scans = (full ? shifts.where('lastFactAt', '<=', full.lastFactAt + DAY) : shifts)
     .innerJoin('scans', 'scans.shiftId', 'shifts.id')
     .selectAll('scans')
-    .select('workDate')
-    .where((eb) => eb.and({ 'shifts.orgId': orgId, 'shifts.userId': query.userId }))
-    .where((eb) => eb.between('workDate', query.from, query.to));
+    .select('workDate');
   return readPage(scans, query, {
     by: [
       ['at', 'number'],

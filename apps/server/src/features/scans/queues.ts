@@ -1,11 +1,24 @@
-import { scanEndpoints, type scanItem, type skipItem } from '@ronde/contract';
-import { DUPLICATE_WINDOW, isDuplicateRead, wasInService } from '@ronde/rules';
+import { scanEndpoints, type ProblemCode, type scanItem, type skipItem } from '@ronde/contract';
+import {
+  addDays,
+  datesBetween,
+  DUPLICATE_WINDOW,
+  groupBy,
+  isDuplicateRead,
+  isWithinShift,
+  unique,
+  wasInService,
+  WORK_DATE_REACH,
+} from '@ronde/rules';
 import type { z } from 'zod';
+import type { Tx } from '../../context';
+import type { Db } from '../../db/database';
 import type { ScanRow } from '../../db/tables/facts';
-import { refreshSummaries } from '../figures/service';
+import type { ShiftRow } from '../../db/tables/figures';
+import { found } from '../../problem';
+import { findShiftsById, refreshSummaries } from '../figures/service';
 import { archiveDeletedRooms } from '../places/service';
-import { findOwnShifts, whyNotIn } from '../shifts/service';
-import type { Queue } from '../uploads/service';
+import type { Queue, Senders } from '../uploads/service';
 import {
   findNeighbours,
   findRooms,
@@ -14,49 +27,95 @@ import {
   findStickerIds,
   insertScans,
   insertSkips,
+  type Neighbour,
 } from './queries';
 
-export const scanQueue: Queue<z.output<typeof scanItem>> = {
+type InShift = Pick<ScanRow, 'shiftId' | 'userId' | 'at'>;
+type Shifts = Map<string, ShiftRow>;
+
+async function shiftsNamedBy(db: Db, items: InShift[]): Promise<Shifts> {
+  const shifts = await findShiftsById(db, unique(items.map(({ shiftId }) => shiftId)));
+  return new Map(shifts.map((shift) => [shift.id, shift]));
+}
+
+/** Why the item can't be part of the shift that it names, or null if it can. */
+function misplacement({ shiftId, userId, at }: InShift, shifts: Shifts): ProblemCode | null {
+  const shift = shifts.get(shiftId);
+  if (shift?.userId !== userId) return 'shift_not_found';
+  return isWithinShift(shift, at) ? null : 'outside_shift';
+}
+
+/** By person, the stored scans that these could repeat, in their own shift or the one beside it. */
+async function neighboursOf(
+  db: Db,
+  orgId: string,
+  items: InShift[],
+  shifts: Shifts,
+): Promise<Map<string, Neighbour[]>> {
+  const times = items.map(({ at }) => at);
+  const neighbours = await findNeighbours(db, orgId, {
+    userIds: unique(items.map(({ userId }) => userId)),
+    dates: unique([...shifts.values()].map(({ workDate }) => workDate)).flatMap((date) =>
+      datesBetween(addDays(date, -WORK_DATE_REACH), addDays(date, WORK_DATE_REACH)),
+    ),
+    from: Math.min(...times) - DUPLICATE_WINDOW,
+    until: Math.max(...times) + DUPLICATE_WINDOW,
+  });
+  return groupBy(neighbours, ({ userId }) => userId);
+}
+
+/** People whose scans are for the same dates, as nearly all are, are recomputed in one go. */
+async function refreshAfter(
+  tx: Tx,
+  orgId: string,
+  scans: ScanRow[],
+  shifts: Shifts,
+): Promise<void> {
+  const people = [...groupBy(scans, ({ userId }) => userId)].map(([userId, own]) => ({
+    userId,
+    dates: unique(own.map(({ shiftId }) => found(shifts.get(shiftId)).workDate)),
+  }));
+  for (const alike of groupBy(people, ({ dates }) => dates.join()).values()) {
+    const userIds = alike.map(({ userId }) => userId);
+    await refreshSummaries(tx, orgId, { userIds, dates: alike[0].dates });
+  }
+}
+
+export const scanQueue: Queue<z.output<typeof scanItem>, Senders> = {
   endpoint: scanEndpoints.uploadScans,
 
-  async open(tx, caller, items) {
-    const {
-      orgId,
-      userId,
-      user: { employeeCode },
-    } = caller;
-    const shifts = await findOwnShifts(tx.db, userId, items);
+  async open(tx, { organisation: { id: orgId }, users }, items) {
+    const ids = items.map(({ id }) => id);
+    const codes = new Map(users.map(({ id, employeeCode }) => [id, employeeCode]));
+    const shifts = await shiftsNamedBy(tx.db, items);
     const rooms = await findRooms(tx.db, orgId, items);
     const stickerIds = await findStickerIds(tx.db, orgId, items);
-    const times = items.map(({ at }) => at);
-    const neighbours = await findNeighbours(
-      tx.db,
-      caller,
-      Math.min(...times) - DUPLICATE_WINDOW,
-      Math.max(...times) + DUPLICATE_WINDOW,
-    );
+    const neighbours = await neighboursOf(tx.db, orgId, items, shifts);
     const accepted: ScanRow[] = [];
 
     return {
-      known: await findScansById(
-        tx.db,
-        items.map(({ id }) => id),
-      ),
+      known: await findScansById(tx.db, ids),
 
       judge(scan) {
-        const misplaced = whyNotIn(shifts.get(scan.shiftId), scan.at);
+        const misplaced = misplacement(scan, shifts);
         if (misplaced) return misplaced;
         const room = rooms.get(scan.roomId);
         if (!room) return 'room_not_found';
         if (scan.stickerId && !stickerIds.has(scan.stickerId)) return 'sticker_not_found';
-        if (isDuplicateRead(scan, neighbours)) return 'duplicate';
-        if (scan.followUpOf && neighbours.some((other) => other.followUpOf === scan.followUpOf)) {
+        const earlier = neighbours.get(scan.userId) ?? [];
+        if (isDuplicateRead(scan, earlier)) return 'duplicate';
+        if (scan.followUpOf && earlier.some((other) => other.followUpOf === scan.followUpOf)) {
           return 'already_followed_up';
         }
-        const { buildingId, floor } = room;
-        const inService = wasInService(room.statusHistory, scan.at);
-        accepted.push({ ...scan, employeeCode, buildingId, floor, inService });
-        neighbours.push(scan);
+
+        neighbours.set(scan.userId, [...earlier, scan]);
+        accepted.push({
+          ...scan,
+          employeeCode: found(codes.get(scan.userId)),
+          buildingId: room.buildingId,
+          floor: room.floor,
+          inService: wasInService(room.statusHistory, scan.at),
+        });
         return 'stored';
       },
 
@@ -66,8 +125,7 @@ export const scanQueue: Queue<z.output<typeof scanItem>> = {
           .map(({ roomId }) => roomId)
           .filter((id) => rooms.get(id)?.deletedAt);
         if (deleted.length > 0) await archiveDeletedRooms(tx.db, orgId, deleted);
-        const dates = [...shifts.values()].map(({ workDate }) => workDate);
-        await refreshSummaries(tx, orgId, { userIds: [userId], dates });
+        await refreshAfter(tx, orgId, accepted, shifts);
       },
     };
   },
@@ -77,16 +135,14 @@ export const scanQueue: Queue<z.output<typeof scanItem>> = {
 export const skipQueue: Queue<z.output<typeof skipItem>> = {
   endpoint: scanEndpoints.uploadSkips,
 
-  async open({ db }, { orgId, userId }, items) {
-    const shifts = await findOwnShifts(db, userId, items);
+  async open({ db }, { orgId }, items) {
+    const ids = items.map(({ id }) => id);
+    const shifts = await shiftsNamedBy(db, items);
     const rooms = await findRooms(db, orgId, items);
     return {
-      known: await findSkipsById(
-        db,
-        items.map(({ id }) => id),
-      ),
-      judge: ({ shiftId, roomId, at }) =>
-        whyNotIn(shifts.get(shiftId), at) ?? (rooms.has(roomId) ? 'stored' : 'room_not_found'),
+      known: await findSkipsById(db, ids),
+      judge: (skip) =>
+        misplacement(skip, shifts) ?? (rooms.has(skip.roomId) ? 'stored' : 'room_not_found'),
       save: (skips) => insertSkips(db, skips),
     };
   },
