@@ -44,11 +44,6 @@ export function minutesOutOfSignal(
   return ahead + (noSignalRoomIds.has(here.roomId) ? here.expectedMinutes : 0);
 }
 
-/** How many minutes of silence so much work out of signal excuses. */
-export function excusedMinutes(noSignalMinutes: number): number {
-  return excusedSilence(noSignalMinutes);
-}
-
 interface Silence {
   since: number;
   thresholdMinutes: number;
@@ -61,7 +56,7 @@ interface Silence {
 export function noContactDeadline(silence: Silence): number {
   const { since, thresholdMinutes, noSignalMinutes, breaks, serverUpSince } = silence;
   const breakLeft = breakTimeBefore(breaks, Infinity) - breakTimeBefore(breaks, since);
-  const limit = Math.max(thresholdMinutes, excusedMinutes(noSignalMinutes)) * MINUTE + breakLeft;
+  const limit = Math.max(thresholdMinutes, excusedSilence(noSignalMinutes)) * MINUTE + breakLeft;
   return Math.max(since + limit, serverUpSince + OUTAGE_GRACE);
 }
 
