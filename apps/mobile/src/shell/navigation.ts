@@ -1,5 +1,7 @@
 import type { Module, Role } from '@ronde/rules';
+import { useUnreadCount } from '../features/chat/queries';
 import { useStepsLeft } from '../features/organisation/queries';
+import { useOpenTicketCount } from '../features/tickets/queries';
 import type { IconName, Tone } from '../ui';
 
 export const GROUPS = ['tonight', 'plan', 'results', 'setUp', 'own'] as const;
@@ -34,8 +36,8 @@ export const DESTINATIONS = {
   dashboard: { icon: 'layout-dashboard', role: 'supervisor', group: 'tonight', tab: true },
   alerts: { icon: 'siren', role: 'supervisor', group: 'tonight', tab: true, countTone: 'danger' },
 
-  tickets: { icon: 'ticket', role: 'employee', module: 'tickets', group: 'tonight', tab: true },
-  chat: { icon: 'message-square', role: 'employee', module: 'chat', group: 'tonight', tab: true },
+  tickets: { icon: 'ticket', role: 'employee', module: 'tickets', group: 'tonight', tab: true, useCount: useOpenTicketCount },
+  chat: { icon: 'message-square', role: 'employee', module: 'chat', group: 'tonight', tab: true, useCount: useUnreadCount },
 
   hours: { icon: 'clock', role: 'employee', module: 'time', group: 'own' },
   figures: { icon: 'chart-column', role: 'employee', group: 'own' },

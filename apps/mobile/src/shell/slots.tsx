@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { ChatConnection } from '../features/chat/chat-connection';
+import { NotificationListener } from '../features/notifications/notification-listener';
 import { OwnAlertBanner } from '../features/safety/own-alert-banner';
 import { SafetyOverlay } from '../features/safety/safety-overlay';
 import { SosButton } from '../features/safety/sos-button';
 import { AutoCloseOffer } from '../features/shifts/auto-close-offer';
+import { TicketListener } from '../features/tickets/ticket-listener';
 import { OfflineBanner } from '../widgets/offline-banner';
-import { NotificationListener } from '../features/notifications/notification-listener';
 
 /** At the right of every screen's title. */
 export function TopBar(): ReactNode {
@@ -27,6 +29,8 @@ export function Overlays(): ReactNode {
     <>
       <AutoCloseOffer />
       <NotificationListener />
+      <TicketListener />
+      <ChatConnection />
       <SafetyOverlay />
     </>
   );

@@ -1,4 +1,4 @@
-import type { Channel, Message, Page } from '@ronde/contract';
+import type { Channel, ChannelInput, Message, Page } from '@ronde/contract';
 import { createStore } from 'zustand/vanilla';
 import type { AccountCore } from '../account/core';
 import { allPages } from '../api/create-api';
@@ -32,6 +32,7 @@ export interface Inbox {
   catchUp: () => void;
   /** Keeps this channel's thread up to date, until the function that it answers with is called. */
   watch: (channelId: string) => () => void;
+  createChannel: (input: ChannelInput) => Promise<Channel>;
   loadEarlier: (channelId: string) => Promise<void>;
   markRead: (channelId: string, number: number) => void;
 }
@@ -133,6 +134,12 @@ export function createInbox({ api, scope, userId }: AccountCore, isWanted: () =>
       watched.add(watcher);
       catchUp();
       return () => void watched.delete(watcher);
+    },
+    async createChannel(body) {
+      const channel = await api.createChannel({ body });
+      const { channels } = state.getState();
+      if (channels?.every(({ id }) => id !== channel.id)) setChannels([...channels, channel]);
+      return channel;
     },
     async loadEarlier(channelId) {
       const cursor = state.getState().threads[channelId]?.earlier;

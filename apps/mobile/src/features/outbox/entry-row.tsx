@@ -10,7 +10,9 @@ import { usePlaces } from '../shifts/queries';
 function titleOf(t: TFunction, entry: Entry): string {
   if (entry.call === 'uploadScans') return t(`scans.kind.${entry.item.kind}`);
   if (entry.call === 'uploadShiftEvents') return t(`outbox.shiftEvent.${entry.item.kind}`);
-  return t(entry.call === 'uploadSkips' ? 'myRoute.cantClean' : 'outbox.ticket');
+  if (entry.call === 'uploadTicketMoves')
+    return t('tickets.queuedMove', { status: t(`tickets.status.${entry.item.status}`) });
+  return t(entry.call === 'uploadSkips' ? 'myRoute.cantClean' : 'tickets.queuedReport');
 }
 
 export function EntryRow({ entry }: { entry: Entry }): ReactNode {

@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Columns, Screen, Stack, type Action } from '../../ui';
+import { ReportProblemButton } from '../../widgets/report-problem';
 import { useStartShift } from '../../widgets/use-start-shift';
-import { useAccountState, useNight, usePlaces } from '../shifts/queries';
+import { useAccountState, useNight, usePlaces, useRecord } from '../shifts/queries';
+import { useReportProblem } from '../tickets/queries';
 import { CantCleanButton } from './cant-clean-button';
 import { Choices } from './choices';
 import { NextRoom } from './next-room';
@@ -20,6 +22,8 @@ export function ScanScreen(): ReactNode {
   const expired = useAccountState((account) => account.expired);
   const startShift = useStartShift();
   const { reader, attempt, pick } = useScanner();
+  const report = useReportProblem();
+  const record = useRecord();
   const [picking, setPicking] = useState<PickReason | null>(null);
   const frame = { narrow: true, back: '/home', title: t('scans.title') };
 
@@ -63,7 +67,9 @@ export function ScanScreen(): ReactNode {
 
   async function pickRoom(roomId: string): Promise<void> {
     setPicking(null);
-    await pick(roomId);
+    const saved = await pick(roomId);
+    if (saved && report && picking === 'stickerMissing')
+      await record(() => report(roomId, 'sticker_missing'), t('tickets.stickerReported'));
   }
 
   return (
@@ -82,6 +88,7 @@ export function ScanScreen(): ReactNode {
       {/* At the bottom whatever is above, so that a thumb learns where these are. */}
       <Stack gap="lg" style={{ marginTop: 'auto' }}>
         <NextRoom />
+        {room && report && <ReportProblemButton room={room} />}
         <Columns min={150} gap="sm">
           <CantCleanButton />
           <Button

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../runtime';
 import { Screen } from '../../ui';
+import { NotificationSettings } from '../../widgets/notification-settings';
 import { AccountSection } from './account-section';
 import { DisplaySection } from './display-section';
 import { SignOutButton } from './sign-out-button';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
       subtitle={`${user.displayName} · ${t(`vocabulary.role.${user.role}`)}`}
     >
       <DisplaySection />
+      <NotificationSettings />
       <AccountSection />
       <SignOutButton />
     </Screen>

@@ -3,7 +3,9 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useMe } from '../../runtime';
 import { Button, Screen, type Action } from '../../ui';
+import { NotificationBanner } from '../../widgets/notification-banner';
 import { OwnProtection } from '../../widgets/own-protection';
+import { TeamLinks } from '../../widgets/team-links';
 import { useStartShift } from '../../widgets/use-start-shift';
 import { BreakSheet } from './break-sheet';
 import { useNight, useRecord } from './queries';
@@ -50,10 +52,12 @@ export function HomeScreen(): ReactNode {
       footer={<Button large {...other} />}
     >
       <ShiftNotices />
+      <NotificationBanner />
       <ShiftState />
       {onShift && <OwnProtection />}
       <Whereabouts />
       <RouteSummary />
+      <TeamLinks />
       {choosingBreak && <BreakSheet onClose={() => setChoosingBreak(false)} />}
     </Screen>
   );

@@ -18,3 +18,5 @@ export { replacements } from './replacements';
 export { safety } from './safety';
 export { signIn } from './sign-in';
 export { settings } from './settings';
+export { tickets } from './tickets';
+export { chat } from './chat';

@@ -18,5 +18,4 @@ export const outbox = {
     break_start: 'Start of break',
     break_end: 'End of break',
   },
-  ticket: 'Ticket',
 };

@@ -21,5 +21,4 @@ export const outbox: typeof english = {
     break_start: 'Début de la pause',
     break_end: 'Fin de la pause',
   },
-  ticket: 'Billet',
 };

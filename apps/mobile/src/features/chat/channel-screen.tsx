@@ -1,0 +1,27 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, useIsDesk } from '../../ui';
+import { channelAudience, channelName } from './channel-name';
+import { Reconnecting } from './chat-connection';
+import { ChatScreen } from './chat-screen';
+import { Conversation } from './conversation';
+import { useChannel } from './queries';
+
+export function ChannelScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const channel = useChannel(id);
+  if (useIsDesk()) return <ChatScreen />;
+  return (
+    <Screen
+      fill
+      back="/chat"
+      title={channel ? channelName(t, channel) : t('navigation.chat')}
+      subtitle={channel && channelAudience(t, channel)}
+    >
+      <Reconnecting />
+      <Conversation id={id} />
+    </Screen>
+  );
+}

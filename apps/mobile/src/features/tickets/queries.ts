@@ -1,0 +1,110 @@
+import { ApiError, heldTickets, latestCopies, withOwnMoves, type Shown } from '@ronde/client';
+import type { Ticket, TicketChange, TicketQuery, TicketWithNotes } from '@ronde/contract';
+import { LIVE_STATUSES, SECOND, ticketTitle, type RoomProblem } from '@ronde/rules';
+import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+import { useAccount, useApi, useHasRole, useLanguage, useMe, useModule } from '../../runtime';
+import { useAccountState, useOutbox, usePlaces } from '../shifts/queries';
+
+/** Only an assignee on shift is told of a change, so others look again. */
+const LOOK_AGAIN = 10 * SECOND;
+
+export type TicketFilter = TicketQuery['status'];
+
+/** A phone holds no history offline. */
+export type ShownDetail = Shown<TicketWithNotes> & { history?: TicketChange[] };
+
+type Reading<Data> = Pick<UseQueryResult, 'error' | 'fetchStatus' | 'dataUpdatedAt'> & {
+  data: Data | undefined;
+  refetch: () => unknown;
+};
+
+function matches({ status }: Ticket, filter: TicketFilter = status): boolean {
+  return filter === 'live' ? LIVE_STATUSES.includes(status) : status === filter;
+}
+
+function useHeldTickets(): TicketWithNotes[] {
+  const { user } = useMe();
+  const places = usePlaces();
+  const snapshot = useAccountState((account) => account.snapshot);
+  const outbox = useOutbox((state) => state);
+  return useMemo(
+    () => heldTickets({ user, places, snapshot }, outbox),
+    [user, places, snapshot, outbox],
+  );
+}
+
+function useShown<T extends Ticket>(copies: T[]): Shown<T>[] {
+  const outbox = useOutbox((state) => state);
+  return withOwnMoves(latestCopies(copies), useMe().user, outbox);
+}
+
+/** The server's list, with what this phone holds and has done laid over it. */
+export function useTickets(
+  status: TicketFilter,
+): Reading<Shown<Ticket>[]> & { loadMore: () => void } {
+  const api = useApi();
+  const query = useInfiniteQuery({
+    queryKey: ['tickets', 'list', status],
+    queryFn: ({ pageParam: cursor }) => api.listTickets({ query: { status, cursor, limit: 50 } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    refetchInterval: useIsFocused() && LOOK_AGAIN,
+  });
+  const listed = query.data?.pages.flatMap(({ items }) => items);
+  const shown = useShown([...(listed ?? []), ...useHeldTickets()]);
+  const tickets = shown.filter((ticket) => matches(ticket, status));
+  const holdsThemAll = useAccountState(
+    ({ user, snapshot }) => snapshot !== null && user.role === 'employee' && status === 'live',
+  );
+  return {
+    ...query,
+    data: listed || holdsThemAll || (query.error && tickets.length > 0) ? tickets : undefined,
+    loadMore: () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()),
+  };
+}
+
+export function useTicket(id: string): Reading<ShownDetail> {
+  const api = useApi();
+  const query = useQuery({
+    queryKey: ['tickets', 'detail', id],
+    queryFn: () => api.getTicket({ params: { id } }),
+    enabled: useOutbox(({ pending }) => !pending.some(({ item }) => item.id === id)),
+    refetchInterval: useIsFocused() && LOOK_AGAIN,
+  });
+  const held = useHeldTickets().filter((ticket) => ticket.id === id);
+  const [ticket] = useShown(query.data ? [query.data, ...held] : held);
+  const isGone = query.error instanceof ApiError && query.error.status === 404;
+  const data = ticket && !isGone ? { ...ticket, history: query.data?.history } : undefined;
+  return { ...query, data };
+}
+
+/** How many of the tickets that this person sees still need work. */
+export function useOpenTicketCount(): number {
+  const api = useApi();
+  const supervises = useHasRole('supervisor');
+  const { data } = useQuery({
+    queryKey: ['tickets', 'count'],
+    queryFn: () => api.countTickets(),
+    enabled: useModule('tickets') && supervises,
+    refetchInterval: LOOK_AGAIN,
+  });
+  const held = useShown(useHeldTickets());
+  return data?.live ?? held.filter((ticket) => matches(ticket, 'live')).length;
+}
+
+export function useTicketTitle(ticket: Ticket): string {
+  const [language] = useLanguage();
+  return ticketTitle(ticket, language);
+}
+
+type Report = (roomId: string, problem: RoomProblem, description?: string) => void;
+
+/** Queues a report, so it needs no network. Undefined while tickets are switched off. */
+export function useReportProblem(): Report | undefined {
+  const { outbox, stamp } = useAccount();
+  if (!useModule('tickets')) return undefined;
+  return (roomId, problem, description) =>
+    outbox.add('uploadTicketReports', { ...stamp(), roomId, problem, description });
+}

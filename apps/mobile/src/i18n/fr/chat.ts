@@ -1,0 +1,31 @@
+import type { chat as english } from '../en/chat';
+
+export const chat: typeof english = {
+  unreadCount_one: '{{count}} non lu',
+  unreadCount_other: '{{count}} non lus',
+  reconnecting: 'Reconnexion en cours',
+  wholeTeam: 'Toute l’équipe',
+  team: 'Canal d’équipe',
+  audience: {
+    everyone: 'Visible par tout le monde',
+    direct: 'Entre vous deux',
+    members_one: '{{count}} membre',
+    members_other: '{{count}} membres',
+  },
+  choose: 'Choisissez une conversation',
+  chooseHint: 'Ouvrez-en une dans la liste ou écrivez un nouveau message.',
+  notYours: 'Vous ne faites pas partie de cette conversation',
+  newMessage: 'Nouveau message',
+  newTeam: 'Nouveau canal d’équipe',
+  createTeam: 'Créer le canal',
+  members: 'Membres',
+  messages: 'Messages',
+  noMessages: 'Aucun message',
+  noMessagesHint: 'Écrivez le premier ci-dessous.',
+  earlier: 'Voir les messages précédents',
+  write: 'Écrire un message',
+  you: 'Vous',
+  said: '{{name}}\u00a0:',
+  sending: 'Envoi en cours',
+  notSent: 'Non envoyé',
+};

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useInbox, useUnreadCount } from '../features/chat/queries';
+import { useOpenTicketCount } from '../features/tickets/queries';
+import { useModule } from '../runtime';
+import { Columns, ListRow, Text } from '../ui';
+
+function Tally({ count, children }: { count: number; children: string }): ReactNode {
+  return (
+    <Text variant={count > 0 ? 'label' : 'caption'} color={count > 0 ? 'accent' : 'muted'}>
+      {children}
+    </Text>
+  );
+}
+
+/** Open tickets and unread messages, side by side, as far as their modules are on. */
+export function TeamLinks(): ReactNode {
+  const { t } = useTranslation();
+  const hasTickets = useModule('tickets');
+  const hasChat = useModule('chat');
+  const open = useOpenTicketCount();
+  const unread = useUnreadCount();
+  const hasHeard = useInbox(({ channels }) => channels !== undefined);
+  if (!hasTickets && !hasChat) return null;
+  return (
+    <Columns min={150} gap="lg">
+      {hasTickets && (
+        <ListRow
+          icon="ticket"
+          title={t('navigation.tickets')}
+          subtitle={<Tally count={open}>{t('tickets.openCount', { count: open })}</Tally>}
+          onPress={() => router.navigate('/tickets')}
+        />
+      )}
+      {hasChat && (
+        <ListRow
+          icon="message-square"
+          title={t('navigation.chat')}
+          subtitle={
+            <Tally count={unread}>
+              {hasHeard ? t('chat.unreadCount', { count: unread }) : '—'}
+            </Tally>
+          }
+          onPress={() => router.navigate('/chat')}
+        />
+      )}
+    </Columns>
+  );
+}
