@@ -32,7 +32,7 @@ export function OfflineBanner(): ReactNode {
   return (
     <>
       {offline && (
-        <Touchable onPress={openUnsent}>
+        <Touchable aria-label={t('outbox.offline', { pending })} onPress={openUnsent}>
           <Banner flush tone="wait" icon="cloud-off" title={t('outbox.offline', { pending })} />
         </Touchable>
       )}

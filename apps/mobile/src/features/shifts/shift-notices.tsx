@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
-import { useAccount, useClient } from '../../runtime';
+import { useAccount } from '../../runtime';
 import { Banner } from '../../ui';
 import { useAccountState, useNight, useRecord } from './queries';
 
@@ -9,11 +10,9 @@ import { useAccountState, useNight, useRecord } from './queries';
 export function ShiftNotices(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { signOut } = useClient();
   const { night } = useAccount();
   const record = useRecord();
   const expired = useAccountState((account) => account.expired);
-  const online = useAccountState((account) => account.online);
   const autoClosed = useNight((state) => state.autoClosed);
 
   if (expired) {
@@ -23,8 +22,7 @@ export function ShiftNotices(): ReactNode {
         icon="key-round"
         title={t('errors.session_expired')}
         message={t('shifts.expiredHint')}
-        // With no signal, leaving this screen would only lose End shift and the emergency call.
-        action={online ? { label: t('shifts.signInAgain'), onPress: signOut } : undefined}
+        action={{ label: t('shifts.signInAgain'), onPress: () => router.push('/sign-in') }}
       />
     );
   }
