@@ -85,6 +85,8 @@ test('made mid-shift, it gives the route 90%, and the two people 4/4 and 5/6', a
   ]);
 
   expect(await nightsOf(ben)).toMatchObject([{ progress: { percent: 90, late: 0 } }]);
+  const { stops } = await ben.api.getAssignment({ params: night });
+  expect(stops.slice(3, 5).map(({ visit }) => visit.minutes)).toEqual([null, 10]);
   const shares = server.ctx.db
     .selectFrom('compliance')
     .selectAll()

@@ -213,3 +213,13 @@ test('uploads that arrive together are each judged as their own sender’s', asy
   const { items } = await supervisor.api.listShifts({ query: monday });
   expect(items.map(({ lastRoomId }) => lastRoomId)).toEqual([rooms[3].id, rooms[3].id]);
 });
+
+test('an item nested too deeply to keep is still only refused', async () => {
+  const { ana } = await onShift();
+  const response = await fetch(`${server.url}/scans`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${ana.token}`, 'content-type': 'application/json' },
+    body: `{"sentAt":"${nightTime('23:30')}","items":${'['.repeat(50_000)}${']'.repeat(50_000)}}`,
+  });
+  expect(await response.json()).toMatchObject({ results: [{ id: null, outcome: 'refused' }] });
+});

@@ -114,3 +114,12 @@ test('a planned window follows the clock change', async () => {
     plannedStartAt: '2026-03-08T07:30:00.000Z',
   });
 });
+
+test('coming nights keep their local times when the time zone is put right', async () => {
+  const { admin, ana, assign } = await createCrew(server);
+  const night = await assign(ana);
+  await admin.api.updateOrganisation({ body: { timezone: 'America/Vancouver' } });
+  expect(await ana.api.getAssignment({ params: night })).toMatchObject({
+    plannedStartAt: '2026-02-03T06:00:00.000Z',
+  });
+});

@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { arrive, at, done, event, plan, route, skip, TORONTO, worked } from '../test/builders';
+import { sumBy } from './collections';
 import { progressOf, sharesOf } from './compliance';
 import type { ScanFact } from './facts';
 import type { NightPlan, WorkedShift } from './filling';
@@ -72,6 +74,37 @@ describe('compliance', () => {
     expect(stops.map((stop) => stop.skip?.reason)).toEqual(['locked', undefined, undefined]);
     expect(progressOf(stops).percent).toBe(33);
     expect(nextStop(stops)?.roomId).toBe('C');
+  });
+});
+
+describe('for any two routes and two people', () => {
+  const rooms = fc
+    .array(fc.constantFrom('A', 'B', 'C', 'd'), { minLength: 1, maxLength: 8 })
+    .map((list) => list.join(' '));
+
+  it('no visit fills two stops, shares add up, and the order of the input changes nothing', () => {
+    const property = fc.property(rooms, rooms, rooms, rooms, (first, second, byAna, byBen) => {
+      const formerHolders = [{ userId: 'ana', until: at('22:30') }];
+      const plans = [
+        plan(first, { id: '1', userId: 'ben', formerHolders }),
+        plan(second, { id: '2', userId: 'ben' }),
+      ];
+      const shifts = [
+        worked({ scans: walk(byAna, '22:28') }),
+        worked({ userId: 'ben', start: '22:30', scans: walk(byBen, '22:31') }),
+      ];
+      const outcomes = judgeNights(plans, shifts, at('06:00'));
+      expect(judgeNights(plans.toReversed(), shifts.toReversed(), at('06:00'))).toEqual(
+        outcomes.toReversed(),
+      );
+
+      const stops = outcomes.flatMap((outcome) => outcome.stops);
+      const { planned, visited } = progressOf(stops);
+      expect(new Set(stops.flatMap(({ visit }) => visit?.scanIds[0] ?? [])).size).toBe(visited);
+      expect(sumBy(outcomes.flatMap(sharesOf), (share) => share.planned)).toBe(planned);
+      expect(sumBy(outcomes.flatMap(sharesOf), (share) => share.visited)).toBe(visited);
+    });
+    fc.assert(property, { seed: 20260112, numRuns: 300 });
   });
 });
 

@@ -62,7 +62,7 @@ export const assignmentStop = z.object({
       userId: id,
       shiftId: id,
       startAt: instant,
-      /** Null when unknown, or while the `time` module is off. */
+      /** Null when unknown, a colleague's, or while the `time` module is off. */
       minutes: z.number().nullable(),
       verified: z.boolean(),
       flags: z.array(z.enum(TIME_FLAGS)),

@@ -10,7 +10,7 @@ import { findNights, pageOfNights, type NightKey } from './queries';
 import { viewAssignments } from './views';
 
 async function view({ db, clock }: Context, caller: Caller, night?: NightKey): Promise<Assignment> {
-  const [assignment] = await viewAssignments(db, caller.organisation, [found(night)], clock.now());
+  const [assignment] = await viewAssignments(db, caller, [found(night)], clock.now());
   return found(assignment);
 }
 
@@ -20,7 +20,7 @@ export const assignmentHandlers = implement(assignmentEndpoints, {
     const date = query.date ?? localDate(zoneOf(caller.organisation), now);
     const userId = visibleUserId(caller, query.userId);
     const page = await pageOfNights(db, caller.orgId, { ...query, date, userId });
-    return { ...page, items: await viewAssignments(db, caller.organisation, page.items, now) };
+    return { ...page, items: await viewAssignments(db, caller, page.items, now) };
   },
 
   async getAssignment(ctx, { caller, params }) {

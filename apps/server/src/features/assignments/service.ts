@@ -89,18 +89,18 @@ export async function addNights(
   return nights;
 }
 
+function withWindow(organisation: OrganisationRow, night: AssignmentRow): AssignmentRow {
+  const { date, plannedStart, plannedEnd } = night;
+  return { ...night, ...nightWindow(zoneOf(organisation), date, plannedStart, plannedEnd) };
+}
+
 export async function changeNight(
   tx: Tx,
   organisation: OrganisationRow,
   night: AssignmentRow,
   changes: Partial<Omit<Posting, 'routeId'> & Pick<AssignmentRow, 'replacementId'>>,
 ): Promise<AssignmentRow> {
-  const { date, plannedStart, plannedEnd } = { ...night, ...changes };
-  const changed = {
-    ...night,
-    ...changes,
-    ...nightWindow(zoneOf(organisation), date, plannedStart, plannedEnd),
-  };
+  const changed = withWindow(organisation, { ...night, ...changes });
   await tx.lock('users', changed.userId);
   await saveNights(tx.db, [changed]);
   await refreshShifts(tx, organisation, scopeOf([night, changed]));
@@ -126,6 +126,17 @@ export async function lockComingNights(
 ): Promise<AssignmentRow[]> {
   const nights = await lockRecentNights(tx, organisation, filter);
   return nights.filter((night) => nightState(night, tx.now) === 'upcoming');
+}
+
+/** After a change of time zone, the coming nights keep their local times. */
+export async function retimeComingNights(tx: Tx, orgId: string): Promise<void> {
+  const organisation = await lockOrganisation(tx, orgId);
+  const coming = await lockComingNights(tx, organisation, {});
+  await saveNights(
+    tx.db,
+    coming.map((night) => withWindow(organisation, night)),
+  );
+  await refreshSummaries(tx, orgId, scopeOf(coming));
 }
 
 /**

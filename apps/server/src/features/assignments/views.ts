@@ -1,7 +1,7 @@
 import { toInstant, type Assignment, type AssignmentStop, type RoomLabel } from '@ronde/contract';
-import { MINUTE, nightState, progressOf, unique, type StopOutcome } from '@ronde/rules';
+import { hasRole, MINUTE, nightState, progressOf, unique, type StopOutcome } from '@ronde/rules';
+import type { Caller } from '../../context';
 import type { Db } from '../../db/database';
-import type { OrganisationRow } from '../../db/tables/accounts';
 import { found } from '../../problem';
 import { readOutcomes } from '../figures/service';
 import { findRoomLabels } from '../places/service';
@@ -24,7 +24,7 @@ function toStop(stop: StopOutcome, room: RoomLabel, showsTime: boolean): Assignm
 
 export async function viewAssignments(
   db: Db,
-  organisation: OrganisationRow,
+  { organisation, userId, role }: Caller,
   nights: NightKey[],
   now: number,
 ): Promise<Assignment[]> {
@@ -35,7 +35,9 @@ export async function viewAssignments(
   );
   const roomIds = unique(outcomes.flatMap(({ stops }) => stops.map(({ roomId }) => roomId)));
   const rooms = await findRoomLabels(db, organisation.id, roomIds);
-  const showsTime = organisation.settings.enabledModules.includes('time');
+  const showsTime = ({ visit }: StopOutcome): boolean =>
+    organisation.settings.enabledModules.includes('time') &&
+    (hasRole(role, 'supervisor') || visit?.userId === userId);
 
   return outcomes.map(({ assignment, stops }) => ({
     ...assignment,
@@ -44,6 +46,6 @@ export async function viewAssignments(
     plannedEndAt: toInstant(assignment.plannedEndAt),
     state: nightState(assignment, now),
     progress: progressOf(stops),
-    stops: stops.map((stop) => toStop(stop, found(rooms.get(stop.roomId)), showsTime)),
+    stops: stops.map((stop) => toStop(stop, found(rooms.get(stop.roomId)), showsTime(stop))),
   }));
 }

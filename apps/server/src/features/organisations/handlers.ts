@@ -1,7 +1,7 @@
 import { organisationEndpoints } from '@ronde/contract';
 import { RULE_TYPES } from '@ronde/rules';
 import { implement } from '../../http/handlers';
-import { reviseOpenNights } from '../assignments/service';
+import { retimeComingNights, reviseOpenNights } from '../assignments/service';
 import { setAlertRule, toAlertRule, updateOrganisation } from './service';
 import { readSetup } from './setup-queries';
 
@@ -9,7 +9,12 @@ export const organisationHandlers = implement(organisationEndpoints, {
   getSetup: ({ db }, { caller }) => readSetup(db, caller.orgId),
 
   updateOrganisation: (ctx, { caller, body }) =>
-    ctx.write((tx) => updateOrganisation(tx, caller.orgId, body)),
+    ctx.write(async (tx) => {
+      const updated = await updateOrganisation(tx, caller.orgId, body);
+      if (updated.timezone !== caller.organisation.timezone)
+        await retimeComingNights(tx, caller.orgId);
+      return updated;
+    }),
 
   listAlertRules: (_ctx, { caller }) => ({
     items: RULE_TYPES.map((type) => toAlertRule(caller.organisation, type)),

@@ -14,13 +14,7 @@ import { mapPage } from '../../db/page';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import { newId } from '../../ids';
 import { found, Problem } from '../../problem';
-import {
-  assertCanWork,
-  changeNight,
-  findNights,
-  findRoute,
-  lockNights,
-} from '../assignments/service';
+import { assertCanWork, changeNight, findRoute, lockNights } from '../assignments/service';
 import { notify } from '../notifications/service';
 import { lockOrganisation } from '../organisations/service';
 import { fillPattern, findPatterns, readSchedule } from '../schedule/service';

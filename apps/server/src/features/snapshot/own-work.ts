@@ -18,6 +18,9 @@ import { zoneOf } from '../organisations/service';
 
 const DAYS_AHEAD = 7;
 
+/** How long a colleague took is their own figure. */
+const UNTIMED = { durationMs: null, measured: false, flags: [], scanIds: [] };
+
 /** The night's copy of the stops, each with what someone else did there. */
 function withColleaguesWork(
   { assignment, stops }: AssignmentOutcome,
@@ -29,7 +32,7 @@ function withColleaguesWork(
     if (!shiftId || ownShiftIds.includes(shiftId)) continue;
     copy[index] = {
       ...found(copy[index]),
-      byColleague: { visit, skip, deadline: visit && deadline },
+      byColleague: { visit: visit && { ...visit, ...UNTIMED }, skip, deadline: visit && deadline },
     };
   }
   return copy;

@@ -2,6 +2,7 @@
 // item holds up no other, and is kept; an item sent again is stored once and has no second effect.
 import { problemMessage, type ProblemCode, type Upload, type Verdict } from '@ronde/contract';
 import { correctTime, isInFuture } from '@ronde/rules';
+import { attempt } from 'es-toolkit';
 import type { z } from 'zod';
 import type { Caller, Tx } from '../../context';
 import type { QueuedRow, RefusalRow } from '../../db/tables/facts';
@@ -119,7 +120,8 @@ function refusalOf(
   upload: Pick<RefusalRow, 'orgId' | 'userId' | 'call' | 'refusedAt'>,
 ): RefusalRow[] {
   if (!reason || !message) return [];
-  const item = JSON.stringify(sent);
+  // JSON can be nested more deeply than it can be written out again.
+  const item = attempt(() => JSON.stringify(sent))[1] ?? 'null';
   return [
     {
       ...upload,
