@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../runtime';
 import { Screen } from '../../ui';
 import { NotificationSettings } from '../../widgets/notification-settings';
+import { SafetySettings } from '../../widgets/safety-settings';
 import { AccountSection } from './account-section';
 import { DisplaySection } from './display-section';
 import { SignOutButton } from './sign-out-button';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
     >
       <DisplaySection />
       <NotificationSettings />
+      <SafetySettings />
       <AccountSection />
       <SignOutButton />
     </Screen>

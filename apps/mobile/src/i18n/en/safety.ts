@@ -1,4 +1,5 @@
 export const safety = {
+  title: 'Safety',
   sos: 'SOS',
   sosHint: 'Alerts your supervisors at once',
   service: {

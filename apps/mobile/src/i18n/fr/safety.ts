@@ -1,6 +1,7 @@
 import type { safety as english } from '../en/safety';
 
 export const safety: typeof english = {
+  title: 'Sécurité',
   sos: 'SOS',
   sosHint: 'Alerte vos superviseurs immédiatement',
   service: {

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useNow } from '../i18n';
 import { useClient, useServices } from '../runtime';
-import { Band, Banner, Facts, ListRow, ProgressBar, Sheet, Text, type Tone } from '../ui';
+import { Band, Banner, Facts, ListRow, ProgressBar, Section, Sheet, Text, type Tone } from '../ui';
 import { BackgroundAccessNotice } from './background-access-notice';
 
 const RING_FOR = 2 * SECOND;
@@ -16,11 +16,11 @@ const TONES: Record<PocketReport['verdict'], Tone> = {
   not_locked: 'wait',
 };
 
-export function PocketTestRow(): ReactNode {
+export function SafetySettings(): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
+    <Section title={t('safety.title')}>
       <ListRow
         icon="shield-check"
         title={t('safety.pocketTest.title')}
@@ -28,7 +28,7 @@ export function PocketTestRow(): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <PocketTestSheet onClose={() => setIsOpen(false)} />}
-    </>
+    </Section>
   );
 }
 
