@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useBackgroundAccess } from '../features/safety/queries';
 import { useAccount } from '../runtime';
-import { Banner, Text } from '../ui';
+import { Banner, Icon, Row, Text } from '../ui';
 
 const ASKED = 'asked-for-background';
 
@@ -21,9 +21,12 @@ export function BackgroundAccessNotice(): ReactNode {
 
   if (access === 'impossible') {
     return (
-      <Text variant="caption" color="muted">
-        {t('safety.access.impossible')}
-      </Text>
+      <Row>
+        <Icon name="globe" color="muted" size={22} />
+        <Text variant="caption" color="muted">
+          {t('safety.access.impossible')}
+        </Text>
+      </Row>
     );
   }
   if (access !== 'restricted') return null;

@@ -50,13 +50,15 @@ export function OwnProtection(): ReactNode {
       {isOn && unheardOf && (
         <Banner tone="wait" icon="signal" title={t('safety.protection.unheardOf')} />
       )}
-      <Row gap="md">
-        <Icon name={icon} color={color} size={32} />
+      <Row align="flex-start">
+        <Icon name={icon} color={color} size={22} />
         <Stack grow gap="none">
-          <Text variant="lead" color={color}>
+          <Text variant="strong" color={color}>
             {t(`safety.protection.${shown}`)}
           </Text>
-          <Text color="muted">{explanation}</Text>
+          <Text variant="caption" color="muted">
+            {explanation}
+          </Text>
         </Stack>
       </Row>
       {isOn && <BackgroundAccessNotice />}

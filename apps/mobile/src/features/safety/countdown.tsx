@@ -22,7 +22,7 @@ export function Countdown({ alertAt }: { alertAt: number }): ReactNode {
 
   return (
     <Takeover label={title} fill="dangerSoft">
-      <Stack grow gap="none">
+      <Stack gap="none" style={styles.question}>
         <Row justify="space-between" style={styles.header}>
           <Text level={1} variant="title">
             {title}
@@ -54,6 +54,7 @@ export function Countdown({ alertAt }: { alertAt: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  question: { minHeight: '48%', maxHeight: '64%' },
   header: { minHeight: 68, paddingHorizontal: space.lg },
   middle: { flexGrow: 1, justifyContent: 'center', gap: space.sm, paddingHorizontal: space.lg },
   ok: {

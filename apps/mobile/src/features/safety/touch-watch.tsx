@@ -5,16 +5,16 @@ import { useAccount } from '../../runtime';
 /** Tells the monitor of every touch and key press inside it, sheets included, and takes none. */
 export function TouchWatch({ children }: { children: ReactNode }): ReactNode {
   const { touch } = useAccount().safety;
-  const webProps: object = Platform.OS === 'web' ? { onKeyDownCapture: touch } : {};
+  function notice(): false {
+    touch();
+    return false;
+  }
+  const handlers = Platform.select<object>({
+    web: { onPointerDown: notice, onKeyDownCapture: notice },
+    default: { onStartShouldSetResponderCapture: notice },
+  });
   return (
-    <View
-      {...webProps}
-      style={{ flex: 1 }}
-      onStartShouldSetResponderCapture={() => {
-        touch();
-        return false;
-      }}
-    >
+    <View {...handlers} style={{ flex: 1 }}>
       {children}
     </View>
   );

@@ -50,7 +50,7 @@ export const safety = {
     still: 'Still',
     not_monitored: 'Not monitored',
     paused: 'Watch paused',
-    watching: 'After {{duration}} without moving, Ronde asks if you are OK.',
+    watching: 'Ronde checks on you after {{duration}} without moving.',
     asksAt: 'Ronde asks if you are OK at {{time}}, unless you move.',
     alerted: 'The watch starts again when you move.',
     onBreak: 'It starts again at {{time}}, when your break ends.',

@@ -55,7 +55,7 @@ export const safety: typeof english = {
     still: 'Immobile',
     not_monitored: 'Sans surveillance',
     paused: 'Veille suspendue',
-    watching: 'Après {{duration}} sans bouger, Ronde vous demande si ça va.',
+    watching: 'Ronde sonne après {{duration}} sans mouvement.',
     asksAt: 'Ronde vous demandera si ça va à {{time}}, sauf si vous bougez.',
     alerted: 'La veille reprend dès que vous bougez.',
     onBreak: 'Elle reprend à {{time}}, à la fin de votre pause.',
@@ -71,7 +71,7 @@ export const safety: typeof english = {
     android: 'Laissez Ronde fonctionner en arrière-plan sans restriction de pile.',
     ios: 'C’est l’accès à la position qui garde Ronde en marche. Votre position n’est jamais enregistrée.',
     allow: 'Autoriser',
-    impossible: 'Un navigateur ne veille que lorsque cette page est à l’écran.',
+    impossible: 'Un navigateur ne veille que si la page est visible.',
   },
   pocketTest: {
     title: 'Test en poche',

@@ -17,8 +17,11 @@ export function Takeover({ label, fill = 'ground', children }: Props): ReactNode
   const { top, bottom } = useSafeAreaInsets();
   const page = (
     <View
+      // It takes the focus itself, so that a key meant for the page below presses nothing here.
+      tabIndex={-1}
       style={[
         StyleSheet.absoluteFill,
+        { outlineStyle: 'solid', outlineWidth: 0 },
         { backgroundColor: colors[fill], paddingTop: top, paddingBottom: bottom },
       ]}
     >
