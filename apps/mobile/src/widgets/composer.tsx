@@ -1,5 +1,12 @@
 import type { Account } from '@ronde/client';
-import { useState, type KeyboardEvent, type ReactNode } from 'react';
+import {
+  useEffect,
+  useState,
+  type Dispatch,
+  type KeyboardEvent,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 import type { z } from 'zod';
@@ -10,16 +17,13 @@ import { IconButton, Input, Row, Stack, Status, target, useIsDesk } from '../ui'
 const drafts = new WeakMap<Account, Record<string, string>>();
 
 /** What was typed is still there on coming back, for as long as its author is signed in. */
-function useDraft(key: string): [draft: string, setDraft: (text: string) => void] {
+function useDraft(key: string): [draft: string, setDraft: Dispatch<SetStateAction<string>>] {
   const account = useAccount();
   const [draft, setDraft] = useState(drafts.get(account)?.[key] ?? '');
-  return [
-    draft,
-    (text) => {
-      drafts.set(account, { ...drafts.get(account), [key]: text });
-      setDraft(text);
-    },
-  ];
+  useEffect(() => {
+    drafts.set(account, { ...drafts.get(account), [key]: draft });
+  }, [account, key, draft]);
+  return [draft, setDraft];
 }
 
 interface Props {
@@ -49,7 +53,8 @@ export function Composer({ about, label, sendLabel, schema, onSend }: Props): Re
     setFailure(undefined);
     try {
       await onSend(text);
-      setDraft('');
+      // What was typed while it was on its way stays.
+      setDraft((typed) => typed.replace(draft, ''));
     } catch (thrown) {
       setFailure(errorText(thrown));
     }

@@ -16,24 +16,12 @@ const SIGNS: Record<TicketStatus, { icon: IconName; tone: Tone }> = {
   cancelled: { icon: 'ban', tone: 'neutral' },
 };
 
-export function TicketState({
-  ticket,
-  filled,
-}: {
-  ticket: Shown<Ticket>;
-  filled?: boolean;
-}): ReactNode {
+export function TicketState({ ticket }: { ticket: Shown<Ticket> }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <Status
-        {...SIGNS[ticket.status]}
-        filled={filled}
-        label={t(`tickets.status.${ticket.status}`)}
-      />
-      {ticket.pending && (
-        <Status tone="wait" icon="cloud-upload" filled={filled} label={t('tickets.pending')} />
-      )}
+      <Status {...SIGNS[ticket.status]} label={t(`tickets.status.${ticket.status}`)} />
+      {ticket.pending && <Status tone="wait" icon="cloud-upload" label={t('tickets.pending')} />}
     </>
   );
 }

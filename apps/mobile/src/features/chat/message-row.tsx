@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n';
 import { useAccount } from '../../runtime';
-import { Band, Button, Row, space, Status, Text, useTheme } from '../../ui';
+import { Button, radius, Row, space, Status, Text, useTheme, type ColorName } from '../../ui';
 
 function DayRule({ day }: { day: string }): ReactNode {
   const rule = [styles.rule, { backgroundColor: useTheme().colors.rule }];
@@ -18,6 +18,19 @@ function DayRule({ day }: { day: string }): ReactNode {
       <View style={rule} />
     </Row>
   );
+}
+
+function Slip({
+  own,
+  fill,
+  children,
+}: {
+  own: boolean;
+  fill: ColorName;
+  children: ReactNode;
+}): ReactNode {
+  const backgroundColor = useTheme().colors[fill];
+  return <View style={[styles.slip, own && styles.own, { backgroundColor }]}>{children}</View>;
 }
 
 export function MessageRow({
@@ -34,11 +47,7 @@ export function MessageRow({
   return (
     <View>
       {opensDay && <DayRule day={format.day(message.sentAt)} />}
-      <Band
-        gap="none"
-        tone={isOwn ? 'accent' : 'neutral'}
-        style={[styles.message, isOwn && styles.own]}
-      >
+      <Slip own={isOwn} fill={isOwn ? 'accentSoft' : 'band'}>
         <Row justify="space-between">
           <Text variant="label">{isOwn ? t('chat.you') : message.senderName}</Text>
           <Text variant="caption" color="muted" tabular>
@@ -46,7 +55,7 @@ export function MessageRow({
           </Text>
         </Row>
         <Text selectable>{message.body}</Text>
-      </Band>
+      </Slip>
     </View>
   );
 }
@@ -59,7 +68,7 @@ export function UnsentRow({
   const { t } = useTranslation();
   const { chat } = useAccount();
   return (
-    <Band gap="none" tone={failed ? 'wait' : 'accent'} style={[styles.message, styles.own]}>
+    <Slip own fill={failed ? 'waitSoft' : 'accentSoft'}>
       <View aria-live="polite">
         {failed ? (
           <Status tone="wait" label={t('chat.notSent')} />
@@ -74,19 +83,20 @@ export function UnsentRow({
           <Button icon="refresh-cw" label={t('common.retry')} onPress={() => chat.retry(id)} />
         </Row>
       )}
-    </Band>
+    </Slip>
   );
 }
 
 const styles = StyleSheet.create({
   day: { paddingVertical: space.md },
   rule: { flex: 1, height: 1 },
-  message: {
+  slip: {
     alignSelf: 'flex-start',
     maxWidth: '86%',
     marginVertical: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
+    borderRadius: radius,
   },
   own: { alignSelf: 'flex-end' },
   remedies: { paddingTop: space.sm, paddingBottom: space.xs },

@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../runtime';
-import { Chips, EmptyState, Screen, type Option } from '../../ui';
+import { Chips, EmptyState, Screen, useIsDesk, type Option } from '../../ui';
 import { ListAndDetail, useSelection } from '../../widgets/list-and-detail';
 import type { TicketFilter } from './queries';
 import { TicketList } from './ticket-list';
@@ -13,6 +13,7 @@ import { TicketSheet } from './ticket-sheet';
 export function TicketsScreen(): ReactNode {
   const { t } = useTranslation();
   const { refresh } = useAccount();
+  const isDesk = useIsDesk();
   const [id, open] = useSelection('/tickets');
   const [filter, setFilter] = useState<TicketFilter>('live');
   const [raising, setRaising] = useState(false);
@@ -30,7 +31,13 @@ export function TicketsScreen(): ReactNode {
       title={t('navigation.tickets')}
       mainAction={{ label: t('tickets.new'), icon: 'plus', onPress: () => setRaising(true) }}
     >
-      <Chips label={t('common.status')} options={filters} value={filter} onChange={setFilter} />
+      <Chips
+        large={!isDesk}
+        label={t('common.status')}
+        options={filters}
+        value={filter}
+        onChange={setFilter}
+      />
       <ListAndDetail
         list={<TicketList key={filter} filter={filter} currentId={id} onOpen={open} />}
         detail={

@@ -1,12 +1,12 @@
 import type { Ticket } from '@ronde/contract';
-import { LIVE_STATUSES, movesOpenTo, type TicketStatus } from '@ronde/rules';
+import { LIVE_STATUSES } from '@ronde/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useApi, useHasRole, useMe, useWrite } from '../../runtime';
 import { useAttempt, useConfirm, type Action } from '../../ui';
 import { PersonSheet } from '../../widgets/person-sheet';
-import { useRecord } from '../shifts/queries';
 import { TicketSheet } from './ticket-sheet';
+import { useMoves } from './use-moves';
 
 interface TicketActions {
   /** The ticket's next step, if this person can take it. */
@@ -14,51 +14,6 @@ interface TicketActions {
   others: Action[];
   /** Mount it: it is whichever sheet an action has opened. */
   sheet: ReactNode;
-}
-
-/** A move goes through the outbox, so it works the same with and without signal. */
-function useMoves(
-  ticket: Ticket,
-): Partial<Record<'start' | 'finish' | 'reopen' | 'cancel', Action>> {
-  const { t } = useTranslation();
-  const { outbox, stamp } = useAccount();
-  const record = useRecord();
-  const confirm = useConfirm();
-  const open = movesOpenTo(useMe().user, ticket);
-
-  const moveTo = (status: TicketStatus) => () =>
-    record(() =>
-      outbox.add('uploadTicketMoves', {
-        ...stamp(),
-        ticketId: ticket.id,
-        status,
-        seenStatus: ticket.status,
-      }),
-    );
-  const offer = (
-    status: TicketStatus,
-    action: Omit<Action, 'onPress'>,
-    onPress = moveTo(status),
-  ): Action | undefined => (open.includes(status) ? { ...action, onPress } : undefined);
-
-  async function cancel(): Promise<boolean> {
-    const question = {
-      title: t('tickets.cancelQuestion'),
-      message: t('tickets.cancelWarning'),
-      confirmLabel: t('tickets.move.cancel'),
-      cancelLabel: t('tickets.keep'),
-      danger: true,
-    };
-    return (await confirm(question)) && moveTo('cancelled')();
-  }
-
-  if (ticket.status === 'done')
-    return { reopen: offer('in_progress', { label: t('tickets.move.reopen'), icon: 'undo-2' }) };
-  return {
-    start: offer('in_progress', { label: t('tickets.move.start'), icon: 'play' }),
-    finish: offer('done', { label: t('tickets.move.finish'), icon: 'check' }),
-    cancel: offer('cancelled', { label: t('tickets.move.cancel'), icon: 'ban' }, cancel),
-  };
 }
 
 function useDelete(ticket: Ticket, onDeleted: () => void): Action | false {

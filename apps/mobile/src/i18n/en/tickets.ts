@@ -32,9 +32,18 @@ export const tickets = {
   reassign: 'Reassign',
   assignTo: 'Assign to',
   move: { start: 'Start work', finish: 'Mark as done', reopen: 'Reopen', cancel: 'Cancel ticket' },
-  cancelQuestion: 'Cancel this ticket?',
-  cancelWarning: 'A cancelled ticket can’t be reopened.',
-  keep: 'Keep it',
+  question: {
+    finish: {
+      title: 'Is the work done?',
+      message: 'Only a supervisor can reopen it.',
+      cancelLabel: 'Not yet',
+    },
+    cancel: {
+      title: 'Cancel this ticket?',
+      message: 'A cancelled ticket can’t be reopened.',
+      cancelLabel: 'Keep it',
+    },
+  },
   deleteQuestion: 'Delete this ticket?',
   deleteWarning: 'Its notes and history go with it. This can’t be undone.',
   deleted: 'Ticket deleted',

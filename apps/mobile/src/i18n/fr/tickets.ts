@@ -41,9 +41,18 @@ export const tickets: typeof english = {
     reopen: 'Rouvrir',
     cancel: 'Annuler le billet',
   },
-  cancelQuestion: 'Annuler ce billet?',
-  cancelWarning: 'Un billet annulé ne peut pas être rouvert.',
-  keep: 'Le garder',
+  question: {
+    finish: {
+      title: 'Le travail est-il terminé?',
+      message: 'Seul un superviseur pourra rouvrir le billet.',
+      cancelLabel: 'Pas encore',
+    },
+    cancel: {
+      title: 'Annuler ce billet?',
+      message: 'Un billet annulé ne peut pas être rouvert.',
+      cancelLabel: 'Le garder',
+    },
+  },
   deleteQuestion: 'Supprimer ce billet?',
   deleteWarning: 'Ses notes et son historique seront aussi supprimés, pour de bon.',
   deleted: 'Billet supprimé',
