@@ -43,9 +43,8 @@ export function useMenus(): { tabs: Entry[]; more: EntryGroup[]; sidebar: EntryG
   const entries = useEntries();
   const isCleaner = useMe().user.role === 'employee';
 
-  function grouped(isListed: (entry: Entry) => boolean): EntryGroup[] {
-    const listed = entries.filter((entry) => entry.group && isListed(entry));
-    if (isCleaner) return [{ entries: listed }];
+  function grouped(listed: Entry[]): EntryGroup[] {
+    if (isCleaner) return [{ entries: listed.filter(({ group }) => group) }];
     return GROUPS.map((group) => ({
       title: t(`shell.groups.${group}`),
       entries: listed.filter((entry) => entry.group === group),
@@ -53,11 +52,22 @@ export function useMenus(): { tabs: Entry[]; more: EntryGroup[]; sidebar: EntryG
   }
 
   // Supervisors and admins may clean too, but their own night is not what they come for.
-  const isCentral = ({ group }: Entry): boolean => isCleaner || group !== 'own';
-  const tabs = entries.filter((entry) => entry.tab && isCentral(entry));
+  const central = entries.filter(({ group }) => isCleaner || group !== 'own');
+  const myShift = entries.filter(({ name }) => !isCleaner && name === 'home');
+  const tabs = central.filter(({ tab }) => tab);
   return {
     tabs,
-    more: grouped((entry) => !tabs.includes(entry)),
-    sidebar: grouped((entry) => isCentral(entry) || entry.name === 'home'),
+    more: grouped(entries.filter((entry) => !tabs.includes(entry))),
+    sidebar: grouped([
+      ...central,
+      ...myShift.map((entry): Entry => ({ ...entry, group: 'tonight' })),
+    ]),
   };
+}
+
+const useNoCount = (): number => 0;
+
+/** Calls the entry's own hook, so the component that uses it is keyed by the entry's name. */
+export function useEntryCount({ useCount = useNoCount }: Entry): number {
+  return useCount();
 }

@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ListRow } from '../ui';
-import type { Entry } from './entries';
-import { EntryCount } from './entry-count';
+import { Count, ListRow } from '../ui';
+import { useEntryCount, type Entry } from './entries';
 
 export function EntryRow({ entry, subtitle }: { entry: Entry; subtitle?: string }): ReactNode {
+  const count = useEntryCount(entry);
+  if (entry.onlyWithCount && count === 0) return null;
   return (
     <ListRow
       title={entry.label}
       subtitle={subtitle}
       icon={entry.icon}
-      trailing={<EntryCount entry={entry} />}
+      trailing={<Count value={count} tone={entry.countTone} />}
       onPress={() => router.navigate(entry.path)}
     />
   );

@@ -33,7 +33,7 @@ function Guard({ route, children }: Props): ReactNode {
     if (!name) throw new Error(`shell/navigation.ts does not say who may open "${route.name}".`);
     if (!entries.some((entry) => entry.name === name)) return <Redirect href="/" />;
   }
-  if (isBuried && route.name !== '(tabs)') return null;
+  if (isBuried) return null;
 
   // A browser would let the keyboard reach a tab that is only covered.
   const isHidden = Platform.OS === 'web' && !isFocused;

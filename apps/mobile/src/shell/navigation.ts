@@ -20,6 +20,8 @@ export interface Destination {
   under?: string;
   useCount?: () => number;
   countTone?: Tone;
+  /** It leaves the menus when nothing is left to count. */
+  onlyWithCount?: boolean;
 }
 
 /**
@@ -52,7 +54,7 @@ export const DESTINATIONS = {
   timesheets: { icon: 'clock', role: 'supervisor', module: 'time', group: 'results' },
   review: { icon: 'flag', role: 'supervisor', group: 'results' },
 
-  setup: { icon: 'list-checks', role: 'admin', group: 'setUp', useCount: useStepsLeft },
+  setup: { icon: 'list-checks', role: 'admin', group: 'setUp', useCount: useStepsLeft, onlyWithCount: true },
   buildings: { icon: 'building', role: 'admin', group: 'setUp' },
   rooms: { icon: 'door-closed', role: 'admin', under: 'buildings' },
   'walk-and-tag': { icon: 'footprints', role: 'admin', under: 'buildings' },

@@ -11,9 +11,8 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useMe } from '../runtime';
-import { Icon, Logo, radius, Row, space, Stack, target, Text, useTheme } from '../ui';
-import { destinationOf, useEntries, useMenus, type Entry } from './entries';
-import { EntryCount } from './entry-count';
+import { Count, Icon, Logo, radius, Row, space, Stack, target, Text, useTheme } from '../ui';
+import { destinationOf, useEntries, useMenus, useEntryCount, type Entry } from './entries';
 
 export function Sidebar(): ReactNode {
   const { t } = useTranslation();
@@ -52,19 +51,21 @@ export function Sidebar(): ReactNode {
 }
 
 function EntryLink({ entry, current }: { entry: Entry; current: boolean }): ReactNode {
+  const count = useEntryCount(entry);
+  if (entry.onlyWithCount && count === 0) return null;
   return (
-    <Link href={entry.path} dismissTo={entry.tab} asChild>
+    <Link href={entry.path} asChild>
       <Sign current={current} shape={styles.entry}>
         <Icon name={entry.icon} size={18} color={current ? 'accent' : 'onSignMuted'} />
         <Text
-          variant="strong"
+          variant={current ? 'strong' : 'body'}
           color={current ? 'ink' : 'onSign'}
           numberOfLines={1}
           style={styles.grow}
         >
           {entry.label}
         </Text>
-        <EntryCount entry={entry} />
+        <Count value={count} tone={entry.countTone} />
       </Sign>
     </Link>
   );
@@ -72,17 +73,17 @@ function EntryLink({ entry, current }: { entry: Entry; current: boolean }): Reac
 
 function AccountLink({ current }: { current: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { user, organisation } = useMe();
+  const { user } = useMe();
   return (
-    <Link href="/settings" aria-label={`${t('navigation.settings')}, ${user.displayName}`} asChild>
+    <Link href="/settings" asChild>
       <Sign current={current} shape={styles.account}>
         <Icon name="settings" size={18} color={current ? 'accent' : 'onSignMuted'} />
         <Stack grow gap="none">
           <Text variant="label" color={current ? 'ink' : 'onSign'} numberOfLines={1}>
-            {user.displayName}
+            {t('navigation.settings')}
           </Text>
           <Text variant="caption" color={current ? 'muted' : 'onSignMuted'} numberOfLines={1}>
-            {organisation.name}
+            {user.displayName}
           </Text>
         </Stack>
       </Sign>
@@ -116,7 +117,7 @@ const styles = StyleSheet.create({
   sidebar: { width: 236 },
   brand: { paddingHorizontal: space.lg + space.xs, paddingTop: space.lg },
   entries: { flexGrow: 1 },
-  heading: { flexShrink: 0, marginTop: space.sm, paddingHorizontal: space.lg + space.xs },
+  heading: { flexShrink: 0, marginTop: space.md, paddingHorizontal: space.lg + space.xs },
   sign: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,9 +3,8 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, space, Text, Touchable, useTheme } from '../ui';
-import { destinationOf, useMenus, type Entry } from './entries';
-import { EntryCount } from './entry-count';
+import { Count, Icon, space, Text, Touchable, useTheme } from '../ui';
+import { destinationOf, useMenus, useEntryCount, type Entry } from './entries';
 
 export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +33,7 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
 function Tab({ entry, current }: { entry: Entry; current: boolean }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const count = useEntryCount(entry);
   const color = current ? 'accent' : 'muted';
   return (
     <Touchable
@@ -47,7 +47,7 @@ function Tab({ entry, current }: { entry: Entry; current: boolean }): ReactNode 
         {entry.name === 'dashboard' ? t('shell.dashboardTab') : entry.label}
       </Text>
       <View style={styles.count}>
-        <EntryCount entry={entry} />
+        <Count value={count} tone={entry.countTone} />
       </View>
     </Touchable>
   );

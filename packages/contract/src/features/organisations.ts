@@ -115,6 +115,13 @@ export const organisationEndpoints = defineEndpoints({
     body: organisationChanges,
     response: organisation,
   },
+  listTimezones: {
+    method: 'GET',
+    path: '/admin/timezones',
+    summary: 'List the time zones that this server knows',
+    access: 'admin',
+    response: listOf(z.string()),
+  },
   listAlertRules: {
     method: 'GET',
     path: '/admin/alert-rules',

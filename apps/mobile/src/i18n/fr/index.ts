@@ -20,3 +20,5 @@ export { signIn } from './sign-in';
 export { settings } from './settings';
 export { tickets } from './tickets';
 export { chat } from './chat';
+export { employees } from './employees';
+export { organisation } from './organisation';

@@ -16,6 +16,8 @@ export const organisationHandlers = implement(organisationEndpoints, {
       return updated;
     }),
 
+  listTimezones: () => ({ items: Intl.supportedValuesOf('timeZone'), nextCursor: null }),
+
   listAlertRules: (_ctx, { caller }) => ({
     items: RULE_TYPES.map((type) => toAlertRule(caller.organisation, type)),
     nextCursor: null,

@@ -1,0 +1,77 @@
+import { resolve } from 'node:path';
+import { afterEach, beforeEach, jest } from '@jest/globals';
+import { createClient } from '@ronde/client';
+import { act, cleanup } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { RuntimeProvider } from '@ronde/mobile/src/runtime';
+import { createTestApi } from '../stand-ins/api';
+import { createTestServices } from '../stand-ins/services';
+import { aSnapshot } from './records';
+
+const ROUTES = resolve(__dirname, '../../apps/mobile/src/app');
+
+/** Monday 22:00 in Toronto. */
+const START = new Date('2026-02-02T22:00:00-05:00');
+
+const clients = [];
+
+beforeEach(() => void jest.useFakeTimers({ now: START }));
+afterEach(() => {
+  cleanup();
+  for (const client of clients.splice(0)) client.close();
+});
+
+/** Lets this much of Jest's time pass, and the screen catch up. */
+export function pass(ms = 50) {
+  return act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+/** What the phone has uploaded, as a real snapshot would give it back. */
+function uploadedWork(api) {
+  const items = (name) => api.callsTo(name).flatMap(({ body }) => body.items);
+  const fact = (item) => ({ ...item, at: Date.parse(item.at ?? item.scannedAt), clockSkew: false });
+  return {
+    events: items('uploadShiftEvents').map((item) => ({ minutes: null, ...fact(item) })),
+    scans: items('uploadScans').map((item) => ({
+      followUpOf: null,
+      inService: true,
+      ...fact(item),
+    })),
+    skips: items('uploadSkips').map(fact),
+  };
+}
+
+/**
+ * The whole app at `path`, as an iPhone draws it, with the real client on stand-in devices and a
+ * stand-in server. `session` (see `aSession`) signs someone in, and `snapshot` is for `aSnapshot`.
+ */
+export async function renderApp(
+  path,
+  { session, snapshot = {}, handlers, services: replaced } = {},
+) {
+  const api = createTestApi({
+    ...(session && {
+      getSnapshot: () =>
+        aSnapshot(session, { ...snapshot, work: { ...uploadedWork(api), ...snapshot.work } }),
+    }),
+    ...handlers,
+  });
+  const services = createTestServices(api.fetch, replaced);
+  const opening = createClient(services);
+  const client = await opening;
+  clients.push(client);
+  const account = session && (await client.signIn(async () => session));
+  await account?.refresh();
+
+  const router = renderRouter(ROUTES, {
+    initialUrl: path,
+    wrapper: ({ children }) => (
+      <RuntimeProvider services={services} client={opening}>
+        {children}
+      </RuntimeProvider>
+    ),
+  });
+  await pass();
+  await pass();
+  return { ...services, api, client, account, path: () => router.getPathname() };
+}
