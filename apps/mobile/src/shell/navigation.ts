@@ -1,5 +1,6 @@
 import type { Module, Role } from '@ronde/rules';
 import { useUnreadCount } from '../features/chat/queries';
+import { useOpenAlertCount } from '../features/alerts/queries';
 import { useStepsLeft } from '../features/organisation/queries';
 import { useOpenTicketCount } from '../features/tickets/queries';
 import type { IconName, Tone } from '../ui';
@@ -36,7 +37,7 @@ export const DESTINATIONS = {
   route: { icon: 'route', role: 'employee', group: 'own', tab: true },
 
   dashboard: { icon: 'layout-dashboard', role: 'supervisor', group: 'tonight', tab: true },
-  alerts: { icon: 'siren', role: 'supervisor', group: 'tonight', tab: true, countTone: 'danger' },
+  alerts: { icon: 'siren', role: 'supervisor', group: 'tonight', tab: true, useCount: useOpenAlertCount, countTone: 'danger' },
 
   tickets: { icon: 'ticket', role: 'employee', module: 'tickets', group: 'tonight', tab: true, useCount: useOpenTicketCount },
   chat: { icon: 'message-square', role: 'employee', module: 'chat', group: 'tonight', tab: true, useCount: useUnreadCount },

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { ChatConnection } from '../features/chat/chat-connection';
 import { NotificationListener } from '../features/notifications/notification-listener';
+import { AlertListener } from '../features/alerts/alert-listener';
+import { HearingBanners } from '../features/alerts/hearing-banners';
 import { OwnAlertBanner } from '../features/safety/own-alert-banner';
 import { SafetyOverlay } from '../features/safety/safety-overlay';
 import { SosButton } from '../features/safety/sos-button';
@@ -18,6 +20,7 @@ export function Banners(): ReactNode {
   return (
     <>
       <OwnAlertBanner />
+      <HearingBanners />
       <OfflineBanner />
     </>
   );
@@ -31,6 +34,7 @@ export function Overlays(): ReactNode {
       <NotificationListener />
       <TicketListener />
       <ChatConnection />
+      <AlertListener />
       <SafetyOverlay />
     </>
   );

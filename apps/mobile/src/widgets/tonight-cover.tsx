@@ -1,8 +1,6 @@
-import { addDays } from '@ronde/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReplacements } from '../features/replacements/queries';
-import { useSchedule } from '../features/schedule/queries';
 import { useFormat, useToday } from '../i18n';
 import { useModule } from '../runtime';
 import { Button, EmptyState, ListRow, QueryView, Section, Status } from '../ui';
@@ -10,9 +8,9 @@ import { AssignSheet } from './planning/assign-sheet';
 import { NightStatus } from './planning/night-status';
 import { plannedTimesText } from './planning/planned-times';
 import { ReplacementSheet } from './planning/replacement-sheet';
-import { needsSubstitute, type HeldNight, type RouteNight } from './planning/route-night';
-import { tonightOf } from './planning/tonight';
+import type { HeldNight, RouteNight } from './planning/route-night';
 import { useReplacementUndo } from './planning/use-replacement-undo';
+import { useTonight } from './planning/use-tonight';
 
 interface Props {
   /** Also lists who is still expected, for a sick call that comes before the shift. */
@@ -24,16 +22,13 @@ export function TonightCover({ withExpected }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const range = { from: addDays(today, -1), to: today };
-  const schedule = useSchedule(range);
+  const { range, schedule, unassigned, held, missing } = useTonight();
   const canReplace = useModule('replacements');
   const recorded = useReplacements(range).data ?? [];
   const { actionsFor } = useReplacementUndo();
   const [assigning, setAssigning] = useState<RouteNight>();
   const [replacing, setReplacing] = useState<HeldNight>();
 
-  const { unassigned, held } = tonightOf(schedule.data ?? [], today);
-  const missing = held.filter(({ entry }) => needsSubstitute(entry));
   const expected = held.filter(({ entry }) => withExpected && entry.state === 'upcoming');
   const replacements = recorded.filter(
     ({ assignmentId }) => canReplace && held.some(({ entry }) => entry.id === assignmentId),

@@ -22,3 +22,6 @@ export { tickets } from './tickets';
 export { chat } from './chat';
 export { employees } from './employees';
 export { organisation } from './organisation';
+export { alertRules } from './alert-rules';
+export { alerts } from './alerts';
+export { dashboard } from './dashboard';

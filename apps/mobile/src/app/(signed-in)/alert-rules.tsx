@@ -1,0 +1,1 @@
+export { AlertRulesScreen as default } from '../../features/alert-rules/alert-rules-screen';

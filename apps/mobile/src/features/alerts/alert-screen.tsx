@@ -1,0 +1,64 @@
+import type { Alert } from '@ronde/contract';
+import { isSafetyKind } from '@ronde/rules';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat, useNow } from '../../i18n';
+import { Band, Button, QueryView, Row, Screen, Stack, Text, useIsDesk } from '../../ui';
+import { AlertNews, AlertStatus } from '../../widgets/alerts/alert-status';
+import { alertHeadline } from '../../widgets/alerts/alert-words';
+import { ResolveSheet } from '../../widgets/alerts/resolve-sheet';
+import { useAlertActions } from '../../widgets/alerts/use-alert-actions';
+import { AlertHistory } from './alert-history';
+import { Directions, LastRoom } from './alert-place';
+import { useAlert } from './queries';
+import { Recipients } from './recipients';
+
+function AlertDetail({ alert }: { alert: Alert }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const isDesk = useIsDesk();
+  const [resolving, setResolving] = useState(false);
+  const { move, call } = useAlertActions(alert, () => setResolving(true));
+  const worrying = isSafetyKind(alert.kind) && alert.state !== 'resolved';
+  return (
+    <Screen
+      narrow
+      back="/alerts"
+      title={alertHeadline(t, alert)}
+      subtitle={format.dateTime(alert.raisedAt)}
+      actions={isDesk && call ? [call] : []}
+      footer={!isDesk && call && <Button large {...call} />}
+      mainAction={move}
+    >
+      <Stack gap="xs">
+        <Band gap="lg" tone={worrying ? 'danger' : 'neutral'}>
+          <Row wrap justify="space-between">
+            <Text variant="heading">
+              {t('alerts.raisedAge', { age: format.age(alert.raisedAt, now) })}
+            </Text>
+            <AlertStatus alert={alert} />
+          </Row>
+          <LastRoom alert={alert} />
+          <AlertNews alert={alert} />
+        </Band>
+        <Directions alert={alert} />
+      </Stack>
+      <AlertHistory alert={alert} />
+      <Recipients alertId={alert.id} />
+      {resolving && <ResolveSheet alert={alert} onClose={() => setResolving(false)} />}
+    </Screen>
+  );
+}
+
+export function AlertScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useAlert(useLocalSearchParams<{ id: string }>().id);
+  if (query.data) return <AlertDetail alert={query.data} />;
+  return (
+    <Screen narrow back="/alerts" title={t('alerts.one')}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Alert, Dashboard, StaffMember } from '@ronde/contract';
+import { isSafetyKind } from '@ronde/rules';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat, useNow } from '../../i18n';
+import { QueryView, Row, Screen, Section, Stack } from '../../ui';
+import { ResolveSheet } from '../../widgets/alerts/resolve-sheet';
+import { NotificationBanner } from '../../widgets/notification-banner';
+import { TonightCover } from '../../widgets/tonight-cover';
+import { LatenessRow, SafetyAlertBand } from './alert-strip';
+import { Counts } from './counts';
+import { useDashboard } from './queries';
+import { ExpectedList, StaffList } from './staff-list';
+
+/** Without a connection, bad news stands and good news lapses. */
+function outOfDate(member: StaffMember): StaffMember {
+  if (member.standing === 'alert' || member.standing === 'silent') return member;
+  return { ...member, standing: 'unknown', standingSince: member.lastContactAt };
+}
+
+function Board({ board, live }: { board: Dashboard; live: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const [resolving, setResolving] = useState<Alert>();
+  const safety = board.alerts.filter(({ kind }) => isSafetyKind(kind));
+  const lateness = board.alerts.filter(({ kind }) => !isSafetyKind(kind));
+  return (
+    <>
+      <Stack gap="sm" role="region" aria-label={t('dashboard.safety')}>
+        {safety.map((alert) => (
+          <SafetyAlertBand key={alert.id} alert={alert} onResolve={() => setResolving(alert)} />
+        ))}
+        <Counts board={board} live={live} />
+      </Stack>
+      <Row wrap gap="xxl" align="flex-start">
+        <Stack gap="lg" style={styles.people}>
+          <StaffList staff={live ? board.staff : board.staff.map(outOfDate)} />
+          <ExpectedList expected={board.expected} />
+        </Stack>
+        <Stack gap="lg" style={styles.work}>
+          <NotificationBanner />
+          <TonightCover />
+          {lateness.length > 0 && (
+            <Section title={t('alerts.view.lateness')} aside={lateness.length}>
+              {lateness.map((alert) => (
+                <LatenessRow key={alert.id} alert={alert} />
+              ))}
+            </Section>
+          )}
+        </Stack>
+      </Row>
+      {resolving && <ResolveSheet alert={resolving} onClose={() => setResolving(undefined)} />}
+    </>
+  );
+}
+
+export function DashboardScreen(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const query = useDashboard();
+  return (
+    <Screen title={t('dashboard.title')} subtitle={`${format.day(now)} · ${format.time(now)}`}>
+      <QueryView query={query}>
+        {(board) => <Board board={board} live={!query.isError} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  people: { flexGrow: 3, flexShrink: 1, flexBasis: 640 },
+  work: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+});

@@ -1,0 +1,108 @@
+import type { ExpectedPerson, StaffMember } from '@ronde/contract';
+import { groupBy, MINUTE } from '@ronde/rules';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat, useNow } from '../../i18n';
+import { Button, EmptyState, IconButton, ListRow, Section, Status } from '../../ui';
+import { useCall } from '../../widgets/use-call';
+import { StaffRow } from './staff-row';
+
+const PAGE_SIZE = 50;
+
+/** The first of a long list, and a button for more. Those who matter most come first. */
+function useFirstOf<Item>(items: Item[]): [shown: Item[], more: ReactNode] {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const more = items.length > limit && (
+    <Button
+      label={t('dashboard.more', { count: items.length - limit })}
+      onPress={() => setLimit(limit + PAGE_SIZE)}
+    />
+  );
+  return [items.slice(0, limit), more];
+}
+
+/** `staff` is worst first, and so the buildings are too. */
+export function StaffList({ staff }: { staff: StaffMember[] }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [shown, more] = useFirstOf(staff);
+  if (staff.length === 0) {
+    return (
+      <Section title={t('dashboard.staff')}>
+        <EmptyState
+          compact
+          icon="moon"
+          title={t('dashboard.nobody')}
+          message={t('dashboard.nobodyHint')}
+        />
+      </Section>
+    );
+  }
+  const headcounts = groupBy(staff, ({ buildingName }) => buildingName);
+  return (
+    <>
+      {[...groupBy(shown, ({ buildingName }) => buildingName)].map(([building, members]) => (
+        <Section
+          key={building}
+          title={building ?? t('dashboard.unknownBuilding')}
+          aside={t('dashboard.headcount', { count: headcounts.get(building)?.length })}
+        >
+          <View role="list">
+            {members.map((member) => (
+              <StaffRow key={member.shiftId} member={member} now={now} />
+            ))}
+          </View>
+        </Section>
+      ))}
+      {more}
+    </>
+  );
+}
+
+function ExpectedRow({ person, now }: { person: ExpectedPerson; now: number }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { name, phone, routeName, plannedStartAt, awaited } = person;
+  const call = useCall(name, phone);
+  const due = plannedStartAt
+    ? t('dashboard.due', { time: format.time(plannedStartAt) })
+    : t('dashboard.anyTime');
+  const minutesLate =
+    awaited && plannedStartAt ? Math.floor((now - Date.parse(plannedStartAt)) / MINUTE) : 0;
+  return (
+    <ListRow
+      title={name}
+      subtitle={`${routeName} · ${due}`}
+      trailing={
+        minutesLate > 0 && (
+          <Status
+            filled
+            tone="wait"
+            icon="clock"
+            label={t('dashboard.overdue', { duration: format.duration(minutesLate) })}
+          />
+        )
+      }
+      control={call && <IconButton {...call} color="accent" />}
+    />
+  );
+}
+
+export function ExpectedList({ expected }: { expected: ExpectedPerson[] }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [shown, more] = useFirstOf(expected);
+  if (expected.length === 0) return null;
+  return (
+    <>
+      <Section title={t('dashboard.expected')} aside={expected.length}>
+        {shown.map((person) => (
+          <ExpectedRow key={person.assignmentId} person={person} now={now} />
+        ))}
+      </Section>
+      {more}
+    </>
+  );
+}
