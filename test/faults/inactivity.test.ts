@@ -165,6 +165,15 @@ describe('the inactivity clock', () => {
     expect(await alerts()).toMatchObject([{ raisedAt: nightTime('02:31') }]);
   });
 
+  it('asks nothing while the inactivity rule is switched off', async () => {
+    const { phone, admin, until, isAsked } = await stillFrom('01:00');
+    const body = { threshold: 5, notifyRoles: ['supervisor'], enabled: false };
+    await admin.api.setAlertRule({ params: { type: 'inactivity' }, body });
+    await phone.account.refresh();
+    await until('01:05:30');
+    expect([phone.motion.isSampled(), isAsked()]).toEqual([false, false]);
+  });
+
   it('samples only on shift, with the module on', async () => {
     const { phone, admin, until, isAsked } = await stillFrom('01:00', { offShift: true });
     const switchTo = async (enabledModules) => {

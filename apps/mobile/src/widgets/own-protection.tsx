@@ -20,13 +20,13 @@ function useProtection(): [Shown, explanation: string] {
   const { t } = useTranslation();
   const format = useFormat();
   const { safety, night } = useAccount();
-  const isOn = useModule('inactivity');
-  const duration = format.duration(useMe().organisation.inactivityMinutes);
+  const { inactivityMinutes, watchesInactivity } = useMe().organisation;
+  const duration = format.duration(inactivityMinutes);
   const { protection, askAt } = useStore(safety.monitor);
   const { elsewhere } = useStore(safety.duty);
   const breakEndAt = useStore(night.state, ({ currentBreak }) => currentBreak?.endAt);
 
-  if (!isOn) return [protection, t('safety.protection.moduleOff')];
+  if (!watchesInactivity) return [protection, t('safety.protection.moduleOff')];
   if (elsewhere) return [protection, t('safety.protection.elsewhere')];
   if (breakEndAt)
     return ['paused', t('safety.protection.onBreak', { time: format.time(breakEndAt) })];

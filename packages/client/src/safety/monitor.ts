@@ -101,7 +101,7 @@ export function createMonitor({ core, services, night, duty, raise }: MonitorPar
 
   function followShift(): void {
     const { shiftId, elsewhere } = duty.state.getState();
-    const enabled = core.state.getState().organisation.enabledModules.includes('inactivity');
+    const enabled = core.state.getState().organisation.watchesInactivity;
     if (!shiftId || !enabled || elsewhere) save(null);
     else if (spell?.shiftId !== shiftId) save({ shiftId, phase: 'watching', since: now() });
     sensing.setOn(enabled && shiftId !== null);

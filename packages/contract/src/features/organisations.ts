@@ -81,6 +81,8 @@ export const organisation = settings.extend({
   id,
   /** Names the organisation at sign-in, for staff with no e-mail. */
   slug: z.string(),
+  /** The inactivity module and the inactivity rule are both on. */
+  watchesInactivity: z.boolean(),
   /** The time zone's changes of offset in recent and coming years: epoch ms, then minutes. */
   zone: z.array(z.tuple([z.number(), z.number()])),
 });

@@ -4,9 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat, useNow } from '../../i18n';
+import { useModule } from '../../runtime';
 import { QueryView, Row, Screen, Section, Stack } from '../../ui';
 import { ResolveSheet } from '../../widgets/alerts/resolve-sheet';
 import { NotificationBanner } from '../../widgets/notification-banner';
+import { OpenTickets } from '../../widgets/open-tickets';
 import { TonightCover } from '../../widgets/tonight-cover';
 import { LatenessRow, SafetyAlertBand } from './alert-strip';
 import { Counts } from './counts';
@@ -21,6 +23,7 @@ function outOfDate(member: StaffMember): StaffMember {
 
 function Board({ board, live }: { board: Dashboard; live: boolean }): ReactNode {
   const { t } = useTranslation();
+  const hasTickets = useModule('tickets');
   const [resolving, setResolving] = useState<Alert>();
   const safety = board.alerts.filter(({ kind }) => isSafetyKind(kind));
   const lateness = board.alerts.filter(({ kind }) => !isSafetyKind(kind));
@@ -47,6 +50,7 @@ function Board({ board, live }: { board: Dashboard; live: boolean }): ReactNode 
               ))}
             </Section>
           )}
+          {hasTickets && <OpenTickets />}
         </Stack>
       </Row>
       {resolving && <ResolveSheet alert={resolving} onClose={() => setResolving(undefined)} />}

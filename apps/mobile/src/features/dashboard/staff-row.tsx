@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n';
-import { useModule } from '../../runtime';
+import { useMe } from '../../runtime';
 import {
   DoorPlate,
   Icon,
@@ -61,8 +61,8 @@ function Protection({ member, now }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { standing, standingSince, breakUntil, battery, lastContactAt } = member;
-  // With the module off nobody is monitored, and that is no news.
-  const isExpected = !useModule('inactivity') && standing === 'not_monitored';
+  // With the watch off nobody is monitored, and that is no news.
+  const isExpected = !useMe().organisation.watchesInactivity && standing === 'not_monitored';
   const minutes = Math.floor((now - Date.parse(standingSince)) / MINUTE);
   const lasted = minutes < 1 ? t('format.justNow') : format.duration(minutes);
   const label = t(`dashboard.standing.${standing}`, { lasted, time: format.time(breakUntil) });

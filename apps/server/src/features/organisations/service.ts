@@ -118,5 +118,7 @@ export function toOrganisation(row: OrganisationRow, now: number): Organisation 
     zone,
     ...settings,
     inactivityMinutes: alertRules.inactivity.threshold,
+    watchesInactivity:
+      settings.enabledModules.includes('inactivity') && alertRules.inactivity.enabled,
   };
 }
