@@ -4,12 +4,13 @@ import { DEMO_PASSWORD, EMPTY_COMPANY } from '../../demo-people';
 import type { DevServer } from '../dev-server';
 import { chatAmongStaff } from './chat';
 import type { Demo, DemoStep } from './demo';
+import { workNights } from './nights';
 import { foundEmptyCompany, hirePeople } from './people';
 import { buildPlaces } from './places';
 import { raiseTickets } from './tickets';
 
 /** In order, once the people and the buildings exist. */
-const steps: DemoStep[] = [raiseTickets, chatAmongStaff];
+const steps: DemoStep[] = [raiseTickets, chatAmongStaff, workNights];
 
 /** Short of a session's lifetime, so that everyone is still signed in when the present comes. */
 const COMPANY_AGE = 29 * DAY;

@@ -22,9 +22,9 @@ export interface Item {
 }
 
 /** A valid item, as a row: its own fields, whose it is, and its time before and after correction. */
-export type Received<I extends Item> = Omit<I, keyof Item> & QueuedRow;
+type Received<I extends Item> = Omit<I, keyof Item> & QueuedRow;
 
-export interface Batch<Row> {
+interface Batch<Row> {
   /** The rows that are already stored under the items' ids, whoever sent them. */
   known: Row[];
   /** Called in order, for each item that is new and not in the future. A problem refuses it. */
@@ -33,7 +33,7 @@ export interface Batch<Row> {
   save(items: Row[]): Promise<void>;
 }
 
-export type Judgement = 'stored' | 'duplicate' | ProblemCode;
+type Judgement = 'stored' | 'duplicate' | ProblemCode;
 
 /** `From` is one caller, or several of one organisation if the queue's uploads are pooled. */
 export interface Queue<I extends Item, From = Caller> {

@@ -2,7 +2,7 @@ import type { Upload, Verdict } from '@ronde/contract';
 import type { Caller, Tx } from '../../context';
 import { receiveTogether, type Item, type Queue } from './pipeline';
 
-export type { Judgement, Queue, Received, Senders } from './pipeline';
+export type { Queue, Senders } from './pipeline';
 export { pooled } from './pool';
 
 export async function receiveUpload<I extends Item>(
