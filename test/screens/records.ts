@@ -34,6 +34,7 @@ export function aSession(user = {}, organisation = {}) {
       zone: [[0, -300]],
       enabledModules: [...MODULES],
       inactivityMinutes: 15,
+      watchesInactivity: true,
       emergencyNumber: '911',
       targets: { compliance: 95, onTime: 85, verified: 90, timeTolerance: 20 },
       payRules: { overtimeAfterHours: 40, firstWeekday: 1, paidBreakMinutes: [15] },

@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import { createClient } from '@ronde/client';
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { RuntimeProvider } from '@ronde/mobile/src/runtime';
 import { createTestApi } from '../stand-ins/api';
@@ -24,6 +24,13 @@ afterEach(() => {
 /** Lets this much of Jest's time pass, and the screen catch up. */
 export function pass(ms = 50) {
   return act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+export async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await pass();
 }
 
 /** What the phone has uploaded, as a real snapshot would give it back. */

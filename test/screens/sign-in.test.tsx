@@ -1,15 +1,8 @@
 import { expect, test } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Refusal } from '../stand-ins/api';
 import { aSession } from './records';
-import { pass, renderApp } from './render-app';
-
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await pass();
-}
+import { press, renderApp, type } from './render-app';
 
 test('a new phone asks for its server, and takes it from a pasted link', async () => {
   const { api, network } = await renderApp('/', {

@@ -61,7 +61,7 @@ export const PROBLEM_TITLES: Record<RoomProblem, Record<Language, string>> = {
   damage: { en: 'Damage', fr: 'Bris' },
   supplies: { en: 'Supplies needed', fr: 'Fournitures manquantes' },
   other: { en: 'Other problem', fr: 'Autre problème' },
-  sticker_missing: { en: 'Sticker missing', fr: 'Autocollant manquant' },
+  sticker_missing: { en: 'Sticker missing', fr: 'Autocollant absent' },
 };
 
 /** A reported problem reads in each person's language, until someone rewrites its title. */

@@ -64,13 +64,14 @@ export function findOwnTickets(db: Db, caller: Caller, since: number): Promise<T
     .execute();
 }
 
+/** For a supervisor, who still sees a ticket whoever holds it now. */
 export function findTicketsMovedBy(db: Db, caller: Caller, since: number): Promise<TicketRow[]> {
   const moved = db
     .selectFrom('ticketMoves')
     .select('ticketId')
     .where('userId', '=', caller.userId)
     .where('syncedAt', '>', since);
-  return visibleTo(db, caller).selectAll().where('id', 'in', moved).orderBy('id').execute();
+  return db.selectFrom('tickets').selectAll().where('id', 'in', moved).orderBy('id').execute();
 }
 
 export async function hasLiveStickerTicket(db: Db, roomId: string): Promise<boolean> {

@@ -76,9 +76,10 @@ export async function findNames(
 ): Promise<Map<string, string>> {
   const users = await db
     .selectFrom('users')
-    .select(['id', 'displayName'])
-    .where('orgId', '=', orgId)
+    .select(['id', 'orgId', 'displayName'])
     .where('id', 'in', ids)
     .execute();
-  return new Map(users.map(({ id, displayName }) => [id, displayName]));
+  // Given the organisation as a condition, SQLite would read all of its users.
+  const own = users.filter((user) => user.orgId === orgId);
+  return new Map(own.map(({ id, displayName }) => [id, displayName]));
 }
