@@ -7,8 +7,15 @@ import { inboxPage } from './inbox-page';
 const undocumented = { schema: { hide: true } };
 const skip = z.object({ ms: z.int().min(0) });
 
+export type SkipListeners = Set<() => Promise<void>>;
+
 /** What the stand-ins' panel and a developer's browser call. Production has none of it. */
-export function addDevRoutes({ http, jobs, ctx }: Server, clock: DevClock, inbox: Inbox): void {
+export function addDevRoutes(
+  { http, jobs, ctx }: Server,
+  clock: DevClock,
+  inbox: Inbox,
+  afterSkip: SkipListeners,
+): void {
   http.get('/dev/inbox', undocumented, (_request, reply) =>
     reply.type('text/html').send(inboxPage(inbox.messages)),
   );
@@ -17,6 +24,7 @@ export function addDevRoutes({ http, jobs, ctx }: Server, clock: DevClock, inbox
 
   http.post('/dev/clock/skip', undocumented, async ({ body }) => {
     clock.set(clock.now() + skip.parse(body).ms);
+    for (const listener of afterSkip) await listener();
     await jobs.settle();
     return { now: clock.now() };
   });

@@ -11,7 +11,7 @@ import {
 } from '@ronde/server';
 import { pino } from 'pino';
 import { createDevClock, type DevClock } from './clock';
-import { addDevRoutes } from './dev-routes';
+import { addDevRoutes, type SkipListeners } from './dev-routes';
 import { openInbox, type Inbox } from './inbox';
 import { localPush } from './local-push';
 
@@ -28,6 +28,8 @@ export interface DevServer extends Server {
   url: string;
   clock: DevClock;
   inbox: Inbox;
+  /** Run after each skip in time, before the jobs that it made due. */
+  afterSkip: SkipListeners;
   stop(): Promise<void>;
 }
 
@@ -61,7 +63,8 @@ export async function startDevServer(options: Options = {}): Promise<DevServer> 
     push: localPush,
     workerFile: join(import.meta.dirname, 'source-worker.mjs'),
   });
-  addDevRoutes(server, clock, inbox);
+  const afterSkip: SkipListeners = new Set();
+  addDevRoutes(server, clock, inbox, afterSkip);
   await server.http.listen({ host, port });
 
   const url = `http://127.0.0.1:${(server.http.server.address() as AddressInfo).port}`;
@@ -71,6 +74,7 @@ export async function startDevServer(options: Options = {}): Promise<DevServer> 
     url,
     clock,
     inbox,
+    afterSkip,
     async stop() {
       await server.http.close();
       await Promise.all([db.close(), inbox.close()]);

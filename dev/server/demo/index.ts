@@ -2,15 +2,17 @@ import { ApiError, createApi } from '@ronde/client';
 import { DAY } from '@ronde/rules';
 import { DEMO_PASSWORD, EMPTY_COMPANY } from '../../demo-people';
 import type { DevServer } from '../dev-server';
+import { recallAlerts } from './alerts';
 import { chatAmongStaff } from './chat';
 import type { Demo, DemoStep } from './demo';
 import { workNights } from './nights';
 import { foundEmptyCompany, hirePeople } from './people';
+import { carryPhones } from './phones';
 import { buildPlaces } from './places';
 import { raiseTickets } from './tickets';
 
 /** In order, once the people and the buildings exist. */
-const steps: DemoStep[] = [raiseTickets, chatAmongStaff, workNights];
+const steps: DemoStep[] = [raiseTickets, chatAmongStaff, workNights, recallAlerts, carryPhones];
 
 /** Short of a session's lifetime, so that everyone is still signed in when the present comes. */
 const COMPANY_AGE = 29 * DAY;
