@@ -22,7 +22,7 @@ test('acceptance check 6: an ignored countdown reaches a supervisor, with the la
   advance,
 }) => {
   const { sticker } = await company.addRoom('304');
-  const desk = await open(await company.addPerson('supervisor'), '/settings');
+  const desk = await open(await company.addPerson('supervisor'), '/dashboard');
   const phone = await startShift(company, open);
   await setMotion(phone, 'still');
   await button(phone, 'Scan').click();

@@ -83,3 +83,38 @@ export function aSnapshot(session, { rooms = [], work, ...fields } = {}) {
     ...fields,
   };
 }
+
+/** An open SOS, raised just now. */
+export function anAlert(fields = {}) {
+  const now = new Date().toISOString();
+  return {
+    id: newId(),
+    userId: newId(),
+    userName: 'Rosa Quispe',
+    type: 'sos',
+    kind: 'sos',
+    state: 'open',
+    raisedAt: now,
+    receivedAt: now,
+    drill: false,
+    sensorSilent: false,
+    note: '',
+    userPhone: null,
+    ruleId: null,
+    ruleType: null,
+    lastRoomId: null,
+    lastRoom: null,
+    lastRoomAt: null,
+    nextRoom: null,
+    routeName: null,
+    silentSince: null,
+    contactRenewedAt: null,
+    okAt: null,
+    handledBy: null,
+    handledByName: null,
+    acknowledgedAt: null,
+    resolvedByName: null,
+    resolvedAt: null,
+    ...fields,
+  };
+}
