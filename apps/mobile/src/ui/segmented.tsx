@@ -72,6 +72,8 @@ interface SegmentProps {
   large?: boolean;
   role?: 'radio' | 'checkbox';
   disabled?: boolean;
+  /** Takes an equal share of one line, in smaller lettering. */
+  even?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -82,8 +84,10 @@ export function Segment({
   large,
   role = 'radio',
   disabled,
+  even,
   style,
 }: SegmentProps): ReactNode {
+  const lettering = large ? 'lead' : 'strong';
   const ink = chosen ? 'ground' : 'ink';
   return (
     <Touchable
@@ -92,10 +96,10 @@ export function Segment({
       aria-checked={chosen}
       fill={chosen ? 'ink' : 'band'}
       onPress={onPress}
-      style={[styles.segment, large && styles.large, style]}
+      style={[styles.segment, large && styles.large, even && styles.even, style]}
     >
       {option.icon && <Icon name={option.icon} color={ink} />}
-      <Text variant={large ? 'lead' : 'strong'} color={ink} align="center">
+      <Text variant={even ? 'label' : lettering} color={ink} align="center">
         {option.label}
       </Text>
     </Touchable>
@@ -122,6 +126,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius,
   },
+  even: { flex: 1, paddingHorizontal: 0 },
   share: { flexGrow: 1, flexShrink: 1 },
   large: { minHeight: target.large },
 });

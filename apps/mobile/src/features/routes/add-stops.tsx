@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
 import {
   Button,
-  Columns,
+  Row,
   EmptyState,
   ListRow,
   Loading,
@@ -42,10 +42,20 @@ export function AddStops({ stops, onAdd }: Props): ReactNode {
   };
   return (
     <>
-      <Columns min={150} gap="sm">
-        <Button icon="search" label={t('routes.addRooms')} onPress={() => setAdding('rooms')} />
-        <Button icon="layers" label={t('routes.addFloor')} onPress={() => setAdding('floor')} />
-      </Columns>
+      <Row wrap>
+        <Button
+          style={{ flexGrow: 1 }}
+          icon="search"
+          label={t('routes.addRooms')}
+          onPress={() => setAdding('rooms')}
+        />
+        <Button
+          style={{ flexGrow: 1 }}
+          icon="layers"
+          label={t('routes.addFloor')}
+          onPress={() => setAdding('floor')}
+        />
+      </Row>
       {adding === 'rooms' && <RoomsSheet {...sheet} />}
       {adding === 'floor' && <FloorSheet {...sheet} />}
     </>

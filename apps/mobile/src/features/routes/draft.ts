@@ -6,6 +6,8 @@ export interface DraftStop extends Omit<Route['stops'][number], 'order' | 'expec
   expectedMinutes: number | null;
 }
 
+export type EditDraft = (edit: (stops: DraftStop[]) => DraftStop[]) => void;
+
 const FIRST_GUESS_MINUTES = 10;
 
 export function toDraft(stops: Route['stops']): DraftStop[] {

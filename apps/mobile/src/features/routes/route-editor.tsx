@@ -1,6 +1,6 @@
-import { routeInput, routeStop, type RoomDetail, type Route } from '@ronde/contract';
+import { routeInput, routeStop, type Route } from '@ronde/contract';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import {
@@ -53,10 +53,8 @@ export function RouteEditor({ start, saved }: Props): ReactNode {
   });
   const leave = useLeaveGuard(form.dirty);
 
-  function change(next: DraftStop[]): void {
-    setStops(next);
-    form.setValue('stops', toStops(next), { shouldDirty: true });
-  }
+  const { setValue } = form;
+  useEffect(() => setValue('stops', toStops(stops), { shouldDirty: true }), [stops, setValue]);
 
   // The stop at fault may be hundreds of rows out of sight.
   const faulty = stops.findIndex(hasBadMinutes);
@@ -78,12 +76,9 @@ export function RouteEditor({ start, saved }: Props): ReactNode {
         label={t('routes.nights')}
         hint={t('routes.nightsHint')}
       />
-      <AddStops
-        stops={stops}
-        onAdd={(rooms: readonly RoomDetail[]) => change(withRooms(stops, rooms))}
-      />
+      <AddStops stops={stops} onAdd={(rooms) => setStops(withRooms(stops, rooms))} />
       <SilenceWarnings stops={stops} />
-      <TypicalTimesOffer stops={stops} typical={typical} onChange={change} />
+      <TypicalTimesOffer stops={stops} typical={typical} onChange={setStops} />
     </Stack>
   );
 
@@ -103,7 +98,7 @@ export function RouteEditor({ start, saved }: Props): ReactNode {
           ref={list}
           stops={stops}
           typical={typical}
-          onChange={change}
+          onEdit={setStops}
           header={!isDesk && details}
         />
       </Row>

@@ -5,19 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFormat } from '../../i18n';
 import { EmptyState, FormSheet, List, NumberField, Section, Stack, useZodForm } from '../../ui';
-import { moved, type DraftStop } from './draft';
+import { moved, type DraftStop, type EditDraft } from './draft';
 import { StopRow } from './stop-row';
 
 interface Props {
   stops: readonly DraftStop[];
   typical: ReadonlyMap<string, number>;
-  onChange: (stops: DraftStop[]) => void;
+  onEdit: EditDraft;
   /** Scrolls away with the stops. Without one, the heading and its total stay in view. */
   header: ReactNode;
   ref: Ref<FlashListRef<DraftStop>>;
 }
 
-export function StopList({ stops, typical, onChange, header, ref }: Props): ReactNode {
+export function StopList({ stops, typical, onEdit, header, ref }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [moving, setMoving] = useState<number>();
@@ -49,17 +49,11 @@ export function StopList({ stops, typical, onChange, header, ref }: Props): Reac
         renderItem={({ item: stop, index }) => (
           <StopRow
             stop={stop}
-            position={index + 1}
+            index={index}
             isLast={index === stops.length - 1}
             typicalMinutes={typical.get(stop.roomId)}
-            onMinutes={(expectedMinutes) =>
-              onChange(
-                stops.map((other) => (other === stop ? { ...stop, expectedMinutes } : other)),
-              )
-            }
-            onStep={(step) => onChange(moved(stops, index, index + step))}
-            onMove={() => setMoving(index)}
-            onRemove={() => onChange(stops.filter((other) => other !== stop))}
+            onEdit={onEdit}
+            onMove={setMoving}
           />
         )}
       />
@@ -67,7 +61,7 @@ export function StopList({ stops, typical, onChange, header, ref }: Props): Reac
         <MoveSheet
           position={moving + 1}
           last={stops.length}
-          onMove={(position) => onChange(moved(stops, moving, position - 1))}
+          onMove={(position) => onEdit((draft) => moved(draft, moving, position - 1))}
           onClose={() => setMoving(undefined)}
         />
       )}

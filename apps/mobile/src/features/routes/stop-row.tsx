@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n';
@@ -17,28 +17,25 @@ import {
   type Action,
 } from '../../ui';
 import { describeRoom } from '../../widgets/room-sign';
-import { hasBadMinutes, type DraftStop } from './draft';
+import { hasBadMinutes, moved, type DraftStop, type EditDraft } from './draft';
 
 interface Props {
   stop: DraftStop;
-  position: number;
+  index: number;
   isLast: boolean;
   typicalMinutes: number | undefined;
-  onMinutes: (minutes: number | null) => void;
-  onStep: (step: 1 | -1) => void;
-  onMove: () => void;
-  onRemove: () => void;
+  onEdit: EditDraft;
+  onMove: (index: number) => void;
 }
 
-export function StopRow({
+/** Memoised, so that a key typed in one stop redraws no other. */
+export const StopRow = memo(function StopRow({
   stop,
-  position,
+  index,
   isLast,
   typicalMinutes,
-  onMinutes,
-  onStep,
+  onEdit,
   onMove,
-  onRemove,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -46,9 +43,19 @@ export function StopRow({
   const isDesk = useIsDesk();
   const { room, expectedMinutes } = stop;
   const { label, detail } = describeRoom(room, format);
+  const position = index + 1;
   const name = t('routes.stop', { position, room: room.roomNumber });
   const measured = typicalMinutes === expectedMinutes ? undefined : typicalMinutes;
   const duration = format.duration(measured ?? null);
+
+  const onStep = (step: number): void => onEdit((stops) => moved(stops, index, index + step));
+  const onRemove = (): void => onEdit((stops) => stops.filter(({ key }) => key !== stop.key));
+  const onMinutes = (minutes: number | null): void =>
+    onEdit((stops) =>
+      stops.map((other) =>
+        other.key === stop.key ? { ...other, expectedMinutes: minutes } : other,
+      ),
+    );
 
   const steps = [
     {
@@ -66,7 +73,7 @@ export function StopRow({
   ] as const;
   const actions: Action[] = [
     ...(isDesk ? [] : steps),
-    { label: t('routes.moveTo'), icon: 'arrow-up-down', onPress: onMove },
+    { label: t('routes.moveTo'), icon: 'arrow-up-down', onPress: () => onMove(index) },
     { label: t('common.remove'), icon: 'trash', danger: true, onPress: onRemove },
   ];
   if (measured !== undefined)
@@ -120,7 +127,7 @@ export function StopRow({
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm, borderBottomWidth: 1 },

@@ -9,8 +9,8 @@ import { OptionRow } from './option-row';
 
 interface Choices<Value> {
   options: readonly Option<Value>[];
-  /** Short words side by side, in place of a row each. */
-  inline?: boolean;
+  /** Short words side by side, in place of a row each. `even` shares one line among them. */
+  inline?: boolean | 'even';
 }
 
 /** One of a few options, all in view. */
@@ -65,7 +65,7 @@ function Group<Value>({
     <View
       role={kind === 'radio' ? 'radiogroup' : 'group'}
       aria-label={label}
-      style={inline && styles.inline}
+      style={[inline && styles.inline, inline === 'even' && styles.even]}
     >
       {options.map((option) => {
         const shared = { option, disabled, onPress: () => onPress(option.value) };
@@ -74,6 +74,7 @@ function Group<Value>({
             key={String(option.value)}
             {...shared}
             role={kind}
+            even={inline === 'even'}
             chosen={isChosen(option.value)}
           />
         ) : (
@@ -91,4 +92,5 @@ function Group<Value>({
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  even: { gap: 2 },
 });

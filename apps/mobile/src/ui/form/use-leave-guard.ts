@@ -1,6 +1,7 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { goBack } from '../screen-header';
 import { useConfirmDiscard } from './use-confirm-discard';
 
@@ -8,15 +9,32 @@ import { useConfirmDiscard } from './use-confirm-discard';
 export function useLeaveGuard(unsaved: boolean): (fallback: string) => void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
-  const [leavingFor, setLeavingFor] = useState<string>();
+  const [exit, setExit] = useState<{ take: () => void }>();
+  const guarding = unsaved && !exit;
 
-  usePreventRemove(unsaved && leavingFor === undefined, ({ data }) => {
-    void confirmDiscard().then((discard) => discard && navigation.dispatch(data.action));
-  });
   // In an effect, so that the guard has lifted by then.
-  useEffect(() => {
-    if (leavingFor !== undefined) goBack(leavingFor);
-  }, [leavingFor]);
+  useEffect(() => exit?.take(), [exit]);
 
-  return setLeavingFor;
+  usePreventRemove(guarding, ({ data }) => {
+    void confirmDiscard().then(
+      (discard) => discard && setExit({ take: () => navigation.dispatch(data.action) }),
+    );
+  });
+
+  // Another screen can't be kept from opening over this one, so "Keep editing" comes back from it.
+  useEffect(() => {
+    if (!guarding) return;
+    return navigation.addListener('blur', () => {
+      void confirmDiscard().then((discard) => discard || router.back());
+    });
+  }, [guarding, navigation, confirmDiscard]);
+
+  useEffect(() => {
+    if (!guarding || Platform.OS !== 'web') return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [guarding]);
+
+  return (fallback) => setExit({ take: () => goBack(fallback) });
 }

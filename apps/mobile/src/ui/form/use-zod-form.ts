@@ -1,6 +1,6 @@
 import { toNestErrors } from '@hookform/resolvers';
 import { ApiError } from '@ronde/client';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -79,6 +79,17 @@ export function useZodForm<Values extends FieldValues, Output>({
         : { values: {}, errors: toNestErrors(errors, options) };
     },
   });
+
+  const { subscribe } = form;
+  // A problem speaks of the values that were sent, so it goes when they change.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name }) => name && setProblem(undefined),
+      }),
+    [subscribe],
+  );
 
   async function send(values: Values): Promise<void> {
     try {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   StyleSheet,
   View,
   type StyleProp,
@@ -42,7 +43,8 @@ export function Panel({ label, onClose, style, covered, above, children }: Props
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={covered}
+      // A phone gives each modal a window of its own; a browser has to be told.
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>

@@ -11,7 +11,7 @@ export function WeekdaysField<Values extends FieldValues>(
 ): ReactNode {
   const format = useFormat();
   const options = EVERY_WEEKDAY.map((value) => ({ value, label: format.weekday(value) }));
-  return <MultiChoiceField {...props} inline options={options} />;
+  return <MultiChoiceField {...props} inline="even" options={options} />;
 }
 
 /** Sorted weekdays in few words: "Every night", "Mon – Fri" or "Mon, Thu". */
