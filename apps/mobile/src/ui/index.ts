@@ -46,6 +46,7 @@ export type { Column } from './table/types';
 export { Text } from './text';
 export { useIsDesk, useTheme } from './theme';
 export { ThemeProvider, type ThemeChoice } from './theme-provider';
+export { Tile } from './tile';
 export { fonts, radius, space, target, tones, type ColorName, type Tone } from './tokens';
 export { Touchable } from './touchable';
 export { useAttempt } from './use-attempt';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecord } from '../features/shifts/queries';
 import { useReportProblem } from '../features/tickets/queries';
 import { useLanguage } from '../runtime';
-import { Button, ChoiceField, FormSheet, TextField, useZodForm, type IconName } from '../ui';
+import { ChoiceField, FormSheet, TextField, Tile, useZodForm, type IconName } from '../ui';
 
 const CHOICES: { value: RoomProblem; icon: IconName }[] = [
   { value: 'leak', icon: 'droplet' },
@@ -53,13 +53,18 @@ function ReportSheet({ room, onClose }: { room: PlacedRoom; onClose: () => void 
   );
 }
 
-export function ReportProblemButton({ room }: { room: PlacedRoom }): ReactNode {
+export function ReportProblemButton({ room }: { room?: PlacedRoom }): ReactNode {
   const { t } = useTranslation();
   // The reader stays armed under the sheet, and another scan must not move the report.
   const [reported, setReported] = useState<PlacedRoom | null>(null);
   return (
     <>
-      <Button large label={t('tickets.reportProblem')} onPress={() => setReported(room)} />
+      <Tile
+        icon="wrench"
+        disabled={!room}
+        label={t('tickets.reportProblem')}
+        onPress={() => setReported(room ?? null)}
+      />
       {reported && <ReportSheet room={reported} onClose={() => setReported(null)} />}
     </>
   );

@@ -9,7 +9,7 @@ import { EmptyState, Figure, Loading, ProgressBar, Row, space, Status } from '..
 export function RouteProgress({ onPress }: { onPress?: () => void }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { routes, progress } = useNight((night) => night);
+  const { routes, progress, activeShift } = useNight((night) => night);
   const { visited, planned } = progress;
   const finished = planned > 0 && visited === planned;
   const assignments = routes.map(({ assignment }) => assignment);
@@ -29,7 +29,7 @@ export function RouteProgress({ onPress }: { onPress?: () => void }): ReactNode 
       <Row wrap gap="lg" style={{ marginTop: space.sm, rowGap: space.xs }}>
         {finished && <Status tone="good" label={t('myRoute.finished')} />}
         {assignments.flatMap(({ id, plannedStartAt, plannedEndAt, coveringFor }) => [
-          plannedStartAt !== null && (
+          !activeShift && plannedStartAt !== null && (
             <Status
               key={id}
               icon="clock"

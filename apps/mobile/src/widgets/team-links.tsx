@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useInbox, useUnreadCount } from '../features/chat/queries';
 import { useOpenTicketCount } from '../features/tickets/queries';
 import { useModule } from '../runtime';
-import { Columns, ListRow, Text } from '../ui';
+import { Text, Tile } from '../ui';
 
 function Tally({ count, children }: { count: number; children: string }): ReactNode {
   return (
@@ -14,7 +14,7 @@ function Tally({ count, children }: { count: number; children: string }): ReactN
   );
 }
 
-/** Open tickets and unread messages, side by side, as far as their modules are on. */
+/** Tiles for open tickets and unread messages, as far as their modules are on. */
 export function TeamLinks(): ReactNode {
   const { t } = useTranslation();
   const hasTickets = useModule('tickets');
@@ -22,22 +22,21 @@ export function TeamLinks(): ReactNode {
   const open = useOpenTicketCount();
   const unread = useUnreadCount();
   const hasHeard = useInbox(({ channels }) => channels !== undefined);
-  if (!hasTickets && !hasChat) return null;
   return (
-    <Columns min={150} gap="lg">
+    <>
       {hasTickets && (
-        <ListRow
+        <Tile
           icon="ticket"
-          title={t('navigation.tickets')}
-          subtitle={<Tally count={open}>{t('tickets.openCount', { count: open })}</Tally>}
+          label={t('navigation.tickets')}
+          detail={<Tally count={open}>{t('tickets.openCount', { count: open })}</Tally>}
           onPress={() => router.navigate('/tickets')}
         />
       )}
       {hasChat && (
-        <ListRow
+        <Tile
           icon="message-square"
-          title={t('navigation.chat')}
-          subtitle={
+          label={t('navigation.chat')}
+          detail={
             <Tally count={unread}>
               {hasHeard ? t('chat.unreadCount', { count: unread }) : '—'}
             </Tally>
@@ -45,6 +44,6 @@ export function TeamLinks(): ReactNode {
           onPress={() => router.navigate('/chat')}
         />
       )}
-    </Columns>
+    </>
   );
 }

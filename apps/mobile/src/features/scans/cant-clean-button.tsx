@@ -2,7 +2,7 @@ import type { PlacedRoom } from '@ronde/client';
 import { openingScan, unique } from '@ronde/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Segmented, Sheet } from '../../ui';
+import { Segmented, Sheet, Tile } from '../../ui';
 import { CantCleanReasons } from '../../widgets/cant-clean';
 import { RoomSign } from '../../widgets/room-sign';
 import { useNight, usePlaces } from '../shifts/queries';
@@ -21,8 +21,8 @@ export function CantCleanButton(): ReactNode {
 
   return (
     <>
-      <Button
-        large
+      <Tile
+        icon="ban"
         label={t('myRoute.cantClean')}
         onPress={() => setSubject(likely[0] ?? 'unchosen')}
       />

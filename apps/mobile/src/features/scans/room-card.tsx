@@ -47,7 +47,7 @@ export function RoomCard({ room, read }: Props): ReactNode {
             </Text>
           )}
         </Row>
-        <DoorPlate number={room.roomNumber} size="large" />
+        <DoorPlate number={room.roomNumber} size="large" current={!done} />
         <Stack gap="xs">
           {room.name !== null && <Text variant="heading">{room.name}</Text>}
           <Text>{where.join(' · ')}</Text>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Columns, Screen, Stack, type Action } from '../../ui';
+import { Row, Screen, Tile, type Action } from '../../ui';
 import { ReportProblemButton } from '../../widgets/report-problem';
 import { useStartShift } from '../../widgets/use-start-shift';
 import { useAccountState, useNight, usePlaces, useRecord } from '../shifts/queries';
@@ -72,11 +72,26 @@ export function ScanScreen(): ReactNode {
       await record(() => report(roomId, 'sticker_missing'), t('tickets.stickerReported'));
   }
 
+  const controls = (
+    <>
+      {read && <Choices read={read.scan} />}
+      <Row align="stretch">
+        <CantCleanButton />
+        <Tile
+          icon="tag"
+          label={t('scans.stickerMissing')}
+          onPress={() => setPicking('stickerMissing')}
+        />
+        {report && <ReportProblemButton room={room} />}
+      </Row>
+    </>
+  );
+
   return (
     <Screen
       {...frame}
       subtitle={reader.listening ? t('scans.armed') : undefined}
-      footer={read && <Choices read={read.scan} />}
+      footer={controls}
       mainAction={mainAction()}
     >
       {attempt?.outcome === 'failed' && <FailureSign error={attempt.error} />}
@@ -85,19 +100,7 @@ export function ScanScreen(): ReactNode {
         <Sign tone="accent" icon="nfc" title={t('scans.prompt')} message={t('scans.promptHint')} />
       )}
       {unavailable && !read && <NfcPrompt reader={reader} />}
-      {/* At the bottom whatever is above, so that a thumb learns where these are. */}
-      <Stack gap="lg" style={{ marginTop: 'auto' }}>
-        <NextRoom />
-        {room && report && <ReportProblemButton room={room} />}
-        <Columns min={150} gap="sm">
-          <CantCleanButton />
-          <Button
-            large
-            label={t('scans.stickerMissing')}
-            onPress={() => setPicking('stickerMissing')}
-          />
-        </Columns>
-      </Stack>
+      <NextRoom />
       {reader.status === 'off' && read && <NfcPrompt reader={reader} />}
       {picking && (
         <RoomPicker reason={picking} onPick={pickRoom} onClose={() => setPicking(null)} />

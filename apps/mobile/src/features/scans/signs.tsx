@@ -51,5 +51,5 @@ export function FailureSign({ error }: { error: unknown }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sign: { flexGrow: 1, maxHeight: 520, paddingVertical: space.xl },
+  sign: { flexGrow: 1, paddingVertical: space.xl },
 });

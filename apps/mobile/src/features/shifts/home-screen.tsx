@@ -2,7 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useMe } from '../../runtime';
-import { Button, Screen, type Action } from '../../ui';
+import { Row, Screen, Tile, type Action } from '../../ui';
 import { NotificationBanner } from '../../widgets/notification-banner';
 import { OwnProtection } from '../../widgets/own-protection';
 import { TeamLinks } from '../../widgets/team-links';
@@ -49,15 +49,19 @@ export function HomeScreen(): ReactNode {
       title={t('shifts.home')}
       subtitle={`${user.displayName} · ${user.employeeCode}`}
       mainAction={main}
-      footer={<Button large {...other} />}
+      footer={
+        <Row align="stretch">
+          <Tile {...other} />
+          <TeamLinks />
+        </Row>
+      }
     >
       <ShiftNotices />
       <NotificationBanner />
       <ShiftState />
       {onShift && <OwnProtection />}
-      <Whereabouts />
       <RouteSummary />
-      <TeamLinks />
+      <Whereabouts />
       {choosingBreak && <BreakSheet onClose={() => setChoosingBreak(false)} />}
     </Screen>
   );

@@ -24,7 +24,7 @@ export function Whereabouts(): ReactNode {
     return (
       <Band tone={tone}>
         <Status tone={tone} icon="arrow-right" label={t('myRoute.next')} />
-        <RoomSign room={next} size="medium" />
+        <RoomSign room={next} size="medium" current={activeShift !== null} />
         {inRoom && <Status icon="door-open" label={inRoom} />}
       </Band>
     );
