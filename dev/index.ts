@@ -1,10 +1,12 @@
 import { commonAdapters } from '@ronde/mobile/src/adapters';
 import { start } from '@ronde/mobile/src/start';
 import { DevFrame } from './phone/dev-frame';
+import { forgetEarlierRuns } from './phone/earlier-runs';
 import { createLocalPush } from './phone/local-push';
 import { standIns } from './phone/stand-ins';
 
 const real = commonAdapters();
+forgetEarlierRuns(real.storage, process.env.EXPO_PUBLIC_DEMO_RUN);
 
 start(
   {

@@ -59,6 +59,8 @@ async function shoot(request, size, language) {
     context: { deviceScaleFactor: Number(options.scale) },
     watch: reportErrors,
   });
+  // A browser blocks sound until the first click, and the app would say so.
+  await page.mouse.click(0, 0);
   for (const text of taps) {
     await settle(page);
     const front = page.locator('[role=main]:visible, [role=dialog]').last();

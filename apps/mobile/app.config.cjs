@@ -32,6 +32,7 @@ module.exports = ({ projectRoot }) => {
     },
     android: {
       package: appId,
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
       // A restored backup would hold an outbox without the session that can send it.
       allowBackup: false,
       adaptiveIcon: {

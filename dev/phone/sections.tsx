@@ -14,6 +14,7 @@ export function Sections(): ReactNode {
   const account = useStore(useClient().state, (state) => state.account);
   return (
     <>
+      <NetworkSection />
       {account && (
         <AccountProvider account={account}>
           {SIGNED_IN_SECTIONS.map((Section, place) => (
@@ -21,7 +22,6 @@ export function Sections(): ReactNode {
           ))}
         </AccountProvider>
       )}
-      <NetworkSection />
       <SignInSection />
     </>
   );

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { startExpo } from '@ronde/production/expo';
 import { DEMO_PASSWORD, DEMO_SIGN_INS } from '../demo-people';
@@ -24,6 +25,7 @@ await seedDemo(server);
 const hasNoDisplay = process.platform === 'linux' && !DISPLAY && !WAYLAND_DISPLAY;
 const expo = startExpo('dev', ['start', '--port', appPort], {
   EXPO_PUBLIC_SERVER_URL: publicUrl,
+  ...(!DATABASE_URL && { EXPO_PUBLIC_DEMO_RUN: randomUUID() }),
   ...(hasNoDisplay && { EXPO_UNSTABLE_HEADLESS: '1' }),
 });
 

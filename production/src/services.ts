@@ -26,6 +26,7 @@ export async function openServices(env: Environment): Promise<Services> {
       webRoot: WEB_ROOT,
       sessionSecret: env.SESSION_SECRET,
       rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
+      trustedProxies: env.TRUSTED_PROXIES,
     },
   };
 }

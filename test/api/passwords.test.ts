@@ -1,3 +1,4 @@
+import { createApi } from '@ronde/client';
 import { HOUR, MINUTE } from '@ronde/rules';
 import { describe, expect, test } from 'vitest';
 import { actorOf, createCompany, PASSWORD, tokenIn, uniqueEmail } from '../support/company';
@@ -106,6 +107,26 @@ describe('wrong guesses', () => {
     );
     expect(await statusOf(login(victim, PASSWORD, ownPhone))).toBe(200);
     expect(await statusOf(login(colleague))).toBe(200);
+  });
+
+  test('are told apart by address, on the word of a trusted proxy alone', async () => {
+    const proxied = await serverForTest({
+      database: server.database,
+      clock: server.clock,
+      settings: { trustedProxies: 'loopback' },
+    });
+    const from = (address, { url }) => ({
+      api: createApi({
+        serverUrl: url,
+        fetch: (path, init) =>
+          fetch(path, { ...init, headers: { ...init.headers, 'x-forwarded-for': address } }),
+      }),
+    });
+    const person = await addPerson();
+    await guess(person, 10, from('192.0.2.1', proxied));
+    expect(await statusOf(login(person, PASSWORD, {}, from('192.0.2.2', proxied)))).toBe(200);
+    await guess(person, 10, from('192.0.2.3', server));
+    expect(await statusOf(login(person, PASSWORD, {}, from('192.0.2.4', server)))).toBe(429);
   });
 
   test('are limited alike for an account that does not exist', async () => {

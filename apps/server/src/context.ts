@@ -20,6 +20,8 @@ export interface Settings {
   /** Unset: made once and kept in the database. */
   sessionSecret?: string;
   rateLimitPerMinute: number;
+  /** The proxies whose word on a caller's address is believed: addresses or ranges, with commas. */
+  trustedProxies?: string;
 }
 
 /** What an entry point hands in. A channel is null where none is set up. */

@@ -10,6 +10,7 @@ import { foundEmptyCompany, hirePeople } from './people';
 import { carryPhones } from './phones';
 import { buildPlaces } from './places';
 import { raiseTickets } from './tickets';
+import { hireAndPart } from './turnover';
 
 /** In order, once the people and the buildings exist. */
 const steps: DemoStep[] = [raiseTickets, chatAmongStaff, workNights, recallAlerts, carryPhones];
@@ -42,6 +43,8 @@ export async function seedDemo(server: DevServer): Promise<Demo | undefined> {
 
   server.clock.set(Date.now() + aheadBy);
   await server.jobs.settle();
+  // The inbox opens on today's invitations, and not on a month of old mail.
   server.inbox.messages.length = 0;
+  await hireAndPart(demo);
   return demo;
 }

@@ -37,6 +37,8 @@ export interface Format {
   percent: (percent: number | null) => string;
   /** 3 / 4 */
   fraction: (part: number, whole: number) => string;
+  /** +1 514 555 0123. Other countries group their digits in too many ways to guess. */
+  phone: (number: string) => string;
   /** "Floor 2" for a bare number or code; a floor with a name keeps it. */
   floor: (floor: string) => string;
 }
@@ -114,6 +116,7 @@ export function createFormat(t: TFunction, language: string, { zone, now }: Time
           })).format(value),
     percent: (percent) =>
       percent === null ? UNKNOWN : t('format.percent', { value: format.number(percent) }),
+    phone: (number) => number.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '+1 $1 $2 $3'),
     fraction: (part, whole) => `${format.number(part)} / ${format.number(whole)}`,
     floor: (floor) => (FLOOR_CODE.test(floor) ? t('format.floor', { floor }) : floor),
   };

@@ -12,6 +12,7 @@ import { LiveStatus } from './user-status';
 export function ActivationSheet({ user, onClose }: { user: User; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
+  const format = useFormat();
   const attempt = useAttempt();
   const print = usePrintSlips();
   const issue = useWrite(
@@ -32,7 +33,7 @@ export function ActivationSheet({ user, onClose }: { user: User; onClose: () => 
         <ListRow
           icon="smartphone"
           title={t('employees.sendSms')}
-          subtitle={user.phone}
+          subtitle={format.phone(user.phone)}
           onPress={() => attempt(issue.mutateAsync(true))}
         />
       )}

@@ -3,7 +3,7 @@ import { LANGUAGES, ROLES } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi, useLanguage, useMe, useWrite } from '../../runtime';
-import { ChoiceField, FormSheet, TextField, useToast, useZodForm } from '../../ui';
+import { ChoiceField, Columns, FormSheet, TextField, useToast, useZodForm } from '../../ui';
 import type { OpenSheet } from './use-user-actions';
 import { ACCOUNT_QUERIES } from './use-users';
 
@@ -76,22 +76,24 @@ export function EmployeeSheet({ user, onClose }: Props): ReactNode {
         hint={isSelf ? t('employees.ownRole') : t(`employees.roleHint.${form.watch('role')}`)}
         options={ROLES.map((value) => ({ value, label: t(`vocabulary.role.${value}`) }))}
       />
-      <TextField
-        form={form}
-        name="phone"
-        kind="phone"
-        optional
-        label={t('employees.phone')}
-        hint={t('employees.phoneHint')}
-      />
-      <TextField
-        form={form}
-        name="employeeCode"
-        kind="code"
-        optional={!user}
-        label={t('signIn.employeeCode')}
-        hint={t(user ? 'employees.codeHint' : 'employees.newCodeHint')}
-      />
+      <Columns min={220} gap="lg">
+        <TextField
+          form={form}
+          name="phone"
+          kind="phone"
+          optional
+          label={t('employees.phone')}
+          hint={t('employees.phoneHint')}
+        />
+        <TextField
+          form={form}
+          name="employeeCode"
+          kind="code"
+          optional={!user}
+          label={t('signIn.employeeCode')}
+          hint={t(user ? 'employees.codeHint' : 'employees.newCodeHint')}
+        />
+      </Columns>
       <ChoiceField
         form={form}
         name="language"

@@ -2,6 +2,7 @@ import type { ListedUser } from '@ronde/contract';
 import { ROLES } from '@ronde/rules';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n';
 import { Chips, DataTable, EmptyState, type Column } from '../../ui';
 import { useUserActions, type OpenSheet } from './use-user-actions';
 import { UserStatus } from './user-status';
@@ -20,6 +21,7 @@ interface Props {
 
 export function EmployeeTable({ users, open }: Props): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const actions = useUserActions(open);
   const [view, setView] = useState<View>('current');
   const rows = useMemo(() => users.filter(VIEWS[view]), [users, view]);
@@ -48,7 +50,7 @@ export function EmployeeTable({ users, open }: Props): ReactNode {
     {
       title: t('employees.contact'),
       flex: 5,
-      cell: (user) => user.email ?? user.phone ?? '—',
+      cell: (user) => user.email ?? format.phone(user.phone ?? '—'),
       sortBy: (user) => user.email,
     },
     {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../runtime';
 import {
   ChoiceField,
+  Columns,
   Screen,
   Section,
   SwitchField,
@@ -62,32 +63,34 @@ export function ModulesScreen(): ReactNode {
   }
 
   return (
-    <Screen narrow title={t('navigation.modules')} back="/organisation">
-      <Section title={t('organisation.presets')}>
-        <ChoiceField
-          hideLabel
-          label={t('organisation.presets')}
-          options={PRESET_NAMES.map((value) => ({
-            value,
-            label: t(`organisation.preset.${value}`),
-            detail: t(`organisation.presetHint.${value}`),
-          }))}
-          value={PRESET_NAMES.find((name) => areSame(PRESETS[name], enabled))}
-          onChange={(name) => save(PRESETS[name])}
-        />
-      </Section>
-      <Section title={t('organisation.oneByOne')}>
-        {MODULES.map((module) => (
-          <SwitchField
-            key={module}
-            icon={ICONS[module]}
-            label={t(`vocabulary.module.${module}`)}
-            hint={t(`organisation.moduleHint.${module}`)}
-            value={enabled.includes(module)}
-            onChange={() => void toggle(module)}
+    <Screen title={t('navigation.modules')} back="/organisation">
+      <Columns gap="xxl" weights={[1, 4]}>
+        <Section title={t('organisation.presets')}>
+          <ChoiceField
+            hideLabel
+            label={t('organisation.presets')}
+            options={PRESET_NAMES.map((value) => ({
+              value,
+              label: t(`organisation.preset.${value}`),
+              detail: t(`organisation.presetHint.${value}`),
+            }))}
+            value={PRESET_NAMES.find((name) => areSame(PRESETS[name], enabled))}
+            onChange={(name) => save(PRESETS[name])}
           />
-        ))}
-      </Section>
+        </Section>
+        <Section title={t('organisation.oneByOne')}>
+          {MODULES.map((module) => (
+            <SwitchField
+              key={module}
+              icon={ICONS[module]}
+              label={t(`vocabulary.module.${module}`)}
+              hint={t(`organisation.moduleHint.${module}`)}
+              value={enabled.includes(module)}
+              onChange={() => void toggle(module)}
+            />
+          ))}
+        </Section>
+      </Columns>
       <Text color="muted">{t('organisation.modulesNote')}</Text>
     </Screen>
   );

@@ -37,7 +37,7 @@ export const employees = {
   },
   ownRole: 'Another administrator can change your role.',
   phone: 'Mobile number',
-  phoneHint: 'For calls and SMS, with its country code: +1 514 555 0123.',
+  phoneHint: 'For calls and SMS, with its country code: +1 514 555 0123.',
   codeHint: '6 letters or digits. Past scans keep the code that they were made with.',
   newCodeHint: '6 letters or digits. Left blank, one is made for you.',
 

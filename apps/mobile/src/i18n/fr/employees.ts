@@ -8,7 +8,7 @@ export const employees: typeof english = {
   contact: 'Coordonnées',
   views: { current: 'En poste', waiting: 'En attente', left: 'Désactivés' },
   nobody: 'Personne dans cette liste',
-  nobodyHint: 'Choisissez « En poste » pour voir tout votre personnel.',
+  nobodyHint: 'Choisissez « En poste » pour voir tout votre personnel.',
 
   joined: 'Compte actif',
   notInvited: 'Invitation à faire',
@@ -39,13 +39,13 @@ export const employees: typeof english = {
   },
   ownRole: 'Un autre administrateur peut changer votre rôle.',
   phone: 'Cellulaire',
-  phoneHint: 'Pour les appels et les textos, avec l’indicatif du pays : +1 514 555 0123.',
+  phoneHint: 'Pour les appels et les textos, avec l’indicatif du pays : +1 514 555 0123.',
   codeHint: '6 lettres ou chiffres. Les scans passés gardent l’ancien code.',
   newCodeHint: '6 lettres ou chiffres. Laissez vide pour en générer un.',
 
   invitationFor: 'Invitation pour {{name}}',
   linkHint:
-    'Vous pouvez aussi transmettre ce lien vous-même. Quiconque l’ouvre choisit le mot de passe : ne le donnez à personne d’autre.',
+    'Vous pouvez aussi transmettre ce lien vous-même. Quiconque l’ouvre choisit le mot de passe : ne le donnez à personne d’autre.',
   copyLink: 'Copier le lien',
   resend: 'Renvoyer l’invitation',
 
@@ -61,7 +61,7 @@ export const employees: typeof english = {
   slipsIntro:
     'Chaque coupon porte un nouveau code d’activation et un code QR, dans la langue de la personne. Il remplace tout code ou lien précédent.',
   slipsFor: 'Coupons pour',
-  slipsForHint: 'Déjà choisies : les personnes qui n’ont aucun autre moyen d’activer leur compte.',
+  slipsForHint: 'Déjà choisies : les personnes qui n’ont aucun autre moyen d’activer leur compte.',
   makeSlips_one: 'Créer {{count}} coupon',
   makeSlips_other: 'Créer {{count}} coupons',
 

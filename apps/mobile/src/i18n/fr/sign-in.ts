@@ -24,7 +24,7 @@ export const signIn: typeof english = {
   backToShift: 'Retour à mon quart',
   back: 'Retour à la connexion',
 
-  server: 'Serveur : {{serverUrl}}',
+  server: 'Serveur : {{serverUrl}}',
   serverTitle: 'Joindre votre entreprise',
   serverIntro:
     'Entrez l’adresse du serveur inscrite sur votre coupon, ou collez le lien de votre invitation.',
