@@ -1,6 +1,7 @@
 import { allPages } from '@ronde/client';
 import { expect, test } from 'vitest';
 import { createCompany } from '../support/company';
+import { createCrew, MONDAY, nightTime, shiftOf } from '../support/night';
 import { serverForFile } from '../support/vitest-server';
 
 const server = await serverForFile();
@@ -59,4 +60,54 @@ test('another organisation’s room is not found', async () => {
   const { admin } = await createCompany(server);
   await expect(admin.api.deleteRoom({ params: room })).rejects.toMatchObject({ status: 404 });
   await expect(register(admin, room, '04A1B2C3')).rejects.toMatchObject({ status: 404 });
+});
+
+test('a selection, a floor or a building is rolled out at once, and counted', async () => {
+  const { admin, addRoom } = await createCompany(server);
+  const planned = (roomNumber, floor) => addRoom(roomNumber, { floor, rolloutStatus: 'planned' });
+  const rooms = await Promise.all([
+    planned('1', 'RDC'),
+    planned('2', 'rdc'),
+    planned('3', '1'),
+    planned('4', '10'),
+  ]);
+  const { buildingId } = rooms[0];
+  await admin.api.deleteSticker({ params: rooms[0].sticker });
+  await register(admin, rooms[1], '04A1B2C3');
+  const roll = async (rolloutStatus, scope) =>
+    (await admin.api.setRollout({ body: { buildingId, rolloutStatus, ...scope } })).changed;
+
+  expect(await roll('active', { floor: 'RDC' })).toBe(2);
+  expect(await roll('active', { floor: '1' })).toBe(1);
+  expect(await roll('paused', { roomIds: [rooms[0].id] })).toBe(1);
+  expect((await admin.api.getBuilding({ params: { id: buildingId } })).floors).toEqual([
+    { floor: 'RDC', rooms: 2, tagged: 1, active: 1 },
+    { floor: '1', rooms: 1, tagged: 1, active: 1 },
+    { floor: '10', rooms: 1, tagged: 1, active: 0 },
+  ]);
+  expect(await roll('active')).toBe(2);
+  expect((await admin.api.listCoverage({ query: {} })).items).toMatchObject([
+    { rooms: 4, tagged: 3, active: 4 },
+  ]);
+
+  const stranger = (await createCompany(server)).admin;
+  await expect(stranger.api.deleteRooms({ body: { buildingId } })).rejects.toMatchObject({
+    status: 404,
+  });
+});
+
+test('pausing a floor leaves its earlier scans in service, and deleting it archives what was scanned', async () => {
+  const { admin, ana, rooms } = await createCrew(server);
+  const floor = { buildingId: rooms[0].buildingId, floor: '1' };
+  const shift = shiftOf(server, ana);
+  await server.travelTo(nightTime('23:30'));
+  await admin.api.setRollout({ body: { ...floor, rolloutStatus: 'paused' } });
+  await server.travelTo(nightTime('01:00'));
+  await shift.start('22:00');
+  await shift.sendScans(shift.arrive(rooms[0], '23:00'), shift.arrive(rooms[1], '23:45'));
+
+  const { items } = await ana.api.listScans({ query: { from: MONDAY, to: MONDAY } });
+  expect(items.map(({ inService }) => inService)).toEqual([true, false]);
+  expect(await admin.api.deleteRooms({ body: floor })).toEqual({ removed: 4, archived: 2 });
+  expect((await admin.api.listRooms({ query: {} })).items).toEqual([]);
 });

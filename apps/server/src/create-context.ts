@@ -11,7 +11,7 @@ export async function createContext(services: Services): Promise<Context> {
     db: db.reader,
     write: (work) => db.transaction((tx) => work({ ...tx, now: clock.now() })),
     listen: db.listen,
-    tasks: createTasks(services.workerFile, db.address),
+    tasks: createTasks(services),
     tokens: await loadSessionTokens(services),
     shutdown: createShutdown(),
     uptime: createUptime(clock),

@@ -5,6 +5,7 @@ import { chatEndpoints } from './features/chat';
 import { healthEndpoints } from './features/health';
 import { heartbeatEndpoints } from './features/heartbeats';
 import { activationEndpoints } from './features/activations';
+import { importEndpoints } from './features/imports';
 import { inviteEndpoints } from './features/invites';
 import { notificationEndpoints } from './features/notifications';
 import { organisationEndpoints } from './features/organisations';
@@ -29,6 +30,7 @@ export const endpoints = {
   ...chatEndpoints,
   ...healthEndpoints,
   ...heartbeatEndpoints,
+  ...importEndpoints,
   ...inviteEndpoints,
   ...notificationEndpoints,
   ...organisationEndpoints,

@@ -11,6 +11,7 @@ export * from './features/dashboard';
 export * from './features/chat';
 export * from './features/health';
 export * from './features/heartbeats';
+export * from './features/imports';
 export * from './features/invites';
 export * from './features/notifications';
 export * from './features/organisations';

@@ -5,6 +5,7 @@ import { alertProblems } from './features/alerts';
 import { assignmentProblems } from './features/assignments';
 import { activationProblems } from './features/activations';
 import { chatProblems } from './features/chat';
+import { importProblems } from './features/imports';
 import { inviteProblems } from './features/invites';
 import { organisationProblems } from './features/organisations';
 import { passwordProblems } from './features/passwords';
@@ -27,6 +28,7 @@ export const problems = {
   ...alertProblems,
   ...assignmentProblems,
   ...chatProblems,
+  ...importProblems,
   ...inviteProblems,
   ...organisationProblems,
   ...passwordProblems,

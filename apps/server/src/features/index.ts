@@ -8,6 +8,7 @@ import { assignmentHandlers } from './assignments/handlers';
 import { chatHandlers } from './chat/handlers';
 import { deliveryJobs } from './deliveries/jobs';
 import { healthHandlers } from './health/handlers';
+import { importHandlers } from './imports/handlers';
 import { inviteHandlers } from './invites/handlers';
 import { notificationHandlers } from './notifications/handlers';
 import { notificationJobs } from './notifications/jobs';
@@ -15,6 +16,7 @@ import { organisationHandlers } from './organisations/handlers';
 import { passwordHandlers } from './passwords/handlers';
 import { passwordJobs } from './passwords/jobs';
 import { placeHandlers } from './places/handlers';
+import { placeJobs } from './places/jobs';
 import { replacementHandlers } from './replacements/handlers';
 import { routeHandlers } from './routes/handlers';
 import { scanHandlers } from './scans/handlers';
@@ -37,6 +39,7 @@ export const handlers: Handler[] = [
   ...assignmentHandlers,
   ...chatHandlers,
   ...healthHandlers,
+  ...importHandlers,
   ...inviteHandlers,
   ...notificationHandlers,
   ...organisationHandlers,
@@ -61,6 +64,7 @@ export const jobHandlers: JobHandler[] = [
   ...deliveryJobs,
   ...notificationJobs,
   ...passwordJobs,
+  ...placeJobs,
   ...scheduleJobs,
   ...shiftJobs,
   ...watchJobs,

@@ -1,7 +1,9 @@
 import type { Task } from '../tasks/task';
 import { slipsTask } from './activations/tasks';
+import { importTasks } from './imports/tasks';
 
 export const tasks: Task<never, unknown>[] = [
   // Apart from the handlers' list, so that a thread loads only what its tasks need.
+  ...Object.values(importTasks),
   slipsTask,
 ];

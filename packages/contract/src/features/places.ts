@@ -128,6 +128,14 @@ export type RoomQuery = z.output<typeof roomQuery>;
 const removal = z.object({ id, archived: z.boolean() });
 export type Removal = z.output<typeof removal>;
 
+/** A building's rooms, or only those of them on one floor or in a selection. */
+const roomScope = z.object({
+  buildingId: id,
+  floor: roomInput.shape.floor.optional(),
+  roomIds: z.array(id).optional(),
+});
+export type RoomScope = z.output<typeof roomScope>;
+
 export const placeEndpoints = defineEndpoints({
   listBuildings: {
     method: 'GET',
@@ -218,6 +226,23 @@ export const placeEndpoints = defineEndpoints({
     access: 'admin',
     params: byId,
     response: removal,
+  },
+  setRollout: {
+    method: 'POST',
+    path: '/admin/rooms/rollout',
+    summary: 'Set the rollout status of a selection, a floor or a building',
+    access: 'admin',
+    body: roomScope.extend({ rolloutStatus: z.enum(ROLLOUT_STATUSES) }),
+    response: z.object({ changed: z.int() }),
+  },
+  deleteRooms: {
+    method: 'POST',
+    path: '/admin/rooms/removal',
+    summary:
+      'Delete the rooms of a selection, a floor or a building; those with scans are archived',
+    access: 'admin',
+    body: roomScope,
+    response: z.object({ removed: z.int(), archived: z.int() }),
   },
   createSticker: {
     method: 'POST',

@@ -25,3 +25,5 @@ export { organisation } from './organisation';
 export { alertRules } from './alert-rules';
 export { alerts } from './alerts';
 export { dashboard } from './dashboard';
+export { imports } from './imports';
+export { places } from './places';

@@ -12,7 +12,7 @@ export const problems: Record<ProblemCode, string> = {
   not_found: 'Cet élément est introuvable. Il a peut-être été supprimé.',
   module_off: 'Ce module est désactivé pour votre organisation.',
   too_large: 'La taille dépasse ce que le serveur accepte.',
-  bad_form: 'Envoyez un formulaire multipart : « options » en JSON, puis un seul « file ».',
+  bad_form: 'Envoyez un formulaire multipart : « options » en JSON, puis un seul « file ».',
   file_too_large: 'Ce fichier dépasse {{max}} Mo. Divisez-le en plusieurs fichiers.',
   too_fast: 'Trop de tentatives. Réessayez dans {{seconds}} s.',
   server_error: 'Une erreur s’est produite sur le serveur. Réessayez.',
@@ -29,6 +29,38 @@ export const problems: Record<ProblemCode, string> = {
   unknown_timezone: 'Ce fuseau horaire n’existe pas. Utilisez un nom comme America/Toronto.',
   bad_threshold: 'Choisissez entre {{min}} et {{max}} minutes.',
   bad_emergency_number: 'Entrez les chiffres à composer, comme 911.',
+  file_damaged: 'Ce fichier est endommagé, ou n’est ni un CSV ni un xlsx.',
+  file_old_excel:
+    'Ce fichier est un ancien .xls ou est protégé par un mot de passe. Enregistrez-le en xlsx ou en CSV, sans mot de passe.',
+  file_empty: 'Ce fichier est vide.',
+  file_unclosed_quote: 'Un guillemet ouvert à la ligne {{row}} n’est jamais fermé.',
+  file_wrong_encoding:
+    'Ce fichier n’est pas du texte en {{encoding}}. Choisissez l’encodage dans lequel il a été enregistré, souvent Windows-1252.',
+  unknown_encoding: 'Cet encodage est inconnu.',
+  file_unpacks_too_large:
+    'Ce classeur dépasse {{max}} Mo une fois décompressé. N’enregistrez que la feuille utile.',
+  too_many_rows: 'Ce fichier compte plus de 100 000 lignes. Divisez-le en plusieurs fichiers.',
+  too_many_changes:
+    'Un import ajoute ou modifie au plus {{max}} personnes ou routes. Divisez le fichier.',
+  sheet_not_found: 'Ce classeur n’a pas de feuille « {{sheet}} ».',
+  column_not_found: 'Ce fichier n’a pas de colonne « {{column}} ».',
+  column_needed: 'Aucune colonne n’a été reconnue pour « {{field}} ». Indiquez laquelle utiliser.',
+  value_needed:
+    'Aucune colonne n’a été reconnue pour « {{field}} ». Indiquez laquelle utiliser, ou donnez une valeur pour toutes les lignes.',
+  bad_country_code: 'Un indicatif de pays compte de 1 à 3 chiffres, comme +1.',
+  import_overtaken:
+    'Des locaux ont été modifiés pendant l’import, et rien n’a été importé. Réessayez.',
+  cell_empty: 'La colonne « {{column}} » est vide.',
+  cell_too_long: 'La colonne « {{column}} » dépasse {{max}} caractères.',
+  cell_not_understood: '« {{value}} » ne convient pas dans la colonne « {{column}} ».',
+  cell_is_date:
+    'Le tableur a changé « {{column}} » en date. Mettez la colonne au format texte et saisissez la valeur de nouveau.',
+  row_repeated: 'Cette ligne répète la ligne {{row}}.',
+  person_ambiguous: 'Plusieurs personnes portent ce nom. Ajoutez le courriel ou le code.',
+  own_role: 'Un import ne peut pas changer votre propre rôle.',
+  order_repeated: 'Cet arrêt a le même rang que celui de la ligne {{row}}.',
+  room_ambiguous: 'Plusieurs locaux portent ce numéro. Précisez le bâtiment et l’étage.',
+  route_has_bad_row: 'Sa route est ignorée à cause de la ligne {{row}}.',
   bad_tag_uid: 'Un UID compte de 8 à 20 chiffres et lettres de A à F.',
   random_tag_uid:
     'Cette puce change d’UID à chaque lecture, comme les cartes bancaires et les téléphones. Utilisez un autocollant NFC.',

@@ -3,6 +3,7 @@ import { signIn } from './015-sign-in';
 import { jobs } from './020-jobs';
 import { notifications } from './025-notifications';
 import { places } from './030-places';
+import { staging } from './035-staging';
 import { shifts } from './040-shifts';
 import { planning } from './050-planning';
 import { safety } from './070-safety';
@@ -17,6 +18,7 @@ export const migrations: Record<string, Migration> = {
   '020-jobs': jobs,
   '025-notifications': notifications,
   '030-places': places,
+  '035-staging': staging,
   '040-shifts': shifts,
   '050-planning': planning,
   '070-safety': safety,

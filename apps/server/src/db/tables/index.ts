@@ -11,7 +11,7 @@ import type { RefusalRow, ScanRow, ShiftEventRow, SkipRow } from './facts';
 import type { ComplianceRow, ShiftRow, ShiftTimeRow } from './figures';
 import type { JobRow } from './jobs';
 import type { DeviceRow, EventCounterRow, EventRow } from './notifications';
-import type { BuildingRow, RoomRow, StickerRow } from './places';
+import type { BuildingRow, RoomRow, StagedRoomRow, StagedStickerRow, StickerRow } from './places';
 import type { AssignmentRow, PatternRow, ReplacementRow, RouteRow, RouteStopRow } from './planning';
 import type { AlertRecipientRow, AlertRow, WatchRow } from './safety';
 import type {
@@ -52,6 +52,8 @@ export interface Tables {
   shiftTimes: ShiftTimeRow;
   shifts: ShiftRow;
   skips: SkipRow;
+  stagedRooms: StagedRoomRow;
+  stagedStickers: StagedStickerRow;
   stickers: StickerRow;
   ticketChanges: TicketChangeRow;
   ticketMoves: TicketMoveRow;

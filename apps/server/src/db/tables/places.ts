@@ -25,3 +25,14 @@ export interface StickerRow extends Omit<Sticker, 'createdAt'> {
   createdAt: number;
   deletedAt: number | null;
 }
+
+/** Where a row waits until its whole import is ready. */
+export interface Staged {
+  importId: string;
+  batch: number;
+}
+
+/** `statusHistory` is written as JSON text, and never read back. */
+export type StagedRoomRow = Staged &
+  Omit<RoomRow, 'deletedAt' | 'statusHistory'> & { statusHistory: string };
+export type StagedStickerRow = Staged & Omit<StickerRow, 'deletedAt'>;

@@ -1,17 +1,16 @@
 import type { Building, BuildingInput } from '@ronde/contract';
-import { matchKey, naturalKey, searchKey } from '@ronde/rules';
 import type { Tx } from '../../context';
 import { newId } from '../../ids';
 import { found, Problem } from '../../problem';
 import { beginPlacesChange } from './changes';
-import { findLiveBuilding, findLiveRoom, saveBuilding } from './queries';
+import { findLiveBuilding, findLiveRoom, saveBuildings } from './queries';
+import { toBuildingRow } from './rows';
 
 async function store({ db }: Tx, building: Building): Promise<Building> {
-  const { id, orgId, name } = building;
-  const keys = { matchKey: matchKey(name), searchKey: searchKey(name), sortKey: naturalKey(name) };
-  const namesake = await findLiveBuilding(db, { orgId, matchKey: keys.matchKey });
-  if (namesake && namesake.id !== id) throw new Problem('building_exists');
-  await saveBuilding(db, { ...building, ...keys, deletedAt: null });
+  const row = toBuildingRow(building);
+  const namesake = await findLiveBuilding(db, { orgId: row.orgId, matchKey: row.matchKey });
+  if (namesake && namesake.id !== row.id) throw new Problem('building_exists');
+  await saveBuildings(db, [row]);
   return building;
 }
 
@@ -38,5 +37,5 @@ export async function deleteBuilding(tx: Tx, orgId: string, id: string): Promise
   await beginPlacesChange(tx, orgId);
   const building = found(await findLiveBuilding(tx.db, { orgId, id }));
   if (await findLiveRoom(tx.db, { orgId, buildingId: id })) throw new Problem('building_has_rooms');
-  await saveBuilding(tx.db, { ...building, deletedAt: tx.now });
+  await saveBuildings(tx.db, [{ ...building, deletedAt: tx.now }]);
 }

@@ -3,6 +3,7 @@ import { implement } from '../../http/handlers';
 import { createBuilding, deleteBuilding, updateBuilding } from './buildings';
 import { getBuilding, listCoverage } from './coverage';
 import { pageOfBuildings } from './queries';
+import { deleteRooms, setRollout } from './rollout';
 import { createRoom, deleteRoom, getRoom, listRooms, updateRoom } from './rooms';
 import { createSticker, deleteSticker, updateSticker } from './stickers';
 
@@ -24,6 +25,9 @@ export const placeHandlers = implement(placeEndpoints, {
     ctx.write((tx) => updateRoom(tx, caller.orgId, params.id, body)),
   deleteRoom: (ctx, { caller, params }) =>
     ctx.write((tx) => deleteRoom(tx, caller.orgId, params.id)),
+  setRollout: (ctx, { caller, body }) =>
+    ctx.write((tx) => setRollout(tx, caller.orgId, body, body.rolloutStatus)),
+  deleteRooms: (ctx, { caller, body }) => ctx.write((tx) => deleteRooms(tx, caller.orgId, body)),
 
   createSticker: (ctx, { caller, body }) =>
     ctx.write((tx) => createSticker(tx, caller.orgId, body)),

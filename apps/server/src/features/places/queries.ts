@@ -1,10 +1,20 @@
-import type { Building, Page, PageQuery, Places, RoomLabel, RoomQuery } from '@ronde/contract';
-import { sql } from 'kysely';
+import type {
+  Building,
+  Page,
+  PageQuery,
+  Places,
+  RoomLabel,
+  RoomQuery,
+  RoomScope,
+} from '@ronde/contract';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { incoming, writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { json } from '../../db/json';
 import { readPage } from '../../db/page';
 import { holdsEveryWord } from '../../db/search';
 import type { BuildingRow, RoomRow, StickerRow } from '../../db/tables/places';
+import { roomKey } from './rows';
 
 type InOrganisation<Key> = { orgId: string } & ({ id: string } | Key);
 export type RoomInBuilding = RoomRow & { buildingName: string };
@@ -54,12 +64,14 @@ export function findLiveSticker(
     .executeTakeFirst();
 }
 
-export async function saveBuilding(db: Db, { id, ...values }: BuildingRow): Promise<void> {
-  await db
-    .insertInto('buildings')
-    .values({ id, ...values })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(values))
-    .execute();
+export function saveBuildings(db: Db, buildings: BuildingRow[]): Promise<void> {
+  const values = incoming('name', 'address', 'matchKey', 'searchKey', 'sortKey', 'deletedAt');
+  return writeAll(buildings, (rows) =>
+    db
+      .insertInto('buildings')
+      .values(rows)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(values)),
+  );
 }
 
 export async function saveRoom(db: Db, room: RoomRow): Promise<void> {
@@ -79,16 +91,49 @@ export async function saveSticker(db: Db, { id, ...values }: StickerRow): Promis
     .execute();
 }
 
-export async function deleteStickers(
+export async function deleteStickersIn(
   db: Db,
-  key: InOrganisation<{ roomId: string }>,
+  roomIds: string[],
   deletedAt: number,
 ): Promise<void> {
   await db
     .updateTable('stickers')
     .set({ deletedAt })
-    .where((eb) => eb.and(key))
+    .where('roomId', 'in', roomIds)
     .where('deletedAt', 'is', null)
+    .execute();
+}
+
+/** In any of the floor's spellings. */
+function isOnFloor(floor: string): Expression<SqlBool> {
+  const start = roomKey(floor, '');
+  return sql`substr(rooms."matchKey", 1, ${[...start].length}) = ${start}`;
+}
+
+export function findStatusesIn(
+  db: Db,
+  orgId: string,
+  { buildingId, floor, roomIds }: RoomScope,
+): Promise<Pick<RoomRow, 'id' | 'rolloutStatus' | 'statusHistory'>[]> {
+  let rooms = db
+    .selectFrom('rooms')
+    .select(['id', 'rolloutStatus', 'statusHistory'])
+    .where((eb) => eb.and({ orgId, buildingId }))
+    .where('deletedAt', 'is', null);
+  if (floor) rooms = rooms.where(isOnFloor(floor));
+  if (roomIds) rooms = rooms.where('id', 'in', roomIds);
+  return rooms.execute();
+}
+
+export async function setStatuses(
+  db: Db,
+  roomIds: string[],
+  values: Pick<RoomRow, 'rolloutStatus' | 'statusHistory' | 'deletedAt'>,
+): Promise<void> {
+  await db
+    .updateTable('rooms')
+    .set({ ...values, statusHistory: json(values.statusHistory) })
+    .where('id', 'in', roomIds)
     .execute();
 }
 
@@ -121,8 +166,9 @@ export function pageOfRooms(
     .innerJoin(buildings, 'buildings.id', 'rooms.buildingId')
     .selectAll('rooms')
     .select(['buildingName', 'buildingKey'])
-    .where((eb) => eb.and({ orgId, buildingId, floor }))
+    .where((eb) => eb.and({ orgId, buildingId }))
     .where('deletedAt', 'is', null);
+  if (floor) rooms = rooms.where(isOnFloor(floor));
   if (search)
     rooms = rooms.where(
       holdsEveryWord(sql`(rooms."searchKey" || ' ' || buildings."searchKey")`, search),

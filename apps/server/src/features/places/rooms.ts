@@ -1,43 +1,23 @@
 import type { Page, Removal, RoomDetail, RoomInput, RoomQuery } from '@ronde/contract';
-import { floorKey, matchKey, naturalKey, searchKey } from '@ronde/rules';
 import type { Tx } from '../../context';
 import type { Db } from '../../db/database';
 import { mapPage } from '../../db/page';
-import type { RoomRow, TextKeys } from '../../db/tables/places';
-import { newId } from '../../ids';
 import { found, Problem } from '../../problem';
 import { followRoomChanges } from '../routes/service';
 import { beginPlacesChange } from './changes';
-import { archiveDeletedRooms } from './history-queries';
 import {
-  deleteStickers,
   findLiveBuilding,
   findLiveRoom,
   findRoomInBuilding,
   pageOfRooms,
   saveRoom,
 } from './queries';
+import { deleteRooms } from './rollout';
+import { newRoom, toRoomRow, type RoomDraft } from './rows';
 import { stickersByRoom } from './stickers';
 
-type Draft = Omit<RoomRow, keyof TextKeys>;
-
-/** Fills in what follows from a room's own fields. */
-function completed(room: Draft, now: number): RoomRow {
-  const { floor, roomNumber, name, statusHistory, rolloutStatus: status } = room;
-  return {
-    ...room,
-    matchKey: `${matchKey(floor)}\n${matchKey(roomNumber)}`,
-    sortKey: `${floorKey(floor)}\n${naturalKey(roomNumber)}`,
-    searchKey: searchKey(`${roomNumber} ${name ?? ''} ${floor}`),
-    statusHistory:
-      statusHistory.at(-1)?.status === status
-        ? statusHistory
-        : [...statusHistory, { since: now, status }],
-  };
-}
-
-async function store({ db, now }: Tx, draft: Draft): Promise<RoomDetail> {
-  const room = completed(draft, now);
+async function store({ db, now }: Tx, draft: RoomDraft): Promise<RoomDetail> {
+  const room = toRoomRow(draft, now);
   const { id, orgId, buildingId } = room;
   found(await findLiveBuilding(db, { orgId, id: buildingId }), 'building_not_found');
   const namesake = await findLiveRoom(db, { orgId, buildingId, matchKey: room.matchKey });
@@ -48,18 +28,7 @@ async function store({ db, now }: Tx, draft: Draft): Promise<RoomDetail> {
 
 export async function createRoom(tx: Tx, orgId: string, input: RoomInput): Promise<RoomDetail> {
   await beginPlacesChange(tx, orgId);
-  return store(tx, {
-    id: newId(),
-    orgId,
-    name: null,
-    instructions: null,
-    noSignal: false,
-    rolloutStatus: 'active',
-    statusHistory: [],
-    archived: false,
-    deletedAt: null,
-    ...input,
-  });
+  return store(tx, newRoom(orgId, input));
 }
 
 export async function updateRoom(
@@ -74,14 +43,10 @@ export async function updateRoom(
   return room;
 }
 
-/** From now on the room is out of service, and its tags are free to be registered elsewhere. */
 export async function deleteRoom(tx: Tx, orgId: string, id: string): Promise<Removal> {
-  await beginPlacesChange(tx, orgId);
-  const room = found(await findLiveRoom(tx.db, { orgId, id }));
-  await saveRoom(tx.db, completed({ ...room, rolloutStatus: 'paused', deletedAt: tx.now }, tx.now));
-  await deleteStickers(tx.db, { orgId, roomId: id }, tx.now);
-  await followRoomChanges(tx, orgId, [id]);
-  return { id, archived: (await archiveDeletedRooms(tx.db, orgId, [id])) > 0 };
+  const { buildingId } = found(await findLiveRoom(tx.db, { orgId, id }));
+  const { archived } = await deleteRooms(tx, orgId, { buildingId, roomIds: [id] });
+  return { id, archived: archived > 0 };
 }
 
 export async function getRoom(db: Db, orgId: string, id: string): Promise<RoomDetail> {

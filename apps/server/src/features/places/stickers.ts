@@ -6,13 +6,7 @@ import type { StickerRow } from '../../db/tables/places';
 import { newId } from '../../ids';
 import { found, Problem } from '../../problem';
 import { beginPlacesChange } from './changes';
-import {
-  deleteStickers,
-  findLiveRoom,
-  findLiveSticker,
-  findStickersIn,
-  saveSticker,
-} from './queries';
+import { findLiveRoom, findLiveSticker, findStickersIn, saveSticker } from './queries';
 
 function toSticker({ orgId, deletedAt, createdAt, ...sticker }: StickerRow): Sticker {
   return { ...sticker, createdAt: toInstant(createdAt) };
@@ -47,8 +41,8 @@ export async function updateSticker(
 
 export async function deleteSticker(tx: Tx, orgId: string, id: string): Promise<void> {
   await beginPlacesChange(tx, orgId);
-  found(await findLiveSticker(tx.db, { orgId, id }));
-  await deleteStickers(tx.db, { orgId, id }, tx.now);
+  const sticker = found(await findLiveSticker(tx.db, { orgId, id }));
+  await saveSticker(tx.db, { ...sticker, deletedAt: tx.now });
 }
 
 export async function stickersByRoom(

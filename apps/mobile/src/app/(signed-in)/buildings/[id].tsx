@@ -1,0 +1,1 @@
+export { BuildingScreen as default } from '../../../features/places/building-screen';

@@ -1,0 +1,1 @@
+export { WalkAndTagScreen as default } from '../../features/places/walk-and-tag-screen';

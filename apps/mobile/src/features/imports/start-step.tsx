@@ -1,0 +1,86 @@
+import { IMPORT_KINDS, MAX_UPLOAD_MB, type ImportKind, type TableFormat } from '@ronde/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../runtime';
+import { Button, Row, Screen, Section, Text, useAttempt, useToast } from '../../ui';
+import { useDownload } from '../../widgets/use-download';
+import type { Draft } from './draft';
+
+const FORMATS: TableFormat[] = ['xlsx', 'csv'];
+
+export function StartStep({ onPicked }: { onPicked: (draft: Draft) => void }): ReactNode {
+  const { t } = useTranslation();
+  const { kind: wanted = 'rooms' } = useLocalSearchParams<{ kind?: string }>();
+  const { files, newId } = useServices();
+  const attempt = useAttempt();
+  const toast = useToast();
+
+  async function pick(kind: ImportKind): Promise<void> {
+    const file = await files.pick();
+    if (!file) return;
+    if (file.content.size > MAX_UPLOAD_MB * 1024 * 1024) {
+      toast(t('problems.file_too_large', { max: MAX_UPLOAD_MB }), { danger: true });
+    } else {
+      onPicked({
+        id: newId(),
+        kind,
+        file,
+        options: { rolloutStatus: 'planned', countryCode: '+1' },
+      });
+    }
+  }
+
+  return (
+    <Screen narrow title={t('imports.title')}>
+      <Text color="muted">{t('imports.intro')}</Text>
+      {IMPORT_KINDS.map((kind) => (
+        <Section
+          key={kind}
+          title={t(`imports.kind.${kind}`)}
+          hint={t(`imports.about.${kind}`)}
+          gap="md"
+        >
+          <Row wrap>
+            <Button
+              variant={kind === wanted ? 'primary' : 'secondary'}
+              icon="upload"
+              label={t(`imports.start.${kind}`)}
+              onPress={() => attempt(pick(kind))}
+              style={{ minWidth: 220, flexGrow: 1 }}
+            />
+            <Row>
+              {FORMATS.map((format) => (
+                <ExportButton key={format} kind={kind} format={format} />
+              ))}
+            </Row>
+          </Row>
+        </Section>
+      ))}
+    </Screen>
+  );
+}
+
+function ExportButton({ kind, format }: { kind: ImportKind; format: TableFormat }): ReactNode {
+  const { t } = useTranslation();
+  const download = useDownload();
+  const [loading, setLoading] = useState(false);
+  const label = t(`imports.export.${format}`);
+
+  async function save(): Promise<void> {
+    setLoading(true);
+    await download('exportTable', { params: { kind }, query: { format } });
+    setLoading(false);
+  }
+
+  return (
+    <Button
+      variant="quiet"
+      icon="download"
+      label={label}
+      aria-label={t('ui.labelled', { label, value: t(`imports.kind.${kind}`) })}
+      loading={loading}
+      onPress={save}
+    />
+  );
+}

@@ -1,0 +1,125 @@
+import type { RoomInput } from '@ronde/contract';
+import { matchKey } from '@ronde/rules';
+import type { Db } from '../../db/database';
+import type { BuildingRow, RoomRow, StickerRow } from '../../db/tables/places';
+import { newId } from '../../ids';
+import { Problem } from '../../problem';
+import { getOrganisation } from '../organisations/service';
+import {
+  inBatches,
+  newRoom,
+  roomKey,
+  toBuildingRow,
+  toRoomRow,
+  type PlacesPlan,
+} from '../places/service';
+import { changesTo, type Planning } from './plan';
+import { findBuildings, findRooms, findTags } from './queries';
+import { refuseRepeat, type Outcome } from './report';
+import { readRoom, type RoomInFile } from './room-row';
+
+export interface RoomsPlan extends PlacesPlan {
+  /** Rooms whose rollout status changes, which tonight's routes must follow. */
+  rolledRoomIds: string[];
+}
+
+export async function planRooms(
+  db: Db,
+  { orgId, now, entries, options, report }: Planning<'rooms'>,
+): Promise<RoomsPlan> {
+  const { placesVersion } = await getOrganisation(db, orgId);
+  const buildings = new Map((await findBuildings(db, orgId)).map((row) => [row.matchKey, row]));
+  const stored = new Map(
+    (await findRooms(db, orgId)).map((row) => [row.buildingId + row.matchKey, row]),
+  );
+  const tags = new Map((await findTags(db, orgId)).map((tag) => [tag.tagUid, tag]));
+  const firstRows = new Map<string, number>();
+  const toSave = {
+    buildings: new Set<BuildingRow>(),
+    rooms: [] as RoomRow[],
+    stickers: [] as StickerRow[],
+  };
+  const rolledRoomIds: string[] = [];
+
+  function keepBuilding(building: BuildingRow, address: RoomInFile['address']): boolean {
+    const changed =
+      !buildings.has(building.matchKey) || (!!address && address !== building.address);
+    building.address = address ?? building.address;
+    buildings.set(building.matchKey, building);
+    if (changed) toSave.buildings.add(building);
+    return changed;
+  }
+
+  function addRoom(buildingId: string, { floor, roomNumber, fields }: RoomInFile): RoomRow {
+    const usual: RoomInput = {
+      buildingId,
+      floor,
+      roomNumber,
+      floorCovering: 'other',
+      indoor: fields.floorCovering !== 'outdoor',
+      rolloutStatus: options.rolloutStatus ?? 'active',
+    };
+    const room = toRoomRow(newRoom(orgId, { ...usual, ...changesTo(usual, fields) }), now);
+    toSave.rooms.push(room);
+    return room;
+  }
+
+  function changeRoom(room: RoomRow, { fields }: RoomInFile): boolean {
+    const changes = changesTo<RoomInput>(room, fields);
+    if (Object.keys(changes).length === 0) return false;
+    toSave.rooms.push(toRoomRow({ ...room, ...changes }, now));
+    if (changes.rolloutStatus) rolledRoomIds.push(room.id);
+    return true;
+  }
+
+  function addStickers({ id: roomId, roomNumber }: RoomRow, { tagUids }: RoomInFile): boolean {
+    const unknown = tagUids.filter((tagUid) => !tags.has(tagUid));
+    for (const tagUid of unknown) {
+      tags.set(tagUid, { roomId, roomNumber, tagUid });
+      toSave.stickers.push({
+        id: newId(),
+        orgId,
+        roomId,
+        tagUid,
+        mountedOn: 'door',
+        label: '',
+        createdAt: now,
+        deletedAt: null,
+      });
+    }
+    return unknown.length > 0;
+  }
+
+  function take(row: number, wanted: RoomInFile): Outcome {
+    const building =
+      buildings.get(matchKey(wanted.building)) ??
+      toBuildingRow({ id: newId(), orgId, name: wanted.building, address: null });
+    const key = building.id + roomKey(wanted.floor, wanted.roomNumber);
+    const known = stored.get(key);
+    refuseRepeat(firstRows, key);
+    const holder = wanted.tagUids
+      .map((tagUid) => tags.get(tagUid))
+      .find((tag) => tag && tag.roomId !== known?.id);
+    if (holder) throw new Problem('tag_in_use', { room: holder.roomNumber });
+
+    // Nothing refuses the row from here on, so a skipped one leaves no trace in the plan.
+    firstRows.set(key, row);
+    const moved = keepBuilding(building, wanted.address);
+    const tagged = addStickers(known ?? addRoom(building.id, wanted), wanted);
+    if (!known) return 'created';
+    return changeRoom(known, wanted) || tagged || moved ? 'updated' : 'unchanged';
+  }
+
+  for (const entry of entries) {
+    report.judge(entry.row, entry.label('building', 'floor', 'roomNumber', 'name'), () =>
+      take(entry.row, readRoom(entry)),
+    );
+  }
+  return {
+    orgId,
+    placesVersion,
+    buildings: [...toSave.buildings],
+    rolledRoomIds,
+    ...inBatches(toSave),
+  };
+}

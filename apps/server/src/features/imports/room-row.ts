@@ -1,0 +1,39 @@
+import { buildingInput, roomInput, tagUid, type RoomInput } from '@ronde/contract';
+import { unique } from '@ronde/rules';
+import { z } from 'zod';
+import type { Entry } from './entries';
+import { coveringOf, rolloutOf, yesOrNo } from './values';
+
+export interface RoomInFile {
+  building: string;
+  address?: string | null;
+  floor: string;
+  roomNumber: string;
+  /** Undefined where the file says nothing, and null where it clears a field. */
+  fields: Partial<RoomInput>;
+  tagUids: string[];
+}
+
+const tagUids = z.array(tagUid);
+const listOf = (text: string): string[] => text.split(/\s*[,;\r\n]\s*/).filter(Boolean);
+
+export function readRoom(entry: Entry<'rooms'>): RoomInFile {
+  const { shape } = roomInput;
+  return {
+    roomNumber: entry.read('roomNumber', shape.roomNumber),
+    building: entry.read('building', buildingInput.shape.name),
+    floor: entry.read('floor', shape.floor),
+    address: entry.optional('address', buildingInput.shape.address),
+    fields: {
+      name: entry.has('name') ? entry.read('name', shape.name) : undefined,
+      instructions: entry.has('instructions')
+        ? entry.read('instructions', shape.instructions)
+        : undefined,
+      floorCovering: entry.optional('floorCovering', shape.floorCovering, coveringOf),
+      rolloutStatus: entry.optional('rolloutStatus', shape.rolloutStatus.unwrap(), rolloutOf),
+      indoor: entry.optional('indoor', shape.indoor, yesOrNo),
+      noSignal: entry.optional('noSignal', shape.noSignal.unwrap(), yesOrNo),
+    },
+    tagUids: unique(entry.optional('tagUid', tagUids, listOf) ?? []),
+  };
+}

@@ -1,0 +1,89 @@
+// Guarantees: however many places are saved, either all appear or none does, and the one writer that
+// SQLite has is never held for long. Rows first go to staging tables, a small batch per transaction,
+// so other writes pass between them. One last transaction then copies them inside the database.
+import { HOUR } from '@ronde/rules';
+import { chunk } from 'es-toolkit';
+import type { Context, Tx } from '../../context';
+import type { BuildingRow } from '../../db/tables/places';
+import { newId } from '../../ids';
+import type { JobKind } from '../../jobs/job';
+import { schedule } from '../../jobs/schedule';
+import { lockOrganisation } from '../organisations/service';
+import { beginPlacesChange } from './changes';
+import { saveBuildings } from './queries';
+import { copyStaged, stageBatch, type Batch } from './staging-queries';
+
+const BATCH_SIZE = 500;
+
+export const discardStaged: JobKind<{ importId: string; batches: number }> = {
+  name: 'discard-staged',
+};
+
+export interface PlacesPlan {
+  orgId: string;
+  /** The version of the places that the plan was made from. */
+  placesVersion: string;
+  buildings: BuildingRow[];
+  /** As JSON: text crosses between threads at no cost, and each batch is parsed in its own turn. */
+  batches: string[];
+  rowCount: number;
+}
+
+export function inBatches({ rooms, stickers }: Batch): Pick<PlacesPlan, 'batches' | 'rowCount'> {
+  const batches: Batch[] = [
+    ...chunk(stickers, BATCH_SIZE).map((part) => ({ rooms: [], stickers: part })),
+    ...chunk(rooms, BATCH_SIZE).map((part) => ({ rooms: part, stickers: [] })),
+  ];
+  return {
+    batches: batches.map((batch) => JSON.stringify(batch)),
+    rowCount: rooms.length + stickers.length,
+  };
+}
+
+async function publish(tx: Tx, importId: string, plan: PlacesPlan): Promise<boolean> {
+  const { placesVersion } = await lockOrganisation(tx, plan.orgId);
+  if (placesVersion !== plan.placesVersion) return false;
+  await beginPlacesChange(tx, plan.orgId);
+  await saveBuildings(tx.db, plan.buildings);
+  if ((await copyStaged(tx.db, importId)) !== plan.rowCount) {
+    throw new Error('Staged rows were discarded before they were published.');
+  }
+  return true;
+}
+
+/**
+ * False, with nothing saved, when a place has changed since the plan was made.
+ * `alongside` runs in the transaction that makes the places appear.
+ */
+export async function savePlaces(
+  ctx: Context,
+  plan: PlacesPlan,
+  alongside: (tx: Tx) => Promise<void>,
+): Promise<boolean> {
+  if (plan.rowCount + plan.buildings.length === 0) return true;
+  const importId = newId();
+  const discardIn = (delay: number): Promise<void> =>
+    ctx.write((tx) =>
+      schedule(
+        tx,
+        discardStaged,
+        { importId, batches: plan.batches.length },
+        { key: importId, dueAt: tx.now + delay },
+      ),
+    );
+
+  // In case this server dies halfway.
+  await discardIn(HOUR);
+  try {
+    for (const [batch, rows] of plan.batches.entries()) {
+      await ctx.write(({ db }) => stageBatch(db, { importId, batch }, JSON.parse(rows) as Batch));
+    }
+    return await ctx.write(async (tx) => {
+      const published = await publish(tx, importId, plan);
+      if (published) await alongside(tx);
+      return published;
+    });
+  } finally {
+    await discardIn(0);
+  }
+}
