@@ -66,6 +66,24 @@ test('a sick call takes four taps, warns of a busy substitute, and can be undone
   expect((await supervisor.api.listReplacements({ query: { date: MONDAY } })).items).toEqual([]);
 });
 
+test('SOS stays in its place, one tap away, while a form is open on a phone', async ({
+  company,
+  open,
+}) => {
+  const page = await open(await company.addPerson('supervisor'), '/replacements', {
+    viewport: PHONE,
+  });
+  const place = await button(page, 'SOS').boundingBox();
+  await press(page, 'Record a replacement');
+  const overTheForm = button(page.getByRole('dialog'), 'SOS');
+  expect(await overTheForm.boundingBox()).toEqual(place);
+
+  await overTheForm.click();
+  await expect
+    .poll(async () => (await company.admin.api.listAlerts({ query: {} })).items)
+    .toMatchObject([{ type: 'sos' }]);
+});
+
 test('a supervisor makes a route and plans a week of it', async ({ company, open }) => {
   const [supervisor] = await Promise.all([
     company.addPerson('supervisor'),

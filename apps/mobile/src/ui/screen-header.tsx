@@ -9,7 +9,7 @@ import { Menu } from './overlay/menu';
 import { ScreenSlots } from './screen-slots';
 import { Text, TextOrNode } from './text';
 import { useIsDesk } from './theme';
-import { space } from './tokens';
+import { space, topBarHeight } from './tokens';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -85,7 +85,7 @@ function PhoneActions({ actions }: { actions: readonly Action[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  phone: { minHeight: 68, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  phone: { minHeight: topBarHeight, paddingHorizontal: space.lg, paddingVertical: space.xs },
   desk: { minHeight: 88, paddingHorizontal: space.xxl, paddingVertical: space.md },
   back: { marginLeft: -space.md, marginRight: -space.xs },
 });

@@ -90,4 +90,6 @@ export const radius = 4;
 /** The least height of what can be pressed. `large` is for a gloved thumb. */
 export const target = { regular: 44, large: 56 } as const;
 
+export const topBarHeight = 68;
+
 export const deskWidth = 900;

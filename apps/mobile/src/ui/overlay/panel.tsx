@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -9,8 +9,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenSlots } from '../screen-slots';
 import { useIsDesk, useTheme } from '../theme';
-import { radius, space } from '../tokens';
+import { radius, space, topBarHeight } from '../tokens';
 import { Backdrop } from './backdrop';
 
 interface Props {
@@ -32,6 +33,7 @@ export function Panel({ label, onClose, style, covered, above, children }: Props
   const { colors } = useTheme();
   const isDesk = useIsDesk();
   const insets = useSafeAreaInsets();
+  const { topBar } = useContext(ScreenSlots);
   const surface = {
     backgroundColor: colors.ground,
     borderColor: colors.rule,
@@ -50,11 +52,19 @@ export function Panel({ label, onClose, style, covered, above, children }: Props
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
         <Backdrop onPress={onClose} />
         <View
-          style={[styles.stage, isDesk ? styles.middle : { paddingTop: insets.top + space.xl }]}
+          style={[
+            styles.stage,
+            isDesk ? styles.middle : { paddingTop: insets.top + topBarHeight + space.sm },
+          ]}
         >
           <View style={[styles.panel, isDesk && styles.dialog, surface, style]}>{children}</View>
         </View>
       </KeyboardAvoidingView>
+      {!isDesk && (
+        <View style={[styles.topBar, { top: insets.top, right: insets.right + space.lg }]}>
+          {topBar}
+        </View>
+      )}
       {above}
     </Modal>
   );
@@ -62,6 +72,8 @@ export function Panel({ label, onClose, style, covered, above, children }: Props
 
 const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  // What the shell keeps on every screen stays in its place, one tap away, over the backdrop.
+  topBar: { position: 'absolute', height: topBarHeight, justifyContent: 'center' },
   middle: { justifyContent: 'center', alignItems: 'center', padding: space.xl },
   panel: {
     flexShrink: 1,
