@@ -12,6 +12,7 @@ import { organisationEndpoints } from './features/organisations';
 import { passwordEndpoints } from './features/passwords';
 import { placeEndpoints } from './features/places';
 import { replacementEndpoints } from './features/replacements';
+import { reportEndpoints } from './features/reports';
 import { routeEndpoints } from './features/routes';
 import { scanEndpoints } from './features/scans';
 import { scheduleEndpoints } from './features/schedule';
@@ -37,6 +38,7 @@ export const endpoints = {
   ...passwordEndpoints,
   ...placeEndpoints,
   ...replacementEndpoints,
+  ...reportEndpoints,
   ...routeEndpoints,
   ...scanEndpoints,
   ...scheduleEndpoints,

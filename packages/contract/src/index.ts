@@ -19,6 +19,7 @@ export * from './features/own-work';
 export * from './features/passwords';
 export * from './features/places';
 export * from './features/replacements';
+export * from './features/reports';
 export * from './features/routes';
 export * from './features/scans';
 export * from './features/schedule';

@@ -14,17 +14,20 @@ export interface Progress extends StopCounts {
   percent: number | null;
 }
 
-/** One person's part of an assignment in one building. */
-export interface ComplianceShare extends StopCounts {
-  userId: string;
-  buildingId: string;
+export interface StopTotals extends StopCounts {
   /** How many stops have a measured visit, the time that those took, and the time expected. */
   measured: number;
   actualMs: number;
   expectedMinutes: number;
 }
 
-function isPlanned(stop: StopOutcome): boolean {
+/** One person's part of an assignment in one building. */
+export interface ComplianceShare extends StopTotals {
+  userId: string;
+  buildingId: string;
+}
+
+export function isPlanned(stop: StopOutcome): boolean {
   return stop.state !== 'not_in_service';
 }
 

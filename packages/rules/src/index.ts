@@ -4,6 +4,8 @@ export * from './calendar';
 export * from './clock-skew';
 export * from './collections';
 export * from './compliance';
+export * from './criteria';
+export * from './evidence';
 export * from './facts';
 export type { NightPlan, StopSkip, StopVisit, StopWork, WorkedShift } from './filling';
 export * from './motion';

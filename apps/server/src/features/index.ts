@@ -18,6 +18,7 @@ import { passwordJobs } from './passwords/jobs';
 import { placeHandlers } from './places/handlers';
 import { placeJobs } from './places/jobs';
 import { replacementHandlers } from './replacements/handlers';
+import { reportHandlers } from './reports/handlers';
 import { routeHandlers } from './routes/handlers';
 import { scanHandlers } from './scans/handlers';
 import { scheduleHandlers } from './schedule/handlers';
@@ -46,6 +47,7 @@ export const handlers: Handler[] = [
   ...passwordHandlers,
   ...placeHandlers,
   ...replacementHandlers,
+  ...reportHandlers,
   ...routeHandlers,
   ...scanHandlers,
   ...scheduleHandlers,

@@ -12,7 +12,10 @@ export interface Scope {
 }
 
 export type StoredEvent = Pick<ShiftEventRow, keyof ShiftEventFact | 'syncedAt'>;
-export type StoredScan = Pick<ScanRow, keyof ScanFact | 'syncedAt' | 'buildingId' | 'floor'>;
+export type StoredScan = Pick<
+  ScanRow,
+  keyof ScanFact | 'reportedAt' | 'syncedAt' | 'buildingId' | 'floor'
+>;
 export type StoredSkip = Pick<SkipRow, keyof SkipFact>;
 
 const FACT = ['id', 'shiftId', 'at', 'clockSkew', 'syncedAt'] as const;
@@ -31,7 +34,7 @@ export function findScans(db: Db, shiftIds: string[]): Promise<StoredScan[]> {
   return db
     .selectFrom('scans')
     .select([...FACT, 'kind', 'roomId', 'stickerId', 'followUpOf', 'inService'])
-    .select(['buildingId', 'floor'])
+    .select(['reportedAt', 'buildingId', 'floor'])
     .where('shiftId', 'in', shiftIds)
     .execute();
 }

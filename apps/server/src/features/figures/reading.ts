@@ -6,6 +6,7 @@ import {
   type NightOutcome,
   type Timeline,
 } from '@ronde/rules';
+import { uniqBy } from 'es-toolkit';
 import type { Db } from '../../db/database';
 import type { ShiftRow } from '../../db/tables/figures';
 import type { AssignmentRow } from '../../db/tables/planning';
@@ -74,6 +75,30 @@ export async function readCrewWork(
 ): Promise<CrewWork> {
   const crew = await findCrew(db, orgId, scope);
   return judgeCrew(db, crew, await findShifts(db, orgId, crew), now);
+}
+
+/**
+ * The same for nights scattered over people and dates. Read as one scope they would bring every
+ * person's work on every date, so they are read by person or by date, whichever are fewer.
+ */
+export async function readNights(
+  db: Db,
+  orgId: string,
+  nights: readonly { userId: string; date: string }[],
+  now: number,
+): Promise<CrewWork> {
+  const { userIds, dates } = scopeOf(nights);
+  const key = userIds.length < dates.length ? 'userId' : 'date';
+  const parts: CrewWork[] = [];
+  for (const group of groupBy(nights, (night) => night[key]).values()) {
+    parts.push(await readCrewWork(db, orgId, scopeOf(group), now));
+  }
+  const shifts = parts.flatMap((part) => part.shifts);
+  const outcomes = parts.flatMap((part) => part.outcomes);
+  return {
+    shifts: uniqBy(shifts, ({ id }) => id),
+    outcomes: uniqBy(outcomes, ({ assignment }) => assignment.id),
+  };
 }
 
 /** These assignments stop by stop, in their order, by six queries however many there are. */

@@ -12,8 +12,8 @@ import { blankSummary, summarise } from './summaries';
 import { saveShifts } from './summary-queries';
 
 export { findShiftsById, lockCrew, scopeOf };
-export { readCrewWork, readOutcomes, readTimelines } from './reading';
-export type { AssignmentOutcome, ShiftTimeline } from './reading';
+export { readCrewWork, readNights, readOutcomes, readTimelines } from './reading';
+export type { AssignmentOutcome, CrewWork, ShiftTimeline } from './reading';
 
 type Organisation = Pick<OrganisationRow, 'id' | 'timezone'>;
 type NewShift = Pick<ShiftRow, 'id' | 'userId' | 'startAt'>;

@@ -1,0 +1,56 @@
+import { reportEndpoints, type ReportQuery } from '@ronde/contract';
+import type { Caller, Context } from '../../context';
+import { implement } from '../../http/handlers';
+import { found } from '../../problem';
+import { findShiftsById } from '../figures/service';
+import { visibleUserId } from '../shifts/service';
+import { listMovements, listShiftShares, traceShift } from './movements';
+import { spansMoreThan } from './queries';
+import { traceRoom, traceStops } from './stops';
+import { reportTask } from './tasks';
+import { readReport, type ReportRequest } from './totals';
+
+/** About a month for 200 cleaners. Adding up more could delay an SOS, so it goes to another thread. */
+const ROWS_ON_THIS_THREAD = 30_000;
+
+function showsTime({ organisation }: Caller): boolean {
+  return organisation.settings.enabledModules.includes('time');
+}
+
+function requestOf<Query extends ReportQuery>(
+  { clock }: Context,
+  { caller, query }: { caller: Caller; query: Query },
+): Query & ReportRequest {
+  return {
+    ...query,
+    orgId: caller.orgId,
+    userId: visibleUserId(caller, query.userId),
+    now: clock.now(),
+    targets: caller.organisation.settings.targets,
+    showsTime: showsTime(caller),
+  };
+}
+
+export const reportHandlers = implement(reportEndpoints, {
+  async getReport(ctx, call) {
+    const request = requestOf(ctx, call);
+    return (await spansMoreThan(ctx.db, request, ROWS_ON_THIS_THREAD))
+      ? ctx.tasks.run(reportTask, request)
+      : readReport(ctx.db, request);
+  },
+
+  listReportStops: (ctx, call) => traceStops(ctx.db, requestOf(ctx, call)),
+
+  listReportShifts: (ctx, call) => listShiftShares(ctx.db, requestOf(ctx, call)),
+
+  listMovements: (ctx, call) => listMovements(ctx.db, requestOf(ctx, call)),
+
+  async getShiftTrace({ db }, { caller, params }) {
+    const shift = (await findShiftsById(db, [params.id])).find(
+      ({ orgId, userId }) => orgId === caller.orgId && visibleUserId(caller, userId) === userId,
+    );
+    return traceShift(db, found(shift), showsTime(caller));
+  },
+
+  listRoomNights: (ctx, call) => traceRoom(ctx.db, requestOf(ctx, call), call.params.id),
+});

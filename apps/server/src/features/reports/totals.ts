@@ -1,0 +1,89 @@
+import type { Report, ReportTime, Scores, Standing } from '@ronde/contract';
+import {
+  addTotals,
+  groupBy,
+  judgeTotals,
+  MINUTE,
+  sumBy,
+  type StopTotals,
+  type Targets,
+} from '@ronde/rules';
+import { mapValues } from 'es-toolkit';
+import type { Db } from '../../db/database';
+import {
+  ACTIVITY_COLUMNS,
+  findPeople,
+  findRoutes,
+  sumStopsByNight,
+  sumStopsByRouteAndPerson,
+  sumTimeByFloor,
+  sumTimeByNight,
+  type Named,
+  type ReportScope,
+} from './queries';
+
+export interface ReportRequest extends ReportScope {
+  targets: Targets;
+  showsTime: boolean;
+}
+
+async function readTime(
+  db: Db,
+  request: ReportRequest,
+): Promise<Pick<Report, 'time' | 'workedDates'>> {
+  const [nights, floors] = await Promise.all([
+    sumTimeByNight(db, request),
+    request.showsTime ? sumTimeByFloor(db, request) : null,
+  ]);
+  const time: ReportTime | null = floors && {
+    byActivity: mapValues(
+      ACTIVITY_COLUMNS,
+      (column) => sumBy(nights, (night) => night[column] ?? 0) / MINUTE,
+    ),
+    byBuilding: [...groupBy(floors, ({ buildingId }) => buildingId)]
+      .map(([buildingId, own]) => ({
+        buildingId,
+        buildingName: own[0].buildingName,
+        minutes: sumBy(own, ({ inRoomMs }) => inRoomMs) / MINUTE,
+      }))
+      .sort((a, b) => b.minutes - a.minutes),
+    byFloor: floors.map(({ inRoomMs, ...floor }) => ({ ...floor, minutes: inRoomMs / MINUTE })),
+  };
+  return { time, workedDates: nights.map(({ workDate }) => workDate).sort() };
+}
+
+export async function readReport(db: Db, request: ReportRequest): Promise<Report> {
+  const { targets, showsTime } = request;
+  const [nights, shares, time] = await Promise.all([
+    sumStopsByNight(db, request),
+    sumStopsByRouteAndPerson(db, request),
+    readTime(db, request),
+  ]);
+
+  function scoresOf(totals: StopTotals): Scores {
+    const scores = judgeTotals(totals, targets);
+    return showsTime ? scores : { ...scores, time: null };
+  }
+
+  async function standings(
+    key: 'routeId' | 'userId',
+    find: (db: Db, ids: string[]) => Promise<Named[]>,
+  ): Promise<Standing[]> {
+    const groups = groupBy(shares, (share) => share[key]);
+    const named = await find(db, [...groups.keys()]);
+    return named.map((one) => ({ ...one, scores: scoresOf(addTotals(groups.get(one.id) ?? [])) }));
+  }
+
+  const totals = addTotals(shares);
+  const { planned, visited, verified, late } = totals;
+  const scores = scoresOf(totals);
+  return {
+    ...time,
+    compliance: { planned, visited, verified, late, percent: scores.compliance.percent },
+    targets,
+    scores,
+    byNight: nights.map((night) => ({ date: night.workDate, scores: scoresOf(night) })),
+    byRoute: await standings('routeId', findRoutes),
+    byPerson: await standings('userId', findPeople),
+  };
+}
