@@ -34,7 +34,8 @@ export function LastRoom({ alert }: { alert: Alert }): ReactNode {
 /** What else it takes to find the person. */
 export function Directions({ alert }: { alert: Alert }): ReactNode {
   const { t } = useTranslation();
-  const { lastRoom, nextRoom } = alert;
+  const format = useFormat();
+  const { lastRoom, nextRoom, userPhone } = alert;
   if (alert.drill) return null;
   return (
     <Facts
@@ -42,7 +43,10 @@ export function Directions({ alert }: { alert: Alert }): ReactNode {
         { label: t('common.route'), value: alert.routeName },
         { label: t('alerts.nextStop'), value: nextRoom && <RoomSign room={nextRoom} /> },
         { label: t('alerts.address'), value: (lastRoom ?? nextRoom)?.address },
-        { label: t('alerts.phone'), value: alert.userPhone ?? t('alerts.noAddress.sms') },
+        {
+          label: t('alerts.phone'),
+          value: userPhone ? format.phone(userPhone) : t('alerts.noAddress.sms'),
+        },
       ]}
     />
   );

@@ -9,9 +9,7 @@ export function BlockedSoundBanner({ flush }: { flush?: boolean }): ReactNode {
   const { alarm } = useServices();
   const blocked = useSyncExternalStore(alarm.onBlockedChange, alarm.isBlocked);
   return (
-    blocked && (
-      <Banner flush={flush} tone="danger" icon="volume-x" title={t('alerts.soundBlocked')} />
-    )
+    blocked && <Banner flush={flush} tone="wait" icon="volume-x" title={t('alerts.soundBlocked')} />
   );
 }
 

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import {
   Band,
   Icon,
+  radius,
   Row,
   space,
   Stack,
@@ -35,7 +36,7 @@ function Count({ label, icon, value, detail, tone = 'neutral' }: CountProps): Re
       gap="none"
       role="group"
       aria-label={label}
-      style={isDesk ? styles.desk : styles.phone}
+      style={[styles.count, isDesk ? styles.desk : styles.phone]}
     >
       <Row>
         <Text variant={isDesk ? 'figure' : 'title'} color={color} tabular style={styles.value}>
@@ -81,7 +82,7 @@ export function Counts({ board, live }: { board: Dashboard; live: boolean }): Re
   const { schedule, missing, unassigned } = useTonight();
   const dangers = alerts.filter(({ kind, drill }) => isSafetyKind(kind) && !drill);
   return (
-    <Row wrap align="stretch">
+    <Row wrap align="stretch" style={styles.strip}>
       <Worry
         label={t('dashboard.count.danger')}
         icon="siren"
@@ -121,7 +122,9 @@ export function Counts({ board, live }: { board: Dashboard; live: boolean }): Re
 }
 
 const styles = StyleSheet.create({
-  desk: { flexGrow: 1, flexBasis: 200, paddingTop: space.sm, paddingBottom: space.md },
-  phone: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: space.md, paddingVertical: space.sm },
+  strip: { gap: 2, borderRadius: radius, overflow: 'hidden' },
+  count: { flexGrow: 1, borderRadius: 0, paddingTop: space.sm },
+  desk: { flexBasis: '20%', paddingBottom: space.md },
+  phone: { flexBasis: '40%', paddingHorizontal: space.md, paddingBottom: space.sm },
   value: { flexShrink: 0 },
 });

@@ -17,6 +17,7 @@ import {
   Status,
   target,
   Text,
+  useIsDesk,
   useTheme,
   type IconName,
   type Tone,
@@ -136,45 +137,59 @@ function Progress({ member: { routes, name } }: Pick<Props, 'member'>): ReactNod
   );
 }
 
-/** One line at a desk. On a phone, the state and the progress wrap under the name. */
+function Person({ member, now }: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Row grow gap="md">
+      <View style={styles.plate}>
+        {member.lastScan ? (
+          <DoorPlate number={member.lastScan.room.roomNumber} />
+        ) : (
+          <View style={[styles.blankPlate, { borderColor: colors.outline }]}>
+            <Icon name="circle-question-mark" size={16} color="muted" />
+          </View>
+        )}
+      </View>
+      <Stack grow gap="none">
+        <Text variant="strong">{member.name}</Text>
+        <Whereabouts member={member} now={now} />
+      </Stack>
+    </Row>
+  );
+}
+
+/** One line at a desk. On a phone, the state and the progress go under the name. */
 export function StaffRow({ member, now }: Props): ReactNode {
   const { colors } = useTheme();
+  const isDesk = useIsDesk();
   const call = useCall(member.name, member.phone);
-  return (
-    <Row role="listitem" style={[styles.row, { borderColor: colors.rule }]}>
-      <Row grow wrap gap="lg" style={styles.parts}>
-        <Row gap="md" style={styles.person}>
-          {member.lastScan ? (
-            <DoorPlate number={member.lastScan.room.roomNumber} />
-          ) : (
-            <View style={[styles.blankPlate, { borderColor: colors.outline }]}>
-              <Icon name="circle-question-mark" size={16} color="muted" />
-            </View>
-          )}
-          <Stack grow gap="none">
-            <Text variant="strong">{member.name}</Text>
-            <Whereabouts member={member} now={now} />
-          </Stack>
-        </Row>
-        <Row gap="md" style={styles.state}>
-          <Protection member={member} now={now} />
-          <Progress member={member} />
-        </Row>
-      </Row>
-      <View style={styles.call}>{call && <IconButton {...call} color="accent" />}</View>
+  const state = (
+    <Row gap="md" style={isDesk && styles.deskState}>
+      <Protection member={member} now={now} />
+      <Progress member={member} />
     </Row>
+  );
+  return (
+    <Stack gap="sm" role="listitem" style={[styles.row, { borderColor: colors.rule }]}>
+      <Row gap="md">
+        <Person member={member} now={now} />
+        {isDesk && state}
+        <View style={styles.call}>{call && <IconButton {...call} color="accent" />}</View>
+      </Row>
+      {!isDesk && state}
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.md, borderBottomWidth: 1 },
-  parts: { rowGap: space.sm },
-  person: { flexGrow: 2, flexShrink: 1, flexBasis: 250 },
-  state: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
-  protection: { flex: 3 },
-  progress: { flex: 2 },
+  deskState: { width: '48%' },
+  protection: { flex: 5 },
+  progress: { flex: 3 },
   contact: { rowGap: 0 },
   call: { width: target.regular },
+  // Wide enough for most numbers, so that the names line up.
+  plate: { minWidth: 68 },
   blankPlate: {
     width: 56,
     height: 32,

@@ -25,7 +25,7 @@ export const dashboard = {
     on_break: 'On break until {{time}}',
     moving: 'Moving · {{lasted}}',
   },
-  heard: 'Contact {{time}}',
+  heard: 'Last heard {{time}}',
   battery: 'Battery {{level}}',
   scan: { arrive: 'arrived {{age}}', done: 'done {{age}}' },
   noScan: 'No scan yet',

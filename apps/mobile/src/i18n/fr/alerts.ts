@@ -69,7 +69,7 @@ export const alerts: typeof english = {
   nobodyToldHint: 'Personne d’autre n’a un rôle visé par cette alerte.',
   channel: { push: 'Notification', mail: 'Courriel', sms: 'Texto' },
   delivery: {
-    ready: 'En service',
+    ready: 'Joignable',
     sent: 'Envoi réussi',
     sending: 'Envoi en cours',
     retrying: 'Échec, nouvel essai',

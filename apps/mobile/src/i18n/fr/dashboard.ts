@@ -33,7 +33,7 @@ export const dashboard: typeof english = {
     on_break: 'En pause jusqu’à {{time}}',
     moving: 'En mouvement · {{lasted}}',
   },
-  heard: 'Contact {{time}}',
+  heard: 'Dernier contact {{time}}',
   battery: 'Pile à {{level}}',
   scan: { arrive: 'arrivée {{age}}', done: 'terminé {{age}}' },
   noScan: 'Aucun scan',

@@ -28,28 +28,22 @@ export function findActiveShifts(db: Db, orgId: string): Promise<ActiveShift[]> 
 }
 
 export type RouteShare = Pick<ComplianceRow, 'assignmentId' | 'planned' | 'visited' | 'late'> & {
-  shiftId: string;
+  holderId: string;
   routeName: string;
   buildingName: string;
 };
 
-/** The stored counts of the routes that people on shift hold, the largest share first. */
-export function findSharesUnderWay(db: Db, orgId: string): Promise<RouteShare[]> {
+/** The stored counts of the routes that someone is on shift for, the largest share first. */
+export function findSharesUnderWay(db: Db, orgId: string, dates: string[]): Promise<RouteShare[]> {
   return db
-    .selectFrom('shifts')
-    .innerJoin('assignments', (join) =>
-      join
-        .onRef('assignments.orgId', '=', 'shifts.orgId')
-        .onRef('assignments.userId', '=', 'shifts.userId')
-        .onRef('assignments.date', '=', 'shifts.workDate'),
-    )
+    .selectFrom('assignments')
     .innerJoin('compliance', 'compliance.assignmentId', 'assignments.id')
     .innerJoin('routes', 'routes.id', 'assignments.routeId')
     .innerJoin('buildings', 'buildings.id', 'compliance.buildingId')
-    .select(['shifts.id as shiftId', 'assignmentId', 'planned', 'visited', 'late'])
+    .select(['assignments.userId as holderId', 'assignmentId', 'planned', 'visited', 'late'])
     .select(['routes.name as routeName', 'buildings.name as buildingName'])
-    .where('shifts.orgId', '=', orgId)
-    .where('shifts.state', '=', 'active')
+    .where('assignments.orgId', '=', orgId)
+    .where('date', 'in', dates)
     .where('onShift', '=', true)
     .orderBy('planned', 'desc')
     .orderBy('assignmentId')

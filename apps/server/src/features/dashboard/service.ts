@@ -16,6 +16,7 @@ import {
   standingOf,
   STANDINGS,
   sumBy,
+  unique,
   windowHolds,
 } from '@ronde/rules';
 import type { Db } from '../../db/database';
@@ -54,7 +55,11 @@ async function readStaff(
   now: number,
 ): Promise<StaffMember[]> {
   const shifts = await findActiveShifts(db, orgId);
-  const sharesByShift = groupBy(await findSharesUnderWay(db, orgId), ({ shiftId }) => shiftId);
+  const dates = unique(shifts.map(({ workDate }) => workDate));
+  const sharesByHolder = groupBy(
+    await findSharesUnderWay(db, orgId, dates),
+    ({ holderId }) => holderId,
+  );
   const rooms = await findRoomLabels(
     db,
     orgId,
@@ -68,7 +73,7 @@ async function readStaff(
   return shifts
     .map((shift) => {
       const room = rooms.get(shift.lastRoomId ?? '');
-      const shares = sharesByShift.get(shift.id) ?? [];
+      const shares = sharesByHolder.get(shift.userId) ?? [];
       const alertRaisedAt = dangers.get(shift.userId)?.[0].raisedAt ?? null;
       const { standing, since } = standingOf({ ...shift, alertRaisedAt }, now);
       return {

@@ -1,9 +1,8 @@
 // The patrol serves every organisation at once, so its searches are not scoped by one.
 import type { Heartbeat } from '@ronde/contract';
-import { AUTO_CLOSE_AFTER, DAY, HOUR, type AlertKind } from '@ronde/rules';
-import { expressionBuilder, sql, type Expression, type NotNull, type SqlBool } from 'kysely';
+import { AUTO_CLOSE_AFTER, DAY, HOUR } from '@ronde/rules';
+import { sql, type NotNull } from 'kysely';
 import type { Db } from '../../db/database';
-import type { Tables } from '../../db/tables';
 import type { UserRow } from '../../db/tables/accounts';
 import type { ShiftRow } from '../../db/tables/figures';
 import type { AssignmentRow } from '../../db/tables/planning';
@@ -73,16 +72,6 @@ export async function findNoSignalRooms(db: Db, roomIds: string[]): Promise<Set<
   return new Set(rooms.map(({ id }) => id));
 }
 
-function hasNoAlert(kind: AlertKind): Expression<SqlBool> {
-  const eb = expressionBuilder<Tables, 'assignments'>();
-  const alert = eb
-    .selectFrom('alerts')
-    .select('alerts.id')
-    .whereRef('assignmentId', '=', 'assignments.id')
-    .where('kind', '=', kind);
-  return eb.not(eb.exists(alert));
-}
-
 /** A day, and the hour that a change of the clocks can add. */
 const LONGEST_NIGHT = DAY + HOUR;
 
@@ -96,14 +85,23 @@ export function findAwaitedNights(db: Db, now: number): Promise<AwaitedNight[]> 
     .where('closesAt', '<=', now + LONGEST_NIGHT)
     .where('plannedStartAt', '<', now)
     .where('started', '=', false)
-    .where(hasNoAlert('late_start'))
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('alerts')
+            .select('alerts.id')
+            .whereRef('assignmentId', '=', 'assignments.id')
+            .where('kind', '=', 'late_start'),
+        ),
+      ),
+    )
     .$narrowType<{ plannedStartAt: NotNull }>()
     .execute();
 }
 
 export type CaughtUpShift = ShiftRow & { caughtUpAt: number };
 
-/** Shifts on a route whose phone has caught up since they were last judged, longest waiting first. */
+/** Active shifts whose phone has caught up since they were last judged, longest waiting first. */
 export function findShiftsToJudge(db: Db, limit: number): Promise<CaughtUpShift[]> {
   const judgedUpTo = sql<number>`coalesce("judgedUpTo", 0)`;
   return db
@@ -113,17 +111,6 @@ export function findShiftsToJudge(db: Db, limit: number): Promise<CaughtUpShift[
     .select('caughtUpAt')
     .where('state', '=', 'active')
     .where('caughtUpAt', '>', judgedUpTo)
-    .where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('assignments')
-          .select('assignments.id')
-          .whereRef('assignments.orgId', '=', 'shifts.orgId')
-          .whereRef('assignments.userId', '=', 'shifts.userId')
-          .whereRef('date', '=', 'workDate')
-          .where(eb.or([hasNoAlert('missed_stop'), hasNoAlert('route_overrun')])),
-      ),
-    )
     .orderBy(judgedUpTo)
     .limit(limit)
     .$narrowType<{ caughtUpAt: NotNull }>()
@@ -160,9 +147,8 @@ export function findOverstayers(db: Db, now: number): Promise<Overstayer[]> {
             .select('other.id')
             .whereRef('other.orgId', '=', 'shifts.orgId')
             .whereRef('other.userId', '=', 'shifts.userId')
-            .whereRef('other.date', '>=', 'shifts.workDate')
             .where('other.plannedStartAt', '<=', now)
-            .where('other.plannedEndAt', '>', now),
+            .where('other.closesAt', '>', now),
         ),
       ),
     )
