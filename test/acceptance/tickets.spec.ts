@@ -112,3 +112,32 @@ test('with no signal, a report takes three taps, and it and a move wait as pendi
     'Sticker missing: open',
   ]);
 });
+
+test('at a desk, an admin assigns, edits and deletes a ticket beside the list', async ({
+  company,
+  server,
+  open,
+}) => {
+  const { ana, room } = await staff(company, server);
+  await raiseTicket(ana, room);
+  const desk = await open(company.admin, '/tickets');
+  async function choose(name) {
+    await ticketOn(desk).getByRole('button', { name: /More/ }).click();
+    await desk.getByRole('menuitem', { name }).click();
+  }
+  await press(desk, /Stained carpet/);
+  await ticketOn(desk).getByRole('button', { name: 'Assign' }).click();
+  await desk.getByRole('dialog').getByText('Ana Silva').click();
+  await expect(ticketOn(desk)).toContainText('Assigned to Ana Silva');
+
+  await choose('Edit');
+  await desk.getByLabel('Title').fill('Torn carpet');
+  await press(desk, 'Save');
+  await expect(desk.getByRole('button', { name: /Torn carpet.*Ana Silva/ })).toBeVisible();
+  await expect(ticketOn(desk)).toContainText(/Title changed.*Ada Admin/);
+
+  await choose('Delete');
+  await press(desk, 'Delete');
+  await expect(desk.getByText('No open tickets')).toBeVisible();
+  await expect(desk.getByText('Choose a ticket')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, Menu, QueryView, Row, space } from '../../ui';
@@ -7,7 +7,10 @@ import { TicketBody } from './ticket-body';
 import { useTicketActions } from './use-ticket-actions';
 
 function Buttons({ ticket }: { ticket: ShownDetail }): ReactNode {
-  const { main, others, sheet } = useTicketActions(ticket, () => router.dismissTo('/tickets'));
+  const cameByLink = usePathname() !== '/tickets';
+  const close = (): void =>
+    cameByLink ? router.dismissTo('/tickets') : router.setParams({ id: undefined });
+  const { main, others, sheet } = useTicketActions(ticket, close);
   const [second, ...rest] = others;
   if (!main && !second) return null;
   return (

@@ -2,7 +2,7 @@ import type { Ticket } from '@ronde/contract';
 import { LIVE_STATUSES } from '@ronde/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useApi, useHasRole, useMe, useWrite } from '../../runtime';
+import { useAccount, useApi, useHasRole, useWrite } from '../../runtime';
 import { useAttempt, useConfirm, type Action } from '../../ui';
 import { PersonSheet } from '../../widgets/person-sheet';
 import { TicketSheet } from './ticket-sheet';
