@@ -35,5 +35,8 @@ for (const platform of ['android', 'ios']) {
     expect(
       own.filter((source) => /^\/(dev|test|apps\/server)\/|\.(web|test)\.tsx?$/.test(source)),
     ).toEqual([]);
+    const holds = (library) => sources.some((source) => source.includes(`/${library}/`));
+    expect(holds('expo-location')).toBe(platform === 'ios');
+    expect(holds('react-native-background-actions')).toBe(platform === 'android');
   });
 }
