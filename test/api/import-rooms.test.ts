@@ -58,6 +58,7 @@ describe('a file as people save it reads like a clean one', () => {
           HEADER,
           ROWS[1],
           ['Total', '', '2'],
+          ['---', '---', '---'],
           ['Printed on Monday'],
         ],
         ';',
@@ -185,7 +186,7 @@ test('a dry run says what each row would do, and a missing column leaves its fie
   await addRoom('102', { name: 'Store' });
   const before = await allRooms();
   const file =
-    'Building,Floor,Room,Flooring\nMain Hall,1,101,Hardwood\nMain Hall,1,102,\nMain Hall,1,103,Asphalt';
+    'Building,Floor,Room,Flooring\nMain Hall,1,101,Hardwood\nMain Hall,1,102,#N/A\nMain Hall,1,103,Asphalt';
 
   const { rows, ...promised } = await importRooms(file, { dryRun: true });
   expect(rows.map(({ outcome }) => outcome)).toEqual(['updated', 'unchanged', 'created']);
@@ -250,11 +251,11 @@ test('a call that is not a form with a file is bad input', async () => {
   }
 });
 
-test('the same file sent twice at once adds its rooms once', async () => {
-  const { importRooms, allRooms } = await newCompany();
-  const results = await Promise.all([importRooms(manyRooms(1200)), importRooms(manyRooms(1200))]);
-  expect(results.map(({ created }) => created).sort()).toEqual([0, 1200]);
-  expect(await allRooms()).toHaveLength(1200);
+test('the same file sent twice at once adds its rooms once, and phones get them', async () => {
+  const { admin, importRooms } = await newCompany();
+  const results = await Promise.all([importRooms(manyRooms(2100)), importRooms(manyRooms(2100))]);
+  expect(results.map(({ created }) => created).sort()).toEqual([0, 2100]);
+  expect((await admin.api.getSnapshot({ query: {} })).places.rooms).toHaveLength(2100);
 });
 
 describe('halfway through a large import', () => {

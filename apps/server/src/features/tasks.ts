@@ -2,10 +2,12 @@ import type { Task } from '../tasks/task';
 import { slipsTask } from './activations/tasks';
 import { importTasks } from './imports/tasks';
 import { reportTask } from './reports/tasks';
+import { placesJsonTask } from './places/tasks';
 
 export const tasks: Task<never, unknown>[] = [
   // Apart from the handlers' list, so that a thread loads only what its tasks need.
   ...Object.values(importTasks),
   reportTask,
+  placesJsonTask,
   slipsTask,
 ];

@@ -14,6 +14,9 @@ const LENIENT: Options = {
   ltrim: true,
 };
 
+/** What Excel writes for a formula that failed. It is an empty cell, as it is in a workbook. */
+const FAILED_FORMULA = /^#(?:N\/A|REF!|DIV\/0!|VALUE!|VALEUR!|NAME\?|NOM\?)$/;
+
 export function decodeText(bytes: Uint8Array, encoding = 'UTF-8'): string {
   if (!iconv.encodingExists(encoding)) throw new Problem('unknown_encoding');
   try {
@@ -29,7 +32,7 @@ function readLines(text: string, options: Options): Line[] {
     ...LENIENT,
     ...options,
     on_record(record, { records, empty_lines }) {
-      const cells = record.map((cell) => unguardText(cell.trim()));
+      const cells = record.map((cell) => unguardText(cell.trim().replace(FAILED_FORMULA, '')));
       if (cells.some(Boolean)) lines.push({ row: records + empty_lines, cells });
       if (lines.length > MAX_ROWS + MAX_TITLE_ROWS) throw new Problem('too_many_rows');
       return null;

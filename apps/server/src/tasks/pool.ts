@@ -7,8 +7,8 @@ import type { Task, TaskAnswer, TaskCall, Tasks } from './task';
 /** Each thread may hold a whole spreadsheet in memory, so further tasks wait their turn. */
 const MAX_THREADS = 2;
 
-/** A task that needs more loses its thread, and the server carries on. */
-const MAX_HEAP_MB = 768;
+/** A low ceiling makes V8 collect sooner. A task that needs more loses its thread, and nothing else. */
+const MAX_HEAP_MB = 448;
 
 function explain(error: NodeJS.ErrnoException): never {
   throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Problem('too_large') : error;
@@ -21,7 +21,7 @@ export function createTasks({ workerFile, db, log }: Services): Tasks {
     minThreads: 0,
     maxThreads: MAX_THREADS,
     idleTimeout: 60 * SECOND,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
+    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB, maxYoungGenerationSizeMb: 16 },
   });
   pool.on('error', (error: unknown) => log.error({ err: error }, 'an idle thread failed'));
   return {

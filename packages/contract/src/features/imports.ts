@@ -28,10 +28,14 @@ export const importProblems = defineProblems({
     message: 'This workbook is over {{max}} MB once unpacked. Save only the sheet that you need.',
   },
   too_many_rows: { status: 413, message: 'This file has over 100,000 rows. Split it in several.' },
-  too_many_changes: {
+  too_many_people: {
+    status: 413,
+    message: 'One import can add or change {{max}} people at most. Split the file in several.',
+  },
+  too_many_routes: {
     status: 413,
     message:
-      'One import can add or change {{max}} people or routes at most. Split the file in several.',
+      'One import can add or change {{routes}} routes with {{stops}} stops in all. Split the file in several.',
   },
   sheet_not_found: {
     status: 400,

@@ -40,8 +40,9 @@ export const problems: Record<ProblemCode, string> = {
   file_unpacks_too_large:
     'Ce classeur dépasse {{max}} Mo une fois décompressé. N’enregistrez que la feuille utile.',
   too_many_rows: 'Ce fichier compte plus de 100 000 lignes. Divisez-le en plusieurs fichiers.',
-  too_many_changes:
-    'Un import ajoute ou modifie au plus {{max}} personnes ou routes. Divisez le fichier.',
+  too_many_people: 'Un import ajoute ou modifie au plus {{max}} personnes. Divisez le fichier.',
+  too_many_routes:
+    'Un import ajoute ou modifie au plus {{routes}} routes totalisant {{stops}} arrêts. Divisez le fichier.',
   sheet_not_found: 'Ce classeur n’a pas de feuille « {{sheet}} ».',
   column_not_found: 'Ce fichier n’a pas de colonne « {{column}} ».',
   column_needed: 'Aucune colonne n’a été reconnue pour « {{field}} ». Indiquez laquelle utiliser.',

@@ -80,9 +80,10 @@ const TOTAL = /\b(?:sub)?(?:totals?|totaux)\b/;
 const ONLY_TOTAL =
   /^(?:grand |sub[ -]?|sous[ -])?(?:totals?|totaux)(?: general)?\s*(?::.*|\(.*|\d*)$/;
 
-/** A total, a group's heading, a note under the table, or the header again on a new page. */
+/** A ruled line, a total, a group's heading, a note under the table, or the header again on a new page. */
 function isDecoration(line: Line, index: number, table: FoundTable, kind: ImportKind): boolean {
   const { cells } = line;
+  if (!/[\p{L}\d]/u.test(cells.join(''))) return true;
   const start = cells.findIndex(Boolean);
   const needed = NEEDED_FIELDS[kind].flatMap((field) => table.columns.get(field) ?? []);
   const isComplete = needed.every((column) => cells[column]);

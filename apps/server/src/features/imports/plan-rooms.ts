@@ -1,12 +1,12 @@
 import type { RoomInput } from '@ronde/contract';
 import { matchKey } from '@ronde/rules';
 import type { Db } from '../../db/database';
-import type { BuildingRow, RoomRow, StickerRow } from '../../db/tables/places';
+import type { BuildingRow, RoomRow } from '../../db/tables/places';
 import { newId } from '../../ids';
 import { Problem } from '../../problem';
 import { getOrganisation } from '../organisations/service';
 import {
-  inBatches,
+  BatchPacker,
   newRoom,
   roomKey,
   toBuildingRow,
@@ -34,11 +34,8 @@ export async function planRooms(
   );
   const tags = new Map((await findTags(db, orgId)).map((tag) => [tag.tagUid, tag]));
   const firstRows = new Map<string, number>();
-  const toSave = {
-    buildings: new Set<BuildingRow>(),
-    rooms: [] as RoomRow[],
-    stickers: [] as StickerRow[],
-  };
+  const changedBuildings = new Set<BuildingRow>();
+  const toSave = new BatchPacker();
   const rolledRoomIds: string[] = [];
 
   function keepBuilding(building: BuildingRow, address: RoomInFile['address']): boolean {
@@ -46,7 +43,7 @@ export async function planRooms(
       !buildings.has(building.matchKey) || (!!address && address !== building.address);
     building.address = address ?? building.address;
     buildings.set(building.matchKey, building);
-    if (changed) toSave.buildings.add(building);
+    if (changed) changedBuildings.add(building);
     return changed;
   }
 
@@ -60,14 +57,14 @@ export async function planRooms(
       rolloutStatus: options.rolloutStatus ?? 'active',
     };
     const room = toRoomRow(newRoom(orgId, { ...usual, ...changesTo(usual, fields) }), now);
-    toSave.rooms.push(room);
+    toSave.addRoom(room);
     return room;
   }
 
   function changeRoom(room: RoomRow, { fields }: RoomInFile): boolean {
     const changes = changesTo<RoomInput>(room, fields);
     if (Object.keys(changes).length === 0) return false;
-    toSave.rooms.push(toRoomRow({ ...room, ...changes }, now));
+    toSave.addRoom(toRoomRow({ ...room, ...changes }, now));
     if (changes.rolloutStatus) rolledRoomIds.push(room.id);
     return true;
   }
@@ -76,7 +73,7 @@ export async function planRooms(
     const unknown = tagUids.filter((tagUid) => !tags.has(tagUid));
     for (const tagUid of unknown) {
       tags.set(tagUid, { roomId, roomNumber, tagUid });
-      toSave.stickers.push({
+      toSave.addSticker({
         id: newId(),
         orgId,
         roomId,
@@ -104,10 +101,10 @@ export async function planRooms(
 
     // Nothing refuses the row from here on, so a skipped one leaves no trace in the plan.
     firstRows.set(key, row);
-    const moved = keepBuilding(building, wanted.address);
+    const readdressed = keepBuilding(building, wanted.address);
     const tagged = addStickers(known ?? addRoom(building.id, wanted), wanted);
     if (!known) return 'created';
-    return changeRoom(known, wanted) || tagged || moved ? 'updated' : 'unchanged';
+    return changeRoom(known, wanted) || tagged || readdressed ? 'updated' : 'unchanged';
   }
 
   for (const entry of entries) {
@@ -118,8 +115,8 @@ export async function planRooms(
   return {
     orgId,
     placesVersion,
-    buildings: [...toSave.buildings],
+    buildings: [...changedBuildings],
     rolledRoomIds,
-    ...inBatches(toSave),
+    ...toSave.finish(),
   };
 }

@@ -7,16 +7,19 @@ import {
   type RouteInput,
   type RouteStop,
 } from '@ronde/contract';
-import { groupBy, matchKey } from '@ronde/rules';
+import { groupBy, matchKey, sumBy } from '@ronde/rules';
 import { isEqual } from 'es-toolkit';
 import type { Db } from '../../db/database';
 import { found, Problem } from '../../problem';
 import type { Entry } from './entries';
-import { fewEnough, type Planning } from './plan';
+import type { Planning } from './plan';
 import { findPlacedRooms, type PlacedRoom } from './queries';
 import { refuseRepeat, type Outcome } from './report';
 import { readStoredRoutes, type StoredRoute } from './stored-routes';
 import { minutesOf, weekdaysOf, wholeNumberOf } from './values';
+
+/** Routes are saved one by one in a single transaction, which must stay short. */
+const MOST = { routes: 500, stops: 10_000 };
 
 /** Without an id, the route is new. */
 export type RouteChange = RouteInput & { id?: string };
@@ -122,5 +125,8 @@ export async function planRoutes(
       report.judge(rows[0].row, rows[0].label('route'), () => take(rows[0], read, routes.get(key)));
     }
   }
-  return fewEnough(plan);
+  if (plan.length > MOST.routes || sumBy(plan, ({ stops }) => stops.length) > MOST.stops) {
+    throw new Problem('too_many_routes', MOST);
+  }
+  return plan;
 }

@@ -4,10 +4,13 @@ import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import { Problem } from '../../problem';
 import type { Entry } from './entries';
-import { changesTo, fewEnough, type Planning } from './plan';
+import { changesTo, type Planning } from './plan';
 import { findStaff, findTakenEmails } from './queries';
 import { refuseRepeat, type Outcome } from './report';
 import { languageOf, phoneOf, roleOf } from './values';
+
+/** People are saved one by one in a single transaction, which must stay short. */
+const MAX_CHANGES = 1000;
 
 type PersonInFile = Partial<NewUser> & { displayName: string };
 export type StaffChange = { newcomer: PersonInFile } | { id: string; changes: UserChanges };
@@ -81,5 +84,6 @@ export async function planStaff(
       take(entry.row, readPerson(entry, options.countryCode)),
     );
   }
-  return fewEnough(plan);
+  if (plan.length > MAX_CHANGES) throw new Problem('too_many_people', { max: MAX_CHANGES });
+  return plan;
 }

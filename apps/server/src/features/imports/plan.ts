@@ -1,11 +1,7 @@
 import type { ImportKind, ImportOptions } from '@ronde/contract';
-import { isEqual, pickBy } from 'es-toolkit';
-import { Problem } from '../../problem';
+import { pickBy } from 'es-toolkit';
 import type { Entry } from './entries';
 import type { Report } from './report';
-
-/** People and routes are saved one by one in a single transaction, which must stay short. */
-const MAX_CHANGES = 500;
 
 export interface Requester {
   orgId: string;
@@ -20,6 +16,11 @@ export interface Planning<Kind extends ImportKind> extends Requester {
   report: Report;
 }
 
+/** A Mac may save "é" as two characters, which is no change. */
+function composed(value: unknown): unknown {
+  return typeof value === 'string' ? value.normalize('NFC') : value;
+}
+
 /** The fields that a row gives and that differ from the record's. */
 export function changesTo<Fields extends object>(
   record: NoInfer<Fields>,
@@ -27,11 +28,7 @@ export function changesTo<Fields extends object>(
 ): Partial<Fields> {
   return pickBy(
     wanted,
-    (value, field) => value !== undefined && !isEqual(value, record[field as keyof Fields]),
+    (value, field) =>
+      value !== undefined && composed(value) !== composed(record[field as keyof Fields]),
   );
-}
-
-export function fewEnough<Change>(changes: Change[]): Change[] {
-  if (changes.length > MAX_CHANGES) throw new Problem('too_many_changes', { max: MAX_CHANGES });
-  return changes;
 }

@@ -37,3 +37,8 @@ export function countByFloor(db: Db, orgId: string, buildingId: string): Promise
     .orderBy('floor')
     .execute();
 }
+
+export async function hasMoreRoomsThan(db: Db, orgId: string, count: number): Promise<boolean> {
+  const rooms = db.selectFrom('rooms').select('orgId').where('orgId', '=', orgId);
+  return (await rooms.limit(1).offset(count).executeTakeFirst()) !== undefined;
+}

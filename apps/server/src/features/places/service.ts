@@ -1,5 +1,7 @@
+export { BatchPacker } from './batches';
 export { archiveDeletedRooms } from './history-queries';
-export { findLiveRoom, findRoomLabels, readPlaces } from './queries';
+export { placesAsJson } from './phone-copy';
+export { findLiveRoom, findRoomLabels } from './queries';
 export { newRoom, roomKey, toBuildingRow, toRoomRow } from './rows';
-export { inBatches, savePlaces, type PlacesPlan } from './staging';
+export { savePlaces, type PlacesPlan } from './staging';
 export { countStagedRooms } from './staging-queries';

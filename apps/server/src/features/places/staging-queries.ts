@@ -1,6 +1,7 @@
 import type { Db } from '../../db/database';
 import { incoming, writeAll } from '../../db/bulk';
-import type { RoomRow, Staged, StickerRow } from '../../db/tables/places';
+import type { Staged } from '../../db/tables/places';
+import type { Batch } from './batches';
 
 const CHANGEABLE = [
   'name',
@@ -32,11 +33,6 @@ const STICKER_COLUMNS = [
   'label',
   'createdAt',
 ] as const;
-
-export interface Batch {
-  rooms: RoomRow[];
-  stickers: StickerRow[];
-}
 
 export async function stageBatch(db: Db, place: Staged, { rooms, stickers }: Batch): Promise<void> {
   await writeAll(

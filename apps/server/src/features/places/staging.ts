@@ -2,18 +2,16 @@
 // SQLite has is never held for long. Rows first go to staging tables, a small batch per transaction,
 // so other writes pass between them. One last transaction then copies them inside the database.
 import { HOUR } from '@ronde/rules';
-import { chunk } from 'es-toolkit';
 import type { Context, Tx } from '../../context';
 import type { BuildingRow } from '../../db/tables/places';
 import { newId } from '../../ids';
 import type { JobKind } from '../../jobs/job';
 import { schedule } from '../../jobs/schedule';
 import { lockOrganisation } from '../organisations/service';
+import { unpackBatch } from './batches';
 import { beginPlacesChange } from './changes';
 import { saveBuildings } from './queries';
-import { copyStaged, stageBatch, type Batch } from './staging-queries';
-
-const BATCH_SIZE = 500;
+import { copyStaged, stageBatch } from './staging-queries';
 
 export const discardStaged: JobKind<{ importId: string; batches: number }> = {
   name: 'discard-staged',
@@ -24,20 +22,8 @@ export interface PlacesPlan {
   /** The version of the places that the plan was made from. */
   placesVersion: string;
   buildings: BuildingRow[];
-  /** As JSON: text crosses between threads at no cost, and each batch is parsed in its own turn. */
-  batches: string[];
+  batches: Uint8Array[];
   rowCount: number;
-}
-
-export function inBatches({ rooms, stickers }: Batch): Pick<PlacesPlan, 'batches' | 'rowCount'> {
-  const batches: Batch[] = [
-    ...chunk(stickers, BATCH_SIZE).map((part) => ({ rooms: [], stickers: part })),
-    ...chunk(rooms, BATCH_SIZE).map((part) => ({ rooms: part, stickers: [] })),
-  ];
-  return {
-    batches: batches.map((batch) => JSON.stringify(batch)),
-    rowCount: rooms.length + stickers.length,
-  };
 }
 
 async function publish(tx: Tx, importId: string, plan: PlacesPlan): Promise<boolean> {
@@ -76,7 +62,7 @@ export async function savePlaces(
   await discardIn(HOUR);
   try {
     for (const [batch, rows] of plan.batches.entries()) {
-      await ctx.write(({ db }) => stageBatch(db, { importId, batch }, JSON.parse(rows) as Batch));
+      await ctx.write(({ db }) => stageBatch(db, { importId, batch }, unpackBatch(rows)));
     }
     return await ctx.write(async (tx) => {
       const published = await publish(tx, importId, plan);

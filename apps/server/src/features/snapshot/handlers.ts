@@ -1,13 +1,16 @@
 import { snapshotEndpoints } from '@ronde/contract';
 import { implement } from '../../http/handlers';
 import { fingerprint } from '../../ids';
-import { readPlaces } from '../places/service';
+import { placesAsJson } from '../places/service';
 import { toMe } from '../sessions/service';
 import { readOwnTickets } from '../tickets/service';
 import { readOwnWork } from './own-work';
 
+const allButPlaces = snapshotEndpoints.getSnapshot.response.omit({ places: true });
+
 export const snapshotHandlers = implement(snapshotEndpoints, {
-  async getSnapshot({ db, clock }, { caller, query, request, reply }) {
+  async getSnapshot(ctx, { caller, query, request, reply }) {
+    const { db, clock } = ctx;
     const { placesVersion } = caller.organisation;
     const work = await readOwnWork(db, caller, clock.now());
     const tickets = await readOwnTickets(db, caller, clock.now());
@@ -17,8 +20,13 @@ export const snapshotHandlers = implement(snapshotEndpoints, {
     const etag = `W/"${fingerprint(JSON.stringify(snapshot))}"`;
     reply.header('etag', etag);
     if (request.headers['if-none-match'] === etag) return reply.code(304).send();
-    const places =
-      query.placesVersion === placesVersion ? null : await readPlaces(db, caller.orgId);
-    return { ...snapshot, places };
+    if (query.placesVersion === placesVersion) return { ...snapshot, places: null };
+
+    // Places can run to megabytes, and come as JSON already.
+    const opening = `${JSON.stringify(allButPlaces.parse(snapshot)).slice(0, -1)},"places":`;
+    const places = await placesAsJson(ctx, caller.organisation);
+    return reply
+      .type('application/json')
+      .send(Buffer.concat([Buffer.from(opening), places, Buffer.from('}')]));
   },
 });
