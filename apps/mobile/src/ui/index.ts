@@ -47,9 +47,20 @@ export { Text } from './text';
 export { useIsDesk, useTheme } from './theme';
 export { ThemeProvider, type ThemeChoice } from './theme-provider';
 export { Tile } from './tile';
-export { fonts, radius, space, target, tones, type ColorName, type Tone } from './tokens';
+export {
+  fonts,
+  radius,
+  space,
+  target,
+  tones,
+  typeScale,
+  type ColorName,
+  type Tone,
+} from './tokens';
 export { Touchable } from './touchable';
 export { useAttempt } from './use-attempt';
 export { useSearch } from './use-search';
 export { ViewSwitch } from './view-switch';
 export { useLeaveGuard } from './form/use-leave-guard';
+export { RowChart, type ChartRow } from './chart/row-chart';
+export type { ChartFrame, ChartOption } from './chart/types';

@@ -27,3 +27,5 @@ export { alerts } from './alerts';
 export { dashboard } from './dashboard';
 export { imports } from './imports';
 export { places } from './places';
+export { reports } from './reports';
+export { roomHistory } from './room-history';

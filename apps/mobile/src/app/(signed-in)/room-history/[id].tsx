@@ -1,0 +1,1 @@
+export { RoomHistoryScreen as default } from '../../../features/room-history/room-history';

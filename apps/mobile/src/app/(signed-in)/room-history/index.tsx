@@ -1,0 +1,1 @@
+export { RoomSearchScreen as default } from '../../../features/room-history/room-search-screen';

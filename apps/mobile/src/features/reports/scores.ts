@@ -1,0 +1,20 @@
+import type { Scores } from '@ronde/contract';
+import { CRITERIA, type Criterion, type Score } from '@ronde/rules';
+import type { TFunction } from 'i18next';
+import type { Format } from '../../i18n';
+
+export type NamedScore = Score & { criterion: Criterion };
+
+/** In their usual order, without the one that the `time` module hides. */
+export function listScores(scores: Scores): NamedScore[] {
+  return CRITERIA.flatMap((criterion) => {
+    const score = scores[criterion];
+    return score ? { ...score, criterion } : [];
+  });
+}
+
+export function fractionOf(score: NamedScore, format: Format, t: TFunction): string | undefined {
+  if (score.percent === null) return undefined;
+  const fraction = format.fraction(Math.round(score.part), score.whole);
+  return score.criterion === 'time' ? t('format.minutes', { minutes: fraction }) : fraction;
+}

@@ -1,0 +1,17 @@
+export const roomHistory = {
+  search: 'Search for a room',
+  choose: 'Was a room done?',
+  chooseHint: 'Search by number or name to see each of its nights, with the scans behind them.',
+  noRooms: 'No rooms yet',
+  noRoomsHint: 'An administrator adds them under Buildings.',
+  nothing: 'Not planned, and not scanned',
+  scannedBy: 'Scanned by',
+  assignedTo: 'Assigned to',
+  offRoute: 'Not a planned stop',
+  firstScan: 'First scan',
+  received: 'Reached the server',
+  timeInRoom: 'Time in the room',
+  expected: 'Expected',
+  wholeShift: 'See the whole shift',
+  proof: 'Proof for this night',
+};
