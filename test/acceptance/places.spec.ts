@@ -22,6 +22,7 @@ test('acceptance check 1: a new room lists the blank tag scanned into it', async
   await page.getByRole('radio', { name: 'Carpet' }).click();
   await button(page, 'Save').click();
 
+  await button(page, 'Scan a sticker').click();
   await tapTag(page, '08:11:22:33');
   await expect(shown(page, 'a new random UID at every tap')).toBeVisible();
   await tapTag(page, '04:a1:b2:c3:d4:e5:80');

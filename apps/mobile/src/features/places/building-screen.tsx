@@ -123,7 +123,7 @@ function RolloutBand({ building, floor }: { building: BuildingDetail; floor?: st
           style={{ flexGrow: 1, flexShrink: 1 }}
         />
         <Button
-          icon="pause"
+          icon={isDesk ? 'pause' : undefined}
           label={t('places.pause')}
           disabled={busy || coverage.active === 0}
           onPress={() => pause(scope)}

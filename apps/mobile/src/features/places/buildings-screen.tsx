@@ -87,12 +87,17 @@ export function BuildingsScreen(): ReactNode {
     icon: 'upload',
     onPress: () => router.push('/import'),
   };
+  const walking: Action = {
+    label: t('places.walk.title'),
+    icon: 'footprints',
+    onPress: () => router.push('/walk-and-tag'),
+  };
 
   return (
     <Screen
       fill
       title={t('places.title')}
-      actions={[importing]}
+      actions={[importing, walking]}
       mainAction={{ label: t('places.addBuilding'), icon: 'plus', onPress: () => setEditing({}) }}
     >
       <QueryView query={buildings}>

@@ -61,7 +61,7 @@ export function RoomScreen(): ReactNode {
               />
             ) : (
               <>
-                <RoomStickers room={room} scanning={!editing} />
+                <RoomStickers room={room} />
                 <RolloutSection room={room} />
               </>
             )}

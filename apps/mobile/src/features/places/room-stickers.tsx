@@ -8,13 +8,7 @@ import { StickerSheet } from './sticker-sheet';
 import { usePlacesWrite, useRefreshPlaces } from './writing';
 import { useRegistration } from './use-registration';
 
-export function RoomStickers({
-  room,
-  scanning,
-}: {
-  room: RoomDetail;
-  scanning: boolean;
-}): ReactNode {
+export function RoomStickers({ room }: { room: RoomDetail }): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
   const attempt = useAttempt();
@@ -22,17 +16,25 @@ export function RoomStickers({
   const toast = useToast();
   const refresh = useRefreshPlaces();
   const [editing, setEditing] = useState<{ sticker?: Sticker }>();
+  // Only when asked, or an iPhone would raise its reading sheet over every room that is opened.
+  const [scanning, setScanning] = useState(false);
   const deletion = usePlacesWrite((params: Sticker) => api.deleteSticker({ params }));
   const remove = (sticker: Sticker): Promise<boolean> =>
     attempt(deletion.mutateAsync(sticker), t('places.stickerDeleted'));
-  const registration = useRegistration({
-    room: scanning && !editing ? room : undefined,
+  const { reader, problem } = useRegistration({
+    room: scanning ? room : undefined,
     onFailed: refresh,
     async onRegistered(sticker) {
+      setScanning(false);
       await refresh();
       toast(t('places.stickerRegistered'), { undo: () => remove(sticker) });
     },
   });
+
+  function listen(): void {
+    setScanning(true);
+    reader.listen();
+  }
 
   async function askToRemove(sticker: Sticker): Promise<void> {
     const question = {
@@ -78,7 +80,7 @@ export function RoomStickers({
           />
         ))}
       </Section>
-      <ReaderState {...registration} />
+      <ReaderState reader={{ ...reader, listen }} problem={problem} />
       {editing && (
         <StickerSheet {...editing} roomId={room.id} onClose={() => setEditing(undefined)} />
       )}

@@ -99,7 +99,7 @@ export const places: typeof english = {
   nfcMissingHint: 'Ouvrez cet écran sur un téléphone doté du NFC, ou saisissez l’UID.',
 
   walk: {
-    title: 'Pose des autocollants',
+    title: 'Étiquetage',
     intro:
       'L’application nomme chaque local sans autocollant. Posez-en un, scannez-le, puis passez au suivant.',
     pickFloor: 'Choisissez un étage',

@@ -74,7 +74,7 @@ export function phoneOf(text: string, countryCode?: string | null): string {
 }
 
 const DAYS = [
-  /^(mon|lun)/,
+  /^(mon(?!th)|lun)/,
   /^(tue|mar)/,
   /^(wed|mer)/,
   /^(thu|jeu)/,

@@ -9,15 +9,17 @@ function countRooms(
 ): SelectQueryBuilder<Tables, 'rooms', Coverage> {
   return db
     .selectFrom('rooms')
-    .select(({ fn, exists, selectFrom }) => {
-      const sticker = selectFrom('stickers')
+    .select((eb) => {
+      const count = eb.fn.countAll<number>();
+      const sticker = eb
+        .selectFrom('stickers')
         .select('id')
         .whereRef('roomId', '=', 'rooms.id')
         .where('stickers.deletedAt', 'is', null);
       return [
-        fn.countAll<number>().as('rooms'),
-        fn.countAll<number>().filterWhere(exists(sticker)).as('tagged'),
-        fn.countAll<number>().filterWhere('rolloutStatus', '=', 'active').as('active'),
+        count.as('rooms'),
+        count.filterWhere(eb.exists(sticker)).as('tagged'),
+        count.filterWhere('rolloutStatus', '=', 'active').as('active'),
       ];
     })
     .where((eb) => eb.and(key))
