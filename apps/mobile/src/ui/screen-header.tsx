@@ -8,7 +8,7 @@ import { Row, Stack } from './layout';
 import { Menu } from './overlay/menu';
 import { ScreenSlots } from './screen-slots';
 import { Text, TextOrNode } from './text';
-import { useIsDesk } from './theme';
+import { useIsDesk, useIsWide } from './theme';
 import { space, topBarHeight } from './tokens';
 
 export interface ScreenHeaderProps {
@@ -16,7 +16,7 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** The path to go to when there is no screen to go back to, or what to do instead. */
   back?: string | (() => unknown);
-  /** Buttons at a desk. On a phone, one with an icon stays and several fold into a menu. */
+  /** Buttons on a wide screen. Otherwise one with an icon stays and several fold into a menu. */
   actions?: readonly Action[];
   mainAction?: Action;
 }
@@ -35,6 +35,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
+  const Actions = useIsWide() ? SpreadActions : FoldedActions;
   const { topBar } = useContext(ScreenSlots);
   return (
     <Row style={isDesk ? styles.desk : styles.phone}>
@@ -56,14 +57,14 @@ export function ScreenHeader({
           {subtitle}
         </TextOrNode>
       </Stack>
-      {isDesk ? <DeskActions actions={actions} /> : <PhoneActions actions={actions} />}
+      <Actions actions={actions} />
       {isDesk && mainAction && <Button variant="primary" {...mainAction} />}
       {topBar}
     </Row>
   );
 }
 
-function DeskActions({ actions }: { actions: readonly Action[] }): ReactNode {
+function SpreadActions({ actions }: { actions: readonly Action[] }): ReactNode {
   const shown = actions.length > 2 ? 1 : 2;
   return (
     <>
@@ -75,7 +76,7 @@ function DeskActions({ actions }: { actions: readonly Action[] }): ReactNode {
   );
 }
 
-function PhoneActions({ actions }: { actions: readonly Action[] }): ReactNode {
+function FoldedActions({ actions }: { actions: readonly Action[] }): ReactNode {
   const [first, second] = actions;
   return first?.icon && !second ? (
     <IconButton {...first} icon={first.icon} />

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { deskWidth, palettes, type Colors } from './tokens';
+import { deskWidth, palettes, wideWidth, type Colors } from './tokens';
 
 interface Theme {
   dark: boolean;
@@ -16,4 +16,9 @@ export function useTheme(): Theme {
 /** Whether there is room for the sidebar and real tables. */
 export function useIsDesk(): boolean {
   return useWindowDimensions().width >= deskWidth;
+}
+
+/** Whether, beside the sidebar, there is room for two panes or a week of columns. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= wideWidth;
 }

@@ -93,3 +93,4 @@ export const target = { regular: 44, large: 56 } as const;
 export const topBarHeight = 68;
 
 export const deskWidth = 900;
+export const wideWidth = 1240;

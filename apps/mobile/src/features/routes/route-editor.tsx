@@ -10,7 +10,7 @@ import {
   space,
   Stack,
   TextField,
-  useIsDesk,
+  useIsWide,
   useLeaveGuard,
   useToast,
   useZodForm,
@@ -33,7 +33,7 @@ const { minValue: min, maxValue: max } = routeStop.shape.expectedMinutes;
 
 export function RouteEditor({ start, saved }: Props): ReactNode {
   const { t } = useTranslation();
-  const isDesk = useIsDesk();
+  const isWide = useIsWide();
   const toast = useToast();
   const actionsFor = useRouteActions();
   const create = useCreateRoute();
@@ -93,13 +93,13 @@ export function RouteEditor({ start, saved }: Props): ReactNode {
       footer={problem !== undefined && <FormProblem form={{ ...form, problem }} />}
     >
       <Row grow gap="xxl" align="stretch">
-        {isDesk && <ScrollView style={styles.side}>{details}</ScrollView>}
+        {isWide && <ScrollView style={styles.side}>{details}</ScrollView>}
         <StopList
           ref={list}
           stops={stops}
           typical={typical}
           onEdit={setStops}
-          header={!isDesk && details}
+          header={!isWide && details}
         />
       </Row>
     </Screen>

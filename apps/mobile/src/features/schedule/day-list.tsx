@@ -84,14 +84,17 @@ function RouteRows({
     <ListRow
       key={entry.id ?? entry.patternId}
       title={route.routeName}
-      subtitle={[
-        entry.userName,
-        entry.replacementId && t('replacements.substitute'),
-        plannedTimesText(entry),
-      ]
+      subtitle={[entry.userName, entry.replacementId && t('replacements.substitute')]
         .filter(Boolean)
         .join(' · ')}
-      trailing={entry.state !== 'upcoming' && <NightStatus entry={entry} />}
+      trailing={
+        <Stack gap="xs" align="flex-end">
+          <Text variant="caption" color="muted">
+            {plannedTimesText(entry) ?? t('schedule.anyTime')}
+          </Text>
+          {entry.state !== 'upcoming' && <NightStatus entry={entry} />}
+        </Stack>
+      }
       onPress={() => onOpen({ route, date, entry })}
     />
   ));

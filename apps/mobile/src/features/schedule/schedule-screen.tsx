@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../i18n';
 import { useMe } from '../../runtime';
-import { EmptyState, QueryView, Screen, useIsDesk, ViewSwitch } from '../../ui';
+import { EmptyState, QueryView, Screen, useIsWide, ViewSwitch } from '../../ui';
 import { AssignSheet } from '../../widgets/planning/assign-sheet';
 import type { HeldNight } from '../../widgets/planning/route-night';
 import { DayList } from './day-list';
@@ -18,7 +18,7 @@ import { WeekGrid } from './week-grid';
 export function ScheduleScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const Week = useIsDesk() ? WeekGrid : DayList;
+  const Week = useIsWide() ? WeekGrid : DayList;
   const [showPatterns, setShowPatterns] = useState(false);
   const [date, setDate] = useState(today);
   const [assigning, setAssigning] = useState<{ date: string; route?: ScheduleRow }>();

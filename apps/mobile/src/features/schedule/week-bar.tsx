@@ -3,7 +3,7 @@ import { addDays } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useToday } from '../../i18n';
-import { IconButton, Row, Status, Text, useIsDesk } from '../../ui';
+import { IconButton, Row, Status, Text, useIsDesk, useIsWide } from '../../ui';
 import { countUncovered, type WeekProps } from './week';
 
 interface Props extends Pick<WeekProps, 'routes' | 'date' | 'onDate'> {
@@ -15,10 +15,11 @@ export function WeekBar({ week, routes, date, onDate }: Props): ReactNode {
   const format = useFormat();
   const today = useToday();
   const isDesk = useIsDesk();
+  const isWide = useIsWide();
   const count = countUncovered(routes);
   return (
     <Row gap="lg">
-      {isDesk && routes.length > 0 && week.to >= today && (
+      {isWide && routes.length > 0 && week.to >= today && (
         <Status
           filled
           tone={count > 0 ? 'wait' : 'good'}

@@ -23,7 +23,7 @@ export const replacements: typeof english = {
   allCovered: 'Toutes les routes sont couvertes',
   nothingPlanned: 'Aucune route n’est prévue cette nuit',
   byDate: 'Par date',
-  search: 'Rechercher une route ou une personne',
+  search: 'Rechercher par route ou nom',
   emptyTitle: 'Aucun remplacement à ces dates',
   emptyMessage: 'En cas d’absence, inscrivez un remplacement : la route passe au remplaçant.',
   coming: '30 prochains jours',

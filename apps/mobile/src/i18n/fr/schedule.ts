@@ -47,7 +47,7 @@ export const schedule: typeof english = {
   endPatternMessage:
     '{{name}} n’aura plus les nuits à venir de {{route}}. Les nuits passées restent.',
   patternEnded: 'Récurrence terminée',
-  searchPatterns: 'Rechercher une route ou une personne',
+  searchPatterns: 'Rechercher par route ou nom',
   noPatternsTitle: 'Aucune récurrence pour l’instant',
   noPatternsMessage: 'Affectez une route « Chaque semaine » et l’horaire se remplira tout seul.',
   state: {
