@@ -223,7 +223,7 @@ describe('lateness', () => {
 });
 
 test('the dashboard follows a night, worst first, and never takes unknown for safe', async () => {
-  const { server, supervisor, ana, ben, shift, rooms, at, beatAt } = await night({ startAt: null });
+  const { server, supervisor, ben, shift, rooms, at, beatAt } = await night({ startAt: null });
   const boardAt = (time) => at(time).then(() => supervisor.api.getDashboard());
   const staffAt = async (time) => (await boardAt(time)).staff;
   expect(await boardAt('21:59')).toMatchObject({

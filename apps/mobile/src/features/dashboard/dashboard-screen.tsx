@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat, useNow } from '../../i18n';
 import { useModule } from '../../runtime';
-import { QueryView, Row, Screen, Section, Stack } from '../../ui';
+import { QueryView, Row, Screen, Stack } from '../../ui';
 import { ResolveSheet } from '../../widgets/alerts/resolve-sheet';
 import { NotificationBanner } from '../../widgets/notification-banner';
 import { OpenTickets } from '../../widgets/open-tickets';
 import { TonightCover } from '../../widgets/tonight-cover';
-import { LatenessRow, SafetyAlertBand } from './alert-strip';
 import { Counts } from './counts';
+import { LatenessList } from './lateness-list';
 import { useDashboard } from './queries';
+import { SafetyAlertBand } from './safety-alert-band';
 import { ExpectedList, StaffList } from './staff-list';
 
 /** Without a connection, bad news stands and good news lapses. */
@@ -43,13 +44,7 @@ function Board({ board, live }: { board: Dashboard; live: boolean }): ReactNode 
         <Stack gap="lg" style={styles.work}>
           <NotificationBanner />
           <TonightCover />
-          {lateness.length > 0 && (
-            <Section title={t('alerts.view.lateness')} aside={lateness.length}>
-              {lateness.map((alert) => (
-                <LatenessRow key={alert.id} alert={alert} />
-              ))}
-            </Section>
-          )}
+          <LatenessList alerts={lateness} />
           {hasTickets && <OpenTickets />}
         </Stack>
       </Row>

@@ -15,6 +15,7 @@ export const dashboard = {
   unknownBuilding: 'Building unknown',
   headcount_one: '{{count}} person',
   headcount_other: '{{count}} people',
+  seeAll: 'See all {{total}}',
   more: 'Show more ({{count}} left)',
   standing: {
     alert: 'Alert · {{lasted}}',

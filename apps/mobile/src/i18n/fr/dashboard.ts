@@ -23,6 +23,7 @@ export const dashboard: typeof english = {
   unknownBuilding: 'Bâtiment inconnu',
   headcount_one: '{{count}} personne',
   headcount_other: '{{count}} personnes',
+  seeAll: 'Voir les {{total}}',
   more: 'Afficher la suite ({{count}})',
   standing: {
     alert: 'Alerte · {{lasted}}',

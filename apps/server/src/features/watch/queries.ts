@@ -48,10 +48,11 @@ export function findSilentShifts(db: Db, since: number): Promise<SilentShift[]> 
     .where('state', '=', 'active')
     .where('lastSyncAt', '<=', since)
     .where(heartbeatAt, '<=', since)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('alerts')
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('alerts')
             .select('alerts.id')
             .whereRef('alerts.shiftId', '=', 'shifts.id')
             .whereRef('silentSince', '>=', 'lastSyncAt')
@@ -85,10 +86,11 @@ export function findAwaitedNights(db: Db, now: number): Promise<AwaitedNight[]> 
     .where('closesAt', '<=', now + LONGEST_NIGHT)
     .where('plannedStartAt', '<', now)
     .where('started', '=', false)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('alerts')
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('alerts')
             .select('alerts.id')
             .whereRef('assignmentId', '=', 'assignments.id')
             .where('kind', '=', 'late_start'),
@@ -140,10 +142,11 @@ export function findOverstayers(db: Db, now: number): Promise<Overstayer[]> {
     .where('closesAt', '>', now - AUTO_CLOSE_AFTER)
     .where('shifts.state', '=', 'active')
     .where('remindedAt', 'is', null)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('assignments as other')
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('assignments as other')
             .select('other.id')
             .whereRef('other.orgId', '=', 'shifts.orgId')
             .whereRef('other.userId', '=', 'shifts.userId')

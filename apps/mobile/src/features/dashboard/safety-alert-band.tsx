@@ -9,7 +9,6 @@ import {
   Button,
   DoorPlate,
   Icon,
-  ListRow,
   radius,
   Row,
   space,
@@ -26,8 +25,6 @@ interface Props {
   onResolve: () => void;
 }
 
-const openAlert = ({ id }: Alert): void => router.push(`/alerts/${id}`);
-
 export function SafetyAlertBand({ alert, onResolve }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -39,7 +36,11 @@ export function SafetyAlertBand({ alert, onResolve }: Props): ReactNode {
     : [t('alerts.roomUnknown')];
   return (
     <Band tone="danger" style={styles.band}>
-      <Touchable role="link" onPress={() => openAlert(alert)} style={styles.summary}>
+      <Touchable
+        role="link"
+        onPress={() => router.push(`/alerts/${alert.id}`)}
+        style={styles.summary}
+      >
         {lastRoom ? (
           <DoorPlate size="medium" number={lastRoom.roomNumber} />
         ) : (
@@ -61,21 +62,6 @@ export function SafetyAlertBand({ alert, onResolve }: Props): ReactNode {
         {move && <Button variant="primary" {...move} style={styles.grow} />}
       </Row>
     </Band>
-  );
-}
-
-export function LatenessRow({ alert }: Pick<Props, 'alert'>): ReactNode {
-  const { t } = useTranslation();
-  const age = useFormat().age(alert.raisedAt, useNow());
-  return (
-    <ListRow
-      icon={ALERT_ICONS[alert.kind]}
-      title={alertHeadline(t, alert)}
-      subtitle={[alert.routeName, age].join(' · ')}
-      onPress={() => openAlert(alert)}
-    >
-      {alert.state !== 'open' && <AlertStatus alert={alert} />}
-    </ListRow>
   );
 }
 
