@@ -17,7 +17,14 @@ export function startExpo(project: Project, args: string[], env?: NodeJS.Process
   return spawn(process.execPath, [cli, ...args], {
     cwd: folderOf(project),
     stdio: 'inherit',
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...env },
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      // It would write a tsconfig.json beside the repository's own.
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      ...process.env,
+      ...env,
+    },
   });
 }
 

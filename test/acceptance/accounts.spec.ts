@@ -111,3 +111,18 @@ test('a cleaner without e-mail joins by SMS, and a shared phone remembers her', 
   await press(desk, 'Deactivate');
   await expect(phone.getByText('Account not linked to an organisation.')).toBeVisible();
 });
+
+test('a browser’s tabs follow a sign-in made in one of them', async ({ company, open }) => {
+  const body = { email: 'rosa@example.com', displayName: 'Rosa Quispe', role: 'employee' };
+  const { inviteUrl } = await company.admin.api.invite({ body });
+  const first = await open(company.admin, '/employees');
+  const second = await first.context().newPage();
+  await second.goto(inviteUrl);
+  await expect(second.getByText('Ada Admin is signed in here')).toBeVisible();
+  await fill(second, 'New password', PASSWORD);
+  await press(second, 'Save and sign in');
+
+  await expect(first.getByRole('link', { name: /Rosa Quispe/ })).toBeVisible();
+  await second.reload();
+  await expect(second.getByRole('link', { name: /Rosa Quispe/ })).toBeVisible();
+});

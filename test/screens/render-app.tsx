@@ -64,11 +64,13 @@ export async function renderApp(
     ...handlers,
   });
   const services = createTestServices(api.fetch, replaced);
-  const opening = createClient(services);
-  const client = await opening;
-  clients.push(client);
-  const account = session && (await client.signIn(async () => session));
-  await account?.refresh();
+  // A moment later, because `renderRouter` drops every timer that was set before it.
+  const opening = Promise.resolve().then(async () => {
+    const client = await createClient(services);
+    clients.push(client);
+    if (session) await (await client.signIn(async () => session)).refresh();
+    return client;
+  });
 
   const router = renderRouter(ROUTES, {
     initialUrl: path,
@@ -78,7 +80,10 @@ export async function renderApp(
       </RuntimeProvider>
     ),
   });
+  await act(() => opening.then(() => undefined));
   await pass();
   await pass();
-  return { ...services, api, client, account, path: () => router.getPathname() };
+  const client = await opening;
+  const { account } = client.state.getState();
+  return { ...services, api, client, account, router, path: () => router.getPathname() };
 }

@@ -65,6 +65,27 @@ test('signing out offline ends the shift, and a shared phone says whose items wa
   expect(screen.queryByText('Remove from the list')).toBeNull();
 });
 
+test('signing in again mid-shift returns to the one app that was open', async () => {
+  const session = aSession();
+  const { account, api, path, router } = await renderApp('/home', {
+    session,
+    handlers: { login: () => session },
+  });
+  await press('Start shift');
+  const { getSnapshot } = api.handlers;
+  api.handlers.getSnapshot = () => Promise.reject(new Refusal('unauthenticated'));
+  await act(() => account.refresh());
+  api.handlers.getSnapshot = getSnapshot;
+
+  await press('Sign in again');
+  await press('Rosa Quispe', 'radio');
+  type('Password', 'mop and bucket');
+  await press('Sign in');
+  expect(path()).toBe('/home');
+  const [root] = router.getRouterState().routes;
+  expect(root.state.routes.map(({ name }) => name)).toEqual(['(signed-in)']);
+});
+
 test.each([
   ['employee', '/employees', '/home'],
   ['employee', '/dashboard', '/home'],

@@ -65,7 +65,8 @@ export async function createClient(services: ClientServices): Promise<Client> {
 
   function signOut(signedOutBecause: string | null): void {
     const { account } = state.getState();
-    shelf.remove('signed-in');
+    // In a browser, another tab may have signed someone else in meanwhile.
+    if (shelf.read<string>('signed-in') === account?.userId) shelf.remove('signed-in');
     publish({ account: null, signedOutBecause });
     account?.leave();
   }

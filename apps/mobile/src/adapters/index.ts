@@ -13,7 +13,7 @@ import { createMotionSensor } from './motion';
 import { network } from './network';
 import { newId } from './new-id';
 import { createNotifications } from './notifications';
-import { secrets } from './secrets';
+import { createSecrets } from './secrets';
 import { defaultServerUrl } from './server-url';
 import { storage } from './storage';
 
@@ -40,7 +40,7 @@ export function commonAdapters(): Omit<Services, LeftToEntry> {
     newId,
     notifications: createNotifications(),
     openSocket: socketOpener(WebSocket),
-    secrets,
+    secrets: createSecrets(),
     storage,
   };
 }

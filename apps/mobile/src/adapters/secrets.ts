@@ -9,8 +9,10 @@ import {
 // The default can't be read on a locked iPhone, which is just when an alert is sent.
 const options = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export const secrets: SecretStore = {
-  get: (key) => getItemAsync(key, options),
-  set: (key, value) => setItemAsync(key, value, options),
-  remove: (key) => deleteItemAsync(key, options),
-};
+export function createSecrets(): SecretStore {
+  return {
+    get: (key) => getItemAsync(key, options),
+    set: (key, value) => setItemAsync(key, value, options),
+    remove: (key) => deleteItemAsync(key, options),
+  };
+}

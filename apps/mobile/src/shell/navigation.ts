@@ -6,7 +6,7 @@ import { useOpenTicketCount } from '../features/tickets/queries';
 import type { IconName, Tone } from '../ui';
 
 export const GROUPS = ['tonight', 'plan', 'results', 'setUp', 'own'] as const;
-export type Group = (typeof GROUPS)[number];
+type Group = (typeof GROUPS)[number];
 
 export interface Destination {
   icon: IconName;

@@ -5,7 +5,6 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
-  View,
   type PressableProps,
   type ViewStyle,
 } from 'react-native';

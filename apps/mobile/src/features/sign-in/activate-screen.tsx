@@ -66,7 +66,7 @@ function Activated({ account }: { account: Account }): ReactNode {
         variant="primary"
         large
         label={t('common.continue')}
-        onPress={() => router.replace('/')}
+        onPress={() => router.dismissTo('/')}
       />
     </Entrance>
   );

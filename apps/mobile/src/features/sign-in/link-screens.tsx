@@ -78,7 +78,7 @@ function PasswordForm({ link, holder }: { link: MailedLink; holder: LinkHolder }
     defaults: { password: '' },
     async submit({ password }) {
       await signIn((api, device) => api[CALLS[purpose]]({ body: { token, password, ...device } }));
-      router.replace('/');
+      router.dismissTo('/');
     },
   });
   return (

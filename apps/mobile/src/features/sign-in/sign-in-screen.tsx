@@ -1,5 +1,5 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
@@ -17,13 +17,19 @@ function pathIn(next: unknown): string {
     : '/';
 }
 
+/** Not `Redirect`: when a session runs out mid-shift the app is still underneath, and must not open twice. */
+function Enter({ path }: { path: string }): ReactNode {
+  useFocusEffect(useCallback(() => router.dismissTo(path), [path]));
+  return null;
+}
+
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const { next } = useLocalSearchParams();
   const { account, serverUrl, people, signedOutBecause } = useStore(useClient().state);
   const [changingServer, setChangingServer] = useState(false);
 
-  if (account && !account.state.getState().expired) return <Redirect href={pathIn(next)} />;
+  if (account && !account.state.getState().expired) return <Enter path={pathIn(next)} />;
   if (!serverUrl || changingServer) return <ServerForm onDone={() => setChangingServer(false)} />;
 
   const reason = problemText(t, account ? 'unauthenticated' : (signedOutBecause ?? ''));
