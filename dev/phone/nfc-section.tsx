@@ -1,15 +1,16 @@
+import type { HeldSticker } from '@ronde/client';
 import { useNight, usePlaces } from '@ronde/mobile/src/features/shifts/queries';
 import {
   Button,
-  Columns,
   SearchField,
   Section,
   Segmented,
   Status,
   SwitchField,
+  useSearch,
 } from '@ronde/mobile/src/ui';
-import { matchesSearch, openingScan } from '@ronde/rules';
-import { useState, type ReactNode } from 'react';
+import { openingScan } from '@ronde/rules';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { standIns } from './stand-ins';
 
@@ -39,11 +40,15 @@ export function NfcSection(): ReactNode {
   const here = places.sticker(opening?.stickerId ?? '');
   const next = places.stickers.find(({ roomId }) => roomId === nextId);
   const numberOf = (roomId: string): string => places.room(roomId)?.roomNumber ?? '';
-  const known = places.stickers.map(({ roomId, tagUid, label }) => ({
-    tagUid,
-    name: [numberOf(roomId), places.room(roomId)?.buildingName, label].filter(Boolean).join(', '),
-  }));
-  const matches = search || !next ? known.filter(({ name }) => matchesSearch(name, search)) : [];
+  const nameOf = useCallback(
+    ({ roomId, label }: HeldSticker) => {
+      const room = places.room(roomId);
+      return [room?.roomNumber, room?.buildingName, label].filter(Boolean).join(', ');
+    },
+    [places],
+  );
+  const found = useSearch(places.stickers, search, nameOf);
+  const matches = search || !next ? found.slice(0, MATCHES_SHOWN) : [];
 
   const tag = (label: string, uid: string | null): ReactNode => (
     <Button key={`${label} ${uid}`} label={label} disabled={!onTag} onPress={() => tap(uid)} />
@@ -55,12 +60,10 @@ export function NfcSection(): ReactNode {
       {next && tag(`Tap next on route: ${numberOf(next.roomId)}`, next.tagUid)}
       {here && tag(`Tap ${numberOf(here.roomId)} again`, here.tagUid)}
       <SearchField label="Find a known tag by room" value={search} onChange={setSearch} />
-      {matches.slice(0, MATCHES_SHOWN).map(({ name, tagUid }) => tag(`Tap ${name}`, tagUid))}
+      {matches.map((sticker) => tag(`Tap ${nameOf(sticker)}`, sticker.tagUid))}
       <Button label="Tap a blank tag" disabled={!onTag} onPress={() => tap(blankTag())} />
-      <Columns min={110} gap="sm">
-        {tag('Unknown tag', UNKNOWN_TAG)}
-        {tag('Failed read', null)}
-      </Columns>
+      {tag('Unknown tag', UNKNOWN_TAG)}
+      {tag('Failed read', null)}
       <Segmented
         label="NFC"
         options={STATUSES}

@@ -63,7 +63,6 @@ test('acceptance check 4: an unknown tag is not registered', async ({ company, o
 });
 
 test('acceptance check 5: three scans in airplane mode arrive with their original times', async ({
-  server,
   company,
   open,
   advance,
@@ -94,7 +93,8 @@ test('acceptance check 5: three scans in airplane mode arrive with their origina
 
 test('a route is worked offline, without NFC, and outlives a reload', async ({ server, open }) => {
   const { ana, rooms, assign } = await createCrew(server);
-  const assignment = await assign(ana, { plannedStart: null, plannedEnd: null });
+  // Planned so widely that it holds a shift started at any hour of the test's day.
+  const assignment = await assign(ana, { plannedStart: '03:00', plannedEnd: '02:00' });
   const page = await openScanOnShift(open, ana);
   await setOnline(page, false);
   await tapTag(page, rooms[0].sticker.tagUid);

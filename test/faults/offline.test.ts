@@ -2,6 +2,7 @@ import { SERVER_TIME_HEADER } from '@ronde/contract';
 import { DAY, HOUR, MINUTE, SECOND } from '@ronde/rules';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { createCrew, MONDAY, nightTime } from '../support/night';
+import { eventsOf } from '../support/notifications';
 import { phoneOf } from '../support/phone';
 import { serverForFile } from '../support/vitest-server';
 
@@ -137,6 +138,29 @@ describe('scanning', () => {
 });
 
 describe('the outbox', () => {
+  test('Start, 3 scans, a ticket move and End, each sent ten times: one of each, one notification', async () => {
+    // Ana, on shift, is the one who hears when a supervisor moves her ticket.
+    await startShift();
+    const { supervisor, ana } = crew;
+    const body = { roomId: rooms[0].id, title: 'Spill', description: '', assigneeId: ana.id };
+    const ticket = await supervisor.api.createTicket({ body });
+    const sender = await phoneOf(server, supervisor);
+    sender.network.intercept = async ({ body }, pass) =>
+      (await Promise.all(Array.from({ length: body?.items ? 10 : 1 }, pass))).at(-1);
+
+    await sender.night.startShift();
+    for (const room of rooms.slice(0, 3)) await sender.tap(room);
+    const move = { ...sender.account.stamp(), ticketId: ticket.id, status: 'in_progress' };
+    sender.account.outbox.add('uploadTicketMoves', move);
+    sender.night.endShift();
+    await sender.settle();
+    sender.kill();
+
+    const { work } = await supervisor.api.getSnapshot({ query: {} });
+    expect([work.events.length, work.scans.length]).toEqual([2, 3]);
+    expect(await eventsOf(ana)).toMatchObject([{ event: 'assigned' }, { event: 'status' }]);
+  });
+
   test('ten items with the fourth invalid: nine stored, one refused, none pending', async () => {
     await startShift();
     await phone.setOnline(false);
@@ -306,6 +330,16 @@ describe('shifts', () => {
     await phone.setOnline(true);
     expect((await storedShifts())[0].state).toBe('auto_closed');
     expect(phone.night).toMatchObject({ activeShift: { state: 'active' }, autoClosed: null });
+  });
+
+  test('an End after the 14 hours is accepted, and leaves the shift auto-closed for review', async () => {
+    await startShift();
+    await phone.setOnline(false);
+    await server.advance(15 * HOUR);
+    phone.night.endShift();
+    await phone.setOnline(true);
+    expect(phone.night.autoClosed).toBeNull();
+    expect(await storedShifts()).toMatchObject([{ state: 'auto_closed' }]);
   });
 
   test('an End pressed offline at 06:00 replaces the server’s auto-close when it arrives', async () => {

@@ -10,7 +10,7 @@ const FORMAT = 1;
 /** A large organisation's places take longer than other calls are given. */
 const TIMEOUT = MINUTE;
 
-export type HeldSnapshot = Omit<Snapshot, 'places'>;
+type HeldSnapshot = Omit<Snapshot, 'places'>;
 
 export interface Holdings {
   /** Null until the first download. */

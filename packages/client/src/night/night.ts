@@ -47,7 +47,7 @@ export interface Night {
   /** The other choice on a read's card. It is added once, however often it is pressed. */
   followUp: (readId: string) => ScanFact;
   /** "Can't clean". */
-  skip: (roomId: string, reason: SkipReason, note?: string) => void;
+  skip: (roomId: string, reason: SkipReason) => void;
 }
 
 type ScanContent = Pick<ScanItem, 'roomId' | 'stickerId' | 'kind' | 'followUpOf'>;
@@ -149,9 +149,9 @@ export function createNight(core: AccountCore): Night {
         addScan(shift, { roomId, stickerId, kind, followUpOf: readId })
       );
     },
-    skip(roomId, reason, note) {
+    skip(roomId, reason) {
       const shift = shiftForScanning();
-      outbox.add('uploadSkips', { ...stampIn(shift), shiftId: shift.id, roomId, reason, note });
+      outbox.add('uploadSkips', { ...stampIn(shift), shiftId: shift.id, roomId, reason });
     },
   };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount, useServices, useTagReader, type TagReader } from '../../runtime';
 import { useNight } from '../shifts/queries';
 
-export type Attempt = ReadResult | { outcome: 'failed'; error: unknown };
+type Attempt = ReadResult | { outcome: 'failed'; error: unknown };
 
 interface Scanner {
   reader: TagReader;
