@@ -4,7 +4,7 @@ import { v7 as newId } from 'uuid';
 const orgId = newId();
 const building = { id: newId(), orgId, name: 'Main Hall', address: '1 King St' };
 
-export function aUser(fields = {}) {
+function aUser(fields = {}) {
   return {
     id: newId(),
     orgId,

@@ -78,7 +78,7 @@ export type NewUser = z.output<typeof newUser>;
 export const userInput = newUser.extend({ email: clearable(email) });
 export type UserInput = z.output<typeof userInput>;
 
-export const userChanges = userInput.extend({ active: z.boolean() }).partial();
+const userChanges = userInput.extend({ active: z.boolean() }).partial();
 export type UserChanges = z.output<typeof userChanges>;
 
 export const userEndpoints = defineEndpoints({
