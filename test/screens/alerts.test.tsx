@@ -1,48 +1,13 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { v7 as newId } from 'uuid';
 import { Refusal } from '../stand-ins/api';
 import { createTestAlarm } from '../stand-ins/safety-devices';
-import { aRoom, aSession } from './records';
+import { anAlert, aSession } from './records';
 import { press, renderApp } from './render-app';
-
-function anSos() {
-  const now = new Date().toISOString();
-  const room = { ...aRoom('304'), address: '1 King St' };
-  return {
-    id: newId(),
-    userId: newId(),
-    userName: 'Ana',
-    userPhone: '+15145550101',
-    type: 'sos',
-    kind: 'sos',
-    ruleId: null,
-    ruleType: null,
-    drill: false,
-    state: 'open',
-    raisedAt: now,
-    receivedAt: now,
-    lastRoomId: room.id,
-    lastRoom: room,
-    lastRoomAt: now,
-    nextRoom: null,
-    routeName: null,
-    sensorSilent: false,
-    silentSince: null,
-    contactRenewedAt: null,
-    okAt: null,
-    handledBy: null,
-    handledByName: null,
-    acknowledgedAt: null,
-    resolvedByName: null,
-    resolvedAt: null,
-    note: '',
-  };
-}
 
 /** A supervisor is in Settings while Ana's SOS is open. */
 function renderDuringSos({ takenBy, services } = {}) {
-  const open = [anSos()];
+  const open = [anAlert({ userName: 'Ana', userPhone: '+15145550101' })];
   return renderApp('/settings', {
     session: aSession({ role: 'supervisor' }),
     services,
