@@ -13,6 +13,7 @@ import { passwordEndpoints } from './features/passwords';
 import { placeEndpoints } from './features/places';
 import { replacementEndpoints } from './features/replacements';
 import { reportEndpoints } from './features/reports';
+import { reviewEndpoints } from './features/review';
 import { routeEndpoints } from './features/routes';
 import { scanEndpoints } from './features/scans';
 import { scheduleEndpoints } from './features/schedule';
@@ -20,6 +21,7 @@ import { sessionEndpoints } from './features/sessions';
 import { shiftEndpoints } from './features/shifts';
 import { snapshotEndpoints } from './features/snapshot';
 import { ticketEndpoints } from './features/tickets';
+import { timesheetEndpoints } from './features/timesheets';
 import { uploadEndpoints } from './features/uploads';
 import { userEndpoints } from './features/users';
 
@@ -39,6 +41,7 @@ export const endpoints = {
   ...placeEndpoints,
   ...replacementEndpoints,
   ...reportEndpoints,
+  ...reviewEndpoints,
   ...routeEndpoints,
   ...scanEndpoints,
   ...scheduleEndpoints,
@@ -46,6 +49,7 @@ export const endpoints = {
   ...shiftEndpoints,
   ...snapshotEndpoints,
   ...ticketEndpoints,
+  ...timesheetEndpoints,
   ...uploadEndpoints,
   ...userEndpoints,
 };

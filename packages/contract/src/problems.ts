@@ -11,12 +11,14 @@ import { organisationProblems } from './features/organisations';
 import { passwordProblems } from './features/passwords';
 import { placeProblems } from './features/places';
 import { replacementProblems } from './features/replacements';
+import { reviewProblems } from './features/review';
 import { routeProblems } from './features/routes';
 import { scanProblems } from './features/scans';
 import { scheduleProblems } from './features/schedule';
 import { sessionProblems } from './features/sessions';
 import { shiftProblems } from './features/shifts';
 import { ticketProblems } from './features/tickets';
+import { timesheetProblems } from './features/timesheets';
 import { uploadProblems } from './features/uploads';
 import { userProblems } from './features/users';
 
@@ -34,12 +36,14 @@ export const problems = {
   ...passwordProblems,
   ...placeProblems,
   ...replacementProblems,
+  ...reviewProblems,
   ...routeProblems,
   ...scanProblems,
   ...scheduleProblems,
   ...sessionProblems,
   ...shiftProblems,
   ...ticketProblems,
+  ...timesheetProblems,
   ...uploadProblems,
   ...userProblems,
 };

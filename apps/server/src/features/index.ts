@@ -19,6 +19,7 @@ import { placeHandlers } from './places/handlers';
 import { placeJobs } from './places/jobs';
 import { replacementHandlers } from './replacements/handlers';
 import { reportHandlers } from './reports/handlers';
+import { reviewHandlers } from './review/handlers';
 import { routeHandlers } from './routes/handlers';
 import { scanHandlers } from './scans/handlers';
 import { scheduleHandlers } from './schedule/handlers';
@@ -28,6 +29,7 @@ import { shiftHandlers } from './shifts/handlers';
 import { shiftJobs } from './shifts/jobs';
 import { snapshotHandlers } from './snapshot/handlers';
 import { ticketHandlers } from './tickets/handlers';
+import { timesheetHandlers } from './timesheets/handlers';
 import { uploadHandlers } from './uploads/handlers';
 import { userHandlers } from './users/handlers';
 import { watchHandlers } from './watch/handlers';
@@ -48,6 +50,7 @@ export const handlers: Handler[] = [
   ...placeHandlers,
   ...replacementHandlers,
   ...reportHandlers,
+  ...reviewHandlers,
   ...routeHandlers,
   ...scanHandlers,
   ...scheduleHandlers,
@@ -55,6 +58,7 @@ export const handlers: Handler[] = [
   ...shiftHandlers,
   ...snapshotHandlers,
   ...ticketHandlers,
+  ...timesheetHandlers,
   ...uploadHandlers,
   ...userHandlers,
   ...watchHandlers,

@@ -3,6 +3,7 @@ import { slipsTask } from './activations/tasks';
 import { importTasks } from './imports/tasks';
 import { reportTask } from './reports/tasks';
 import { placesJsonTask } from './places/tasks';
+import { timesheetTasks } from './timesheets/tasks';
 
 export const tasks: Task<never, unknown>[] = [
   // Apart from the handlers' list, so that a thread loads only what its tasks need.
@@ -10,4 +11,5 @@ export const tasks: Task<never, unknown>[] = [
   reportTask,
   placesJsonTask,
   slipsTask,
+  ...Object.values(timesheetTasks),
 ];

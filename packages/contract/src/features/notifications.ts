@@ -18,6 +18,7 @@ export const eventSubject = z.discriminatedUnion('type', [
   z.object({ type: z.literal('replacement'), replacementId: id, date }),
   z.object({ type: z.literal('message'), channelId: id }),
   z.object({ type: z.literal('shift_reminder'), shiftId: id }),
+  z.object({ type: z.literal('hours'), shiftId: id }),
 ]);
 export type EventSubject = z.output<typeof eventSubject>;
 

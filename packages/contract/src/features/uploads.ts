@@ -1,7 +1,7 @@
 import { DAY } from '@ronde/rules';
 import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
-import { id, instant } from '../core/fields';
+import { id, instant, text } from '../core/fields';
 import { listOf, pageQuery } from '../core/list';
 import { defineProblems } from '../core/problem';
 
@@ -55,13 +55,20 @@ const refusal = z.object({
 });
 export type Refusal = z.output<typeof refusal>;
 
+const refusalQuery = pageQuery.extend({
+  userId: id.optional(),
+  call: text(1, 100).optional(),
+  reason: text(1, 100).optional(),
+});
+export type RefusalQuery = z.output<typeof refusalQuery>;
+
 export const uploadEndpoints = defineEndpoints({
   listRefusals: {
     method: 'GET',
     path: '/refusals',
     summary: 'List the queued items that were refused, newest first',
     access: 'supervisor',
-    query: pageQuery,
+    query: refusalQuery,
     response: listOf(refusal),
   },
 });

@@ -13,6 +13,8 @@ function open(subject: EventSubject): void {
       return router.navigate(`/alerts/${subject.alertId}`);
     case 'message':
       return router.navigate(`/chat/${subject.channelId}`);
+    case 'hours':
+      return router.navigate(`/hours?shift=${subject.shiftId}`);
     case 'replacement':
       return router.dismissTo('/route');
     case 'shift_reminder':

@@ -109,6 +109,20 @@ export const problems: Record<ProblemCode, string> = {
   replacement_superseded:
     'Ce remplacement est déjà annulé, ou un autre plus récent doit l’être d’abord.',
   ticket_not_found: 'Ce billet a été supprimé ou ne vous est plus assigné.',
+  ends_before_start: 'Ce quart se termine avant de commencer.',
+  shift_too_long: 'Un quart dure 18 heures au plus.',
+  ends_in_future: 'Ce quart se termine dans le futur.',
+  break_outside_shift: 'Chaque pause doit finir après son début et se situer dans le quart.',
+  breaks_overlap: 'Deux de ces pauses se chevauchent.',
+  shifts_overlap:
+    'Ces heures chevauchent son quart de {{start}} à {{end}}. Corrigez d’abord celui-là.',
+  shift_changed:
+    'Ce quart a changé depuis que vous l’avez ouvert. Vérifiez ses heures, puis réessayez.',
+  end_unknown: 'La fin de ce quart est inconnue. Corrigez-le d’abord.',
+  dispute_open: 'Une contestation de ce quart attend sa réponse.',
+  no_dispute: 'Aucune contestation de ce quart n’attend de réponse.',
+  needs_decision:
+    'Cet élément ne peut pas être écarté. Il faut une correction, une approbation ou une réponse.',
   ticket_cancelled: 'Ce billet a été annulé.',
   ticket_done: 'Ce billet est terminé. Seul un superviseur peut le rouvrir.',
   move_out_of_order: 'Un billet est d’abord assigné, puis commencé, puis terminé.',

@@ -9,6 +9,7 @@ import { planning } from './050-planning';
 import { safety } from './070-safety';
 import { tickets } from './110-tickets';
 import { chat } from './120-chat';
+import { timesheets } from './130-timesheets';
 import type { Migration } from './schema-tools';
 
 /** Run in the order of their names. A released migration never changes. */
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   '070-safety': safety,
   '110-tickets': tickets,
   '120-chat': chat,
+  '130-timesheets': timesheets,
 };

@@ -21,11 +21,13 @@ import type {
   TicketReportRow,
   TicketRow,
 } from './tickets';
+import type { ApprovalRow, PastPayRulesRow, ReviewItemRow, ShiftHistoryRow } from './timesheets';
 
 export interface Tables {
   accountTokens: AccountTokenRow;
   alertRecipients: AlertRecipientRow;
   alerts: AlertRow;
+  approvals: ApprovalRow;
   assignments: AssignmentRow;
   attempts: AttemptRow;
   buildings: BuildingRow;
@@ -39,9 +41,11 @@ export interface Tables {
   knownDevices: KnownDeviceRow;
   messages: MessageRow;
   organisations: OrganisationRow;
+  pastPayRules: PastPayRulesRow;
   patterns: PatternRow;
   refusals: RefusalRow;
   replacements: ReplacementRow;
+  reviewItems: ReviewItemRow;
   rooms: RoomRow;
   routeStops: RouteStopRow;
   routes: RouteRow;
@@ -49,6 +53,7 @@ export interface Tables {
   secrets: { name: string; value: string };
   sessions: SessionRow;
   shiftEvents: ShiftEventRow;
+  shiftHistory: ShiftHistoryRow;
   shiftTimes: ShiftTimeRow;
   shifts: ShiftRow;
   skips: SkipRow;

@@ -5,13 +5,13 @@ import type { Context, Tx } from '../../context';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import type { ShiftRow } from '../../db/tables/figures';
 import { getOrganisation, zoneOf } from '../organisations/service';
-import { findCrew, lockCrew, scopeOf } from './crews';
+import { findCrew, lockCrew, rangeAround, scopeOf } from './crews';
 import { placeShifts } from './placing';
 import { findShiftsById, findWorkedDates, type Scope } from './queries';
 import { blankSummary, summarise } from './summaries';
 import { saveShifts } from './summary-queries';
 
-export { findShiftsById, lockCrew, scopeOf };
+export { findShiftsById, lockCrew, rangeAround, scopeOf };
 export { readCrewWork, readNights, readOutcomes, readTimelines } from './reading';
 export type { AssignmentOutcome, CrewWork, ShiftTimeline } from './reading';
 

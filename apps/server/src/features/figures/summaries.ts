@@ -8,6 +8,8 @@ import type {
   ShiftSummary,
   ShiftTimeRow,
 } from '../../db/tables/figures';
+import { flagShifts } from '../review/service';
+import { sendBackChanged } from '../timesheets/service';
 import type { Crew } from './crews';
 import { findShifts } from './queries';
 import { judgeCrew, type AssignmentOutcome, type ShiftTimeline } from './reading';
@@ -78,7 +80,8 @@ function complianceRowsOf(outcome: AssignmentOutcome): ComplianceRow[] {
 }
 
 /** Rewrites a locked crew's summaries from its facts. Nothing is ever added to a running total. */
-export async function summarise({ db, now }: Tx, crew: Crew): Promise<void> {
+export async function summarise(tx: Tx, crew: Crew): Promise<void> {
+  const { db, now } = tx;
   const before = await findShifts(db, crew.orgId, crew);
   const { shifts, outcomes } = await judgeCrew(db, crew, before, now);
 
@@ -93,4 +96,12 @@ export async function summarise({ db, now }: Tx, crew: Crew): Promise<void> {
     if (assignment.started === started && assignment.onShift === onShift) continue;
     await setAttendance(db, assignment.id, { started, onShift });
   }
+
+  // Only a shift that is over is reviewed, so the scans of a running night pay for none of this.
+  const over = shifts
+    .filter(({ state }) => state !== 'active')
+    .map((shift) => ({ ...shiftRowOf(shift), scans: shift.scans }));
+  if (over.length === 0) return;
+  await flagShifts(tx, crew.orgId, over, outcomes);
+  await sendBackChanged(tx, over);
 }

@@ -2,6 +2,7 @@ import { organisationEndpoints } from '@ronde/contract';
 import { RULE_TYPES } from '@ronde/rules';
 import { implement } from '../../http/handlers';
 import { retimeComingNights, reviseOpenNights } from '../assignments/service';
+import { keepRulesOfApprovedWeeks } from '../timesheets/service';
 import { setAlertRule, toAlertRule, updateOrganisation } from './service';
 import { readSetup } from './setup-queries';
 
@@ -10,6 +11,7 @@ export const organisationHandlers = implement(organisationEndpoints, {
 
   updateOrganisation: (ctx, { caller, body }) =>
     ctx.write(async (tx) => {
+      if (body.payRules) await keepRulesOfApprovedWeeks(tx, caller.orgId, body.payRules);
       const updated = await updateOrganisation(tx, caller.orgId, body);
       if (updated.timezone !== caller.organisation.timezone)
         await retimeComingNights(tx, caller.orgId);

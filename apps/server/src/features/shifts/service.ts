@@ -3,9 +3,9 @@ import { hasRole } from '@ronde/rules';
 import type { Caller } from '../../context';
 import type { Db } from '../../db/database';
 import type { ShiftRow } from '../../db/tables/figures';
-import { findActiveShifts } from './queries';
+import { findActiveShifts, pageOfShifts } from './queries';
 
-export { findActiveShifts };
+export { findActiveShifts, pageOfShifts };
 
 export async function isOnShift(
   db: Db,

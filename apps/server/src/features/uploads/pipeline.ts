@@ -9,6 +9,7 @@ import type { QueuedRow, RefusalRow } from '../../db/tables/facts';
 import { fingerprint, newId } from '../../ids';
 import { found } from '../../problem';
 import { lockWithCrews } from '../figures/service';
+import { flagRefusals } from '../review/service';
 import { insertRefusals } from './queries';
 
 const KEPT_CHARACTERS = 2000;
@@ -169,5 +170,6 @@ export async function receiveTogether<I extends Item>(
     }),
   );
   await insertRefusals(tx.db, refusals);
+  await flagRefusals(tx, refusals);
   return verdicts;
 }

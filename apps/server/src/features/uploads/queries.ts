@@ -1,4 +1,4 @@
-import type { Page, PageQuery } from '@ronde/contract';
+import type { Page, RefusalQuery } from '@ronde/contract';
 import { writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { readPage } from '../../db/page';
@@ -13,8 +13,15 @@ export function insertRefusals(db: Db, refusals: RefusalRow[]): Promise<void> {
   );
 }
 
-export function pageOfRefusals(db: Db, orgId: string, page: PageQuery): Promise<Page<RefusalRow>> {
-  const refusals = db.selectFrom('refusals').selectAll().where('orgId', '=', orgId);
+export function pageOfRefusals(
+  db: Db,
+  orgId: string,
+  { userId, call, reason, ...page }: RefusalQuery,
+): Promise<Page<RefusalRow>> {
+  const refusals = db
+    .selectFrom('refusals')
+    .selectAll()
+    .where((eb) => eb.and({ orgId, userId, call, reason }));
   return readPage(refusals, page, {
     by: [
       ['refusedAt', 'number'],

@@ -1,0 +1,157 @@
+import type { DateRange } from '@ronde/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Tx } from '../../context';
+import { incoming, writeAll } from '../../db/bulk';
+import type { Db } from '../../db/database';
+import { json } from '../../db/json';
+import type { Tables } from '../../db/tables';
+import type { UserRow } from '../../db/tables/accounts';
+import type { ShiftRow } from '../../db/tables/figures';
+import type { ApprovalRow, PastPayRulesRow, ShiftHistoryRow } from '../../db/tables/timesheets';
+import { newId } from '../../ids';
+
+/** Without `userIds`, everyone's. */
+export interface Period extends DateRange {
+  orgId: string;
+  userIds?: string[];
+}
+
+function shiftsOf(
+  db: Db,
+  { orgId, userIds, from, to }: Period,
+): SelectQueryBuilder<Tables, 'shifts', object> {
+  const shifts = db
+    .selectFrom('shifts')
+    .where('shifts.orgId', '=', orgId)
+    .where((eb) => eb.between('shifts.workDate', from, to));
+  return userIds ? shifts.where('shifts.userId', 'in', userIds) : shifts;
+}
+
+export function findShiftsOf(db: Db, period: Period): Promise<ShiftRow[]> {
+  return shiftsOf(db, period).selectAll().execute();
+}
+
+export async function hasMoreShiftsThan(db: Db, period: Period, count: number): Promise<boolean> {
+  const beyond = await shiftsOf(db, period).select('workDate').limit(1).offset(count).execute();
+  return beyond.length > 0;
+}
+
+/** How many shifts are over and not approved, and the first of their dates. */
+export function countUnapproved(
+  db: Db,
+  period: Period,
+): Promise<{ count: number; from: string | null }> {
+  return shiftsOf(db, period)
+    .leftJoin('approvals', 'approvals.shiftId', 'shifts.id')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('count'),
+      fn.min<string | null>('shifts.workDate').as('from'),
+    ])
+    .where('shifts.state', '!=', 'active')
+    .where('approvals.version', 'is', null)
+    .executeTakeFirstOrThrow();
+}
+
+export type Payee = Pick<UserRow, 'id' | 'displayName' | 'employeeCode'>;
+
+/** By name, those who have left included. */
+export function findPayees(db: Db, userIds: string[]): Promise<Payee[]> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'displayName', 'employeeCode'])
+    .where('id', 'in', userIds)
+    .orderBy('sortKey')
+    .orderBy('id')
+    .execute();
+}
+
+export async function findEndPressedAt(db: Db, shiftId: string): Promise<number | null> {
+  const end = await db
+    .selectFrom('shiftEvents')
+    .select('at')
+    .where((eb) => eb.and({ shiftId, kind: 'end' }))
+    .orderBy('at')
+    .executeTakeFirst();
+  return end?.at ?? null;
+}
+
+/** By shift, the version that stands approved. */
+export async function findApproved(db: Db, shiftIds: string[]): Promise<Map<string, string>> {
+  const approvals = await db
+    .selectFrom('approvals')
+    .select(['shiftId', 'version'])
+    .where('shiftId', 'in', shiftIds)
+    .execute();
+  return new Map(
+    approvals.flatMap(({ shiftId, version }) => (version ? [[shiftId, version]] : [])),
+  );
+}
+
+export function saveApprovals(db: Db, approvals: ApprovalRow[]): Promise<void> {
+  return writeAll(approvals, (part) =>
+    db
+      .insertInto('approvals')
+      .values(part)
+      .onConflict((conflict) =>
+        conflict.column('shiftId').doUpdateSet(incoming('workDate', 'version')),
+      ),
+  );
+}
+
+export async function withdrawApprovals(db: Db, shiftIds: string[]): Promise<void> {
+  await db
+    .updateTable('approvals')
+    .set({ version: null })
+    .where('shiftId', 'in', shiftIds)
+    .execute();
+}
+
+/** A shift that was sent back still counts: it may have been paid. */
+export async function findLastApprovedDate(db: Db, orgId: string): Promise<string | null> {
+  const { last } = await db
+    .selectFrom('approvals')
+    .select(({ fn }) => fn.max<string | null>('workDate').as('last'))
+    .where('orgId', '=', orgId)
+    .executeTakeFirstOrThrow();
+  return last;
+}
+
+export function findPastPayRules(db: Db, orgId: string): Promise<PastPayRulesRow[]> {
+  return db
+    .selectFrom('pastPayRules')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .orderBy('until')
+    .execute();
+}
+
+export async function insertPastPayRules(db: Db, row: PastPayRulesRow): Promise<void> {
+  await db
+    .insertInto('pastPayRules')
+    .values({ ...row, rules: json(row.rules) })
+    .execute();
+}
+
+type NewEntry = Pick<ShiftHistoryRow, 'orgId' | 'shiftId' | 'kind'> &
+  Partial<Omit<ShiftHistoryRow, 'at'>>;
+
+export function addHistory({ db, now }: Tx, entries: NewEntry[]): Promise<void> {
+  const rows = entries.map(({ before, after, ...entry }) => ({
+    id: newId(),
+    ...entry,
+    at: now,
+    before: before ? json(before) : null,
+    after: after ? json(after) : null,
+  }));
+  return writeAll(rows, (part) => db.insertInto('shiftHistory').values(part));
+}
+
+export function findHistory(db: Db, shiftId: string): Promise<ShiftHistoryRow[]> {
+  return db
+    .selectFrom('shiftHistory')
+    .selectAll()
+    .where('shiftId', '=', shiftId)
+    .orderBy('at')
+    .orderBy('id')
+    .execute();
+}

@@ -1,0 +1,139 @@
+// The list, the totals, a shift's detail and the files all come from `readRows`, so they agree.
+import {
+  toInstant,
+  type Hours,
+  type Page,
+  type ShiftHours,
+  type TimesheetRow,
+  type TimesheetStatus,
+  type WorkQuery,
+} from '@ronde/contract';
+import {
+  MINUTE,
+  paidTimeOf,
+  payDependsFrom,
+  payRulesOn,
+  payShifts,
+  sumHundredths,
+  unique,
+  type Pay,
+  type PayRules,
+  type WorkedHours,
+} from '@ronde/rules';
+import { mapValues } from 'es-toolkit';
+import type { Db } from '../../db/database';
+import type { ShiftRow } from '../../db/tables/figures';
+import { found } from '../../problem';
+import { rangeAround } from '../figures/service';
+import { findDoubts } from '../review/service';
+import { pageOfShifts } from '../shifts/service';
+import { findNames } from '../users/service';
+import { readPayRules } from './pay-rules';
+import { findApproved, findEndPressedAt, findHistory, findShiftsOf, type Period } from './queries';
+import { versionOf } from './versions';
+
+type Split = Pick<TimesheetRow, 'overtimeMinutes' | 'regularHours' | 'overtimeHours' | 'paidHours'>;
+
+function toHours(hours: WorkedHours, rules: PayRules): Hours {
+  const paidMs = paidTimeOf(hours, rules);
+  return {
+    startAt: toInstant(hours.startAt),
+    endAt: toInstant(hours.endAt),
+    state: hours.state,
+    breaks: hours.breaks.map(({ startAt, endAt, minutes }) => ({
+      startAt: toInstant(startAt),
+      endAt: toInstant(endAt),
+      minutes,
+      paid: rules.paidBreakMinutes.includes(minutes),
+    })),
+    paidMinutes: paidMs === null ? null : paidMs / MINUTE,
+  };
+}
+
+function splitOf({ paidMs, overtimeMs, regularHours, overtimeHours }: Pay): Split {
+  const paidHours = sumHundredths([regularHours, overtimeHours], (hours) => hours);
+  const split = { overtimeMinutes: overtimeMs / MINUTE, regularHours, overtimeHours, paidHours };
+  return paidMs === null ? mapValues(split, () => null) : split;
+}
+
+function statusOf(shift: ShiftRow, inDoubt: boolean, approved: boolean): TimesheetStatus {
+  if (inDoubt) return 'needs_review';
+  if (shift.state === 'active') return 'active';
+  return approved ? 'approved' : 'ready';
+}
+
+/** Person by person, oldest first. */
+export async function readRows(db: Db, period: Period): Promise<TimesheetRow[]> {
+  const rules = await readPayRules(db, period.orgId);
+  const withLeadIn = await findShiftsOf(db, {
+    ...period,
+    from: payDependsFrom(rules, period.from),
+  });
+  const shifts = payShifts(withLeadIn, rules).filter(({ workDate }) => workDate >= period.from);
+  const ids = shifts.map(({ id }) => id);
+  const doubtsById = await findDoubts(db, ids);
+  const approved = await findApproved(db, ids);
+
+  return shifts.map((shift) => {
+    const doubts = doubtsById.get(shift.id) ?? [];
+    const needsReview = doubts.length > 0 || shift.state === 'auto_closed';
+    return {
+      shiftId: shift.id,
+      userId: shift.userId,
+      workDate: shift.workDate,
+      weekStart: shift.weekStart,
+      ...toHours(shift, payRulesOn(rules, shift.workDate)),
+      breakMinutes: shift.breakMs / MINUTE,
+      ...splitOf(shift),
+      needsReview,
+      doubts,
+      status: statusOf(shift, needsReview, approved.has(shift.id)),
+      corrected: shift.correction !== null,
+      version: versionOf(shift),
+    };
+  });
+}
+
+/** In the order of `shifts`. */
+async function rowsOf(db: Db, orgId: string, shifts: ShiftRow[]): Promise<TimesheetRow[]> {
+  if (shifts.length === 0) return [];
+  const rows = await readRows(db, {
+    orgId,
+    userIds: unique(shifts.map(({ userId }) => userId)),
+    ...rangeAround(shifts.map(({ workDate }) => workDate)),
+  });
+  const byId = new Map(rows.map((row) => [row.shiftId, row]));
+  return shifts.flatMap(({ id }) => byId.get(id) ?? []);
+}
+
+export async function pageOfRows(
+  db: Db,
+  orgId: string,
+  query: WorkQuery,
+): Promise<Page<TimesheetRow>> {
+  const { items, nextCursor } = await pageOfShifts(db, orgId, query);
+  return { items: await rowsOf(db, orgId, items), nextCursor };
+}
+
+export async function readShiftHours(db: Db, shift: ShiftRow): Promise<ShiftHours> {
+  const { id, orgId, userId } = shift;
+  const [row] = await rowsOf(db, orgId, [shift]);
+  const rules = payRulesOn(await readPayRules(db, orgId), shift.workDate);
+  const history = await findHistory(db, id);
+  const authorIds = history.flatMap(({ authorId }) => authorId ?? []);
+  const names = await findNames(db, orgId, [userId, ...authorIds]);
+  return {
+    ...found(row),
+    name: found(names.get(userId)),
+    lastScanAt: toInstant(shift.lastScanAt),
+    endPressedAt: toInstant(await findEndPressedAt(db, id)),
+    paidBreakMinutes: [...rules.paidBreakMinutes],
+    history: history.map((entry) => ({
+      ...entry,
+      at: toInstant(entry.at),
+      authorName: entry.authorId && (names.get(entry.authorId) ?? null),
+      before: entry.before && toHours(entry.before, rules),
+      after: entry.after && toHours(entry.after, rules),
+    })),
+  };
+}

@@ -1,0 +1,34 @@
+import { hash } from 'node:crypto';
+import type { TimesheetRow } from '@ronde/contract';
+import type { WorkedHours } from '@ronde/rules';
+import type { ShiftRow } from '../../db/tables/figures';
+
+function digest(value: unknown): string {
+  return hash('sha256', JSON.stringify(value), 'base64url').slice(0, 22);
+}
+
+/** The hours alone, with their fields in a fixed order. */
+export function workedHoursOf({ startAt, endAt, state, breaks }: WorkedHours): WorkedHours {
+  return {
+    startAt,
+    endAt,
+    state,
+    breaks: breaks.map((taken) => ({
+      startAt: taken.startAt,
+      endAt: taken.endAt,
+      minutes: taken.minutes,
+    })),
+  };
+}
+
+/** Changes with the shift's hours or date, and whenever data for it arrives. */
+export function versionOf(shift: ShiftRow): string {
+  const { id, workDate, factCount, correction } = shift;
+  return digest([id, workDate, workedHoursOf(shift), factCount, correction !== null]);
+}
+
+/** Names exactly what approving these rows in bulk would approve. */
+export function versionOfReady(rows: TimesheetRow[]): string {
+  const ready = rows.filter(({ status }) => status === 'ready');
+  return digest(ready.map(({ version, paidMinutes }) => [version, paidMinutes]));
+}
