@@ -47,6 +47,7 @@ test('a preset trims the sidebar, which keeps the browser’s history', async ({
   expect((await company.admin.api.getMe()).organisation.enabledModules).toEqual(['inactivity']);
 
   await desk.goto('./no-such-screen');
+  await expect(desk.getByRole('button', { name: /SOS/ })).toBeVisible();
   await press(desk, 'Go to my first screen');
   await expect(heading(desk, 'Set-up checklist')).toBeVisible();
 });

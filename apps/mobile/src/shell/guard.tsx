@@ -7,7 +7,7 @@ import { destinationOf, useEntries } from './entries';
 /** The sidebar adds to the stack all night long, and what lies deep in it should stop polling. */
 const MOST_KEPT_BEHIND = 2;
 
-const UNGUARDED = ['index', '(tabs)'];
+const UNGUARDED = ['index', '(tabs)', '+not-found'];
 
 interface Props {
   route: { key: string; name: string };
