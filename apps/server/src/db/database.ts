@@ -11,6 +11,8 @@ export interface Transaction {
   db: Db;
   /** Makes other transactions that lock these rows wait, so that check-then-write is safe. */
   lock: (table: TableWithId, ...ids: string[]) => Promise<void>;
+  /** Call after adding many rows, or queries are planned for the table as it was before. */
+  remeasure: (table: keyof Tables) => Promise<void>;
   /** Once committed, tells the topic's listeners on every server to look at their rows again. */
   signal: (topic: string) => void;
 }

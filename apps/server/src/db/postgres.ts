@@ -83,6 +83,9 @@ export async function openPostgres(
         const result = await work({
           db,
           signal: (topic) => topics.add(topic),
+          async remeasure(table) {
+            await sql`analyze (skip_locked) ${sql.table(table)}`.execute(db);
+          },
           lock: rowLocker(db),
         });
         if (topics.size > 0) {

@@ -27,6 +27,8 @@ export async function openSqlite(file: string): Promise<Database> {
         work({
           db: writer.db,
           lock: () => Promise.resolve(),
+          // Its planner goes by the indexes alone.
+          remeasure: () => Promise.resolve(),
           signal: (topic) => topics.add(topic),
         }),
       );

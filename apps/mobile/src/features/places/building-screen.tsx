@@ -2,11 +2,9 @@ import type { BuildingDetail } from '@ronde/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n';
 import {
   Band,
   Button,
-  Chips,
   EmptyState,
   QueryView,
   Row,
@@ -17,6 +15,7 @@ import {
 } from '../../ui';
 import { BuildingSheet } from './building-sheet';
 import { Shares } from './coverage';
+import { FloorFilter } from './floor-filter';
 import { useBuilding } from './queries';
 import { RoomSheet } from './room-sheet';
 import { RoomTable } from './room-table';
@@ -24,7 +23,6 @@ import { useRoomActions } from './use-room-actions';
 
 export function BuildingScreen(): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useBuilding(id);
   const [chosenFloor, setFloor] = useState<string>();
@@ -72,18 +70,7 @@ export function BuildingScreen(): ReactNode {
             />
           ) : (
             <>
-              <Chips
-                label={t('common.floor')}
-                value={floor}
-                onChange={setFloor}
-                options={[
-                  { value: undefined, label: t('places.allFloors') },
-                  ...building.floors.map((one) => ({
-                    value: one.floor,
-                    label: format.floor(one.floor),
-                  })),
-                ]}
-              />
+              <FloorFilter floors={building.floors} value={floor} onChange={setFloor} />
               <RoomTable
                 key={floor}
                 buildingId={id}

@@ -22,7 +22,7 @@ export const navigation: typeof english = {
   setup: 'Démarrage',
   buildings: 'Bâtiments',
   rooms: 'Locaux',
-  'walk-and-tag': 'Pose des autocollants',
+  'walk-and-tag': 'Étiquetage',
   employees: 'Employés',
   import: 'Importer, exporter',
   organisation: 'Organisation',

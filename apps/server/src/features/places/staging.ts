@@ -13,6 +13,8 @@ import { beginPlacesChange } from './changes';
 import { saveBuildings } from './queries';
 import { copyStaged, stageBatch } from './staging-queries';
 
+const MANY_ROWS = 1000;
+
 export const discardStaged: JobKind<{ importId: string; batches: number }> = {
   name: 'discard-staged',
 };
@@ -33,6 +35,9 @@ async function publish(tx: Tx, importId: string, plan: PlacesPlan): Promise<bool
   await saveBuildings(tx.db, plan.buildings);
   if ((await copyStaged(tx.db, importId)) !== plan.rowCount) {
     throw new Error('Staged rows were discarded before they were published.');
+  }
+  if (plan.rowCount > MANY_ROWS) {
+    for (const table of ['buildings', 'rooms', 'stickers'] as const) await tx.remeasure(table);
   }
   return true;
 }
