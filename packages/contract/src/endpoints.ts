@@ -11,6 +11,7 @@ import { notificationEndpoints } from './features/notifications';
 import { organisationEndpoints } from './features/organisations';
 import { passwordEndpoints } from './features/passwords';
 import { placeEndpoints } from './features/places';
+import { proofEndpoints } from './features/proof';
 import { replacementEndpoints } from './features/replacements';
 import { reportEndpoints } from './features/reports';
 import { reviewEndpoints } from './features/review';
@@ -39,6 +40,7 @@ export const endpoints = {
   ...organisationEndpoints,
   ...passwordEndpoints,
   ...placeEndpoints,
+  ...proofEndpoints,
   ...replacementEndpoints,
   ...reportEndpoints,
   ...reviewEndpoints,

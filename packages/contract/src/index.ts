@@ -18,6 +18,7 @@ export * from './features/organisations';
 export * from './features/own-work';
 export * from './features/passwords';
 export * from './features/places';
+export * from './features/proof';
 export * from './features/replacements';
 export * from './features/reports';
 export * from './features/review';

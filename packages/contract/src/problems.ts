@@ -10,6 +10,7 @@ import { inviteProblems } from './features/invites';
 import { organisationProblems } from './features/organisations';
 import { passwordProblems } from './features/passwords';
 import { placeProblems } from './features/places';
+import { proofProblems } from './features/proof';
 import { replacementProblems } from './features/replacements';
 import { reviewProblems } from './features/review';
 import { routeProblems } from './features/routes';
@@ -35,6 +36,7 @@ export const problems = {
   ...organisationProblems,
   ...passwordProblems,
   ...placeProblems,
+  ...proofProblems,
   ...replacementProblems,
   ...reviewProblems,
   ...routeProblems,

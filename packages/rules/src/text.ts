@@ -25,6 +25,11 @@ export function naturalKey(text: string): string {
   return searchKey(text).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
 }
 
+/** A bare number or code, such as 2 or B1, which needs the word "Floor" before it. */
+export function isFloorCode(floor: string): boolean {
+  return /^(?:-|[A-Za-z]{0,2})\d+[A-Z]?$/.test(floor);
+}
+
 const BASEMENT = /^(?:(?:level|niveau) )?(?:-|b|p|ss|basement|sous-sol) ?(\d{0,2})$/;
 const GROUND = /^(?:g|gf|ground(?: floor)?|rc|rdc|rez-de-chaussee)$/;
 

@@ -1,4 +1,13 @@
-import { addDays, DAY, HOUR, localDate, localTime, MINUTE, SECOND } from '@ronde/rules';
+import {
+  addDays,
+  DAY,
+  HOUR,
+  isFloorCode,
+  localDate,
+  localTime,
+  MINUTE,
+  SECOND,
+} from '@ronde/rules';
 import type { TFunction } from 'i18next';
 import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +55,6 @@ export interface Format {
 const UNKNOWN = '—';
 const A_SUNDAY = '2023-12-31';
 const PLAIN_DATE = /^\d{4}-\d\d-\d\d$/;
-const FLOOR_CODE = /^(?:-|[A-Za-z]{0,2})\d+[A-Z]?$/;
 
 const DATE_STYLES = {
   date: { year: 'numeric', month: 'short', day: 'numeric' },
@@ -118,7 +126,7 @@ export function createFormat(t: TFunction, language: string, { zone, now }: Time
       percent === null ? UNKNOWN : t('format.percent', { value: format.number(percent) }),
     phone: (number) => number.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '+1 $1 $2 $3'),
     fraction: (part, whole) => `${format.number(part)} / ${format.number(whole)}`,
-    floor: (floor) => (FLOOR_CODE.test(floor) ? t('format.floor', { floor }) : floor),
+    floor: (floor) => (isFloorCode(floor) ? t('format.floor', { floor }) : floor),
   };
   return format;
 }

@@ -64,3 +64,4 @@ export { ViewSwitch } from './view-switch';
 export { useLeaveGuard } from './form/use-leave-guard';
 export { RowChart, type ChartRow } from './chart/row-chart';
 export type { ChartFrame, ChartOption } from './chart/types';
+export { useFirstRows } from './use-first-rows';

@@ -17,6 +17,7 @@ import { passwordHandlers } from './passwords/handlers';
 import { passwordJobs } from './passwords/jobs';
 import { placeHandlers } from './places/handlers';
 import { placeJobs } from './places/jobs';
+import { proofHandlers } from './proof/handlers';
 import { replacementHandlers } from './replacements/handlers';
 import { reportHandlers } from './reports/handlers';
 import { reviewHandlers } from './review/handlers';
@@ -48,6 +49,7 @@ export const handlers: Handler[] = [
   ...organisationHandlers,
   ...passwordHandlers,
   ...placeHandlers,
+  ...proofHandlers,
   ...replacementHandlers,
   ...reportHandlers,
   ...reviewHandlers,

@@ -1,6 +1,7 @@
 import type { Task } from '../tasks/task';
 import { slipsTask } from './activations/tasks';
 import { importTasks } from './imports/tasks';
+import { proofTask } from './proof/tasks';
 import { reportTask } from './reports/tasks';
 import { placesJsonTask } from './places/tasks';
 import { timesheetTasks } from './timesheets/tasks';
@@ -8,6 +9,7 @@ import { timesheetTasks } from './timesheets/tasks';
 export const tasks: Task<never, unknown>[] = [
   // Apart from the handlers' list, so that a thread loads only what its tasks need.
   ...Object.values(importTasks),
+  proofTask,
   reportTask,
   placesJsonTask,
   slipsTask,

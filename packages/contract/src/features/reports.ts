@@ -52,7 +52,8 @@ const report = z.object({
   time: reportTime.nullable(),
   targets,
   scores,
-  byNight: z.array(z.object({ date, scores })),
+  /** A night is `underWay` while someone on shift has stops left, which count as not visited. */
+  byNight: z.array(z.object({ date, underWay: z.boolean(), scores })),
   byRoute: z.array(standing),
   byPerson: z.array(standing),
   /** The dates that have a shift for the timeline, oldest first. */

@@ -61,7 +61,7 @@ function Night({ scope, open }: { scope: ReportQuery; open: Open }): ReactNode {
         <Button
           variant="quiet"
           icon="chevron-down"
-          label={t('reports.showMore')}
+          label={t('ui.showMore')}
           loading={query.isFetchingNextPage}
           onPress={loadMore}
         />

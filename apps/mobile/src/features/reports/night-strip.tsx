@@ -15,6 +15,8 @@ import {
   Touchable,
   useIsDesk,
   useTheme,
+  type ColorName,
+  type IconName,
 } from '../../ui';
 import type { Open } from './drill';
 
@@ -24,50 +26,60 @@ const NARROWEST_AT_A_DESK = 32;
 const WIDE_ENOUGH_FOR_A_FRACTION = 68;
 const WIDEST = 112;
 
+type NightFigures = Report['byNight'][number];
+type Verdict = 'onTarget' | 'belowTarget' | 'underWay';
+
+const LOOKS: Record<Verdict, { fill: ColorName; edge: ColorName; icon?: IconName }> = {
+  onTarget: { fill: 'accent', edge: 'accent' },
+  belowTarget: { fill: 'waitSoft', edge: 'wait', icon: 'circle-alert' },
+  underWay: { fill: 'accentSoft', edge: 'accent', icon: 'footprints' },
+};
+
+function verdictOf({ underWay, scores }: NightFigures): Verdict {
+  if (underWay) return 'underWay';
+  return scores.compliance.met ? 'onTarget' : 'belowTarget';
+}
+
 interface NightProps {
-  night: Report['byNight'][number];
+  night: NightFigures;
   goal: number;
   width: number;
   open: Open;
 }
 
-function Night({ night: { date, scores }, goal, width, open }: NightProps): ReactNode {
+function Night({ night, goal, width, open }: NightProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
-  const { part, whole, percent, met } = scores.compliance;
+  const { date, scores } = night;
+  const { part, whole, percent } = scores.compliance;
+  const verdict = verdictOf(night);
+  const { fill, edge, icon } = LOOKS[verdict];
   const isWide = width >= WIDE_ENOUGH_FOR_A_FRACTION;
-  const title = format.longDate(date);
-  const words = [title, format.percent(percent), format.fraction(part, whole)];
+  const figure = `${format.percent(percent)} (${format.fraction(part, whole)})`;
+  const title = `${t('reports.criterion.compliance')} · ${figure}`;
   return (
     <Touchable
-      aria-label={[...words, t(met ? 'reports.onTarget' : 'reports.belowTarget')].join(', ')}
-      onPress={() =>
-        open({
-          to: 'stops',
-          title: `${format.day(date)} · ${format.percent(percent)} (${format.fraction(part, whole)})`,
-          within: { from: date, to: date },
-        })
-      }
+      aria-label={[format.longDate(date), figure, t(`reports.${verdict}`)].join(', ')}
+      onPress={() => open({ to: 'stops', title, within: { from: date, to: date } })}
       style={[styles.night, { width }]}
     >
-      <Text variant="label" color={met ? 'ink' : 'wait'} align="center" numberOfLines={1} tabular>
+      <Text variant="label" align="center" numberOfLines={1} tabular>
         {width >= target.regular ? format.percent(percent) : percent}
       </Text>
       <View style={[styles.track, { borderColor: colors.outline }]}>
         <View
           style={[
             styles.bar,
-            { height: `${percent ?? 0}%`, borderColor: met ? colors.accent : colors.wait },
-            { backgroundColor: met ? colors.accent : colors.waitSoft },
+            {
+              height: `${percent ?? 0}%`,
+              backgroundColor: colors[fill],
+              borderColor: colors[edge],
+            },
           ]}
         />
         <View style={[styles.goal, { bottom: `${goal}%`, backgroundColor: colors.ink }]} />
-        {!met && (
-          <View style={styles.warning}>
-            <Icon name="circle-alert" size={16} color="wait" />
-          </View>
-        )}
+        <View style={styles.pictogram}>{icon && <Icon name={icon} size={16} color={edge} />}</View>
       </View>
       <Text variant="label" align="center" numberOfLines={1} tabular>
         {isWide ? format.shortDate(date) : Number(date.slice(-2))}
@@ -91,7 +103,7 @@ export function NightStrip({ report, open }: { report: Report; open: Open }): Re
   const share = Math.floor(room / byNight.length);
   // Once the strip has to scroll anyway, each night may as well show its month and fraction.
   const width = share < narrowest ? WIDE_ENOUGH_FOR_A_FRACTION : Math.min(share, WIDEST);
-  const below = byNight.filter(({ scores }) => !scores.compliance.met).length;
+  const below = byNight.filter((night) => verdictOf(night) === 'belowTarget').length;
 
   return (
     <Section title={t('reports.byNight')} gap="sm">
@@ -135,7 +147,7 @@ const styles = StyleSheet.create({
   },
   bar: { width: '70%', maxWidth: 44, borderWidth: 1, borderBottomWidth: 0 },
   goal: { position: 'absolute', left: 0, right: 0, height: 1 },
-  warning: { position: 'absolute', bottom: space.xs },
+  pictogram: { position: 'absolute', bottom: space.xs },
   legend: { columnGap: space.lg },
   goalKey: { width: space.lg, height: 1 },
 });

@@ -1,8 +1,9 @@
-import type { ReportQuery } from '@ronde/contract';
+import type { DateRange, ReportQuery } from '@ronde/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useModule } from '../../runtime';
 import { Columns, EmptyState, QueryView, Stack } from '../../ui';
+import { NightUnderWay } from '../../widgets/night-under-way';
 import { ShiftSheet } from '../../widgets/shift-timeline';
 import type { Drill } from './drill';
 import { Headline } from './headline';
@@ -18,10 +19,11 @@ const NIGHTS_IN_HALF_A_PAGE = 7;
 
 interface Props {
   filters: ReportQuery;
+  onChangeRange: (range: DateRange) => void;
   emptyHint: string;
 }
 
-export function ReportView({ filters, emptyHint }: Props): ReactNode {
+export function ReportView({ filters, onChangeRange, emptyHint }: Props): ReactNode {
   const { t } = useTranslation();
   const hasCharts = useModule('charts');
   const [drill, open] = useState<Drill>();
@@ -40,7 +42,10 @@ export function ReportView({ filters, emptyHint }: Props): ReactNode {
           const Pair = byNight.length > NIGHTS_IN_HALF_A_PAGE ? Stack : Columns;
           return (
             <Stack gap="xxl">
-              <Headline report={report} open={open} />
+              <Stack gap="sm">
+                <Headline report={report} open={open} />
+                <NightUnderWay report={report} range={filters} onChange={onChangeRange} />
+              </Stack>
               <Pair gap="xxl">
                 {byNight.length > 0 && <NightStrip report={report} open={open} />}
                 {time && workedDates.length > 0 && <TimeSplit time={time} open={open} />}

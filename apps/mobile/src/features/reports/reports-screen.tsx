@@ -44,7 +44,7 @@ export function ReportsScreen(): ReactNode {
           onChange={(buildingId) => change({ buildingId })}
         />
       </Columns>
-      <ReportView filters={filters} emptyHint={t('reports.emptyHint')} />
+      <ReportView filters={filters} onChangeRange={change} emptyHint={t('reports.emptyHint')} />
     </Screen>
   );
 }
@@ -56,7 +56,7 @@ export function FiguresScreen(): ReactNode {
   return (
     <Screen title={t('navigation.figures')}>
       <DateRangeField label={t('common.period')} hideLabel value={filters} onChange={change} />
-      <ReportView filters={filters} emptyHint={t('reports.ownEmptyHint')} />
+      <ReportView filters={filters} onChangeRange={change} emptyHint={t('reports.ownEmptyHint')} />
     </Screen>
   );
 }

@@ -2,12 +2,13 @@ import type { Standing } from '@ronde/contract';
 import type { Criterion } from '@ronde/rules';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n';
 import { DataTable, Icon, Row, Section, Stack, Status, Text, type Column } from '../../ui';
 import type { Open } from './drill';
 import { fractionOf, listScores, type NamedScore } from './scores';
 
-const SEARCH_FROM_ROWS = 16;
+const FIRST_ROWS = 15;
 
 function missedTargets({ scores }: Standing): number {
   return listScores(scores).filter(({ met }) => met === false).length;
@@ -23,32 +24,42 @@ function Verdict({ standing }: { standing: Standing }): ReactNode {
   );
 }
 
-function ScoreCell({ score, labelled }: { score: NamedScore; labelled?: boolean }): ReactNode {
+function Percent({ score: { percent, met } }: { score: NamedScore }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const missed = score.met === false;
   return (
-    <Stack gap="none" align={labelled ? 'flex-start' : 'flex-end'}>
-      {labelled && (
-        <Text variant="caption" color="muted">
-          {t(`reports.criterion.${score.criterion}`)}
-        </Text>
+    <Row gap="xs" justify="flex-end" style={styles.percent}>
+      {met === false && (
+        <Stack role="img" aria-label={t('reports.offTarget')}>
+          <Icon name="circle-alert" size={16} color="wait" />
+        </Stack>
       )}
-      <Row gap="xs">
-        {missed && (
-          <Stack role="img" aria-label={t('reports.offTarget')}>
-            <Icon name="circle-alert" size={16} color="wait" />
-          </Stack>
-        )}
-        <Text variant="strong" color={missed ? 'wait' : 'ink'} tabular>
-          {format.percent(score.percent)}
-        </Text>
-      </Row>
-      <Text variant="caption" color="muted" tabular>
-        {fractionOf(score, format, t)}
+      <Text variant="strong" color={met === false ? 'wait' : 'ink'} tabular>
+        {useFormat().percent(percent)}
       </Text>
-    </Stack>
+    </Row>
   );
+}
+
+function Fraction({ score }: { score: NamedScore }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Text variant="caption" color="muted" align="right" tabular>
+      {fractionOf(score, useFormat(), t)}
+    </Text>
+  );
+}
+
+function ScoreLines({ scores }: Pick<Standing, 'scores'>): ReactNode {
+  const { t } = useTranslation();
+  return listScores(scores).map((score) => (
+    <Row key={score.criterion}>
+      <Text variant="caption" color="muted" style={styles.criterion}>
+        {t(`reports.criterion.${score.criterion}`)}
+      </Text>
+      <Fraction score={score} />
+      <Percent score={score} />
+    </Row>
+  ));
 }
 
 interface Props {
@@ -75,7 +86,12 @@ export function Standings({ of, rows, open }: Props): ReactNode {
     flex: criterion === 'time' ? 1.3 : 1,
     sortBy: ({ scores }) => scores[criterion]?.percent ?? null,
     cell: ({ scores: { [criterion]: score } }) =>
-      score && <ScoreCell score={{ ...score, criterion }} />,
+      score && (
+        <>
+          <Percent score={{ ...score, criterion }} />
+          <Fraction score={{ ...score, criterion }} />
+        </>
+      ),
   });
   const meeting = rows.filter((row) => missedTargets(row) === 0).length;
 
@@ -86,7 +102,8 @@ export function Standings({ of, rows, open }: Props): ReactNode {
         label={title}
         rows={worstFirst}
         rowKey={({ id }) => id}
-        searchText={rows.length >= SEARCH_FROM_ROWS ? nameOf : undefined}
+        firstRows={FIRST_ROWS}
+        searchText={rows.length > FIRST_ROWS ? nameOf : undefined}
         columns={[
           { title: t('common.name'), cell: nameOf, sortBy: nameOf, strong: true, flex: 2 },
           ...listScores(rows[0].scores).map(scoreColumn),
@@ -100,16 +117,10 @@ export function Standings({ of, rows, open }: Props): ReactNode {
         phoneRow={(standing) => ({
           title: nameOf(standing),
           children: (
-            <Stack gap="sm">
+            <>
               <Verdict standing={standing} />
-              <Row wrap gap="none" align="flex-start">
-                {listScores(standing.scores).map((score) => (
-                  <Stack key={score.criterion} style={{ flexGrow: 1 }}>
-                    <ScoreCell labelled score={score} />
-                  </Stack>
-                ))}
-              </Row>
-            </Stack>
+              <ScoreLines scores={standing.scores} />
+            </>
           ),
         })}
         onOpen={({ id, name }) => open({ to: 'stops', title: name, within: { [of]: id } })}
@@ -117,3 +128,8 @@ export function Standings({ of, rows, open }: Props): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  percent: { minWidth: 68 },
+  criterion: { flexGrow: 1 },
+});

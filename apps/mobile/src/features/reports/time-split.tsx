@@ -13,12 +13,12 @@ import {
   Segmented,
   space,
   Stack,
+  useFirstRows,
   type ChartFrame,
 } from '../../ui';
 import { BAR_HEIGHT, barsOption } from './bars-option';
 import type { Open } from './drill';
 import type { ShiftScope } from './queries';
-import { useFirstRows } from './use-first-rows';
 
 const SPLITS = ['building', 'floor', 'activity'] as const;
 type Split = (typeof SPLITS)[number];

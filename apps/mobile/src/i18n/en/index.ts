@@ -29,3 +29,4 @@ export { imports } from './imports';
 export { places } from './places';
 export { reports } from './reports';
 export { roomHistory } from './room-history';
+export { proof } from './proof';

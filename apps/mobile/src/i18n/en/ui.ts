@@ -3,6 +3,7 @@ export const ui = {
   actionsFor: 'Actions for {{subject}}',
   moreActions: 'More actions',
   clearSearch: 'Clear the search',
+  showMore: 'Show more',
   noMatch: 'Nothing matches',
   noMatchHint: 'Check the spelling, or try fewer words.',
   nothingToChoose: 'Nothing to choose from yet',

@@ -126,6 +126,8 @@ export const problems: Record<ProblemCode, string> = {
   ticket_cancelled: 'Ce billet a été annulé.',
   ticket_done: 'Ce billet est terminé. Seul un superviseur peut le rouvrir.',
   move_out_of_order: 'Un billet est d’abord assigné, puis commencé, puis terminé.',
+  proof_too_long:
+    'Cette période compte trop d’arrêts pour un seul document. Choisissez-en une plus courte.',
   ticket_not_held: 'Ce billet est assigné à quelqu’un d’autre.',
   ticket_not_raised:
     'Seuls un superviseur et la personne qui a ouvert le billet peuvent le modifier.',

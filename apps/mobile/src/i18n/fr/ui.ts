@@ -5,6 +5,7 @@ export const ui: typeof english = {
   actionsFor: 'Actions pour {{subject}}',
   moreActions: 'Autres actions',
   clearSearch: 'Effacer la recherche',
+  showMore: 'Afficher plus',
   noMatch: 'Aucun résultat',
   noMatchHint: 'Vérifiez l’orthographe ou essayez moins de mots.',
   nothingToChoose: 'Aucun choix pour l’instant',

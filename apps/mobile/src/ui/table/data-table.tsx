@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../button';
 import { EmptyState } from '../empty-state';
 import { Row, Stack } from '../layout';
 import { List } from '../list';
@@ -8,6 +9,7 @@ import { Loading } from '../loading';
 import { SearchField } from '../search-field';
 import { Text } from '../text';
 import { useIsDesk } from '../theme';
+import { useFirstRows } from '../use-first-rows';
 import { useSearch } from '../use-search';
 import { Selector } from './selector';
 import { sortRows } from './sort-rows';
@@ -31,6 +33,8 @@ interface Props<Item> extends TableShape<Item> {
   loadingMore?: boolean;
   /** Draws every row and does no scrolling: for a short table on a page that scrolls. */
   inline?: boolean;
+  /** Keeps an inline table to this many rows until more are asked for. */
+  firstRows?: number;
 }
 
 /** A table at a desk and a list on a phone. Unless it is inline, it needs a `fill` screen. */
@@ -45,6 +49,7 @@ export function DataTable<Item>({
   onEndReached,
   loadingMore,
   inline,
+  firstRows = Infinity,
   ...shape
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
@@ -56,6 +61,7 @@ export function DataTable<Item>({
   const sortBy = sort && columns[sort.column]?.sortBy;
   const sorted = useMemo(() => sortRows(rows, sortBy, sort?.descending), [rows, sortBy, sort]);
   const shown = useSearch(sorted, search, searchText);
+  const [first, showMore] = useFirstRows(shown, firstRows);
   const searchable = searchText !== undefined && rows.length > 0;
   const selector = selection && (
     <Selector label={t('ui.selectAll')} selection={selection} keys={shown.map(rowKey)} />
@@ -104,7 +110,7 @@ export function DataTable<Item>({
             </Row>
           )}
           {inline ? (
-            shown.map((item) => <TableRow key={rowKey(item)} item={item} shape={shape} />)
+            first.map((item) => <TableRow key={rowKey(item)} item={item} shape={shape} />)
           ) : (
             <List
               role={isDesk ? 'rowgroup' : undefined}
@@ -116,6 +122,7 @@ export function DataTable<Item>({
           )}
         </Stack>
       )}
+      {showMore && <Button variant="quiet" {...showMore} />}
       {loadingMore && <Loading compact />}
     </Stack>
   );

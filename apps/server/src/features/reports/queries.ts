@@ -82,6 +82,32 @@ export function sumStopsByNight(
     .execute();
 }
 
+export async function findDatesUnderWay(db: Db, scope: ReportScope): Promise<string[]> {
+  const { orgId, userId, buildingId } = scope;
+  const activeDates = db
+    .selectFrom('shifts')
+    .select('workDate')
+    .where((eb) => eb.and({ state: 'active', orgId }));
+  const nights = await db
+    .selectFrom('assignments')
+    .select('date')
+    .distinct()
+    .where((eb) => eb.and({ orgId, onShift: true }))
+    .where('date', 'in', activeDates)
+    .where((night) =>
+      night.exists(
+        night
+          .selectFrom('compliance')
+          .select('assignmentId')
+          .whereRef('assignmentId', '=', 'assignments.id')
+          .where((eb) => eb.and({ 'compliance.userId': userId, buildingId }))
+          .whereRef('visited', '<', 'planned'),
+      ),
+    )
+    .execute();
+  return nights.map(({ date }) => date);
+}
+
 export function sumStopsByRouteAndPerson(
   db: Db,
   scope: ReportScope,

@@ -12,6 +12,7 @@ import { mapValues } from 'es-toolkit';
 import type { Db } from '../../db/database';
 import {
   ACTIVITY_COLUMNS,
+  findDatesUnderWay,
   findPeople,
   findRoutes,
   sumStopsByNight,
@@ -54,8 +55,9 @@ async function readTime(
 
 export async function readReport(db: Db, request: ReportRequest): Promise<Report> {
   const { targets, showsTime } = request;
-  const [nights, shares, time] = await Promise.all([
+  const [nights, underWay, shares, time] = await Promise.all([
     sumStopsByNight(db, request),
+    findDatesUnderWay(db, request),
     sumStopsByRouteAndPerson(db, request),
     readTime(db, request),
   ]);
@@ -82,7 +84,11 @@ export async function readReport(db: Db, request: ReportRequest): Promise<Report
     compliance: { planned, visited, verified, late, percent: scores.compliance.percent },
     targets,
     scores,
-    byNight: nights.map((night) => ({ date: night.workDate, scores: scoresOf(night) })),
+    byNight: nights.map((night) => ({
+      date: night.workDate,
+      underWay: underWay.includes(night.workDate),
+      scores: scoresOf(night),
+    })),
     byRoute: await standings('routeId', findRoutes),
     byPerson: await standings('userId', findPeople),
   };

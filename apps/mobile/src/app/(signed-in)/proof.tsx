@@ -1,0 +1,1 @@
+export { ProofScreen as default } from '../../features/proof/proof-screen';
