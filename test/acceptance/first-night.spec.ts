@@ -23,6 +23,7 @@ test('from an empty organisation to a cleaner on the dashboard, by the screens a
       await fill(page, 'Floor', '3');
       await page.getByRole('radio', { name: 'Carpet' }).click();
       await button(page, 'Save').click();
+      await button(page, 'Scan a sticker').click();
       await tapTag(page, tagUid);
       await expect(shown(page, tagUid)).toBeVisible();
       await button(page, 'Back').click();
