@@ -8,7 +8,7 @@ import { useRefreshPlaces } from './writing';
 import { useRegistration, type Registration } from './use-registration';
 
 /** A room that was passed: tagged if it has a sticker, and otherwise skipped. */
-export interface Step {
+interface Step {
   room: RoomDetail;
   sticker?: Sticker;
 }
