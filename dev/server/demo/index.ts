@@ -7,13 +7,21 @@ import { chatAmongStaff } from './chat';
 import type { Demo, DemoStep } from './demo';
 import { workNights } from './nights';
 import { foundEmptyCompany, hirePeople } from './people';
+import { runPayroll } from './payroll';
 import { carryPhones } from './phones';
 import { buildPlaces } from './places';
 import { raiseTickets } from './tickets';
 import { hireAndPart } from './turnover';
 
 /** In order, once the people and the buildings exist. */
-const steps: DemoStep[] = [raiseTickets, chatAmongStaff, workNights, recallAlerts, carryPhones];
+const steps: DemoStep[] = [
+  raiseTickets,
+  chatAmongStaff,
+  workNights,
+  runPayroll,
+  recallAlerts,
+  carryPhones,
+];
 
 /** Short of a session's lifetime, so that everyone is still signed in when the present comes. */
 const COMPANY_AGE = 29 * DAY;

@@ -42,6 +42,8 @@ export interface Format {
   age: (at: Instant, now?: number) => string;
   /** With two decimals at most. */
   number: (value: number | null) => string;
+  /** With exactly two, as payroll writes hours. */
+  decimal: (value: number) => string;
   /** 75%, from 75. */
   percent: (percent: number | null) => string;
   /** 3 / 4 */
@@ -122,6 +124,11 @@ export function createFormat(t: TFunction, language: string, { zone, now }: Time
         : (numberFormats[locale] ??= new Intl.NumberFormat(locale, {
             maximumFractionDigits: 2,
           })).format(value),
+    decimal: (value) =>
+      (numberFormats[`${locale} decimal`] ??= new Intl.NumberFormat(locale, {
+        minimumFractionDigits: 2,
+        maximumFractionDigits: 2,
+      })).format(value),
     percent: (percent) =>
       percent === null ? UNKNOWN : t('format.percent', { value: format.number(percent) }),
     phone: (number) => number.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '+1 $1 $2 $3'),

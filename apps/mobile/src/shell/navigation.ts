@@ -2,6 +2,7 @@ import type { Module, Role } from '@ronde/rules';
 import { useUnreadCount } from '../features/chat/queries';
 import { useOpenAlertCount } from '../features/alerts/queries';
 import { useStepsLeft } from '../features/organisation/queries';
+import { useReviewCount } from '../features/review/queries';
 import { useOpenTicketCount } from '../features/tickets/queries';
 import type { IconName, Tone } from '../ui';
 
@@ -53,7 +54,7 @@ export const DESTINATIONS = {
   'room-history': { icon: 'history', role: 'supervisor', group: 'results' },
   proof: { icon: 'file-check', role: 'supervisor', group: 'results' },
   timesheets: { icon: 'clock', role: 'supervisor', module: 'time', group: 'results' },
-  review: { icon: 'flag', role: 'supervisor', group: 'results' },
+  review: { icon: 'flag', role: 'supervisor', group: 'results', useCount: useReviewCount },
 
   setup: { icon: 'list-checks', role: 'admin', group: 'setUp', useCount: useStepsLeft, onlyWithCount: true },
   buildings: { icon: 'building', role: 'admin', group: 'setUp' },

@@ -10,6 +10,7 @@ export { DateField } from './form/date-field';
 export { DateRangeField } from './form/date-range-field';
 export type { FieldProps } from './form/field';
 export { FormSheet } from './form/form-sheet';
+export { monthOf } from './form/months';
 export { NumberField, TimeField } from './form/parsed-fields';
 export { MultiPickerField, PickerField } from './form/picker-fields';
 export { PickerSheet } from './form/picker-sheet';

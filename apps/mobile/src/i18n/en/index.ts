@@ -30,3 +30,6 @@ export { places } from './places';
 export { reports } from './reports';
 export { roomHistory } from './room-history';
 export { proof } from './proof';
+export { hours } from './hours';
+export { review } from './review';
+export { timesheets } from './timesheets';

@@ -1,0 +1,1 @@
+export { PayRulesScreen as default } from '../../features/timesheets/pay-rules-screen';

@@ -1,0 +1,151 @@
+import type { DateRange, HourTotals, PersonTotals, TableFormat } from '@ronde/contract';
+import { addDays } from '@ronde/rules';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n';
+import {
+  Banner,
+  Button,
+  Columns,
+  EmptyState,
+  Figure,
+  QueryView,
+  Row,
+  Screen,
+  Sheet,
+  Stack,
+  Status,
+  type Action,
+} from '../../ui';
+import { CorrectionSheet } from '../../widgets/hours/correction-sheet';
+import { useDownload } from '../../widgets/use-download';
+import { PeopleTable } from './people-table';
+import { PeriodBar, usePayPeriod } from './period-bar';
+import { useTimesheetTotals } from './queries';
+import { useApproveAll } from './use-approve-all';
+import { Weeks } from './weeks';
+
+function Figures({ totals }: { totals: HourTotals }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { approved, ready, needs_review: held } = totals.shifts;
+  return (
+    <Stack gap="sm">
+      <Columns min={150} gap="lg">
+        <Figure label={t('timesheets.paidHours')} value={format.decimal(totals.paidHours)} />
+        <Figure label={t('timesheets.regular')} value={format.decimal(totals.regularHours)} />
+        <Figure label={t('hours.overtime')} value={format.decimal(totals.overtimeHours)} />
+        <Figure
+          label={t('timesheets.shiftsApproved')}
+          value={format.number(approved)}
+          fraction={`/ ${format.number(approved + ready + held)}`}
+          tone={approved > 0 && ready + held === 0 ? 'good' : 'neutral'}
+        />
+      </Columns>
+      {totals.uncounted > 0 && (
+        <Status label={t('timesheets.uncounted', { count: totals.uncounted })} />
+      )}
+    </Stack>
+  );
+}
+
+function ExportButton({ range, format }: { range: DateRange; format: TableFormat }): ReactNode {
+  const { t } = useTranslation();
+  const download = useDownload();
+  const [loading, setLoading] = useState(false);
+  async function save(): Promise<void> {
+    setLoading(true);
+    await download('listTimesheets', { query: { ...range, format } });
+    setLoading(false);
+  }
+  return (
+    <Button
+      icon="download"
+      label={t(`timesheets.export.${format}`)}
+      loading={loading}
+      onPress={save}
+    />
+  );
+}
+
+interface PersonProps {
+  person: PersonTotals;
+  range: DateRange;
+  onClose: () => void;
+}
+
+function PersonTimesheet({ person, range, onClose }: PersonProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [adding, setAdding] = useState(false);
+  return (
+    <Sheet
+      title={person.name}
+      subtitle={`${person.employeeCode} · ${format.dateRange(range)}`}
+      mainAction={useApproveAll(range, [person])}
+      otherAction={{ label: t('hours.add'), icon: 'plus', onPress: () => setAdding(true) }}
+      onClose={onClose}
+    >
+      <Weeks person={person} range={range} reader="payroll" />
+      {adding && <CorrectionSheet userId={person.userId} onClose={() => setAdding(false)} />}
+    </Sheet>
+  );
+}
+
+export function TimesheetsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const period = usePayPeriod();
+  const { range, setRange } = period;
+  const query = useTimesheetTotals(range);
+  const [openId, setOpenId] = useState<string>();
+  const [adding, setAdding] = useState(false);
+  const { people = [], leftBehind } = query.data ?? {};
+  const opened = people.find(({ userId }) => userId === openId);
+  const addShift: Action = { label: t('hours.add'), icon: 'plus', onPress: () => setAdding(true) };
+
+  return (
+    <Screen
+      title={t('navigation.timesheets')}
+      actions={[addShift]}
+      mainAction={useApproveAll(range, people)}
+    >
+      <Row wrap>
+        <Stack style={{ flexGrow: 1, flexBasis: 300 }}>
+          <PeriodBar {...period} />
+        </Stack>
+        <ExportButton range={range} format="xlsx" />
+        <ExportButton range={range} format="csv" />
+      </Row>
+      {leftBehind && (
+        <Banner
+          tone="wait"
+          title={t('timesheets.leftBehind', { count: leftBehind.count })}
+          action={{
+            label: t('timesheets.showEarlier'),
+            onPress: () => setRange({ from: leftBehind.from, to: addDays(range.from, -1) }),
+          }}
+        />
+      )}
+      <QueryView query={query}>
+        {(totals) =>
+          people.length === 0 ? (
+            <EmptyState
+              icon="clock"
+              title={t('timesheets.empty')}
+              message={t('timesheets.emptyHint')}
+            />
+          ) : (
+            <>
+              <Figures totals={totals} />
+              <PeopleTable people={people} onOpen={({ userId }) => setOpenId(userId)} />
+            </>
+          )
+        }
+      </QueryView>
+      {opened && (
+        <PersonTimesheet person={opened} range={range} onClose={() => setOpenId(undefined)} />
+      )}
+      {adding && <CorrectionSheet onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}
