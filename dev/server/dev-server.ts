@@ -3,13 +3,13 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import {
+  createLog,
   createServer,
   createSmtpMailer,
   openDatabase,
   type Server,
   type Settings,
 } from '@ronde/server';
-import { pino } from 'pino';
 import { createDevClock, type DevClock } from './clock';
 import { addDevRoutes, type SkipListeners } from './dev-routes';
 import { openInbox, type Inbox } from './inbox';
@@ -45,7 +45,7 @@ export async function startDevServer(options: Options = {}): Promise<DevServer> 
     webRoot,
     rateLimitPerMinute: 1_000_000,
   };
-  const log = pino({ level: 'warn' });
+  const log = createLog('warn');
   const clock = createDevClock();
   const inbox = await openInbox(clock);
   const folder = await mkdtemp(join(tmpdir(), 'ronde-dev-'));

@@ -1,18 +1,48 @@
+import { existsSync } from 'node:fs';
+import { SECOND } from '@ronde/rules';
 import { createServer } from '@ronde/server';
+import { WEB_ROOT } from './paths';
 import { runProgram } from './run-program';
 import { openServices } from './services';
-import { readEnvironment } from './settings';
+import { blame, readEnvironment, type Environment } from './settings';
+
+/** Only a database that hangs makes stopping take this long. */
+const STOP_DEADLINE = 8 * SECOND;
+
+function warningsAbout(env: Environment): string[] {
+  return [
+    !env.PUBLIC_URL && 'PUBLIC_URL is not set: links in invitations and alerts lead to localhost',
+    !env.SMTP_URL && 'SMTP_URL is not set: no invitation or alert goes out by e-mail',
+    !env.EXPO_ACCESS_TOKEN && 'EXPO_ACCESS_TOKEN is not set: no push reaches a phone',
+    !existsSync(WEB_ROOT) && 'The web app is missing: run "npm run build"',
+  ].filter((warning) => warning !== false);
+}
+
+/** It goes on listening, since Ctrl-C under npm comes twice: from the terminal, and from npm. */
+function stopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
 
 runProgram(async () => {
   const env = readEnvironment(process.env);
   const services = await openServices(env);
-  if (!services.mailer)
-    services.log.warn('SMTP_URL is not set: no invitation or alert goes out by e-mail');
-  if (!services.push) services.log.warn('EXPO_ACCESS_TOKEN is not set: no push reaches a phone');
+  const { log, db } = services;
+  for (const warning of warningsAbout(env)) log.warn(warning);
   const { http } = await createServer(services);
-  await http.listen({ host: env.HOST, port: env.PORT });
+  const stopping = stopSignal();
+  await http.listen({ host: env.HOST, port: env.PORT }).catch((error: NodeJS.ErrnoException) => {
+    const isPort = error.code === 'EADDRINUSE' || error.code === 'EACCES';
+    blame(isPort ? 'PORT' : 'HOST', 'Could not listen')(error);
+  });
 
-  await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+  log.info({ signal: await stopping }, 'stopping');
+  setTimeout(() => {
+    log.error('could not stop in time');
+    process.exit(1);
+  }, STOP_DEADLINE);
   await http.close();
-  await services.db.close();
+  await db.close();
+  log.info('stopped');
+  // A connection to a channel that hangs would keep the process alive.
+  process.exit(0);
 });

@@ -1,7 +1,6 @@
 import { resolve } from 'node:path';
 import { createApi } from '@ronde/client';
-import { createServer, openDatabase } from '@ronde/server';
-import { pino } from 'pino';
+import { createLog, createServer, openDatabase } from '@ronde/server';
 import { createTestChannel } from '../stand-ins/channel';
 import { createTestClock } from '../stand-ins/clock';
 import { createTestDatabase } from './database';
@@ -33,7 +32,7 @@ export async function startServer({
   };
   const services = {
     clock: createTestClock(now),
-    log: pino({ level: 'error' }),
+    log: createLog('error'),
     settings,
     workerFile: resolve(import.meta.dirname, '../../dev/server/source-worker.mjs'),
     ...channels,

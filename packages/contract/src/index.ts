@@ -1,6 +1,7 @@
 export * from './core/endpoint';
 export * from './core/fields';
 export * from './core/files';
+export * from './core/limits';
 export * from './core/list';
 export * from './core/problem';
 export * from './endpoints';

@@ -1,10 +1,10 @@
-import { parseArgs } from 'node:util';
 import { email, text } from '@ronde/contract';
 import { LANGUAGES } from '@ronde/rules';
-import { createContext, foundOrganisation } from '@ronde/server';
+import { foundOrganisation } from '@ronde/server';
 import { z } from 'zod';
-import { openServices } from '../services';
+import { withContext } from '../services';
 import type { Environment } from '../settings';
+import { readOptions } from './options';
 
 const schema = z.object({
   name: text(1, 120),
@@ -15,19 +15,10 @@ const schema = z.object({
 });
 
 export async function createOrg(env: Environment, args: string[]): Promise<void> {
-  const options = Object.fromEntries(
-    Object.keys(schema.shape).map((name) => [name, { type: 'string' as const }]),
+  const { name, timezone, 'admin-name': adminName, ...person } = readOptions(schema, args);
+  const admin = { ...person, displayName: adminName ?? person.email.replace(/@.*/, '') };
+  const { inviteUrl } = await withContext(env, (ctx) =>
+    foundOrganisation(ctx, { name, timezone, admin }),
   );
-  const { data, error } = schema.safeParse(parseArgs({ args, options }).values);
-  if (error)
-    throw new Error(
-      error.issues.map(({ path, message }) => `--${path.join()}: ${message}`).join('\n'),
-    );
-
-  const services = await openServices(env);
-  const displayName = data['admin-name'] ?? data.email.replace(/@.*/, '');
-  const admin = { email: data.email, displayName, language: data.language };
-  const { inviteUrl } = await foundOrganisation(await createContext(services), { ...data, admin });
-  await services.db.close();
-  console.log(`Created ${data.name}. Its first admin chooses a password at:\n${inviteUrl}`);
+  console.log(`Created ${name}. Its first admin chooses a password at:\n${inviteUrl}`);
 }

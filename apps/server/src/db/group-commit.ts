@@ -2,6 +2,7 @@
 // it is on disk. Those that wait together share one commit, since the flush is most of the cost.
 import { setImmediate } from 'node:timers/promises';
 import type Sqlite from 'better-sqlite3';
+import { noop } from 'es-toolkit';
 
 /** A group takes no further work after this long, so that other requests get their turn. */
 const GROUP_MS = 15;
@@ -56,7 +57,8 @@ export function createGroupCommit(connection: Sqlite.Database): GroupCommit {
   async function drain(): Promise<void> {
     while (queue.length > 0) {
       await setImmediate();
-      await commitGroup();
+      // Only a rollback can throw here. The next group finds its transaction open, and tries again.
+      await commitGroup().catch(noop);
     }
     draining = undefined;
   }

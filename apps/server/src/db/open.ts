@@ -7,8 +7,7 @@ import { openSqlite, readSqlite } from './sqlite';
 export function openDatabase(address: DatabaseAddress, log: FastifyBaseLogger): Promise<Database> {
   if ('sqliteFile' in address) return openSqlite(address.sqliteFile);
   return openPostgres(address.postgresUrl, (error) =>
-    // The error itself carries the connection, password included.
-    log.warn({ reason: String(error) }, 'lost a connection to PostgreSQL'),
+    log.warn({ err: error }, 'lost a connection to PostgreSQL'),
   );
 }
 

@@ -1,7 +1,14 @@
 import { SECOND } from '@ronde/rules';
+import { noop } from 'es-toolkit';
 import pg from 'pg';
+import { configFor, droppedAfterSilence } from './postgres-connection';
 
 export const SIGNAL_CHANNEL = 'ronde_signals';
+
+// Without a ping, a dead connection would look just like a quiet night.
+const PING_EVERY = SECOND;
+const DEAD_AFTER = 3 * SECOND;
+const RECONNECT_AFTER = SECOND / 2;
 
 interface Hooks {
   onTopic: (topic: string) => void;
@@ -11,26 +18,29 @@ interface Hooks {
 }
 
 /** Keeps one connection listening for other servers' signals. Resolves to the way to stop. */
-export async function keepListening(
-  config: pg.ClientConfig,
-  hooks: Hooks,
-): Promise<() => Promise<void>> {
+export async function keepListening(url: string, hooks: Hooks): Promise<() => Promise<void>> {
   let client: pg.Client;
+  let ping: NodeJS.Timeout | undefined;
   let retry: NodeJS.Timeout | undefined;
+  let stopped = false;
 
-  function reconnectSoon(): void {
-    clearTimeout(retry);
-    retry = setTimeout(() => void connect(), SECOND);
+  function pingSoon(): void {
+    ping = setTimeout(() => void client.query('select').then(pingSoon, noop), PING_EVERY);
+  }
+
+  function onEnd(): void {
+    clearTimeout(ping);
+    if (!stopped) retry = setTimeout(() => void connect(), RECONNECT_AFTER);
   }
 
   async function connect(): Promise<void> {
-    client = new pg.Client(config);
+    client = new pg.Client({ ...configFor(url), ...droppedAfterSilence(DEAD_AFTER) });
     client.on('notification', ({ payload = '' }) => hooks.onTopic(payload));
-    client.on('error', hooks.onError);
-    client.on('end', reconnectSoon);
+    client.on('error', hooks.onError).once('end', onEnd);
     try {
       await client.connect();
       await client.query(`listen ${SIGNAL_CHANNEL}`);
+      pingSoon();
       hooks.onConnected();
     } catch (error) {
       hooks.onError(error);
@@ -39,8 +49,9 @@ export async function keepListening(
   }
 
   await connect();
-  return async () => {
+  return () => {
+    stopped = true;
     clearTimeout(retry);
-    await client.off('end', reconnectSoon).end();
+    return client.end();
   };
 }

@@ -1,50 +1,33 @@
 import { SECOND } from '@ronde/rules';
-import { noop } from 'es-toolkit';
-import { Kysely, sql } from 'kysely';
+import { sql } from 'kysely';
 import pg from 'pg';
 import type { Database, Db, Transaction } from './database';
-import { RondePostgresDialect } from './dialects';
 import { migrate } from './migrate';
+import {
+  configFor,
+  connectPostgres,
+  droppedAfterSilence,
+  withOwnConnection,
+} from './postgres-connection';
 import { keepListening, SIGNAL_CHANNEL } from './postgres-listener';
 import { createSignals } from './signals';
 
 const DEADLOCK = '40P01';
 const MAX_ATTEMPTS = 5;
+const DEAD_AFTER = 20 * SECOND;
 
-// Counts, sums and instants all fit a number, but pg hands them over as strings.
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+const POOL: pg.PoolConfig = {
+  ...droppedAfterSilence(DEAD_AFTER),
+  // An unused connection is closed before it can be taken for dead.
+  idleTimeoutMillis: DEAD_AFTER / 2,
+  // A server that vanishes in mid-transaction must not keep rows locked against the others.
+  idle_in_transaction_session_timeout: DEAD_AFTER,
+};
 
-function connect(
-  url: string,
-  onError: (error: unknown) => void,
-): { config: pg.ClientConfig; root: Db } {
-  const config = {
-    connectionString: url,
-    types,
-    connectionTimeoutMillis: 10 * SECOND,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10 * SECOND,
-  };
-  const pool = new pg.Pool(config).on('error', onError);
-  // The pool stops watching a connection while it is lent out; unheard, its error ends the process.
-  pool.on('connect', (client) => client.on('error', onError));
-  return { config, root: new Kysely({ dialect: new RondePostgresDialect({ pool }) }) };
-}
-
-export async function readPostgres<T>(url: string, work: (db: Db) => Promise<T>): Promise<T> {
-  // A lost connection also fails the next query, which is report enough.
-  const { root } = connect(url, noop);
-  try {
-    return await root
-      .transaction()
-      .setIsolationLevel('repeatable read')
-      .setAccessMode('read only')
-      .execute(work);
-  } finally {
-    await root.destroy();
-  }
+export function readPostgres<T>(url: string, work: (db: Db) => Promise<T>): Promise<T> {
+  return withOwnConnection(url, (db) =>
+    db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
+  );
 }
 
 /** Locks in the order of the ids, which avoids most deadlocks, and asks for each row only once. */
@@ -63,14 +46,11 @@ export async function openPostgres(
   url: string,
   onError: (error: unknown) => void,
 ): Promise<Database> {
-  const { config, root } = connect(url, onError);
   // Compared byte by byte, as in SQLite, so that both sort and page alike.
-  await migrate(root, sql`text collate "C"`).catch(async (error: unknown) => {
-    await root.destroy();
-    throw error;
-  });
+  await withOwnConnection(url, (db) => migrate(db, sql`text collate "C"`));
+  const root = connectPostgres({ ...configFor(url), ...POOL }, onError);
   const signals = createSignals();
-  const stopListening = await keepListening(config, {
+  const stopListening = await keepListening(url, {
     onTopic: signals.wake,
     onConnected: signals.wakeAll,
     onError,

@@ -52,8 +52,14 @@ export function connectSqlite(
     sizeCalculation: (_, sql) => sql.length,
     memoMethod: (sql) => prepare(connection, sql),
   });
+  function statementFor(sql: string): SqliteStatement {
+    // A full disk can end a transaction. Work that went on would then commit piece by piece.
+    if (!options?.readonly && !connection.inTransaction)
+      throw new Error('The transaction has ended.');
+    return statements.memo(sql);
+  }
   const dialect = new RondeSqliteDialect({
-    database: { prepare: (sql) => statements.memo(sql), close: () => connection.close() },
+    database: { prepare: statementFor, close: () => connection.close() },
   });
   return { connection, db: new Kysely({ dialect }) };
 }

@@ -11,7 +11,12 @@ export async function openSqlite(file: string): Promise<Database> {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const writer = connectSqlite(file);
   const commits = createGroupCommit(writer.connection);
-  await commits.run(() => migrate(writer.db, sql`text`));
+  await commits
+    .run(() => migrate(writer.db, sql`text`))
+    .catch((error: unknown) => {
+      writer.connection.close();
+      throw error;
+    });
   // Reads have their own connection, so they neither wait for a write nor see half of one.
   const reader = connectSqlite(file, { readonly: true });
   const signals = createSignals();

@@ -3,15 +3,28 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import { SERVER_TIME_HEADER } from '@ronde/contract';
+import { MAX_BODY_BYTES, SERVER_TIME_HEADER } from '@ronde/contract';
 import { MINUTE, SECOND } from '@ronde/rules';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { Problem } from '../problem';
+import type { Shutdown } from '../shutdown';
 import { answerErrors } from './errors';
+import { logRequests } from './request-log';
 
-const MAX_BODY_BYTES = 1024 * 1024;
+/** For a request to arrive whole: enough for the largest file on a poor connection. */
+const TIME_TO_ARRIVE = 5 * MINUTE;
+
+/** For the requests that are under way when the server stops. */
+const TIME_TO_FINISH = 3 * SECOND;
+
+function cutOffStragglers({ server }: FastifyInstance, shutdown: Shutdown): void {
+  shutdown.listen(() => {
+    const timer = setTimeout(() => server.closeAllConnections(), TIME_TO_FINISH);
+    server.once('close', () => clearTimeout(timer));
+  });
+}
 
 /** Many HTTP clients say "JSON" on every call, also on those that have no body. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -26,20 +39,32 @@ function acceptEmptyJson(app: FastifyInstance): void {
 }
 
 /** Fastify with all that every call shares: checks, limits, headers and the shape of errors. */
-export async function createHttp({ log, clock, settings }: Context): Promise<FastifyInstance> {
+export async function createHttp({
+  log,
+  clock,
+  settings,
+  shutdown,
+}: Context): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: TIME_TO_ARRIVE,
+    // What has reached a stopping server is still served: it may be an SOS.
+    return503OnClosing: false,
     trustProxy: settings.trustedProxies ?? false,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   acceptEmptyJson(app);
   answerErrors(app);
+  logRequests(app);
+  cutOffStragglers(app, shutdown);
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, clock.now());
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    // Kept alive, the connection would hold the shutdown up.
+    if (shutdown.begun) reply.header('connection', 'close');
     done();
   });
 

@@ -5,7 +5,14 @@ import {
   type ProblemDefinition,
 } from '@ronde/contract';
 import type { FastifyError, FastifyInstance } from 'fastify';
+import { isOutage } from '../db/outage';
 import { Problem } from '../problem';
+
+declare module 'fastify' {
+  interface FastifyReply {
+    problem: ProblemCode | null;
+  }
+}
 
 type Answer = ErrorBody & { code: ProblemCode };
 
@@ -29,18 +36,22 @@ function answerFor(error: FastifyError | Problem): Answer {
   }
   const { statusCode = 500, message } = error;
   if (statusCode === 413) return describe(new Problem('too_large'));
-  return statusCode < 500 ? { code: 'bad_input', message } : describe(new Problem('server_error'));
+  if (statusCode < 500) return { code: 'bad_input', message };
+  return describe(new Problem(isOutage(error) ? 'unavailable' : 'server_error'));
 }
 
 export function answerErrors(app: FastifyInstance): void {
+  app.decorateReply('problem', null);
   app.setNotFoundHandler(() => {
     throw new Problem('not_found');
   });
   app.setErrorHandler<FastifyError | Problem>((error, request, reply) => {
     const answer = answerFor(error);
-    if (answer.code === 'server_error')
+    const { status } = problems[answer.code];
+    reply.problem = answer.code;
+    if (status >= 500 && !(error instanceof Problem))
       request.log.error({ err: error, path: request.routeOptions.url }, 'a request failed');
     if (answer.code === 'too_fast') reply.header('retry-after', answer.details?.seconds);
-    return reply.code(problems[answer.code].status).send(answer);
+    return reply.code(status).send(answer);
   });
 }

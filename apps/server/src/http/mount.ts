@@ -40,6 +40,7 @@ export function mountHandlers(
     app.route({
       method: endpoint.method,
       url: endpoint.path,
+      bodyLimit: endpoint.maxBodyBytes,
       config: endpoint.unlimited ? { rateLimit: false } : {},
       schema: {
         operationId: name,

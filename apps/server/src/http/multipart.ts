@@ -1,8 +1,8 @@
-import { MAX_UPLOAD_MB } from '@ronde/contract';
+import { MAX_UPLOAD_MB, MEGABYTE } from '@ronde/contract';
 import type { FastifyRequest } from 'fastify';
 import { Problem } from '../problem';
 
-const limits = { files: 2, fields: 4, fieldSize: 64 * 1024, fileSize: MAX_UPLOAD_MB * 1024 * 1024 };
+const limits = { files: 2, fields: 4, fieldSize: 64 * 1024, fileSize: MAX_UPLOAD_MB * MEGABYTE };
 
 /** Fills the body from a form's parts, so that it is checked like any other. */
 export async function readMultipartBody(request: FastifyRequest): Promise<void> {

@@ -23,22 +23,39 @@ function afterFailure(job: JobRow, error: unknown, now: number): Partial<JobRow>
   return { ...failure, ...(hopeless ? finished('failed', now) : { dueAt }) };
 }
 
-/** Runs a claimed job once, and records what came of it. */
-export async function attemptJob(ctx: Context, job: JobRow, handler: JobHandler): Promise<void> {
-  let changes: Partial<JobRow>;
+async function outcomeOf(
+  ctx: Context,
+  job: JobRow,
+  handler: JobHandler,
+  signal: AbortSignal,
+): Promise<Partial<JobRow>> {
   try {
     const next = await pTimeout(handler.run(ctx, job.payload), {
       milliseconds: JOB_TIMEOUT,
       message: 'No answer in time',
+      signal,
     });
-    changes = next ? { dueAt: next.againAt, failures: 0 } : finished('done', ctx.clock.now());
+    return next ? { dueAt: next.againAt, failures: 0 } : finished('done', ctx.clock.now());
   } catch (error) {
-    changes = afterFailure(job, error, ctx.clock.now());
+    if (signal.aborted) return {};
+    const changes = afterFailure(job, error, ctx.clock.now());
+    const line = { job: job.id, recipientId: job.recipientId, urgent: job.urgent, err: error };
     ctx.log.warn(
-      { job: job.id, cause: job.cause, reason: changes.lastError, retryAt: changes.dueAt },
-      'a job failed',
+      line,
+      changes.state === 'failed' ? 'gave a job up' : 'a job failed, and will be retried',
     );
+    return changes;
   }
+}
+
+/** Runs a claimed job once, and records what came of it. Aborted, it is handed back still due. */
+export async function attemptJob(
+  ctx: Context,
+  job: JobRow,
+  handler: JobHandler,
+  signal: AbortSignal,
+): Promise<void> {
+  const changes = await outcomeOf(ctx, job, handler, signal);
   const leavesNoRecord = changes.state === 'done' && job.recipientId === null;
   await ctx.write(({ db }) =>
     leavesNoRecord

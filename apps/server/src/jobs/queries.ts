@@ -40,6 +40,7 @@ export function findDueLanes(db: Db, now: number): Promise<Lane[]> {
     .select(['kind', 'urgent'])
     .distinct()
     .where(isClaimable(now))
+    .orderBy('urgent', 'desc')
     .execute();
 }
 
@@ -82,13 +83,4 @@ export async function releaseJob(
     })
     .where((eb) => eb.and({ id, leaseId }))
     .execute();
-}
-
-export async function hasJobDueBefore(db: Db, at: number): Promise<boolean> {
-  const query = db
-    .selectFrom('jobs')
-    .select('id')
-    .where('state', '=', 'pending')
-    .where('dueAt', '<', at);
-  return (await query.limit(1).executeTakeFirst()) !== undefined;
 }

@@ -1,5 +1,6 @@
 // Guarantees: a due job runs on one server at a time, and at least once, whatever restarts. Each
 // kind has its own lanes, so a channel that hangs holds up no other.
+import { setMaxListeners } from 'node:events';
 import { SECOND } from '@ronde/rules';
 import type { Context } from '../context';
 import type { JobRow } from '../db/tables/jobs';
@@ -11,17 +12,21 @@ import { JOBS_TOPIC } from './schedule';
 
 const LANE_WIDTH = 16;
 const LEASE = JOB_TIMEOUT + 5 * SECOND;
+const TIME_TO_FINISH = 2 * SECOND;
 
 export interface JobRunner {
   /** Runs jobs as they fall due, until stopped. */
   start(): void;
   /** Resolves once no job is due or running. */
   settle(): Promise<void>;
+  /** Running jobs get a moment to finish. The rest are handed back, for the next server to take at once. */
   stop(): Promise<void>;
 }
 
 export function createJobRunner(ctx: Context, handlers: JobHandler[]): JobRunner {
   const running = new Map<JobRow, Promise<void>>();
+  const abandon = new AbortController();
+  setMaxListeners(0, abandon.signal);
   let latestRound = Promise.resolve();
   let roundIsWaiting = false;
   let stopped = false;
@@ -40,7 +45,7 @@ export function createJobRunner(ctx: Context, handlers: JobHandler[]): JobRunner
       claimJobs(db, { ...claim, now }, { leaseId: newId(), leasedUntil: now + LEASE }),
     );
     for (const job of jobs) {
-      const attempt = attemptJob(ctx, job, handler).catch(report);
+      const attempt = attemptJob(ctx, job, handler, abandon.signal).catch(report);
       running.set(
         job,
         attempt.then(() => {
@@ -88,8 +93,10 @@ export function createJobRunner(ctx: Context, handlers: JobHandler[]): JobRunner
     async stop() {
       stopped = true;
       stopWatching?.();
+      const timer = setTimeout(() => abandon.abort(), TIME_TO_FINISH);
       await latestRound;
       await Promise.all(running.values());
+      clearTimeout(timer);
     },
   };
 }

@@ -9,7 +9,7 @@ export interface Thread {
   earlier: string | null;
 }
 
-export function lastNumberOf({ messages }: Thread): number {
+function lastNumberOf({ messages }: Thread): number {
   return messages.at(-1)?.number ?? 0;
 }
 

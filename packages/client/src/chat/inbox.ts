@@ -7,7 +7,6 @@ import type { Readable } from '../support/store';
 import {
   channelReadUpTo,
   channelWithMessage,
-  lastNumberOf,
   withEarlierPage,
   withLatestPage,
   withMessage,
@@ -65,10 +64,11 @@ export function createInbox({ api, scope, userId }: AccountCore, isWanted: () =>
     state.setState({ channels: current });
   }
 
-  function isBehind({ id, lastNumber }: Channel): boolean {
+  function isBehind({ id, lastMessage }: Channel): boolean {
     const thread = state.getState().threads[id];
     const isWatched = [...watched].some(({ channelId }) => channelId === id);
-    return isWatched && (!thread || lastNumberOf(thread) !== lastNumber);
+    // By id, since a restored server gives the numbers of the messages that it lost to new ones.
+    return isWatched && (!thread || thread.messages.at(-1)?.id !== lastMessage?.id);
   }
 
   async function reportReads(): Promise<void> {

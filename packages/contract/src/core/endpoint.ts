@@ -12,6 +12,8 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** Where the largest valid body is over `MAX_BODY_BYTES`. */
+  maxBodyBytes?: number;
   /** The body is `{options, file}`, and travels as a multipart form. */
   multipart?: boolean;
   response: z.ZodType;

@@ -2,6 +2,7 @@ import { ROOM_PROBLEMS, TICKET_STATUSES } from '@ronde/rules';
 import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
 import { byId, done, id, instant, text } from '../core/fields';
+import { MEGABYTE } from '../core/limits';
 import { listOf, pageQuery } from '../core/list';
 import { defineProblems } from '../core/problem';
 import { roomLabel } from './places';
@@ -189,5 +190,6 @@ export const ticketEndpoints = defineEndpoints({
     path: '/ticket-reports',
     summary: 'Upload problems found in rooms; each opens a ticket with the item’s id',
     item: reportItem,
+    maxBodyBytes: 5 * MEGABYTE,
   },
 });

@@ -17,9 +17,6 @@ export const notificationHandlers = implement(notificationEndpoints, {
   async listEvents(ctx, { caller, query: { since, wait }, reply }) {
     const after = await positionOf(ctx, caller.userId, since);
     if (wait === 0) return readEvents(ctx, caller.userId, after);
-    const batch = await awaitEvents(ctx, caller, { after, seconds: wait, response: reply.raw });
-    // Kept alive, the connection would hold the shutdown up.
-    if (ctx.shutdown.begun) reply.header('connection', 'close');
-    return batch;
+    return awaitEvents(ctx, caller, { after, seconds: wait, response: reply.raw });
   },
 });

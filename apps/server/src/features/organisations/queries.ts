@@ -27,3 +27,7 @@ export async function saveOrganisation(
     .where('id', '=', id)
     .execute();
 }
+
+export function findOrganisations(db: Db): Promise<OrganisationRow[]> {
+  return db.selectFrom('organisations').selectAll().orderBy('name').execute();
+}

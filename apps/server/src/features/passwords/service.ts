@@ -1,6 +1,7 @@
 import type { AccountName, PasswordChange } from '@ronde/contract';
 import { HOUR } from '@ronde/rules';
 import type { Caller, Context, Settings, Tx } from '../../context';
+import type { AccountTokenRow } from '../../db/tables/accounts';
 import { newSecret } from '../../ids';
 import type { JobKind } from '../../jobs/job';
 import { Problem } from '../../problem';
@@ -25,20 +26,36 @@ const MOST_RESETS = 3;
 /** A job, so that the time an answer takes doesn't tell whether the account exists. */
 export const resetRequest: JobKind<AccountName> = { name: 'password-reset' };
 
+async function issueResetLink(
+  tx: Tx,
+  settings: Settings,
+  userId: string,
+): Promise<{ token: AccountTokenRow; url: string }> {
+  const secret = newSecret();
+  const token = await issueToken(tx, {
+    userId,
+    purpose: 'reset',
+    secret,
+    lifetime: RESET_LIFETIME,
+  });
+  return { token, url: `${settings.appUrl}/reset-password?token=${secret}` };
+}
+
+/** For an operator to pass on by hand, where mail can't. Null if no active account has the address. */
+export function createPasswordLink(ctx: Context, email: string): Promise<string | null> {
+  return ctx.write(async (tx) => {
+    const user = await findAccount(tx.db, { email });
+    return user?.active ? (await issueResetLink(tx, ctx.settings, user.id)).url : null;
+  });
+}
+
 export async function sendReset(tx: Tx, settings: Settings, name: AccountName): Promise<void> {
   const user = await findAccount(tx.db, name);
   if (!user?.active) return;
   if (await waitAfter(tx, { source: user.id, target: 'reset' }, MOST_RESETS)) return;
 
   if (user.email) {
-    const secret = newSecret();
-    const token = await issueToken(tx, {
-      userId: user.id,
-      purpose: 'reset',
-      secret,
-      lifetime: RESET_LIFETIME,
-    });
-    const url = `${settings.appUrl}/reset-password?token=${secret}`;
+    const { token, url } = await issueResetLink(tx, settings, user.id);
     const mail = resetMail[user.language](user.displayName, url);
     await deliverToken(tx, token, byMail, { ...mail, to: user.email });
   } else if (user.phone && user.passwordHash) {
