@@ -1,8 +1,7 @@
-import { once } from 'node:events';
 import { allPages } from '@ronde/client';
 import { v7 } from 'uuid';
-import { expect, onTestFinished, test, vi } from 'vitest';
-import { WebSocket } from 'ws';
+import { expect, test } from 'vitest';
+import { connect, dial } from '../support/chat-socket';
 import { actorOf, createCompany } from '../support/company';
 import { onPostgres } from '../support/database';
 import { createCrew, shiftOf } from '../support/night';
@@ -11,31 +10,6 @@ import { directChannel, say, switchOff, teamChannelOf } from '../support/tickets
 import { serverForFile, serverForTest } from '../support/vitest-server';
 
 const server = await serverForFile();
-
-async function dial({ url } = server) {
-  const socket = new WebSocket(`${url.replace('http', 'ws')}/chat`);
-  onTestFinished(() => socket.terminate());
-  const heard = [];
-  socket.on('message', (data) => {
-    const { message } = JSON.parse(data);
-    if (message) heard.push(message.body);
-  });
-  const closed = once(socket, 'close').then(([code]) => code);
-  await once(socket, 'open');
-  return {
-    closed,
-    send: (frame) => socket.send(JSON.stringify(frame)),
-    nextFrame: async () => JSON.parse((await once(socket, 'message'))[0]),
-    hears: (bodies) => vi.waitFor(() => expect(heard).toEqual(bodies), { timeout: 5000 }),
-  };
-}
-
-async function connect({ token }, to) {
-  const socket = await dial(to);
-  socket.send({ token });
-  expect(await socket.nextFrame()).toEqual({ type: 'ready' });
-  return socket;
-}
 
 test('an organisation starts with a team channel, and two people share one direct channel', async () => {
   const { orgId, admin, supervisor, ana, ben } = await createCrew(server);
@@ -55,7 +29,7 @@ test('an organisation starts with a team channel, and two people share one direc
 test('a channel is for its members only, admins excluded, over HTTP and the socket', async () => {
   const { admin, supervisor, ana, ben } = await createCrew(server);
   const stranger = (await createCompany(server)).admin;
-  const [toAdmin, toBen] = [await connect(admin), await connect(ben)];
+  const [toAdmin, toBen] = [await connect(admin, server), await connect(ben, server)];
   const joined = toBen.nextFrame();
   const direct = await directChannel(ana, ben);
   await joined;
@@ -83,7 +57,7 @@ test('a channel is for its members only, admins excluded, over HTTP and the sock
 test('messages sent at once are numbered with no hole, and come in that order', async () => {
   const { ana, ben } = await createCrew(server);
   const team = await teamChannelOf(ana);
-  const socket = await connect(ben);
+  const socket = await connect(ben, server);
   const numbers = Array.from({ length: 20 }, (_, index) => index + 1);
   await Promise.all(numbers.map((index) => say(index % 2 ? ana : ben, team, `m${index}`)));
   const history = await allPages(({ cursor }) =>
@@ -137,7 +111,7 @@ test.each([
   ['a flood', 4429, (token) => [{ token }, ...Array(100).fill({ type: 'ping' })]],
 ])('a socket that sends %s is closed, and disturbs nobody', async (_name, code, framesOf) => {
   const { ana, ben } = await createCrew(server);
-  const [faulty, bystander] = [await dial(), await connect(ben)];
+  const [faulty, bystander] = [await dial(server), await connect(ben, server)];
   framesOf(ana.token).forEach(faulty.send);
   expect(await faulty.closed).toBe(code);
   await say(ana, await teamChannelOf(ana), 'Still here');
@@ -156,9 +130,9 @@ test.each([
   ['switching chat off', 4409, ({ admin }) => switchOff(admin, 'chat')],
 ])('%s closes the socket, and keeps it closed', async (_name, code, act) => {
   const crew = await createCrew(server);
-  const socket = await connect(crew.ana);
+  const socket = await connect(crew.ana, server);
   await act(crew);
-  const next = await dial();
+  const next = await dial(server);
   next.send({ token: crew.ana.token });
   expect([await socket.closed, await next.closed]).toEqual([code, code]);
 });

@@ -6,15 +6,15 @@ import pg from 'pg';
 
 export const onPostgres = process.env.TEST_DIALECT === 'postgres';
 
-async function administer(statement) {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+export async function runSql(statement, url = process.env.TEST_DATABASE_URL) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
-/** An empty database of the kind that this run tests. */
-export async function createTestDatabase() {
-  if (!onPostgres) {
+/** An empty database, by default of the kind that this run tests. */
+export async function createTestDatabase(postgres = onPostgres) {
+  if (!postgres) {
     const folder = await mkdtemp(join(tmpdir(), 'ronde-'));
     return {
       address: { sqliteFile: join(folder, 'ronde.sqlite') },
@@ -22,11 +22,17 @@ export async function createTestDatabase() {
     };
   }
   const name = `ronde_test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name} template template0 encoding 'UTF8'`);
+  await runSql(`create database ${name} template template0 encoding 'UTF8'`);
   const url = new URL(process.env.TEST_DATABASE_URL);
   url.pathname = name;
   return {
     address: { postgresUrl: url.href },
-    drop: () => administer(`drop database ${name} with (force)`),
+    drop: () => runSql(`drop database ${name} with (force)`),
   };
+}
+
+/** Records a migration that this release doesn't have. */
+export function markAsNewer({ ctx }) {
+  const migration = { name: '999-later', timestamp: '2199-01-01T00:00:00.000Z' };
+  return ctx.write(({ db }) => db.insertInto('kysely_migration').values(migration).execute());
 }
