@@ -45,6 +45,7 @@ test('from an empty organisation to a cleaner on the dashboard, by the screens a
     await fill(page, 'New password', PASSWORD);
     await button(page, 'Save and sign in').click();
     await button(page, 'Start shift').click();
+    await button(page, 'I understand, start shift').click();
     await expect(shown(dashboard, 'Rosa Quispe')).toBeVisible();
 
     await setOnline(page, false);

@@ -16,6 +16,7 @@ function aUser(fields = {}) {
     employeeCode: 'RQ2345',
     language: 'en',
     joined: true,
+    noticeSeenAt: '2026-01-05T03:00:00.000Z',
     ...fields,
   };
 }
@@ -34,6 +35,14 @@ export function aSession(user = {}, organisation = {}) {
       zone: [[0, -300]],
       enabledModules: [...MODULES],
       inactivityMinutes: 15,
+      retention: {
+        work: null,
+        alerts: null,
+        tickets: null,
+        messages: null,
+        notifications: null,
+        audit: null,
+      },
       watchesInactivity: true,
       emergencyNumber: '911',
       targets: { compliance: 95, onTime: 85, verified: 90, timeTolerance: 20 },

@@ -18,11 +18,11 @@ export async function createCompany(
   server,
   { name = 'Boreal Cleaning', timezone = 'America/Toronto' } = {},
 ) {
-  const accept = async ({ inviteUrl }) =>
-    actorOf(
-      server,
-      await server.api.acceptInvite({ body: { token: tokenIn(inviteUrl), password: PASSWORD } }),
-    );
+  async function accept({ inviteUrl }, { seenNotice = true } = {}) {
+    const body = { token: tokenIn(inviteUrl), password: PASSWORD };
+    const actor = actorOf(server, await server.api.acceptInvite({ body }));
+    return seenNotice ? { ...actor, ...(await actor.api.markNoticeSeen({ body: {} })) } : actor;
+  }
   const firstAdmin = { email: uniqueEmail(), displayName: 'Ada Admin', language: 'en' };
   const admin = await accept(
     await foundOrganisation(server.ctx, { name, timezone, admin: firstAdmin }),
@@ -49,11 +49,13 @@ export async function createCompany(
   return {
     orgId: admin.orgId,
     admin,
-    addPerson: async (role = 'employee', fields = {}) =>
+    /** They have seen the privacy notice, unless `seenNotice` is false. */
+    addPerson: async (role = 'employee', { seenNotice, ...fields } = {}) =>
       accept(
         await admin.api.invite({
           body: { email: uniqueEmail(), displayName: `The ${role}`, role, ...fields },
         }),
+        { seenNotice },
       ),
     /** An active room with one `sticker`, in Main Hall unless `buildingId` is given. */
     addRoom,

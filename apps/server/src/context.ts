@@ -50,7 +50,9 @@ export interface Context extends Omit<Services, 'db'> {
   /** Reads what is committed. Inside `write`, use only the transaction's handle. */
   db: Db;
   /** All or nothing, and on disk when it resolves. `work` may be run again, and must await only its queries. */
-  write<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
+  write: <T>(work: (tx: Tx) => Promise<T>) => Promise<T>;
+  /** As `write`, for steps that only prepare a change, which the audit log must not take for it. */
+  prepare: Context['write'];
   listen: Database['listen'];
   tokens: SessionTokens;
   uptime: Uptime;

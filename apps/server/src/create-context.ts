@@ -6,10 +6,13 @@ import { createTasks } from './tasks/pool';
 
 export async function createContext(services: Services): Promise<Context> {
   const { db, clock } = services;
+  const write: Context['write'] = (work) =>
+    db.transaction((tx) => work({ ...tx, now: clock.now() }));
   return {
     ...services,
     db: db.reader,
-    write: (work) => db.transaction((tx) => work({ ...tx, now: clock.now() })),
+    write,
+    prepare: write,
     listen: db.listen,
     tasks: createTasks(services),
     tokens: await loadSessionTokens(services),

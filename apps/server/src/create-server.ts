@@ -2,7 +2,9 @@ import type { FastifyInstance } from 'fastify';
 import type { Context, Services } from './context';
 import { createContext } from './create-context';
 import { handlers, jobHandlers } from './features';
+import { withAudit } from './features/audit/recording';
 import { serveChatSocket } from './features/chat/socket';
+import { startClearingLeftovers } from './features/retention/jobs';
 import { authenticate } from './features/sessions/service';
 import { startPatrols } from './features/watch/jobs';
 import { serveApiDocs } from './http/api-docs';
@@ -21,11 +23,12 @@ export interface Server {
 export async function createServer(services: Services): Promise<Server> {
   const ctx = await createContext(services);
   await ctx.write(startPatrols);
+  await ctx.write(startClearingLeftovers);
   const jobs = createJobRunner(ctx, jobHandlers);
   const http = await createHttp(ctx);
   await serveChatSocket(http, ctx);
   await serveApiDocs(http);
-  mountHandlers(http, ctx, handlers, (token) => authenticate(ctx, token));
+  mountHandlers(http, ctx, handlers.map(withAudit), (token) => authenticate(ctx, token));
   if (ctx.settings.webRoot) await serveWebApp(http, ctx.settings.webRoot);
   http.addHook('onListen', () => jobs.start());
   http.addHook('preClose', () => ctx.shutdown.begin());

@@ -15,8 +15,10 @@ function apiOf({ url }: DevServer, token?: string): Api {
   return createApi({ serverUrl: url, fetch, token });
 }
 
-function toActor(server: DevServer, { user, token }: SignedIn): Actor {
-  return { ...user, token, api: apiOf(server, token) };
+/** Each has seen the privacy notice, so that Start shift takes one tap. */
+async function toActor(server: DevServer, { token }: SignedIn): Promise<Actor> {
+  const api = apiOf(server, token);
+  return { ...(await api.markNoticeSeen({ body: {} })), token, api };
 }
 
 async function accept(server: DevServer, { inviteUrl }: Invite): Promise<Actor> {

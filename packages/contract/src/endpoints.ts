@@ -1,5 +1,6 @@
 import { alertEndpoints } from './features/alerts';
 import { assignmentEndpoints } from './features/assignments';
+import { auditEndpoints } from './features/audit';
 import { dashboardEndpoints } from './features/dashboard';
 import { chatEndpoints } from './features/chat';
 import { healthEndpoints } from './features/health';
@@ -12,9 +13,11 @@ import { organisationEndpoints } from './features/organisations';
 import { passwordEndpoints } from './features/passwords';
 import { placeEndpoints } from './features/places';
 import { proofEndpoints } from './features/proof';
+import { privacyEndpoints } from './features/privacy';
 import { replacementEndpoints } from './features/replacements';
 import { reportEndpoints } from './features/reports';
 import { reviewEndpoints } from './features/review';
+import { retentionEndpoints } from './features/retention';
 import { routeEndpoints } from './features/routes';
 import { scanEndpoints } from './features/scans';
 import { scheduleEndpoints } from './features/schedule';
@@ -30,6 +33,7 @@ export const endpoints = {
   ...activationEndpoints,
   ...alertEndpoints,
   ...assignmentEndpoints,
+  ...auditEndpoints,
   ...dashboardEndpoints,
   ...chatEndpoints,
   ...healthEndpoints,
@@ -41,9 +45,11 @@ export const endpoints = {
   ...passwordEndpoints,
   ...placeEndpoints,
   ...proofEndpoints,
+  ...privacyEndpoints,
   ...replacementEndpoints,
   ...reportEndpoints,
   ...reviewEndpoints,
+  ...retentionEndpoints,
   ...routeEndpoints,
   ...scanEndpoints,
   ...scheduleEndpoints,

@@ -73,6 +73,7 @@ export const DESTINATIONS = {
 
   more: { icon: 'menu', role: 'employee', tab: true },
   settings: { icon: 'settings', role: 'employee' },
+  privacy: { icon: 'shield', role: 'employee', under: 'settings' },
 } satisfies Record<string, Destination>;
 
 export type DestinationName = keyof typeof DESTINATIONS;

@@ -59,6 +59,7 @@ export {
   type Tone,
 } from './tokens';
 export { Touchable } from './touchable';
+export { useAfterTyping } from './use-after-typing';
 export { useAttempt } from './use-attempt';
 export { useSearch } from './use-search';
 export { ViewSwitch } from './view-switch';

@@ -2,6 +2,7 @@ import type { Handler } from '../http/handlers';
 import type { JobHandler } from '../jobs/job';
 import { alertHandlers } from './alerts/handlers';
 import { alertJobs } from './alerts/jobs';
+import { auditHandlers } from './audit/handlers';
 import { dashboardHandlers } from './dashboard/handlers';
 import { activationHandlers } from './activations/handlers';
 import { assignmentHandlers } from './assignments/handlers';
@@ -18,9 +19,12 @@ import { passwordJobs } from './passwords/jobs';
 import { placeHandlers } from './places/handlers';
 import { placeJobs } from './places/jobs';
 import { proofHandlers } from './proof/handlers';
+import { privacyHandlers } from './privacy/handlers';
 import { replacementHandlers } from './replacements/handlers';
 import { reportHandlers } from './reports/handlers';
 import { reviewHandlers } from './review/handlers';
+import { retentionHandlers } from './retention/handlers';
+import { retentionJobs } from './retention/jobs';
 import { routeHandlers } from './routes/handlers';
 import { scanHandlers } from './scans/handlers';
 import { scheduleHandlers } from './schedule/handlers';
@@ -38,6 +42,7 @@ import { watchJobs } from './watch/jobs';
 
 export const handlers: Handler[] = [
   ...alertHandlers,
+  ...auditHandlers,
   ...dashboardHandlers,
   ...activationHandlers,
   ...assignmentHandlers,
@@ -50,9 +55,11 @@ export const handlers: Handler[] = [
   ...passwordHandlers,
   ...placeHandlers,
   ...proofHandlers,
+  ...privacyHandlers,
   ...replacementHandlers,
   ...reportHandlers,
   ...reviewHandlers,
+  ...retentionHandlers,
   ...routeHandlers,
   ...scanHandlers,
   ...scheduleHandlers,
@@ -73,6 +80,7 @@ export const jobHandlers: JobHandler[] = [
   ...notificationJobs,
   ...passwordJobs,
   ...placeJobs,
+  ...retentionJobs,
   ...scheduleJobs,
   ...shiftJobs,
   ...watchJobs,

@@ -2,6 +2,8 @@ import type { Task } from '../tasks/task';
 import { slipsTask } from './activations/tasks';
 import { importTasks } from './imports/tasks';
 import { proofTask } from './proof/tasks';
+import { ownDataTask } from './privacy/tasks';
+import { retentionPreviewTask } from './retention/tasks';
 import { reportTask } from './reports/tasks';
 import { placesJsonTask } from './places/tasks';
 import { timesheetTasks } from './timesheets/tasks';
@@ -12,6 +14,8 @@ export const tasks: Task<never, unknown>[] = [
   proofTask,
   reportTask,
   placesJsonTask,
+  ownDataTask,
+  retentionPreviewTask,
   slipsTask,
   ...Object.values(timesheetTasks),
 ];

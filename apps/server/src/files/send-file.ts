@@ -15,11 +15,11 @@ const CONTENT_TYPES: Record<Download['format'], string> = {
   pdf: 'application/pdf',
 };
 
-/** Answers with a file to save, under a name that is safe in a header and on any disk. */
-export function sendFile(reply: FastifyReply, { name, format, bytes }: Download): FastifyReply {
+/** What a handler returns to answer with a file, under a name that is safe in a header and on any disk. */
+export function sendFile(reply: FastifyReply, { name, format, bytes }: Download): Buffer {
   const words = searchKey(name).match(/[a-z\d]+/g) ?? ['ronde'];
-  return reply
+  reply
     .type(CONTENT_TYPES[format])
-    .header('content-disposition', `attachment; filename="${words.join('-')}.${format}"`)
-    .send(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength));
+    .header('content-disposition', `attachment; filename="${words.join('-')}.${format}"`);
+  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }

@@ -11,11 +11,11 @@ type Call<E extends Endpoint> = CheckedInput<E> & {
 /** An endpoint that answers `done` needs nothing returned. */
 type Result<E extends Endpoint> = Output<E> extends Record<string, never> ? void : Output<E>;
 
-/** A handler that answers with something other than JSON returns the reply that it sent. */
+/** A file is returned as `sendFile` gives it. A handler that has answered by itself returns its reply. */
 type Handle<E extends Endpoint> = (
   ctx: Context,
   call: Call<E>,
-) => Result<E> | Promise<Result<E> | FastifyReply>;
+) => Result<E> | Promise<Result<E> | Buffer | FastifyReply>;
 
 export interface Handler {
   name: string;

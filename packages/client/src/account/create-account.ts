@@ -2,6 +2,7 @@ import { createChat, type Chat } from '../chat/chat';
 import { createNight, type Night } from '../night/night';
 import { createEventFeed, type EventFeed } from '../notifications/event-feed';
 import { createPushRegistration, type RegisterForPush } from '../notifications/push-registration';
+import { createPrivacyNotice, type PrivacyNotice } from '../privacy-notice';
 import { createSafety, type Safety } from '../safety/create-safety';
 import type { AccountCore, Phone, Session } from './core';
 import { createCore } from './create-core';
@@ -12,6 +13,7 @@ export interface Account extends AccountCore {
   safety: Safety;
   chat: Chat;
   events: EventFeed;
+  privacyNotice: PrivacyNotice;
   registerForPush: RegisterForPush;
 }
 
@@ -24,6 +26,7 @@ export function createAccount(phone: Phone, session: Session): Account {
     safety: createSafety(phone, core, night),
     chat: createChat(core, phone.services.openSocket),
     events: createEventFeed(core),
+    privacyNotice: createPrivacyNotice(core),
     registerForPush: createPushRegistration(core),
   };
 }

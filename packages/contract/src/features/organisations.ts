@@ -4,6 +4,7 @@ import { defineEndpoints } from '../core/endpoint';
 import { id, text } from '../core/fields';
 import { listOf } from '../core/list';
 import { defineProblems, failsAs } from '../core/problem';
+import { retention } from './retention';
 
 export const organisationProblems = defineProblems({
   unknown_timezone: {
@@ -83,6 +84,7 @@ export const organisation = settings.extend({
   slug: z.string(),
   /** The inactivity module and the inactivity rule are both on. */
   watchesInactivity: z.boolean(),
+  retention,
   /** The time zone's changes of offset in recent and coming years: epoch ms, then minutes. */
   zone: z.array(z.tuple([z.number(), z.number()])),
 });

@@ -1,7 +1,7 @@
 import { LANGUAGES, ROLES } from '@ronde/rules';
 import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
-import { byId, clearable, done, id, text } from '../core/fields';
+import { byId, clearable, done, id, instant, text } from '../core/fields';
 import { listOf, pageQuery } from '../core/list';
 import { defineProblems, failsAs } from '../core/problem';
 
@@ -50,6 +50,8 @@ export const user = person.extend({
   language: z.enum(LANGUAGES),
   /** False until they have set a password. */
   joined: z.boolean(),
+  /** When they first saw the privacy notice. */
+  noticeSeenAt: instant.nullable(),
 });
 export type User = z.output<typeof user>;
 

@@ -2,8 +2,9 @@ import { userInput, type User, type UserInput } from '@ronde/contract';
 import { LANGUAGES, ROLES } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n';
 import { useApi, useLanguage, useMe, useWrite } from '../../runtime';
-import { ChoiceField, Columns, FormSheet, TextField, useToast, useZodForm } from '../../ui';
+import { ChoiceField, Columns, Facts, FormSheet, TextField, useToast, useZodForm } from '../../ui';
 import type { OpenSheet } from './use-user-actions';
 import { ACCOUNT_QUERIES } from './use-users';
 
@@ -16,6 +17,7 @@ interface Props {
 export function EmployeeSheet({ user, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
+  const format = useFormat();
   const toast = useToast();
   const [language] = useLanguage();
   const isSelf = useMe().user.id === user?.id;
@@ -101,6 +103,16 @@ export function EmployeeSheet({ user, onClose }: Props): ReactNode {
         label={t('settings.language')}
         options={LANGUAGES.map((value) => ({ value, label: t(`vocabulary.language.${value}`) }))}
       />
+      {user && (
+        <Facts
+          items={[
+            {
+              label: t('privacy.fact'),
+              value: user.noticeSeenAt ? format.date(user.noticeSeenAt) : t('privacy.notYet'),
+            },
+          ]}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -54,6 +54,12 @@ export function EmployeeTable({ users, open }: Props): ReactNode {
       sortBy: (user) => user.email,
     },
     {
+      title: t('privacy.column'),
+      width: 128,
+      cell: ({ noticeSeenAt }) => (noticeSeenAt ? format.date(noticeSeenAt) : t('privacy.notYet')),
+      sortBy: (user) => user.noticeSeenAt,
+    },
+    {
       title: t('common.status'),
       flex: 4,
       cell: (user) => <UserStatus user={user} />,

@@ -12,11 +12,10 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { useApi } from '../../runtime';
+import { useAfterTyping } from '../../ui';
 
 const PAGE_SIZE = 100;
-const TYPING_PAUSE_MS = 200;
 
 export function useBuildings(): UseQueryResult<Building[]> {
   const api = useApi();
@@ -50,15 +49,6 @@ export function useRoom(id: string): UseQueryResult<RoomDetail> {
     queryKey: ['places', 'room', id],
     queryFn: () => api.getRoom({ params: { id } }),
   });
-}
-
-function useAfterTyping(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
 }
 
 function itemsOf({ pages }: { pages: { items: RoomDetail[] }[] }): RoomDetail[] {

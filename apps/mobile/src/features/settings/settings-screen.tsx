@@ -6,6 +6,7 @@ import { NotificationSettings } from '../../widgets/notification-settings';
 import { SafetySettings } from '../../widgets/safety-settings';
 import { AccountSection } from './account-section';
 import { DisplaySection } from './display-section';
+import { PrivacySection } from './privacy-section';
 import { SignOutButton } from './sign-out-button';
 
 export function SettingsScreen(): ReactNode {
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactNode {
       <DisplaySection />
       <NotificationSettings />
       <SafetySettings />
+      <PrivacySection />
       <AccountSection />
       <SignOutButton />
     </Screen>

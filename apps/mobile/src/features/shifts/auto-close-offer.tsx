@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useServices } from '../../runtime';
 import { Sheet, Text } from '../../ui';
-import { useStartShift } from '../../widgets/use-start-shift';
+import { useStartShiftAtOnce } from '../../widgets/use-start-shift';
 import { useNight, useRecord } from './queries';
 
 const NOTIFICATION_ID = 'auto-close';
@@ -57,7 +57,7 @@ function Offer({ onClose }: { onClose: () => void }): ReactNode {
     <Sheet
       title={t('shifts.autoClosed')}
       onClose={onClose}
-      mainAction={useStartShift()}
+      mainAction={useStartShiftAtOnce()}
       otherAction={{ label: t('shifts.finished'), onPress: () => record(night.endShift) }}
     >
       <Text>{t('shifts.stillWorking')}</Text>

@@ -32,4 +32,5 @@ export const navigation = {
   'audit-log': 'Audit log',
   more: 'More',
   settings: 'Settings',
+  privacy: 'Your privacy',
 };

@@ -34,4 +34,5 @@ export const navigation: typeof english = {
   'audit-log': 'Journal d’audit',
   more: 'Plus',
   settings: 'Réglages',
+  privacy: 'Votre vie privée',
 };

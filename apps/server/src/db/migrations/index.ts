@@ -10,6 +10,7 @@ import { safety } from './070-safety';
 import { tickets } from './110-tickets';
 import { chat } from './120-chat';
 import { timesheets } from './130-timesheets';
+import { privacy } from './140-privacy';
 import type { Migration } from './schema-tools';
 
 /** Run in the order of their names. A released migration never changes. */
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   '110-tickets': tickets,
   '120-chat': chat,
   '130-timesheets': timesheets,
+  '140-privacy': privacy,
 };

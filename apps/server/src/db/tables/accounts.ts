@@ -8,12 +8,15 @@ export interface OrganisationRow {
   timezone: string;
   settings: Pick<Organisation, 'enabledModules' | 'emergencyNumber' | 'targets' | 'payRules'> & {
     alertRules: Record<RuleType, Omit<AlertRule, 'orgId' | 'type'>>;
+    /** Missing until an admin sets it. */
+    retention?: Organisation['retention'];
   };
   /** Replaced whenever a building, room or sticker changes. */
   placesVersion: string;
 }
 
-export interface UserRow extends Omit<User, 'joined'> {
+export interface UserRow extends Omit<User, 'joined' | 'noticeSeenAt'> {
+  noticeSeenAt: number | null;
   sortKey: string;
   passwordHash: string | null;
   createdAt: number;

@@ -6,6 +6,7 @@ import type {
   SessionRow,
   UserRow,
 } from './accounts';
+import type { AuditEntryRow, AuditMentionRow } from './audit';
 import type { ChannelMemberRow, ChannelRow, MessageRow } from './chat';
 import type { RefusalRow, ScanRow, ShiftEventRow, SkipRow } from './facts';
 import type { ComplianceRow, ShiftRow, ShiftTimeRow } from './figures';
@@ -30,6 +31,8 @@ export interface Tables {
   approvals: ApprovalRow;
   assignments: AssignmentRow;
   attempts: AttemptRow;
+  auditEntries: AuditEntryRow;
+  auditMentions: AuditMentionRow;
   buildings: BuildingRow;
   channelMembers: ChannelMemberRow;
   channels: ChannelRow;

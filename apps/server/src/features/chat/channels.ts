@@ -1,11 +1,12 @@
 import type { Channel, ChannelInput, ChannelQuery } from '@ronde/contract';
 import { groupBy, unique } from '@ronde/rules';
+import { clamp } from 'es-toolkit';
 import type { Caller, Tx } from '../../context';
 import type { Db } from '../../db/database';
 import type { ChannelRow } from '../../db/tables/chat';
 import { newId } from '../../ids';
 import { Problem } from '../../problem';
-import { findLastMessages } from './message-queries';
+import { countKept, findLastMessages } from './message-queries';
 import { toMessage } from './messages';
 import { addMembers, findActiveUserIds, findMembers, findSeen, keepChannel } from './queries';
 import { teamChannelName } from './service';
@@ -54,6 +55,7 @@ export async function toChannels(
   const members = groupBy(await findMembers(db, withNamedMembers), ({ channelId }) => channelId);
   const lastMessages = groupBy(await findLastMessages(db, ids), ({ channelId }) => channelId);
   const seen = await findSeen(db, userId, ids);
+  const kept = await countKept(db, ids);
   const everyone = listed === 'all' ? await findActiveUserIds(db, orgId) : [];
 
   return rows.map((row) => {
@@ -65,7 +67,7 @@ export async function toChannels(
       memberIds: row.everyone ? everyone : people.map((member) => member.userId),
       otherName: other?.displayName ?? null,
       lastMessage: lastMessage ? toMessage(lastMessage) : null,
-      unread: Math.max(0, row.lastNumber - (seen.get(row.id) ?? 0)),
+      unread: clamp(row.lastNumber - (seen.get(row.id) ?? 0), 0, kept.get(row.id) ?? 0),
     };
   });
 }

@@ -47,6 +47,24 @@ export function findLastMessages(db: Db, channelIds: string[]): Promise<SignedMe
     .execute();
 }
 
+/** How many messages each channel still has. Retention takes the oldest, so it leaves no holes. */
+export async function countKept(db: Db, channelIds: string[]): Promise<Map<string, number>> {
+  const rows = await db
+    .selectFrom('channels')
+    .select((eb) => [
+      'id',
+      'lastNumber',
+      eb
+        .selectFrom('messages')
+        .select(({ fn }) => fn.min('number').as('first'))
+        .whereRef('channelId', '=', 'channels.id')
+        .as('first'),
+    ])
+    .where('id', 'in', channelIds)
+    .execute();
+  return new Map(rows.map(({ id, lastNumber, first }) => [id, first ? lastNumber - first + 1 : 0]));
+}
+
 export function findMessage(
   db: Db,
   match: Omit<MessageRow, 'number' | 'sentAt'>,

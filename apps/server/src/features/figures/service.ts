@@ -11,7 +11,7 @@ import { findShiftsById, findWorkedDates, type Scope } from './queries';
 import { blankSummary, summarise } from './summaries';
 import { saveShifts } from './summary-queries';
 
-export { findShiftsById, lockCrew, rangeAround, scopeOf };
+export { findCrew, findShiftsById, lockCrew, rangeAround, scopeOf };
 export { readCrewWork, readNights, readOutcomes, readTimelines } from './reading';
 export type { AssignmentOutcome, CrewWork, ShiftTimeline } from './reading';
 

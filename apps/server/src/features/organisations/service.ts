@@ -3,6 +3,7 @@ import {
   type AlertRule,
   type Organisation,
   type OrganisationChanges,
+  type Retention,
 } from '@ronde/contract';
 import { MODULES, searchKey, type RuleType } from '@ronde/rules';
 import type { Tx } from '../../context';
@@ -75,7 +76,7 @@ export function modulesTopic(orgId: string): string {
 export async function updateOrganisation(
   tx: Tx,
   orgId: string,
-  changes: OrganisationChanges,
+  changes: OrganisationChanges & { retention?: Retention },
 ): Promise<Organisation> {
   const row = await lockOrganisation(tx, orgId);
   const { name = row.name, timezone = row.timezone, inactivityMinutes, ...rest } = changes;
@@ -106,6 +107,19 @@ export function toAlertRule({ id, settings }: OrganisationRow, type: RuleType): 
   return { ...settings.alertRules[type], orgId: id, type };
 }
 
+/** Everything is kept until an admin says otherwise. */
+export function retentionOf({ settings }: OrganisationRow): Retention {
+  return {
+    work: null,
+    alerts: null,
+    tickets: null,
+    messages: null,
+    notifications: null,
+    audit: null,
+    ...settings.retention,
+  };
+}
+
 export function toOrganisation(row: OrganisationRow, now: number): Organisation {
   const { id, slug, name, timezone } = row;
   const { alertRules, ...settings } = row.settings;
@@ -117,6 +131,7 @@ export function toOrganisation(row: OrganisationRow, now: number): Organisation 
     timezone,
     zone,
     ...settings,
+    retention: retentionOf(row),
     inactivityMinutes: alertRules.inactivity.threshold,
     watchesInactivity:
       settings.enabledModules.includes('inactivity') && alertRules.inactivity.enabled,

@@ -28,9 +28,11 @@ export interface PlacesPlan {
   rowCount: number;
 }
 
-async function publish(tx: Tx, importId: string, plan: PlacesPlan): Promise<boolean> {
+class Overtaken extends Error {}
+
+async function publish(tx: Tx, importId: string, plan: PlacesPlan): Promise<void> {
   const { placesVersion } = await lockOrganisation(tx, plan.orgId);
-  if (placesVersion !== plan.placesVersion) return false;
+  if (placesVersion !== plan.placesVersion) throw new Overtaken();
   await beginPlacesChange(tx, plan.orgId);
   await saveBuildings(tx.db, plan.buildings);
   if ((await copyStaged(tx.db, importId)) !== plan.rowCount) {
@@ -39,7 +41,6 @@ async function publish(tx: Tx, importId: string, plan: PlacesPlan): Promise<bool
   if (plan.rowCount > MANY_ROWS) {
     for (const table of ['buildings', 'rooms', 'stickers'] as const) await tx.remeasure(table);
   }
-  return true;
 }
 
 /**
@@ -54,7 +55,7 @@ export async function savePlaces(
   if (plan.rowCount + plan.buildings.length === 0) return true;
   const importId = newId();
   const discardIn = (delay: number): Promise<void> =>
-    ctx.write((tx) =>
+    ctx.prepare((tx) =>
       schedule(
         tx,
         discardStaged,
@@ -67,13 +68,16 @@ export async function savePlaces(
   await discardIn(HOUR);
   try {
     for (const [batch, rows] of plan.batches.entries()) {
-      await ctx.write(({ db }) => stageBatch(db, { importId, batch }, unpackBatch(rows)));
+      await ctx.prepare(({ db }) => stageBatch(db, { importId, batch }, unpackBatch(rows)));
     }
-    return await ctx.write(async (tx) => {
-      const published = await publish(tx, importId, plan);
-      if (published) await alongside(tx);
-      return published;
+    await ctx.write(async (tx) => {
+      await publish(tx, importId, plan);
+      await alongside(tx);
     });
+    return true;
+  } catch (error) {
+    if (error instanceof Overtaken) return false;
+    throw error;
   } finally {
     await discardIn(0);
   }

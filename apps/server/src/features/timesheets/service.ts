@@ -4,7 +4,7 @@ import { raiseDoubt } from '../review/service';
 import { addHistory, findApproved, withdrawApprovals } from './queries';
 import { versionOf } from './versions';
 
-export { keepRulesOfApprovedWeeks } from './pay-rules';
+export { keepRulesOfApprovedWeeks, readPayRules } from './pay-rules';
 
 /** Sends back for review each of these shifts that is no longer what was approved. */
 export async function sendBackChanged(tx: Tx, shifts: ShiftRow[]): Promise<void> {

@@ -1,4 +1,4 @@
-import type { User, UserChanges, UserInput } from '@ronde/contract';
+import { toInstant, type User, type UserChanges, type UserInput } from '@ronde/contract';
 import { naturalKey, type Language } from '@ronde/rules';
 import type { Tx } from '../../context';
 import type { Db } from '../../db/database';
@@ -43,6 +43,7 @@ export async function createUser(
     sortKey: naturalKey(input.displayName),
     active: true,
     passwordHash: null,
+    noticeSeenAt: null,
     createdAt: tx.now,
   });
   return found(user, 'email_in_use');
@@ -72,5 +73,5 @@ export async function updateUser(
 }
 
 export function toUser({ passwordHash, sortKey, createdAt, ...user }: UserRow): User {
-  return { ...user, joined: passwordHash !== null };
+  return { ...user, joined: passwordHash !== null, noticeSeenAt: toInstant(user.noticeSeenAt) };
 }

@@ -1,0 +1,1 @@
+export { RetentionScreen as default } from '../../features/retention/retention-screen';

@@ -1,0 +1,95 @@
+import type { AuditEntry } from '@ronde/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n';
+import {
+  DataTable,
+  EmptyState,
+  Facts,
+  QueryView,
+  Screen,
+  Sheet,
+  Text,
+  type Column,
+} from '../../ui';
+import { FilterBar } from './filter-bar';
+import { useAuditLog, type AuditFilters } from './queries';
+import { useDetailText } from './use-detail-text';
+
+export function AuditScreen(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const detailText = useDetailText();
+  const [filters, setFilters] = useState<AuditFilters>({});
+  const [opened, setOpened] = useState<AuditEntry>();
+  const log = useAuditLog(filters);
+  const state = Object.values(filters).some(Boolean) ? 'noMatch' : 'empty';
+
+  const when = ({ at }: AuditEntry): string => `${format.date(at)}, ${format.time(at)}`;
+  const gist = ({ details }: AuditEntry): ReactNode =>
+    details.length > 0 && (
+      <Text variant="caption" color="muted" numberOfLines={2}>
+        {details.map((detail) => t('audit.detail', detailText(detail))).join(' · ')}
+      </Text>
+    );
+
+  const columns: Column<AuditEntry>[] = [
+    { title: t('audit.when'), width: 176, cell: when },
+    { title: t('audit.who'), flex: 3, cell: (entry) => entry.actorName },
+    { title: t('audit.what'), flex: 4, strong: true, cell: (entry) => entry.summary },
+    {
+      title: t('audit.record'),
+      flex: 4,
+      cell: (entry) => <Text numberOfLines={2}>{entry.subject ?? '—'}</Text>,
+    },
+    { title: t('audit.details'), flex: 5, cell: gist },
+  ];
+
+  return (
+    <Screen fill title={t('navigation.audit-log')} back="/organisation">
+      <FilterBar filters={filters} onChange={setFilters} />
+      <QueryView query={log}>
+        {(entries) => (
+          <DataTable
+            label={t('navigation.audit-log')}
+            rows={entries}
+            rowKey={({ id }) => id}
+            columns={columns}
+            phoneRow={(entry) => ({
+              title: entry.summary,
+              subtitle: `${entry.actorName} · ${when(entry)}`,
+              children: (
+                <>
+                  {entry.subject && <Text numberOfLines={2}>{entry.subject}</Text>}
+                  {gist(entry)}
+                </>
+              ),
+            })}
+            onOpen={setOpened}
+            onEndReached={() => log.hasNextPage && !log.isFetching && void log.fetchNextPage()}
+            loadingMore={log.isFetchingNextPage}
+            empty={
+              <EmptyState
+                icon="scroll-text"
+                title={t(`audit.${state}.title`)}
+                message={t(`audit.${state}.message`)}
+              />
+            }
+          />
+        )}
+      </QueryView>
+      {opened && (
+        <Sheet title={opened.summary} onClose={() => setOpened(undefined)}>
+          <Facts
+            items={[
+              { label: t('audit.who'), value: opened.actorName },
+              { label: t('audit.when'), value: when(opened) },
+              { label: t('audit.record'), value: opened.subject },
+              ...opened.details.map(detailText),
+            ]}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { AUDIT_AREAS } from '@ronde/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../i18n';
+import { Chips, Columns, DateField, SearchField, Stack } from '../../ui';
+import { PersonField } from '../../widgets/person-field';
+import type { AuditFilters } from './queries';
+
+interface Props {
+  filters: AuditFilters;
+  onChange: (filters: AuditFilters) => void;
+}
+
+export function FilterBar({ filters, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const change = (some: AuditFilters): void => onChange({ ...filters, ...some });
+  const areas = AUDIT_AREAS.map((value) => ({ value, label: t(`audit.areas.${value}`) }));
+  return (
+    <Stack gap="sm">
+      <Columns min={300} gap="sm">
+        <SearchField
+          label={t('audit.search')}
+          value={filters.search ?? ''}
+          onChange={(search) => change({ search })}
+        />
+        <Columns min={140} gap="sm">
+          <PersonField
+            hideLabel
+            label={t('audit.who')}
+            noneLabel={t('audit.anyone')}
+            filter={() => true}
+            value={filters.actorId ?? null}
+            onChange={(actorId) => change({ actorId: actorId ?? undefined })}
+          />
+          <DateField
+            hideLabel
+            label={t('audit.upTo')}
+            max={today}
+            value={filters.to ?? today}
+            onChange={(to) => change({ to: to ?? undefined })}
+          />
+        </Columns>
+      </Columns>
+      <Chips
+        label={t('audit.what')}
+        options={[{ value: undefined, label: t('common.all') }, ...areas]}
+        value={filters.area}
+        onChange={(area) => change({ area })}
+      />
+    </Stack>
+  );
+}
