@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createCrew, MONDAY, nightTime, shiftOf } from '../support/night';
 import { serverForFile } from '../support/vitest-server';
 
@@ -46,9 +46,15 @@ describe('compliance', () => {
     const seen = [];
     for (const scan of through([2, 0, 3, 1].map((index) => rooms[index]))(shift)) {
       await shift.sendScans(scan);
-      seen.push((await reportOf(supervisor)).compliance.percent);
+      const { compliance, byNight } = await reportOf(supervisor);
+      seen.push([compliance.percent, byNight[0].underWay]);
     }
-    expect(seen).toEqual([25, 50, 75, 100]);
+    expect(seen).toEqual([
+      [25, true],
+      [50, true],
+      [75, true],
+      [100, false],
+    ]);
   });
 
   test('route W, A, W, B with visits W, A, B is 75%', async () => {
@@ -214,6 +220,18 @@ describe('time', () => {
     expect(total(report)).toBe(480);
   });
 
+  test('a start at 00:20 is Monday’s, and a done elsewhere visits a room with no duration', async () => {
+    const { supervisor, ana, rooms, assign } = await createCrew(server);
+    await assign(ana);
+    await work(ana, ({ arrive, done }) => [arrive(rooms[0], '00:20'), done(rooms[1], '00:35')], {
+      start: '00:20',
+    });
+    expect(await reportOf(supervisor)).toMatchObject({
+      compliance: { visited: 2 },
+      time: { byActivity: { in_room: 15 } },
+    });
+  });
+
   test('three visits of 40 s are 2 min, and a forgotten break costs its chosen length', async () => {
     const { supervisor, ana, rooms } = await createCrew(server, [1, 1, 1]);
     const shift = await work(ana, ({ arrive, done }) =>
@@ -284,6 +302,25 @@ test('an employee gets only their own figures, and another company none', async 
 
   const stranger = await reportOf((await createCrew(server, [5])).admin, { userId: ben.id });
   expect([fraction(stranger), total(stranger)]).toEqual(['0/0', 0]);
+});
+
+test('a range with many rows gives the same report from another thread', async () => {
+  const { orgId, supervisor, ana, ben, rooms, assign } = await createCrew(server);
+  await assign(ana);
+  await work(ana, through(rooms));
+  const { id: shiftId } = await work(ben, through(rooms));
+  const run = vi.spyOn(server.ctx.tasks, 'run');
+  const small = await reportOf(supervisor, { userId: ana.id });
+  expect(run).not.toHaveBeenCalled();
+
+  const { buildingId } = rooms[0];
+  const row = { orgId, shiftId, buildingId, userId: ben.id, workDate: MONDAY, inRoomMs: 1 };
+  for (let batch = 0; batch < 30; batch += 1) {
+    const rows = Array.from({ length: 1000 }, (_, n) => ({ ...row, floor: `${batch}.${n}` }));
+    await server.ctx.write(({ db }) => db.insertInto('shiftTimes').values(rows).execute());
+  }
+  expect(await reportOf(supervisor, { userId: ana.id })).toEqual(small);
+  expect(run).toHaveBeenCalledOnce();
 });
 
 test.each([

@@ -34,10 +34,10 @@ export async function pageOfCountedNights(
   scope: ReportScope & StopsQuery,
 ): Promise<Page<Night & { assignmentId: string }>> {
   const { routeId, only } = scope;
+  // Repeats only shorten a page, whereas `distinct` would make SQLite read the whole range.
   const nights = countedShares(db, fromCursor(scope))
     .where((eb) => eb.and([eb.and({ routeId }), ...(only ? [HOLDS_SOME[only]] : [])]))
-    .select(['workDate', 'assignmentId'])
-    .distinct();
+    .select(['workDate', 'assignmentId']);
   const page = await readPage(nights, scope, {
     by: [
       ['workDate', 'text'],
