@@ -9,3 +9,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native sets this as it starts, and echarts tells from it that there is no DOM.
+globalThis.self ??= globalThis;

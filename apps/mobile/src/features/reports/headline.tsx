@@ -48,7 +48,11 @@ export function Headline({ report, open }: { report: Report; open: Open }): Reac
               label={title}
               value={format.percent(percent)}
               onPress={() =>
-                open({ to: 'stops', title, within: { only: explanationOf(score, report) } })
+                open({
+                  to: 'stops',
+                  title: `${title} · ${format.percent(percent)}`,
+                  within: { only: explanationOf(score, report) },
+                })
               }
             >
               <Text color="muted" tabular>

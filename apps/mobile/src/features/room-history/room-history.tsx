@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useToday } from '../../i18n';
-import { DateRangeField, List, ListRow, Loading, QueryView, Screen, Stack } from '../../ui';
+import { DateRangeField, List, ListRow, Loading, QueryView, Screen } from '../../ui';
 import { RoomSign } from '../../widgets/room-sign';
 import { StopOutcome } from '../../widgets/timeline/traces';
 import { useReportFilters } from '../../widgets/use-report-filters';
@@ -31,13 +31,9 @@ function NightRow({
       trailing={timed.length > 0 ? format.duration(timed.reduce((a, b) => a + b)) : null}
       onPress={onOpen}
     >
-      <Stack gap="sm">
-        {stops.map((stop, index) => (
-          <Stack key={index} gap="none">
-            <StopOutcome stop={stop} />
-          </Stack>
-        ))}
-      </Stack>
+      {stops.map((stop, index) => (
+        <StopOutcome key={index} stop={stop} />
+      ))}
     </ListRow>
   );
 }

@@ -5,7 +5,7 @@ import { useFormat } from '../../i18n';
 import { DoorPlate, EmptyState, ListRow, Section } from '../../ui';
 import { describeRoom } from '../room-sign';
 import { Flags, hoursOf } from './flags';
-import { ScanLine, VisitFlags } from './traces';
+import { ScanLine, VisitLine } from './traces';
 
 /** A shift in words: its visits with their scans, and its breaks, in the order they happened. */
 export function ShiftLog({ shift }: { shift: ShiftTrace }): ReactNode {
@@ -24,8 +24,7 @@ export function ShiftLog({ shift }: { shift: ShiftTrace }): ReactNode {
           {...signOf(visit.room)}
           trailing={shift.byActivity && format.duration(visit.minutes)}
         >
-          <ScanLine scans={visit.scans} />
-          <VisitFlags visit={visit} />
+          <VisitLine visit={visit} />
         </ListRow>
       ),
     })),

@@ -32,8 +32,9 @@ export function ScanLine({ scans }: { scans: readonly ScanTrace[] }): ReactNode 
   );
 }
 
-export function VisitFlags({
-  visit: { evidence, inService, flags },
+/** A visit's scans, evidence and flags, after whatever `children` say. One line, where that fits. */
+export function VisitLine({
+  visit,
   children,
 }: {
   visit: VisitTrace;
@@ -41,14 +42,15 @@ export function VisitFlags({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Flags flags={flags}>
+    <Flags flags={visit.flags}>
       {children}
-      {evidence === 'manual' ? (
+      <ScanLine scans={visit.scans} />
+      {visit.evidence === 'manual' ? (
         <Status tone="wait" icon="hand" label={t('reports.manual')} />
       ) : (
         <Status icon="nfc" label={t('reports.nfc')} />
       )}
-      {!inService && <Status icon="circle-pause" label={t('myRoute.state.not_in_service')} />}
+      {!visit.inService && <Status icon="circle-pause" label={t('myRoute.state.not_in_service')} />}
     </Flags>
   );
 }
@@ -60,19 +62,16 @@ export function StopOutcome({ stop }: { stop: StopTrace }): ReactNode {
   const { visit, miss, late, deadline } = stop;
   if (visit) {
     return (
-      <>
-        <VisitFlags visit={visit}>
-          <Status tone="good" label={t('myRoute.state.visited')} />
-          {late && (
-            <Status
-              tone="wait"
-              icon="clock"
-              label={t('reports.lateFor', { time: format.time(deadline) })}
-            />
-          )}
-        </VisitFlags>
-        <ScanLine scans={visit.scans} />
-      </>
+      <VisitLine visit={visit}>
+        <Status tone="good" label={t('myRoute.state.visited')} />
+        {late && (
+          <Status
+            tone="wait"
+            icon="clock"
+            label={t('reports.lateFor', { time: format.time(deadline) })}
+          />
+        )}
+      </VisitLine>
     );
   }
   return (
