@@ -2,7 +2,11 @@ import type { KeyValueStore } from '@ronde/client';
 import { createMMKV, type MMKV } from 'react-native-mmkv';
 
 let opened: MMKV | undefined;
-const mmkv = (): MMKV => (opened ??= createMMKV({ id: 'ronde' }));
+
+/** A battery that dies in mid-write can leave a bad checksum, which must not cost the whole outbox. */
+function mmkv(): MMKV {
+  return (opened ??= createMMKV({ id: 'ronde', recoveryStrategy: 'recover-on-error' }));
+}
 
 export const storage: KeyValueStore = {
   get: (key) => mmkv().getString(key),
