@@ -325,7 +325,6 @@ test('a range with many rows gives the same report from another thread', async (
 
 test.each([
   [{ from: '2026-02-03' }, /ends before it starts/],
-  [{ from: '2024-01-01' }, /two years at most/],
   [{ from: '2026-02-30' }, /from/],
   [{ to: 'tomorrow' }, /to/],
   [{ to: undefined }, /to/],

@@ -95,3 +95,28 @@ test('events that make no sense are refused one by one', async () => {
   ).toEqual(['shift_not_found', 'shift_not_found']);
   expect(await shiftsSeenBy(ana)).toMatchObject([{ state: 'active', startAt: nightTime('22:00') }]);
 });
+
+test('lists and totals take a range of any length', async () => {
+  const { ana, rooms, assign } = await createCrew(server);
+  await assign(ana);
+  const shift = shiftOf(server, ana);
+  await shift.sendEvents(shift.event('start', '22:00'), shift.event('end', '23:00'));
+  await shift.sendScans(shift.arrive(rooms[0], '22:10'));
+
+  const query = { from: '2000-01-01', to: '2100-01-01' };
+  expect((await ana.api.listShifts({ query })).items).toMatchObject([{ id: shift.id }]);
+  expect((await ana.api.listScans({ query })).items).toMatchObject([{ roomId: rooms[0].id }]);
+  expect((await ana.api.listTimesheets({ query })).items).toMatchObject([{ paidMinutes: 60 }]);
+  expect((await ana.api.getReport({ query })).time.byActivity.in_room).toBe(50);
+});
+
+test('an id that several people send at once is stored for one and refused for the rest', async () => {
+  const { supervisor, ana, ben } = await createCrew(server);
+  for (const time of ['22:00', '22:10', '22:20', '22:30', '22:40']) {
+    const start = shiftOf(server, ana).event('start', time);
+    const outcomes = await Promise.all(
+      [supervisor, ana, ben].map((person) => shiftOf(server, person).sendEvents(start)),
+    );
+    expect(outcomes.flat().filter((outcome) => outcome === 'stored')).toHaveLength(1);
+  }
+});

@@ -13,6 +13,8 @@ import { keepListening, SIGNAL_CHANNEL } from './postgres-listener';
 import { createSignals } from './signals';
 
 const DEADLOCK = '40P01';
+/** Another transaction took the key after this one had looked. The next attempt will see it. */
+const KEY_TAKEN = '23505';
 const MAX_ATTEMPTS = 5;
 const DEAD_AFTER = 20 * SECOND;
 
@@ -79,8 +81,9 @@ export async function openPostgres(
       topics.forEach(signals.wake);
       return committed;
     } catch (error) {
-      const deadlocked = error instanceof pg.DatabaseError && error.code === DEADLOCK;
-      if (deadlocked && attempt < MAX_ATTEMPTS) return transaction(work, attempt + 1);
+      const raced =
+        error instanceof pg.DatabaseError && (error.code === DEADLOCK || error.code === KEY_TAKEN);
+      if (raced && attempt < MAX_ATTEMPTS) return transaction(work, attempt + 1);
       throw error;
     }
   }

@@ -62,17 +62,20 @@ export function droppedIfBad<T extends z.ZodType>(field: T): z.ZodCatch<z.ZodOpt
   return field.optional().catch(undefined);
 }
 
+/** Inclusive work dates. Add fields with `safeExtend`, which keeps these checks. */
+export const dateRange = z.object({ from: date, to: date }).refine(({ from, to }) => from <= to, {
+  ...failsAs(commonProblems, 'range_reversed'),
+  path: ['to'],
+});
+export type DateRange = z.output<typeof dateRange>;
+
 const MAX_RANGE_DAYS = 731;
 
-/** Inclusive work dates. Add fields with `safeExtend`, which keeps these checks. */
-export const dateRange = z
-  .object({ from: date, to: date })
-  .refine(({ from, to }) => from <= to, {
-    ...failsAs(commonProblems, 'range_reversed'),
-    path: ['to'],
-  })
-  .refine(({ from, to }) => daysBetween(from, to) <= MAX_RANGE_DAYS, {
+/** For a call whose work grows with the number of dates, whether or not anyone worked on them. */
+export const boundedDateRange = dateRange.refine(
+  ({ from, to }) => daysBetween(from, to) <= MAX_RANGE_DAYS,
+  {
     ...failsAs(commonProblems, 'range_too_long'),
     path: ['to'],
-  });
-export type DateRange = z.output<typeof dateRange>;
+  },
+);

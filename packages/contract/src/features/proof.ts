@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@ronde/rules';
 import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
-import { dateRange, id } from '../core/fields';
+import { boundedDateRange, id } from '../core/fields';
 import { fileAnswer } from '../core/files';
 import { defineProblems } from '../core/problem';
 
@@ -15,7 +15,7 @@ export const proofProblems = defineProblems({
   },
 });
 
-const proofQuery = dateRange.safeExtend({
+const proofQuery = boundedDateRange.safeExtend({
   buildingId: id,
   format: z.enum(['pdf', 'xlsx']),
   /** The customer's. The caller's own, if left out. */

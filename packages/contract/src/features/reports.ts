@@ -1,7 +1,7 @@
 import { ACTIVITIES, EVIDENCE, MISS_REASONS, SCAN_KINDS, TIME_FLAGS } from '@ronde/rules';
 import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
-import { byId, date, dateRange, id, instant, text } from '../core/fields';
+import { boundedDateRange, byId, date, dateRange, id, instant, text } from '../core/fields';
 import { listOf, pageQuery } from '../core/list';
 import { progress } from './assignments';
 import { targets } from './organisations';
@@ -206,7 +206,7 @@ export const reportEndpoints = defineEndpoints({
     summary: 'What happened in a room on each date, newest first, 31 dates a page at most',
     access: 'supervisor',
     params: byId,
-    query: dateRange.safeExtend(pageQuery.shape),
+    query: boundedDateRange.safeExtend(pageQuery.shape),
     response: listOf(roomNight),
   },
 });
