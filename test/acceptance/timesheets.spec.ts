@@ -120,3 +120,27 @@ test('a shift added by hand follows the pay rules, and can’t be added twice', 
     overtimeHours: 1,
   });
 });
+
+test('the hour that comes twice can be told apart, and a shift can be struck out', async ({
+  server,
+  open,
+}) => {
+  const { supervisor, ana } = await createCrew(server);
+  const shift = shiftOf(server, ana);
+  await shift.start('2025-11-02T02:00:20Z');
+
+  const page = await open(supervisor, '/review', { viewport: PHONE });
+  await press(page, 'Enter the end: Ana');
+  await fill(page, 'End', '0130');
+  await expect(text(page, '3 h 30 min')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'The second 01:30' }).click();
+  await fill(page, 'Reason', 'Left after the clocks went back');
+  await press(page, 'Save');
+  await expect(text(page, 'After: 22:00 – 01:30 · 4 h 30 min paid')).toBeVisible();
+
+  await press(page, 'Correct');
+  await press(page, 'Not worked');
+  await fill(page, 'Reason', 'Started by mistake');
+  await press(page, 'Save');
+  await expect(text(page, 'After: 22:00 – 22:00 · 0 min paid')).toBeVisible();
+});

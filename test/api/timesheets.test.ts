@@ -59,6 +59,16 @@ describe('paid time', () => {
     expect(paged).toEqual(await desk.rows());
   });
 
+  test('an approved shift goes back for review when an earlier one moves its overtime', async () => {
+    const { desk, shifts } = await tenNights();
+    await desk.approveAll();
+    await desk.correct(shifts[0], '22:00', '06:00');
+    expect((await desk.rows()).filter(({ status }) => status !== 'approved')).toMatchObject([
+      { workDate: MONDAY, paidHours: 8, doubts: ['after_approval'] },
+      { workDate: day(5), overtimeHours: 5.5, doubts: ['after_approval'] },
+    ]);
+  });
+
   test('a paid break shows in the break minutes, and an unknown end is never zero', async () => {
     const { supervisor, ana, ben } = await createCrew(server);
     const desk = hoursDesk(supervisor);

@@ -22,6 +22,7 @@ const MISHAPS: Partial<Record<Post['holder'], Mishap>> = {
   rejean: 'forgot_end',
   oksana: 'long_break',
   joao: 'wrong_clock',
+  harpreet: 'swept_route',
 };
 
 type Round = Post & { routeId: string; rooms: DemoRoom[] };
@@ -82,7 +83,8 @@ function nightsOf(demo: Demo, round: Round): Night[] {
   for (const night of longOver.slice(0, -2)) {
     // One absence a date at most, so that a substitute is never in two places.
     const absent = POSTS[Math.floor(luckOf(night.date) * 2 * POSTS.length)];
-    if (absent?.holder !== round.holder) continue;
+    // Fabienne misses no night, so that every whole week shows overtime.
+    if (absent?.holder !== round.holder || round.holder === 'fabienne') continue;
     night.substitute = daysBetween(night.date, today) % 2 ? people.selam : people.danilo;
   }
   const unlucky = longOver.at(-2);

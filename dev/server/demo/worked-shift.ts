@@ -10,7 +10,7 @@ export interface Outbox {
   skips: SkipItem[];
 }
 
-export type Mishap = 'forgot_end' | 'long_break' | 'wrong_clock';
+export type Mishap = 'forgot_end' | 'long_break' | 'wrong_clock' | 'swept_route';
 
 interface Plan {
   /** The same seed gives the same night. */
@@ -83,7 +83,9 @@ export function workShift(
     pass(between(0.5, 2));
     if (between(0, 1) < habits.misses) return miss(room);
     scan('arrive', room);
-    pass(expectedMinutesOf(room) * habits.pace * between(0.7, 1.3));
+    pass(
+      mishap === 'swept_route' ? 0.6 : expectedMinutesOf(room) * habits.pace * between(0.7, 1.3),
+    );
     scan('done', room);
   });
   pass(between(8, 20));

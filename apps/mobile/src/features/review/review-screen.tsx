@@ -11,6 +11,7 @@ import {
   Screen,
   useAttempt,
   useConfirm,
+  useIsDesk,
   type Action,
 } from '../../ui';
 import { HoursSheet } from '../../widgets/hours/hours-sheet';
@@ -62,7 +63,7 @@ export function ReviewScreen(): ReactNode {
     <Screen
       fill
       title={t('navigation.review')}
-      subtitle={t('review.subtitle')}
+      subtitle={useIsDesk() ? t('review.subtitle') : undefined}
       actions={useDismissAll((kind && query.data) ?? [])}
     >
       {total > 0 && (

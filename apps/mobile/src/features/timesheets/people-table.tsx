@@ -48,12 +48,13 @@ export function PeopleTable({ people, onOpen }: Props): ReactNode {
       cell: ({ name }) => name,
       sortBy: ({ name }) => name,
     },
-    ...shownWeeks.map((start) =>
-      hours(
+    ...shownWeeks.map((start) => ({
+      ...hours(
         t('timesheets.weekOf', { date: format.shortDate(start) }),
         ({ weeks }) => weeks.find(({ weekStart }) => weekStart === start)?.paidHours ?? 0,
       ),
-    ),
+      flex: 1.35,
+    })),
     hours(t('timesheets.regular'), (person) => person.regularHours),
     hours(t('timesheets.overtime'), (person) => person.overtimeHours),
     hours(t('timesheets.paid'), (person) => person.paidHours, true),

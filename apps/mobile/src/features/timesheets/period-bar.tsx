@@ -45,17 +45,20 @@ function beside({ from, to }: DateRange, direction: -1 | 1): DateRange {
 export function PeriodBar({ range, setRange, presets }: PayPeriod): ReactNode {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
+  const field = (
+    <DateRangeField
+      hideLabel
+      label={t('common.period')}
+      presets={presets}
+      value={range}
+      onChange={setRange}
+    />
+  );
+  // A phone has no room for the arrows beside a long range.
+  if (!isDesk) return field;
   return (
-    <Row gap="xs" style={isDesk && { maxWidth: 416 }}>
-      <Stack grow>
-        <DateRangeField
-          hideLabel
-          label={t('common.period')}
-          presets={presets}
-          value={range}
-          onChange={setRange}
-        />
-      </Stack>
+    <Row gap="xs">
+      <Stack style={{ width: 320 }}>{field}</Stack>
       <IconButton
         icon="chevron-left"
         label={t('timesheets.period.previous')}

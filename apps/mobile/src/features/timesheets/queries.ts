@@ -6,6 +6,7 @@ import type {
   TimesheetRow,
   TimesheetTotals,
 } from '@ronde/contract';
+import { MINUTE } from '@ronde/rules';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useWrite } from '../../runtime';
 
@@ -15,7 +16,8 @@ export function useTimesheetTotals(query: Period): UseQueryResult<TimesheetTotal
   const api = useApi();
   return useQuery({
     queryKey: ['timesheets', 'totals', query],
-    queryFn: () => api.getTimesheetTotals({ query }),
+    // A year of a large company can take longer than a call is usually given.
+    queryFn: () => api.getTimesheetTotals({ query }, { timeoutMs: MINUTE }),
   });
 }
 

@@ -110,7 +110,7 @@ export function TimesheetsScreen(): ReactNode {
       mainAction={useApproveAll(range, people)}
     >
       <Row wrap>
-        <Stack style={{ flexGrow: 1, flexBasis: 300 }}>
+        <Stack style={{ flexGrow: 1, minWidth: 300 }}>
           <PeriodBar {...period} />
         </Stack>
         <ExportButton range={range} format="xlsx" />

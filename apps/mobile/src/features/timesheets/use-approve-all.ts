@@ -1,9 +1,25 @@
-import type { DateRange, PersonTotals } from '@ronde/contract';
+import type { Api } from '@ronde/client';
+import type { BulkApproval, BulkOutcome, DateRange, PersonTotals } from '@ronde/contract';
 import { sumBy } from '@ronde/rules';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
 import { useAttempt, useConfirm, useToast, type Action } from '../../ui';
 import { useChangeHours } from './queries';
+
+/** Keeps each request of a large company's pay run well within the time limit. */
+const PEOPLE_PER_REQUEST = 50;
+
+async function approveInParts(api: Api, { people, ...range }: BulkApproval): Promise<BulkOutcome> {
+  const parts: BulkOutcome[] = [];
+  for (let first = 0; first < people.length; first += PEOPLE_PER_REQUEST) {
+    const body = { ...range, people: people.slice(first, first + PEOPLE_PER_REQUEST) };
+    parts.push(await api.approveTimesheets({ body }));
+  }
+  return {
+    approved: sumBy(parts, (part) => part.approved),
+    changed: parts.flatMap((part) => part.changed),
+  };
+}
 
 /** Approves these people's shifts as the screen shows them. Undefined when none is ready. */
 export function useApproveAll(range: DateRange, shown: PersonTotals[]): Action | undefined {
@@ -31,7 +47,7 @@ export function useApproveAll(range: DateRange, shown: PersonTotals[]): Action |
     if (!sure) return;
     await attempt(
       change(async (api) => {
-        const { approved, changed } = await api.approveTimesheets({ body: { ...range, people } });
+        const { approved, changed } = await approveInParts(api, { ...range, people });
         const names = shown
           .filter(({ userId }) => changed.includes(userId))
           .map(({ name }) => name);

@@ -27,7 +27,7 @@ export const review = {
     dispute: '“{{note}}”',
     auto_closed: 'It was closed automatically, and is not paid until you enter its real end.',
     after_approval:
-      'New data or a correction came after it was approved. Check it and approve again.',
+      'Its hours, scans or overtime changed after it was approved. Check it and approve again.',
     overlong_break:
       'Back to work came over 5 minutes late. Only the chosen length counts as a break.',
     clock_skew: 'The phone was over 2 minutes out. Its times have been set right.',

@@ -19,7 +19,7 @@ export const hours: typeof english = {
   status: {
     active: 'En cours',
     needs_review: 'À vérifier',
-    ready: 'À approuver',
+    ready: 'Pas encore approuvé',
     approved: 'Approuvé',
   },
   counted: { needs_review: '{{number}} à vérifier', ready: '{{number}} à approuver' },

@@ -13,12 +13,12 @@ import { ShiftHistory } from './shift-history';
 
 type Step = 'correct' | 'disputeShift' | 'answerDispute';
 
-/** What this person can do about the shift: the main action first. */
+/** What this person can do about the shift. */
 function useActions(
   shift: ShiftHours | undefined,
   take: (step: Step) => void,
   onApproved: () => void,
-): Action[] {
+): [main?: Action, other?: Action] {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const supervises = useHasRole('supervisor');
@@ -31,7 +31,7 @@ function useActions(
     icon: 'hand',
     onPress: () => take('disputeShift'),
   };
-  if (!supervises) return disputed ? [] : [dispute];
+  if (!supervises) return disputed ? [] : [undefined, dispute];
 
   const correct: Action = {
     label: t('hours.correct'),

@@ -18,7 +18,7 @@ export const timesheets: Migration = async ({ table, index, text }) => {
     .addColumn('shiftId', text, (column) => ownedBy('shifts')(column).primaryKey())
     .addColumn('orgId', text, required)
     .addColumn('workDate', text, required)
-    .addColumn('version', text)
+    .addColumn('seal', text)
     .execute();
   await index('approvals', 'orgId', 'workDate').execute();
 

@@ -19,8 +19,8 @@ export interface ApprovalRow {
   shiftId: string;
   orgId: string;
   workDate: string;
-  /** The version of the shift that is approved. Null once it has been sent back. */
-  version: string | null;
+  /** Stands for the shift and its overtime as approved. Null once it has been sent back. */
+  seal: string | null;
 }
 
 export interface PastPayRulesRow {

@@ -10,7 +10,7 @@ import type {
 } from '../../db/tables/figures';
 import { flagShifts } from '../review/service';
 import { sendBackChanged } from '../timesheets/service';
-import type { Crew } from './crews';
+import { rangeAround, type Crew } from './crews';
 import { findShifts } from './queries';
 import { judgeCrew, type AssignmentOutcome, type ShiftTimeline } from './reading';
 import { replaceCompliance, replaceShiftTimes, saveShifts, setAttendance } from './summary-queries';
@@ -98,10 +98,8 @@ export async function summarise(tx: Tx, crew: Crew): Promise<void> {
   }
 
   // Only a shift that is over is reviewed, so the scans of a running night pay for none of this.
-  const over = shifts
-    .filter(({ state }) => state !== 'active')
-    .map((shift) => ({ ...shiftRowOf(shift), scans: shift.scans }));
+  const over = shifts.filter(({ state }) => state !== 'active');
   if (over.length === 0) return;
   await flagShifts(tx, crew.orgId, over, outcomes);
-  await sendBackChanged(tx, over);
+  await sendBackChanged(tx, { ...crew, ...rangeAround(crew.dates) });
 }

@@ -2,24 +2,29 @@
 import type { BulkApproval, BulkOutcome } from '@ronde/contract';
 import { DOUBTS } from '@ronde/rules';
 import type { Caller, Context, Tx } from '../../context';
-import type { ShiftRow } from '../../db/tables/figures';
 import { Problem } from '../../problem';
-import { findShiftsById } from '../figures/service';
 import { findDoubts, settleDoubts } from '../review/service';
 import { findNames } from '../users/service';
 import { lockShift } from './access';
-import { addHistory, findApproved, saveApprovals } from './queries';
+import { readPaidShifts } from './paid-shifts';
+import { addHistory, findApprovals, saveApprovals, type Period } from './queries';
 import { readRows } from './rows';
-import { versionOf, versionOfReady, workedHoursOf } from './versions';
+import { sealOf, versionOfReady, workedHoursOf } from './versions';
 
-async function approve(tx: Tx, { orgId, userId }: Caller, shifts: ShiftRow[]): Promise<void> {
+async function approve(
+  tx: Tx,
+  { orgId, userId }: Caller,
+  period: Period,
+  ids: string[],
+): Promise<void> {
+  const shifts = (await readPaidShifts(tx.db, period)).filter(({ id }) => ids.includes(id));
   await saveApprovals(
     tx.db,
     shifts.map((shift) => ({
       orgId,
       shiftId: shift.id,
       workDate: shift.workDate,
-      version: versionOf(shift),
+      seal: sealOf(shift),
     })),
   );
   await addHistory(
@@ -46,7 +51,9 @@ export async function approveShift(
   const doubts = await findDoubts(tx.db, [id]);
   if (doubts.get(id)?.includes('dispute')) throw new Problem('dispute_open');
   await settleDoubts(tx, id, DOUBTS, caller.userId);
-  if (!(await findApproved(tx.db, [id])).has(id)) await approve(tx, caller, [shift]);
+  const { orgId, userId, workDate } = shift;
+  const night = { orgId, userIds: [userId], from: workDate, to: workDate };
+  if (!(await findApprovals(tx.db, night)).has(id)) await approve(tx, caller, night, [id]);
 }
 
 /** A transaction for each person, so that an SOS never waits behind a whole pay run. */
@@ -68,10 +75,11 @@ export async function approveTimesheets(
     const approved = await ctx.write(async (tx) => {
       await tx.lock('organisations', orgId);
       await tx.lock('users', userId);
-      const rows = await readRows(tx.db, { orgId, userIds: [userId], from, to });
+      const period = { orgId, userIds: [userId], from, to };
+      const rows = await readRows(tx.db, period);
       if (versionOfReady(rows) !== version) return null;
       const ids = rows.filter(({ status }) => status === 'ready').map(({ shiftId }) => shiftId);
-      await approve(tx, caller, await findShiftsById(tx.db, ids));
+      await approve(tx, caller, period, ids);
       return ids.length;
     });
     if (approved === null) outcome.changed.push(userId);

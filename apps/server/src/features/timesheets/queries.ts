@@ -13,7 +13,7 @@ import { newId } from '../../ids';
 /** Without `userIds`, everyone's. */
 export interface Period extends DateRange {
   orgId: string;
-  userIds?: string[];
+  userIds?: readonly string[];
 }
 
 function shiftsOf(
@@ -48,7 +48,7 @@ export function countUnapproved(
       fn.min<string | null>('shifts.workDate').as('from'),
     ])
     .where('shifts.state', '!=', 'active')
-    .where('approvals.version', 'is', null)
+    .where('approvals.seal', 'is', null)
     .executeTakeFirstOrThrow();
 }
 
@@ -75,16 +75,13 @@ export async function findEndPressedAt(db: Db, shiftId: string): Promise<number 
   return end?.at ?? null;
 }
 
-/** By shift, the version that stands approved. */
-export async function findApproved(db: Db, shiftIds: string[]): Promise<Map<string, string>> {
-  const approvals = await db
-    .selectFrom('approvals')
-    .select(['shiftId', 'version'])
-    .where('shiftId', 'in', shiftIds)
+/** The seals of the shifts that stand approved, by shift. */
+export async function findApprovals(db: Db, period: Period): Promise<Map<string, string>> {
+  const approvals = await shiftsOf(db, period)
+    .innerJoin('approvals', 'approvals.shiftId', 'shifts.id')
+    .select(['shiftId', 'seal'])
     .execute();
-  return new Map(
-    approvals.flatMap(({ shiftId, version }) => (version ? [[shiftId, version]] : [])),
-  );
+  return new Map(approvals.flatMap(({ shiftId, seal }) => (seal ? [[shiftId, seal]] : [])));
 }
 
 export function saveApprovals(db: Db, approvals: ApprovalRow[]): Promise<void> {
@@ -93,17 +90,13 @@ export function saveApprovals(db: Db, approvals: ApprovalRow[]): Promise<void> {
       .insertInto('approvals')
       .values(part)
       .onConflict((conflict) =>
-        conflict.column('shiftId').doUpdateSet(incoming('workDate', 'version')),
+        conflict.column('shiftId').doUpdateSet(incoming('workDate', 'seal')),
       ),
   );
 }
 
 export async function withdrawApprovals(db: Db, shiftIds: string[]): Promise<void> {
-  await db
-    .updateTable('approvals')
-    .set({ version: null })
-    .where('shiftId', 'in', shiftIds)
-    .execute();
+  await db.updateTable('approvals').set({ seal: null }).where('shiftId', 'in', shiftIds).execute();
 }
 
 /** A shift that was sent back still counts: it may have been paid. */

@@ -11,9 +11,7 @@ import {
 import {
   MINUTE,
   paidTimeOf,
-  payDependsFrom,
   payRulesOn,
-  payShifts,
   sumHundredths,
   unique,
   type Pay,
@@ -28,8 +26,9 @@ import { rangeAround } from '../figures/service';
 import { findDoubts } from '../review/service';
 import { pageOfShifts } from '../shifts/service';
 import { findNames } from '../users/service';
+import { readPaidShifts } from './paid-shifts';
 import { readPayRules } from './pay-rules';
-import { findApproved, findEndPressedAt, findHistory, findShiftsOf, type Period } from './queries';
+import { findApprovals, findEndPressedAt, findHistory, type Period } from './queries';
 import { versionOf } from './versions';
 
 type Split = Pick<TimesheetRow, 'overtimeMinutes' | 'regularHours' | 'overtimeHours' | 'paidHours'>;
@@ -64,15 +63,12 @@ function statusOf(shift: ShiftRow, inDoubt: boolean, approved: boolean): Timeshe
 
 /** Person by person, oldest first. */
 export async function readRows(db: Db, period: Period): Promise<TimesheetRow[]> {
-  const rules = await readPayRules(db, period.orgId);
-  const withLeadIn = await findShiftsOf(db, {
-    ...period,
-    from: payDependsFrom(rules, period.from),
-  });
-  const shifts = payShifts(withLeadIn, rules).filter(({ workDate }) => workDate >= period.from);
-  const ids = shifts.map(({ id }) => id);
-  const doubtsById = await findDoubts(db, ids);
-  const approved = await findApproved(db, ids);
+  const shifts = await readPaidShifts(db, period);
+  const doubtsById = await findDoubts(
+    db,
+    shifts.map(({ id }) => id),
+  );
+  const approved = await findApprovals(db, period);
 
   return shifts.map((shift) => {
     const doubts = doubtsById.get(shift.id) ?? [];
@@ -82,7 +78,7 @@ export async function readRows(db: Db, period: Period): Promise<TimesheetRow[]> 
       userId: shift.userId,
       workDate: shift.workDate,
       weekStart: shift.weekStart,
-      ...toHours(shift, payRulesOn(rules, shift.workDate)),
+      ...toHours(shift, shift.rules),
       breakMinutes: shift.breakMs / MINUTE,
       ...splitOf(shift),
       needsReview,

@@ -1,21 +1,23 @@
+import { addDays } from '@ronde/rules';
 import type { Tx } from '../../context';
-import type { ShiftRow } from '../../db/tables/figures';
 import { raiseDoubt } from '../review/service';
-import { addHistory, findApproved, withdrawApprovals } from './queries';
-import { versionOf } from './versions';
+import { readPaidShifts } from './paid-shifts';
+import { addHistory, findApprovals, withdrawApprovals, type Period } from './queries';
+import { sealOf } from './versions';
 
 export { keepRulesOfApprovedWeeks, readPayRules } from './pay-rules';
 
-/** Sends back for review each of these shifts that is no longer what was approved. */
-export async function sendBackChanged(tx: Tx, shifts: ShiftRow[]): Promise<void> {
-  const approved = await findApproved(
-    tx.db,
-    shifts.map(({ id }) => id),
+/**
+ * After a change on these dates, sends back for review each shift that is no longer what was
+ * approved. That can be one later in the week, whose overtime has moved.
+ */
+export async function sendBackChanged(tx: Tx, touched: Period): Promise<void> {
+  const period = { ...touched, to: addDays(touched.to, 6) };
+  const seals = await findApprovals(tx.db, period);
+  if (seals.size === 0) return;
+  const changed = (await readPaidShifts(tx.db, period)).filter(
+    (shift) => seals.has(shift.id) && seals.get(shift.id) !== sealOf(shift),
   );
-  const changed = shifts.filter(
-    (shift) => approved.has(shift.id) && approved.get(shift.id) !== versionOf(shift),
-  );
-  if (changed.length === 0) return;
   await withdrawApprovals(
     tx.db,
     changed.map(({ id }) => id),

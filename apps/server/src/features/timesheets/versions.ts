@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import type { TimesheetRow } from '@ronde/contract';
 import type { WorkedHours } from '@ronde/rules';
 import type { ShiftRow } from '../../db/tables/figures';
+import type { PaidShift } from './paid-shifts';
 
 function digest(value: unknown): string {
   return hash('sha256', JSON.stringify(value), 'base64url').slice(0, 22);
@@ -27,8 +28,13 @@ export function versionOf(shift: ShiftRow): string {
   return digest([id, workDate, workedHoursOf(shift), factCount, correction !== null]);
 }
 
+/** What an approval vouches for. */
+export function sealOf(shift: PaidShift): string {
+  return digest([versionOf(shift), shift.paidMs, shift.overtimeMs]);
+}
+
 /** Names exactly what approving these rows in bulk would approve. */
 export function versionOfReady(rows: TimesheetRow[]): string {
   const ready = rows.filter(({ status }) => status === 'ready');
-  return digest(ready.map(({ version, paidMinutes }) => [version, paidMinutes]));
+  return digest(ready.map((row) => [row.version, row.paidMinutes, row.overtimeMinutes]));
 }
