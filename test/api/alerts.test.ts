@@ -273,3 +273,17 @@ test('a drill is marked as one, and passes once it is acknowledged', async () =>
   await supervisor.api.acknowledgeAlert({ params: { id } });
   expect(await admin.api.getAlertReadiness()).toMatchObject({ drillPassed: true });
 });
+
+test('a channel that is mended after the alert was resolved rings nobody', async () => {
+  const { server, supervisor, raise, recipientsOf } = await night();
+  server.sms.mode = 'failing';
+  const alert = await raise();
+  await server.runJobs();
+  await supervisor.api.acknowledgeAlert({ params: alert });
+  await supervisor.api.resolveAlert({ params: alert, body: { note: 'Found her well' } });
+  await server.advance(MINUTE);
+  server.sms.mend();
+  await server.advance(MINUTE);
+  expect(server.sms.sent).toEqual([]);
+  expect(await recipientsOf(alert)).toMatchObject([{ channels: { sms: { state: 'failed' } } }]);
+});

@@ -1,4 +1,5 @@
 import { MODULES } from '@ronde/rules';
+import { v7 } from 'uuid';
 import { describe, expect, test } from 'vitest';
 import { createCrew, nightTime, shiftOf } from '../support/night';
 import { eventsOf, registerPhone } from '../support/notifications';
@@ -20,6 +21,12 @@ async function night({ minutes, startAt = '22:00' } = {}) {
     server,
     shift,
     at,
+    async restartAt(time) {
+      await server.shutDown();
+      server.clock.set(nightTime(time));
+      await server.boot();
+      await server.runJobs();
+    },
     beatAt: (time, fields) => at(time).then(() => heartbeat(ana, shift, fields)),
     safetyAt: (time) => at(time).then(() => alertsSeenBy(supervisor, 'safety')),
     latenessAt: (time) => at(time).then(() => alertsSeenBy(supervisor, 'lateness')),
@@ -65,6 +72,26 @@ describe('a silent phone', () => {
     expect(await safetyAt('23:50')).toHaveLength(1);
     await beatAt('23:51');
     expect(await safetyAt('00:11')).toHaveLength(2);
+  });
+
+  test.each([
+    ['a scan sent again', ({ shift }, scan) => shift.sendScans(scan)],
+    ['an alert', ({ ana, server }) => ana.api.raiseAlert({ body: alertNow(server) })],
+    [
+      'a ticket move that is refused',
+      ({ ana }) => {
+        const at = nightTime('22:10');
+        const items = [{ id: v7(), ticketId: v7(), status: 'done', at }];
+        return ana.api.uploadTicketMoves({ body: { sentAt: at, items } });
+      },
+    ],
+  ])('%s is contact too', async (_, send) => {
+    const scene = await night();
+    const scan = scene.shift.arrive(scene.rooms[0], '22:00');
+    await scene.shift.sendScans(scan);
+    await scene.at('22:10');
+    await send(scene, scan);
+    expect((await scene.safetyAt('22:30'))[0]).toMatchObject({ silentSince: nightTime('22:10') });
   });
 
   test('a shift is watched from when the server learns of it, until it ends', async () => {
@@ -113,12 +140,7 @@ describe('a silent phone', () => {
   });
 
   test('a deadline survives a restart, and after an outage phones get 3 minutes', async () => {
-    const { server, beatAt, safetyAt } = await night();
-    const restartAt = async (time) => {
-      await server.shutDown();
-      server.clock.set(nightTime(time));
-      await server.boot();
-    };
+    const { restartAt, beatAt, safetyAt } = await night();
     await restartAt('22:10');
     expect(await safetyAt('22:20')).toHaveLength(1);
     await beatAt('22:21');
@@ -127,8 +149,34 @@ describe('a silent phone', () => {
     expect(await safetyAt('23:33')).toHaveLength(2);
   });
 
-  test('two servers raise it once', async () => {
+  test('a quick restart is no outage', async () => {
+    const { restartAt, at, safetyAt } = await night();
+    await at('22:19');
+    await restartAt('22:19:20');
+    expect(await safetyAt('22:20')).toHaveLength(1);
+  });
+
+  test('a server that keeps failing raises it once phones have had 3 minutes in all', async () => {
+    const { restartAt, safetyAt } = await night();
+    await restartAt('22:30');
+    expect(await safetyAt('22:32')).toEqual([]);
+    await restartAt('22:40');
+    expect(await safetyAt('22:40:59')).toEqual([]);
+    expect(await safetyAt('22:41')).toHaveLength(1);
+  });
+
+  test('a phone heard between two outages gets its full 3 minutes after the second', async () => {
+    const { restartAt, beatAt, safetyAt } = await night();
+    await restartAt('22:30');
+    await beatAt('22:32');
+    await restartAt('23:30');
+    expect(await safetyAt('23:32:59')).toEqual([]);
+    expect(await safetyAt('23:33')).toHaveLength(1);
+  });
+
+  test('two servers raise it once, and one that has just started holds nothing back', async () => {
     const { server, supervisor, at } = await night();
+    await at('22:19');
     const second = await serverForTest({ database: server.database, clock: server.clock });
     await second.runJobs();
     await Promise.all([at('22:20'), second.runJobs()]);
@@ -154,6 +202,15 @@ describe('a silent phone', () => {
       { state: 'open', contactRenewedAt: nightTime('22:21') },
     ]);
     expect(await alertsToldTo(scene.admin)).toHaveLength(escalates ? 1 : 0);
+  });
+
+  test('a last scan dated a minute ahead is no sign of life after the silence', async () => {
+    const { admin, shift, rooms, beatAt, at, safetyAt } = await night();
+    await shift.sendScans(shift.arrive(rooms[0], '22:01'));
+    await at('22:20');
+    await beatAt('22:21', { motion: 'still' });
+    expect(await safetyAt('22:23')).toMatchObject([{ lastRoomId: rooms[0].id, okAt: null }]);
+    expect(await alertsToldTo(admin)).toHaveLength(1);
   });
 });
 
@@ -200,6 +257,20 @@ describe('lateness', () => {
     await beatAt('22:47');
     expect(await latenessAt('22:48')).toEqual([]);
   });
+
+  test.each([
+    ['23:00', ['missed_stop', 'route_overrun']],
+    ['06:00', []],
+  ])(
+    'a shift ended with stops left and no heartbeat, synced at %s, raises %j',
+    async (time, rules) => {
+      const { shift, at, latenessAt } = await night({ minutes: [5, 5] });
+      await at(time);
+      await shift.end('23:00');
+      const alerts = await latenessAt(time.replace(':00', ':01'));
+      expect(alerts.map(({ ruleType }) => ruleType).sort()).toEqual(rules);
+    },
+  );
 
   test('a rule that is off is silent, and the employee role tells only the one concerned', async () => {
     const { ana, ben, setRule, beatAt, latenessAt } = await night();

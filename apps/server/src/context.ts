@@ -2,7 +2,7 @@ import type { Role } from '@ronde/rules';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database, Db, Transaction } from './db/database';
 import type { OrganisationRow, UserRow } from './db/tables/accounts';
-import type { Uptime } from './jobs/uptime';
+import type { OwnUptime } from './jobs/uptime';
 import type { Clock } from './ports/clock';
 import type { Mailer } from './ports/mailer';
 import type { PushChannel } from './ports/push-channel';
@@ -55,7 +55,7 @@ export interface Context extends Omit<Services, 'db'> {
   prepare: Context['write'];
   listen: Database['listen'];
   tokens: SessionTokens;
-  uptime: Uptime;
+  uptime: OwnUptime;
   shutdown: Shutdown;
   tasks: Tasks;
 }

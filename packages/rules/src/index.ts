@@ -30,6 +30,7 @@ export * from './units';
 export * from './visits';
 export * from './vocabulary';
 export * from './watch';
+export * from './outages';
 export * from './work-date';
 export * from './zone';
 export * from './no-signal';

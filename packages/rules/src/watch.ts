@@ -4,21 +4,22 @@ import { breakAt, breakTimeBefore, type Break } from './breaks';
 import { sumBy } from './collections';
 import type { NightOutcome, StopOutcome } from './night-outcome';
 import { excusedSilence } from './no-signal';
+import { afterOutages, type Uptime } from './outages';
 import { AUTO_CLOSE_AFTER, type ShiftSpan } from './shift-span';
 import { MINUTE } from './units';
 
 const SILENT_AFTER = 5 * MINUTE;
-const OUTAGE_GRACE = 3 * MINUTE;
 
 interface Contact {
   /** When the server last stored one of the shift's events or scans. */
   lastSyncAt: number;
-  heartbeatAt: number | null;
+  /** The last heartbeat, alert or upload of any kind. */
+  contactAt: number | null;
 }
 
-/** Only the shift's own traffic counts: a browser left open elsewhere must not hide a dead phone. */
-export function lastContactAt({ lastSyncAt, heartbeatAt }: Contact): number {
-  return Math.max(lastSyncAt, heartbeatAt ?? 0);
+/** Reading is not contact: a browser left open elsewhere must not hide a dead phone. */
+export function lastContactAt({ lastSyncAt, contactAt }: Contact): number {
+  return Math.max(lastSyncAt, contactAt ?? 0);
 }
 
 type Stop = Pick<StopOutcome, 'roomId' | 'expectedMinutes' | 'state' | 'skip'>;
@@ -49,25 +50,26 @@ interface Silence {
   thresholdMinutes: number;
   noSignalMinutes: number;
   breaks: readonly Break[];
-  /** When the server came back from its last outage. */
-  serverUpSince: number;
+  uptimes: readonly Uptime[];
 }
 
 export function noContactDeadline(silence: Silence): number {
-  const { since, thresholdMinutes, noSignalMinutes, breaks, serverUpSince } = silence;
+  const { since, thresholdMinutes, noSignalMinutes, breaks, uptimes } = silence;
   const breakLeft = breakTimeBefore(breaks, Infinity) - breakTimeBefore(breaks, since);
   const limit = Math.max(thresholdMinutes, excusedSilence(noSignalMinutes)) * MINUTE + breakLeft;
-  return Math.max(since + limit, serverUpSince + OUTAGE_GRACE);
+  return afterOutages(since + limit, uptimes);
 }
 
 /** A phone can find signal again beside someone unconscious, so contact alone proves nothing. */
 export function showsLifeSince(
-  shift: ShiftSpan & { movedAt: number | null; lastScanAt: number | null },
+  shift: ShiftSpan & Contact & { movedAt: number | null; lastScanAt: number | null },
   since: number,
 ): boolean {
-  const { startAt, endAt, state, movedAt, lastScanAt } = shift;
+  const { startAt, endAt, state, movedAt, lastScanAt, lastSyncAt } = shift;
   const closedByNextShift = endAt !== null && endAt < startAt + AUTO_CLOSE_AFTER;
-  return state === 'ended' || closedByNextShift || Math.max(movedAt ?? 0, lastScanAt ?? 0) > since;
+  // A phone that runs a little fast dates a scan later than it arrived.
+  const scannedAt = Math.min(lastScanAt ?? 0, lastSyncAt);
+  return state === 'ended' || closedByNextShift || Math.max(movedAt ?? 0, scannedAt) > since;
 }
 
 /** `night` is judged as of `caughtUpAt`: the last contact at which the phone had nothing pending. */
@@ -102,6 +104,7 @@ export const STANDINGS = [
 export type Standing = (typeof STANDINGS)[number];
 
 interface Watched extends Contact {
+  heartbeatAt: number | null;
   motion: ProtectionState | null;
   motionSince: number | null;
   breaks: readonly Break[];

@@ -1,16 +1,14 @@
-import { SECOND } from '@ronde/rules';
+import { OUTAGE_AFTER } from '@ronde/rules';
 import type { Clock } from '../ports/clock';
 
-const OUTAGE_AFTER = 30 * SECOND;
-
 /** How long this server has been able to hear phones, so that its own absence isn't blamed on them. */
-export interface Uptime {
+export interface OwnUptime {
   since(): number;
   /** Called every second or so, for as long as the process runs and the database works. */
   confirm(): void;
 }
 
-export function createUptime(clock: Clock): Uptime {
+export function createUptime(clock: Clock): OwnUptime {
   let upSince = clock.now();
   // Elapsed time, since setting the clock is not an outage.
   let confirmedAt = performance.now();

@@ -28,6 +28,7 @@ export function startHeartbeat({
   const unheardOf = createStore(() => false);
   let battery: number | undefined;
   let movedSinceLastBeat = false;
+  let lastBeatFailed = false;
 
   /** For the next beat, so that none ever waits for the battery. */
   function readBattery(): void {
@@ -44,11 +45,12 @@ export function startHeartbeat({
     const motion = protection === 'still' && movedSinceLastBeat ? 'moving' : protection;
     const pending = outbox.state.getState().pending.length;
     movedSinceLastBeat = false;
+    lastBeatFailed = false;
     readBattery();
     api.sendHeartbeat({ body: { shiftId, motion, pending, battery } }).then(
       // It may have been ended on another device.
       ({ known }) => known || core.refresh(),
-      () => undefined,
+      () => (lastBeatFailed = true),
     );
   }
 
@@ -58,6 +60,9 @@ export function startHeartbeat({
       scope.every(MINUTE, beat),
       // A stairwell's few seconds of signal may fall between two beats.
       services.network.subscribe((connected) => connected && beat()),
+      core.state.subscribe(({ online }, before) => {
+        if (online && !before.online && lastBeatFailed) beat();
+      }),
       monitor.state.subscribe(({ protection }, before) => {
         movedSinceLastBeat ||= protection === 'moving';
         if ((protection === 'not_monitored') !== (before.protection === 'not_monitored')) beat();

@@ -17,6 +17,7 @@ export const ticketProblems = defineProblems({
     message: 'A ticket is first assigned, then started, then done.',
   },
   ticket_not_held: { status: 409, message: 'This ticket is assigned to someone else.' },
+  ticket_not_assignable: { status: 409, message: 'Only a supervisor can assign a ticket.' },
   ticket_not_raised: {
     status: 409,
     message: 'Only a supervisor or the person who raised a ticket can edit it.',

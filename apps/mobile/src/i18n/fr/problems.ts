@@ -129,6 +129,7 @@ export const problems: Record<ProblemCode, string> = {
   proof_too_long:
     'Cette période compte trop d’arrêts pour un seul document. Choisissez-en une plus courte.',
   ticket_not_held: 'Ce billet est assigné à quelqu’un d’autre.',
+  ticket_not_assignable: 'Seul un superviseur peut assigner un billet.',
   ticket_not_raised:
     'Seuls un superviseur et la personne qui a ouvert le billet peuvent le modifier.',
   bad_direct_channel: 'Une conversation privée se tient entre vous et une seule autre personne.',

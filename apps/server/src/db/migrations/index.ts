@@ -11,6 +11,7 @@ import { tickets } from './110-tickets';
 import { chat } from './120-chat';
 import { timesheets } from './130-timesheets';
 import { privacy } from './140-privacy';
+import { contact } from './145-contact';
 import type { Migration } from './schema-tools';
 
 /** Run in the order of their names. A released migration never changes. */
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   '120-chat': chat,
   '130-timesheets': timesheets,
   '140-privacy': privacy,
+  '145-contact': contact,
 };

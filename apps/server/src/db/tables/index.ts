@@ -1,3 +1,4 @@
+import type { Uptime } from '@ronde/rules';
 import type {
   AccountTokenRow,
   AttemptRow,
@@ -70,4 +71,5 @@ export interface Tables {
   tickets: TicketRow;
   users: UserRow;
   watches: WatchRow;
+  uptimes: Uptime;
 }

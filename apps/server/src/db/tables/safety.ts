@@ -39,6 +39,7 @@ export interface AlertRecipientRow {
 /** What a shift's phone last said, apart from its uploads. Overwritten, so it keeps no trail. */
 export interface WatchRow {
   shiftId: string;
+  contactAt: number | null;
   heartbeatAt: number | null;
   motion: ProtectionState | null;
   motionSince: number | null;

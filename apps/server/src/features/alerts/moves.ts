@@ -2,7 +2,9 @@ import { lastContactAt, showsLifeSince } from '@ronde/rules';
 import type { Caller, Context, Tx } from '../../context';
 import type { AlertRow } from '../../db/tables/safety';
 import { found, Problem } from '../../problem';
+import { stopRetrying } from '../deliveries/service';
 import { changeAlert, findAlert, findBrokenSilences, findPeople } from './queries';
+import { causeOf } from './reach';
 
 export async function lockAlert(tx: Tx, orgId: string, id: string): Promise<AlertRow | undefined> {
   await tx.lock('alerts', id);
@@ -29,9 +31,11 @@ export async function resolveAlert(
   id: string,
   note: string,
 ): Promise<AlertRow> {
-  const { state } = found(await lockAlert(tx, caller.orgId, id));
-  if (state === 'resolved') throw new Problem('alert_resolved');
-  if (state === 'open') throw new Problem('alert_not_acknowledged');
+  const alert = found(await lockAlert(tx, caller.orgId, id));
+  if (alert.state === 'resolved') throw new Problem('alert_resolved');
+  if (alert.state === 'open') throw new Problem('alert_not_acknowledged');
+  // A channel that is mended hours later must not ring anyone for this.
+  await stopRetrying(tx.db, causeOf(alert), tx.now);
   return changeAlert(tx.db, id, {
     state: 'resolved',
     resolvedBy: caller.userId,

@@ -169,7 +169,7 @@ type BrokenSilence = Pick<AlertRow, 'id' | 'contactRenewedAt'> & {
   silentSince: number;
 } & ShiftSpan &
   Pick<ShiftRow, 'lastScanAt' | 'lastSyncAt'> &
-  Pick<WatchRow, 'heartbeatAt' | 'movedAt'>;
+  Pick<WatchRow, 'contactAt' | 'movedAt'>;
 
 /** No-contact alerts that still worry someone, and whose shift has had news since. */
 export function findBrokenSilences(db: Db): Promise<BrokenSilence[]> {
@@ -177,14 +177,14 @@ export function findBrokenSilences(db: Db): Promise<BrokenSilence[]> {
     .selectFrom('alerts')
     .innerJoin('shifts', 'shifts.id', 'alerts.shiftId')
     .leftJoin('watches', 'watches.shiftId', 'alerts.shiftId')
-    .select(['alerts.id', 'silentSince', 'contactRenewedAt', 'heartbeatAt', 'movedAt'])
+    .select(['alerts.id', 'silentSince', 'contactRenewedAt', 'contactAt', 'movedAt'])
     .select(['startAt', 'endAt', 'shifts.state', 'lastScanAt', 'lastSyncAt'])
     .where('alerts.state', 'in', UNRESOLVED)
     .where('kind', '=', 'no_contact')
     .where('okAt', 'is', null)
     .where((eb) =>
       eb.or([
-        eb('heartbeatAt', '>', eb.ref('silentSince')),
+        eb('contactAt', '>', eb.ref('silentSince')),
         eb('lastSyncAt', '>', eb.ref('silentSince')),
         eb('shifts.state', '<>', 'active'),
       ]),

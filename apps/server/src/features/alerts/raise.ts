@@ -7,6 +7,7 @@ import { newId } from '../../ids';
 import type { JobKind } from '../../jobs/job';
 import { schedule } from '../../jobs/schedule';
 import { Problem } from '../../problem';
+import { noteContact } from '../watch/service';
 import { announce } from './announce';
 import { readStopsOf } from './nights';
 import { changeAlert, findAlert, findAlertRooms, findShiftAt, insertAlert } from './queries';
@@ -104,8 +105,9 @@ export async function receiveAlert(
 
   return ctx.write(async (tx) => {
     const alert = { id, userId, kind, raisedAt, sensorSilent, okAt, ...place };
-    const stored =
-      (await raiseAlert(ctx, tx, organisation, alert)) ?? (await findAlert(tx.db, orgId, id));
+    const raised = await raiseAlert(ctx, tx, organisation, alert);
+    if (raised) await noteContact(tx.db, orgId, [userId], tx.now);
+    const stored = raised ?? (await findAlert(tx.db, orgId, id));
     if (stored?.userId !== userId) throw new Problem('id_reused');
     return okAt !== null && stored.okAt === null ? changeAlert(tx.db, id, { okAt }) : stored;
   });

@@ -8,7 +8,7 @@ type Named = Pick<UserRow, 'displayName' | 'phone'>;
 
 export type ActiveShift = ShiftRow &
   Named &
-  Pick<WatchRow, 'heartbeatAt' | 'motion' | 'motionSince' | 'battery'> & {
+  Pick<WatchRow, 'contactAt' | 'heartbeatAt' | 'motion' | 'motionSince' | 'battery'> & {
     noSignal: boolean | null;
   };
 
@@ -20,7 +20,8 @@ export function findActiveShifts(db: Db, orgId: string): Promise<ActiveShift[]> 
     .leftJoin('watches', 'watches.shiftId', 'shifts.id')
     .leftJoin('rooms', 'rooms.id', 'shifts.lastRoomId')
     .selectAll('shifts')
-    .select(['displayName', 'phone', 'heartbeatAt', 'motion', 'motionSince', 'battery', 'noSignal'])
+    .select(['displayName', 'phone', 'noSignal'])
+    .select(['contactAt', 'heartbeatAt', 'motion', 'motionSince', 'battery'])
     .where('shifts.orgId', '=', orgId)
     .where('state', '=', 'active')
     .orderBy('users.sortKey')

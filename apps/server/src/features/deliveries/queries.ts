@@ -23,3 +23,12 @@ export async function cancelDeliveries(db: Db, cause: string): Promise<void> {
 export async function markUndelivered(db: Db, id: string, lastError: string): Promise<void> {
   await db.updateTable('jobs').set({ state: 'failed', lastError }).where('id', '=', id).execute();
 }
+
+/** Those not yet sent get one more try, and then show as failed. */
+export async function stopRetrying(db: Db, cause: string, now: number): Promise<void> {
+  await db
+    .updateTable('jobs')
+    .set({ giveUpAt: now })
+    .where((eb) => eb.and({ cause, state: 'pending' }))
+    .execute();
+}

@@ -4,7 +4,7 @@ import { schedule, type Timing } from '../../jobs/schedule';
 import type { Mail } from '../../ports/mailer';
 import type { Sms } from '../../ports/sms-sender';
 
-export { cancelDeliveries, findDeliveries, markUndelivered } from './queries';
+export { cancelDeliveries, findDeliveries, markUndelivered, stopRetrying } from './queries';
 
 export const byMail: JobKind<Mail> = { name: 'mail' };
 export const bySms: JobKind<Sms> = { name: 'sms' };

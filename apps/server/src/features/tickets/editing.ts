@@ -41,7 +41,7 @@ async function edit(
 
 async function assign(act: Act, from: TicketRow, assigneeId = from.assigneeId): Promise<TicketRow> {
   if (assigneeId === from.assigneeId) return from;
-  if (!hasRole(act.caller.role, 'supervisor')) throw new Problem('forbidden');
+  if (!hasRole(act.caller.role, 'supervisor')) throw new Problem('ticket_not_assignable');
   if (from.status === 'cancelled') throw new Problem('ticket_cancelled');
   if (assigneeId) await assertCanWork(act.tx.db, from.orgId, assigneeId);
   const status = statusOnAssigning(assigneeId);

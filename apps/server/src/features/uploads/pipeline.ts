@@ -10,6 +10,7 @@ import { fingerprint, newId } from '../../ids';
 import { found } from '../../problem';
 import { lockWithCrews } from '../figures/service';
 import { flagRefusals } from '../review/service';
+import { noteContact } from '../watch/service';
 import { insertRefusals } from './queries';
 
 const KEPT_CHARACTERS = 2000;
@@ -154,6 +155,8 @@ export async function receiveTogether<I extends Item>(
 
   // One person's uploads take turns, so a retry that overtakes its first try finds it stored.
   await lockWithCrews(tx, organisation, uploads);
+  const userIds = uploads.map(({ userId }) => userId);
+  await noteContact(tx.db, orgId, userIds, now);
   const items = uploads.flatMap(({ valid }) => valid);
   const senders = { organisation, users: arrivals.map(({ caller }) => caller.user) };
   const rulings =

@@ -1,4 +1,4 @@
-import { brokenRouteRules, nextStop, startsLate } from '@ronde/rules';
+import { brokenRouteRules, nextStop, nightState, startsLate } from '@ronde/rules';
 import type { Context } from '../../context';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import { raiseAlert, readNightsOf } from '../alerts/service';
@@ -7,6 +7,7 @@ import { checkEach } from './check-each';
 import {
   findAwaitedNights,
   findOverstayers,
+  findShiftsLeftEarly,
   findShiftsToJudge,
   markJudged,
   markReminded,
@@ -36,6 +37,7 @@ async function judgeRoutes(
   const rules = organisation.settings.alertRules;
   const nights = await readNightsOf(ctx.db, shift, caughtUpAt);
   const alerts = nights
+    .filter((night) => nightState({ ...night.assignment, ...night }, ctx.clock.now()) !== 'over')
     .flatMap((night) =>
       brokenRouteRules(night, caughtUpAt, rules.route_overrun.threshold).map((kind) => ({
         kind,
@@ -55,7 +57,10 @@ async function judgeRoutes(
 }
 
 export async function checkRoutes(ctx: Context): Promise<void> {
-  const shifts = await findShiftsToJudge(ctx.db, JUDGED_PER_PATROL);
+  const shifts = [
+    ...(await findShiftsToJudge(ctx.db, JUDGED_PER_PATROL)),
+    ...(await findShiftsLeftEarly(ctx.db, ctx.clock.now(), JUDGED_PER_PATROL)),
+  ];
   await checkEach(ctx, shifts, (shift, organisation) => judgeRoutes(ctx, shift, organisation));
 }
 

@@ -1,6 +1,6 @@
 // The patrol serves every organisation at once, so its searches are not scoped by one.
 import type { Heartbeat } from '@ronde/contract';
-import { AUTO_CLOSE_AFTER, DAY, HOUR } from '@ronde/rules';
+import { AUTO_CLOSE_AFTER, DAY, HOUR, MINUTE } from '@ronde/rules';
 import { sql, type NotNull } from 'kysely';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
@@ -20,6 +20,7 @@ export async function isOnShift(db: Db, userId: string, id: string): Promise<boo
 export async function saveHeartbeat(db: Db, heartbeat: Heartbeat, now: number): Promise<void> {
   const { shiftId, motion, pending, battery } = heartbeat;
   const news = {
+    contactAt: now,
     heartbeatAt: now,
     motion,
     battery: battery === undefined ? null : Math.round(battery),
@@ -35,19 +36,39 @@ export async function saveHeartbeat(db: Db, heartbeat: Heartbeat, now: number): 
     .execute();
 }
 
-export type SilentShift = ShiftRow & Pick<WatchRow, 'heartbeatAt'>;
+/** For those of these people who are on shift. */
+export async function noteContact(
+  db: Db,
+  orgId: string,
+  userIds: string[],
+  contactAt: number,
+): Promise<void> {
+  const active = db
+    .selectFrom('shifts')
+    .select((eb) => ['id', eb.cast(eb.val(contactAt), 'bigint').as('contactAt')])
+    .where((eb) => eb.and({ state: 'active', orgId }))
+    .where('userId', 'in', userIds);
+  await db
+    .insertInto('watches')
+    .columns(['shiftId', 'contactAt'])
+    .expression(active)
+    .onConflict((conflict) => conflict.column('shiftId').doUpdateSet({ contactAt }))
+    .execute();
+}
+
+export type SilentShift = ShiftRow & Pick<WatchRow, 'contactAt'>;
 
 /** Active shifts with no contact after `since`, and no alert yet for that silence. */
 export function findSilentShifts(db: Db, since: number): Promise<SilentShift[]> {
-  const heartbeatAt = sql<number>`coalesce(watches."heartbeatAt", 0)`;
+  const contactAt = sql<number>`coalesce(watches."contactAt", 0)`;
   return db
     .selectFrom('shifts')
     .leftJoin('watches', 'watches.shiftId', 'shifts.id')
     .selectAll('shifts')
-    .select('heartbeatAt')
+    .select('contactAt')
     .where('state', '=', 'active')
     .where('lastSyncAt', '<=', since)
-    .where(heartbeatAt, '<=', since)
+    .where(contactAt, '<=', since)
     .where((eb) =>
       eb.not(
         eb.exists(
@@ -56,7 +77,7 @@ export function findSilentShifts(db: Db, since: number): Promise<SilentShift[]> 
             .select('alerts.id')
             .whereRef('alerts.shiftId', '=', 'shifts.id')
             .whereRef('silentSince', '>=', 'lastSyncAt')
-            .where('silentSince', '>=', heartbeatAt),
+            .where('silentSince', '>=', contactAt),
         ),
       ),
     )
@@ -103,9 +124,10 @@ export function findAwaitedNights(db: Db, now: number): Promise<AwaitedNight[]> 
 
 export type CaughtUpShift = ShiftRow & { caughtUpAt: number };
 
+const judgedUpTo = sql<number>`coalesce("judgedUpTo", 0)`;
+
 /** Active shifts whose phone has caught up since they were last judged, longest waiting first. */
 export function findShiftsToJudge(db: Db, limit: number): Promise<CaughtUpShift[]> {
-  const judgedUpTo = sql<number>`coalesce("judgedUpTo", 0)`;
   return db
     .selectFrom('shifts')
     .innerJoin('watches', 'watches.shiftId', 'shifts.id')
@@ -119,8 +141,41 @@ export function findShiftsToJudge(db: Db, limit: number): Promise<CaughtUpShift[
     .execute();
 }
 
-export async function markJudged(db: Db, shiftId: string, judgedUpTo: number): Promise<void> {
-  await db.updateTable('watches').set({ judgedUpTo }).where('shiftId', '=', shiftId).execute();
+/** A second phone, or another program, may send a shift's scans just after its end. */
+const SETTLED_AFTER = MINUTE;
+
+/** Shifts ended before their night is over. No heartbeat follows, so the end stands for the last one. */
+export function findShiftsLeftEarly(db: Db, now: number, limit: number): Promise<CaughtUpShift[]> {
+  return (
+    db
+      .selectFrom('assignments')
+      .innerJoin('shifts', (join) =>
+        join
+          .onRef('shifts.orgId', '=', 'assignments.orgId')
+          .onRef('shifts.userId', '=', 'assignments.userId')
+          .onRef('shifts.workDate', '=', 'assignments.date'),
+      )
+      .leftJoin('watches', 'watches.shiftId', 'shifts.id')
+      .selectAll('shifts')
+      .select('endAt as caughtUpAt')
+      .where('closesAt', '>', now)
+      .where('closesAt', '<=', now + LONGEST_NIGHT)
+      // Asked for `ended`, SQLite would walk every past shift by that index.
+      .where('state', 'not in', ['active', 'auto_closed'])
+      .where('lastSyncAt', '<=', now - SETTLED_AFTER)
+      .where('endAt', '>', judgedUpTo)
+      .limit(limit)
+      .$narrowType<{ caughtUpAt: NotNull }>()
+      .execute()
+  );
+}
+
+export async function markJudged(db: Db, shiftId: string, upTo: number): Promise<void> {
+  await db
+    .insertInto('watches')
+    .values({ shiftId, judgedUpTo: upTo })
+    .onConflict((conflict) => conflict.column('shiftId').doUpdateSet({ judgedUpTo: upTo }))
+    .execute();
 }
 
 type Overstayer = Pick<UserRow, 'id' | 'language' | 'active'> & { shiftId: string };

@@ -5,12 +5,14 @@ import {
   minutesOutOfSignal,
   nextStop,
   noContactDeadline,
+  type Uptime,
 } from '@ronde/rules';
 import type { Context } from '../../context';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import { raiseAlert, readStopsOf } from '../alerts/service';
 import { checkEach } from './check-each';
 import { findNoSignalRooms, findSilentShifts, type SilentShift } from './queries';
+import { recordUptime } from './uptime';
 
 export function watchesSilence({ settings }: OrganisationRow): boolean {
   return settings.enabledModules.includes('inactivity') && settings.alertRules.no_contact.enabled;
@@ -21,12 +23,13 @@ async function checkSilence(
   ctx: Context,
   shift: SilentShift,
   organisation: OrganisationRow,
+  uptimes: Uptime[],
 ): Promise<number> {
   const silence = {
     since: lastContactAt(shift),
     thresholdMinutes: organisation.settings.alertRules.no_contact.threshold,
     breaks: shift.breaks,
-    serverUpSince: ctx.uptime.since(),
+    uptimes,
   };
   // The route can only put the deadline off, so it isn't read before then.
   const earliest = noContactDeadline({ ...silence, noSignalMinutes: 0 });
@@ -57,11 +60,12 @@ async function checkSilence(
 
 /** Raises the no-contact alerts that are due, and answers when to look again: `until` at the latest. */
 export async function checkSilences(ctx: Context, until: number): Promise<number> {
+  const uptimes = await recordUptime(ctx);
   const shifts = await findSilentShifts(ctx.db, until - THRESHOLD_LIMITS.no_contact.min * MINUTE);
   let againAt = until;
   await checkEach(ctx, shifts, async (shift, organisation) => {
     if (watchesSilence(organisation))
-      againAt = Math.min(againAt, await checkSilence(ctx, shift, organisation));
+      againAt = Math.min(againAt, await checkSilence(ctx, shift, organisation, uptimes));
   });
   return againAt;
 }
