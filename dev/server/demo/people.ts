@@ -61,3 +61,13 @@ export async function hirePeople(server: DevServer): Promise<Demo['people']> {
   );
   return { helene, ...Object.fromEntries(hired) } as Demo['people'];
 }
+
+/** For a demo that an earlier run made. Whoever can no longer sign in as they did is left out. */
+export async function signInAgain(server: DevServer, people: DemoPerson[]): Promise<Actor[]> {
+  const attempts = await Promise.allSettled(
+    people.map(({ employeeCode }) =>
+      apiOf(server).login({ body: { organisation: DEMO_COMPANY.slug, employeeCode, password } }),
+    ),
+  );
+  return attempts.flatMap((attempt) => (attempt.status === 'fulfilled' ? toActor(server, attempt.value) : []));
+}

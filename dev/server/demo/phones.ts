@@ -1,7 +1,7 @@
 // Stands in for the phones of those who are on shift when the demo starts. Without their heartbeats
 // and scans, a demo left open would rightly find them all silent and late.
 import { randomUUID } from 'node:crypto';
-import { toInstant } from '@ronde/contract';
+import { toInstant, type Places } from '@ronde/contract';
 import {
   MINUTE,
   ownNight,
@@ -10,18 +10,19 @@ import {
   type OwnShift,
   type ScanKind,
 } from '@ronde/rules';
-import type { Actor, Demo, DemoStep } from './demo';
+import type { DevServer } from '../dev-server';
+import type { Actor } from './demo';
 import { expectedMinutesOf } from './rota';
 import { luckOf } from './worked-shift';
 
 interface Phone {
   owner: Actor;
-  shiftId: string;
   battery: number;
+  places?: Places | null;
   placesVersion?: string;
 }
 
-function sendHeartbeat({ owner, shiftId, battery }: Phone, resting: boolean): Promise<unknown> {
+function sendHeartbeat({ owner, battery }: Phone, shiftId: string, resting: boolean): Promise<unknown> {
   return owner.api.sendHeartbeat({
     body: { shiftId, battery, pending: 0, motion: resting ? 'still' : 'moving' },
   });
@@ -29,17 +30,15 @@ function sendHeartbeat({ owner, shiftId, battery }: Phone, resting: boolean): Pr
 
 /** Finishes the open room once its time is up, then goes to the next, and home after the last. */
 async function carryOn(
-  demo: Demo,
-  { api }: Actor,
+  { owner: { api }, places }: Phone,
+  now: number,
   shift: OwnShift,
   next: OwnNight['nextStop'],
 ): Promise<unknown> {
-  const now = demo.server.clock.now();
   const sentAt = toInstant(now);
   const item = { id: randomUUID(), shiftId: shift.id };
   const open = shift.lastScan?.kind === 'arrive' ? shift.lastScan : null;
-  const rooms = Object.values(demo.buildings).flatMap((building) => building.rooms);
-  const room = rooms.find(({ id }) => id === (open ?? (next?.skip ? null : next))?.roomId);
+  const room = places?.rooms.find(({ id }) => id === (open ?? (next?.skip ? null : next))?.roomId);
 
   if (!room)
     return api.uploadShiftEvents({
@@ -51,39 +50,37 @@ async function carryOn(
     ...item,
     kind,
     roomId: room.id,
-    stickerId: room.sticker?.id ?? null,
+    stickerId: places?.stickers.find(({ roomId }) => roomId === room.id)?.id ?? null,
     scannedAt: sentAt,
   };
   return api.uploadScans({ body: { sentAt, items: [scan] } });
 }
 
-async function liveOneMinute(demo: Demo, phone: Phone): Promise<void> {
-  const { owner, shiftId } = phone;
-  const { work, placesVersion } = await owner.api.getSnapshot({
+async function nightOf(phone: Phone, now: number): Promise<OwnNight> {
+  const { work, organisation, places, placesVersion } = await phone.owner.api.getSnapshot({
     query: { placesVersion: phone.placesVersion },
   });
+  phone.places = places ?? phone.places;
   phone.placesVersion = placesVersion;
-  const { activeShift, currentBreak, nextStop } = ownNight(work, {
-    userId: owner.id,
-    zone: demo.zone,
-    now: demo.server.clock.now(),
-  });
-  if (activeShift?.id !== shiftId) return;
-  if (!currentBreak) await carryOn(demo, owner, activeShift, nextStop);
-  await sendHeartbeat(phone, currentBreak !== null);
+  return ownNight(work, { userId: phone.owner.id, zone: organisation.zone, now });
 }
 
-export const carryPhones: DemoStep = async (demo) => {
-  const { server, people, now } = demo;
-  const { staff } = await people.marcus.api.getDashboard();
-  const phones = Object.values(people).flatMap((owner) =>
-    staff
-      .filter(({ userId }) => userId === owner.id)
-      .map(({ shiftId }) => ({ owner, shiftId, battery: 15 + 80 * luckOf(owner.displayName) })),
-  );
-  for (const phone of phones) {
-    server.clock.set(now - Math.round((2 + 12 * luckOf(phone.owner.employeeCode)) * MINUTE));
-    await sendHeartbeat(phone, false);
+async function liveOneMinute(phone: Phone, shiftId: string, now: number): Promise<void> {
+  const { activeShift, currentBreak, nextStop } = await nightOf(phone, now);
+  if (activeShift?.id !== shiftId) return;
+  if (!currentBreak) await carryOn(phone, now, activeShift, nextStop);
+  await sendHeartbeat(phone, shiftId, currentBreak !== null);
+}
+
+export async function carryPhones(server: DevServer, owners: Actor[], now: number): Promise<void> {
+  const onShift: { phone: Phone; shiftId: string }[] = [];
+  for (const owner of owners) {
+    const phone = { owner, battery: 15 + 80 * luckOf(owner.displayName) };
+    server.clock.set(now - Math.round((2 + 12 * luckOf(owner.employeeCode)) * MINUTE));
+    const { activeShift } = await nightOf(phone, now);
+    if (!activeShift) continue;
+    onShift.push({ phone, shiftId: activeShift.id });
+    await sendHeartbeat(phone, activeShift.id, false);
   }
 
   let lastLivedAt = 0;
@@ -91,11 +88,11 @@ export const carryPhones: DemoStep = async (demo) => {
     if (server.clock.now() - lastLivedAt < MINUTE) return;
     lastLivedAt = server.clock.now();
     // One may have been deactivated by whoever is trying the demo.
-    await Promise.allSettled(phones.map((phone) => liveOneMinute(demo, phone)));
+    await Promise.allSettled(onShift.map(({ phone, shiftId }) => liveOneMinute(phone, shiftId, lastLivedAt)));
   }
   server.clock.set(now);
   await live();
   server.afterSkip.add(live);
   const timer = setInterval(() => void live(), 5 * SECOND);
   server.http.server.once('close', () => clearInterval(timer));
-};
+}

@@ -29,7 +29,7 @@ const MINUTES_BY_COVERING: Record<FloorCovering, number> = {
   other: 10,
 };
 
-export function expectedMinutesOf(room: DemoRoom): number {
+export function expectedMinutesOf(room: Pick<DemoRoom, 'floorCovering'>): number {
   return MINUTES_BY_COVERING[room.floorCovering];
 }
 
