@@ -136,7 +136,12 @@ async function awkwardCompany(language) {
   };
   const rooms = await Promise.all(AWKWARD.map((text) => addRoom(text, { ...fields, name: text })));
   await admin.api.createSticker({
-    body: { roomId: rooms[0].id, tagUid: '04000000000123', mountedOn: 'door', label: '' },
+    body: {
+      roomId: rooms[0].id,
+      tagUid: '04000000000123',
+      mountedOn: 'equipment',
+      label: 'Soap: left, top',
+    },
   });
   for (const [name, visited] of [
     ['+Night', rooms],
@@ -170,6 +175,13 @@ test.each(['en', 'fr'])(
       await to.admin.api.updateUser({ params: to.admin, body: { language } });
       await to.importRooms(rooms);
       await to.importRoutes(routes);
+      expect((await to.allRooms()).flatMap(({ stickers }) => stickers)).toContainEqual(
+        expect.objectContaining({
+          tagUid: '04000000000123',
+          mountedOn: 'equipment',
+          label: 'Soap: left, top',
+        }),
+      );
       for (const kind of ['rooms', 'routes']) {
         expect(await to.exported(kind, 'csv')).toEqual(await from.exported(kind, 'csv'));
       }

@@ -40,6 +40,18 @@ describe('a file as people save it reads like a clean one', () => {
         ', ',
       ),
     ],
+    ['spaces around quotes', csv([HEADER, ...ROWS].map((row) => row.map((cell) => ` "${cell}" `)))],
+    ['zeros kept by a formula', csv([HEADER, ...ROWS]).replace('007', '="007"')],
+    [
+      'subtotals',
+      csv([
+        HEADER,
+        ROWS[0],
+        ['Hôtel de ville', '1 Total', '1'],
+        ROWS[1],
+        ['Hôtel de ville', '2', 'Sous-total', '1'],
+      ]),
+    ],
     ['tabs, a BOM and old Mac line ends', `\ufeff${csv([HEADER, ...ROWS], '\t', '\r')}`],
     [
       'French headers in capitals',

@@ -147,5 +147,6 @@ test('a proof is for supervisors, their own buildings and a sound range', async 
   await expect(ask(ana)).rejects.toMatchObject({ status: 403 });
   await expect(ask(stranger)).rejects.toMatchObject({ status: 404 });
   await expect(ask(supervisor, { to: '2026-02-01' })).rejects.toMatchObject({ status: 400 });
+  await expect(ask(supervisor, { from: '2024-01-01' })).rejects.toThrow('two years at most');
   await expect(ask(supervisor, { format: 'csv' })).rejects.toMatchObject({ status: 400 });
 });

@@ -14,13 +14,7 @@ import { raiseTickets } from './tickets';
 import { hireAndPart } from './turnover';
 
 /** In order, once the people and the buildings exist. */
-const steps: DemoStep[] = [
-  raiseTickets,
-  chatAmongStaff,
-  workNights,
-  runPayroll,
-  recallAlerts,
-];
+const steps: DemoStep[] = [raiseTickets, chatAmongStaff, workNights, runPayroll, recallAlerts];
 
 /** Short of a session's lifetime, so that everyone is still signed in when the present comes. */
 const COMPANY_AGE = 29 * DAY;

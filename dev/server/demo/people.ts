@@ -69,5 +69,7 @@ export async function signInAgain(server: DevServer, people: DemoPerson[]): Prom
       apiOf(server).login({ body: { organisation: DEMO_COMPANY.slug, employeeCode, password } }),
     ),
   );
-  return attempts.flatMap((attempt) => (attempt.status === 'fulfilled' ? toActor(server, attempt.value) : []));
+  return attempts.flatMap((attempt) =>
+    attempt.status === 'fulfilled' ? toActor(server, attempt.value) : [],
+  );
 }

@@ -22,7 +22,11 @@ interface Phone {
   placesVersion?: string;
 }
 
-function sendHeartbeat({ owner, battery }: Phone, shiftId: string, resting: boolean): Promise<unknown> {
+function sendHeartbeat(
+  { owner, battery }: Phone,
+  shiftId: string,
+  resting: boolean,
+): Promise<unknown> {
   return owner.api.sendHeartbeat({
     body: { shiftId, battery, pending: 0, motion: resting ? 'still' : 'moving' },
   });
@@ -88,7 +92,9 @@ export async function carryPhones(server: DevServer, owners: Actor[], now: numbe
     if (server.clock.now() - lastLivedAt < MINUTE) return;
     lastLivedAt = server.clock.now();
     // One may have been deactivated by whoever is trying the demo.
-    await Promise.allSettled(onShift.map(({ phone, shiftId }) => liveOneMinute(phone, shiftId, lastLivedAt)));
+    await Promise.allSettled(
+      onShift.map(({ phone, shiftId }) => liveOneMinute(phone, shiftId, lastLivedAt)),
+    );
   }
   server.clock.set(now);
   await live();

@@ -1,6 +1,12 @@
-/** Equal for names that differ only in letter case or stray spaces. */
+/** Equal for names that differ only in letter case, stray spaces or the shape of an apostrophe. */
 export function matchKey(text: string): string {
-  return text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+  return text
+    .normalize('NFC')
+    .replace(/\u200b/g, '')
+    .replace(/’/g, "'")
+    .trim()
+    .replace(/\s+/g, ' ')
+    .toLowerCase();
 }
 
 /** Also drops accents, so that "ecole" finds "École". */
@@ -8,8 +14,7 @@ export function searchKey(text: string): string {
   return matchKey(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/œ/g, 'oe')
-    .replace(/’/g, "'");
+    .replace(/œ/g, 'oe');
 }
 
 /** True when the text holds every word of the search. */

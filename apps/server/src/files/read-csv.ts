@@ -17,6 +17,13 @@ const LENIENT: Options = {
 /** What Excel writes for a formula that failed. It is an empty cell, as it is in a workbook. */
 const FAILED_FORMULA = /^#(?:N\/A|REF!|DIV\/0!|VALUE!|VALEUR!|NAME\?|NOM\?)$/;
 
+/** Quotes that the parser leaves on: those of `="007"`, which keeps zeros in Excel, or with a space after. */
+const STILL_QUOTED = /^(?:="([^"]*)"\s*|"(.*)"\s+)$/s;
+
+function toCell(text: string): string {
+  return unguardText(text.replace(STILL_QUOTED, '$1$2').trim().replace(FAILED_FORMULA, ''));
+}
+
 export function decodeText(bytes: Uint8Array, encoding = 'UTF-8'): string {
   if (!iconv.encodingExists(encoding)) throw new Problem('unknown_encoding');
   try {
@@ -32,7 +39,7 @@ function readLines(text: string, options: Options): Line[] {
     ...LENIENT,
     ...options,
     on_record(record, { records, empty_lines }) {
-      const cells = record.map((cell) => unguardText(cell.trim().replace(FAILED_FORMULA, '')));
+      const cells = record.map(toCell);
       if (cells.some(Boolean)) lines.push({ row: records + empty_lines, cells });
       if (lines.length > MAX_ROWS + MAX_TITLE_ROWS) throw new Problem('too_many_rows');
       return null;

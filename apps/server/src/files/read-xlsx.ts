@@ -2,6 +2,7 @@ import { unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { Problem } from '../problem';
 import { MAX_ROWS, MAX_TITLE_ROWS, type Sheet } from './grid';
+import { fillMergedCells, sheetPaths, withPaddedNumbers } from './xlsx-display';
 
 const MAX_UNPACKED_MB = 200;
 const ZIP = '504b0304';
@@ -37,13 +38,13 @@ function unpack(bytes: Uint8Array): Unzipped {
 }
 
 /** The parser has no limits of its own, so it gets a copy that has passed ours. */
-function withinLimits(bytes: Uint8Array): Buffer {
+function withinLimits(bytes: Uint8Array): Unzipped {
   const parts = unpack(bytes);
   for (const part of Object.values(parts)) {
     const rows = asBuffer(part).toString('latin1').match(END_OF_FILLED_ROW)?.length ?? 0;
     if (rows > MAX_ROWS + MAX_TITLE_ROWS) throw new Problem('too_many_rows');
   }
-  return asBuffer(zipSync(parts, { level: 0 }));
+  return parts;
 }
 
 function toCell(value: unknown): string | Date {
@@ -56,12 +57,16 @@ function toCell(value: unknown): string | Date {
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   if (signatureOf(bytes) === COMPOUND_FILE) throw new Problem('file_old_excel');
   try {
-    return (await readXlsxFile(withinLimits(bytes))).map(({ sheet, data }) => ({
-      name: sheet,
-      lines: data
+    const parts = withPaddedNumbers(withinLimits(bytes));
+    const paths = sheetPaths(parts);
+    const sheets = await readXlsxFile(asBuffer(zipSync(parts, { level: 0 })));
+    return sheets.map(({ sheet: name, data }, place) => {
+      const lines = data
         .map((values, index) => ({ row: index + 1, cells: values.map(toCell) }))
-        .filter(({ cells }) => cells.some(Boolean)),
-    }));
+        .filter(({ cells }) => cells.some(Boolean));
+      fillMergedCells(lines, parts[paths[place] ?? '']);
+      return { name, lines };
+    });
   } catch (error) {
     throw error instanceof Problem ? error : new Problem('file_damaged');
   }

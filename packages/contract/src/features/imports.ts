@@ -93,6 +93,7 @@ export const IMPORT_FIELDS = {
     'name',
     'floorCovering',
     'tagUid',
+    'stickerPlace',
     'rolloutStatus',
     'indoor',
     'noSignal',

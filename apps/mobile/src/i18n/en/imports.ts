@@ -41,6 +41,7 @@ export const imports = {
     name: 'Room name',
     floorCovering: 'Floor covering',
     tagUid: 'Tag UID',
+    stickerPlace: 'Sticker’s place',
     rolloutStatus: 'Rollout',
     indoor: 'Indoors',
     noSignal: 'No signal',

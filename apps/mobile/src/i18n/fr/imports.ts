@@ -47,6 +47,7 @@ export const imports: typeof english = {
     name: 'Nom du local',
     floorCovering: 'Revêtement',
     tagUid: 'UID de l’autocollant',
+    stickerPlace: 'Emplacement de l’autocollant',
     rolloutStatus: 'Déploiement',
     indoor: 'À l’intérieur',
     noSignal: 'Sans réseau',

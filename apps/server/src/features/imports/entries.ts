@@ -80,6 +80,15 @@ const TOTAL = /\b(?:sub)?(?:totals?|totaux)\b/;
 const ONLY_TOTAL =
   /^(?:grand |sub[ -]?|sous[ -])?(?:totals?|totaux)(?: general)?\s*(?::.*|\(.*|\d*)$/;
 
+/** A floor or a room that says "total" and is followed by figures alone, as in "Tower, 2 Total, 14". */
+function isSubtotal({ cells }: Line, { columns }: FoundTable): boolean {
+  const lastWords = cells.findLastIndex((cell) => /\p{L}/u.test(String(cell)));
+  return (
+    [columns.get('floor'), columns.get('roomNumber')].includes(lastWords) &&
+    TOTAL.test(searchKey(String(cells[lastWords])))
+  );
+}
+
 /** A ruled line, a total, a group's heading, a note under the table, or the header again on a new page. */
 function isDecoration(line: Line, index: number, table: FoundTable, kind: ImportKind): boolean {
   const { cells } = line;
@@ -87,7 +96,10 @@ function isDecoration(line: Line, index: number, table: FoundTable, kind: Import
   const start = cells.findIndex(Boolean);
   const needed = NEEDED_FIELDS[kind].flatMap((field) => table.columns.get(field) ?? []);
   const isComplete = needed.every((column) => cells[column]);
-  if (table.header.cells.every((title, column) => !title || cells[column] === title)) return true;
+  const isTitle = (column: number): boolean =>
+    !!cells[column] && cells[column] === table.header.cells[column];
+  if ([...table.columns.values()].every(isTitle)) return true;
+  if (kind === 'rooms' && isSubtotal(line, table)) return true;
 
   const isAlone =
     cells.findLastIndex(Boolean) === start && start <= table.header.cells.findIndex(Boolean);

@@ -4,6 +4,7 @@ import type { Db } from '../../db/database';
 import type { Cell, Table } from '../../files/table';
 import { found } from '../../problem';
 import { findBuildings, findPlacedRooms, findRooms, findStaff, findTags } from './queries';
+import { spellPlaces } from './sticker-place';
 import { readStoredRoutes } from './stored-routes';
 import type { ExportText } from './text';
 
@@ -40,6 +41,7 @@ export const exportsByKind: Record<ImportKind, Export> = {
           .get(room.id)
           ?.map(({ tagUid }) => tagUid)
           .join(', ') ?? null,
+      stickerPlace: ({ room }) => spellPlaces(tags.get(room.id) ?? [], text),
       rolloutStatus: ({ room }) => text.rollout[room.rolloutStatus],
       indoor: ({ room }) => (room.indoor ? text.yes : text.no),
       noSignal: ({ room }) => (room.noSignal ? text.yes : text.no),

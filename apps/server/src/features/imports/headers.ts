@@ -32,6 +32,8 @@ const HEADERS: { [Kind in ImportKind]: Record<ImportField<Kind>, string> } = {
       'floor covering, covering, flooring, floor type, flooring type, floor finish, floor material, floor surface, finish, revêtement, revêtement de sol, revêtement de plancher, type de revêtement, couvre-plancher, type de plancher, fini de plancher, type de sol, finition du sol, plancher, sol',
     tagUid:
       'tag uid, sticker uid, nfc uid, uid, nfc, nfc tag, nfc id, tag id, tag, sticker, uid autocollant, autocollant, uid étiquette, étiquette nfc, puce, puce nfc',
+    stickerPlace:
+      'sticker place, sticker location, tag location, mounted on, emplacement de l’autocollant',
     rolloutStatus: 'rollout, rollout status, déploiement, état du déploiement',
     indoor: 'indoor, indoors, intérieur',
     noSignal: 'no signal, sans signal, sans réseau',

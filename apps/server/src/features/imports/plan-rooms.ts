@@ -17,6 +17,9 @@ import { changesTo, type Planning } from './plan';
 import { findBuildings, findRooms, findTags } from './queries';
 import { refuseRepeat, type Outcome } from './report';
 import { readRoom, type RoomInFile } from './room-row';
+import { isSamePlace, type StickerPlace } from './sticker-place';
+
+const USUAL_PLACE: StickerPlace = { mountedOn: 'door', label: '' };
 
 export interface RoomsPlan extends PlacesPlan {
   /** Rooms whose rollout status changes, which tonight's routes must follow. */
@@ -69,22 +72,17 @@ export async function planRooms(
     return true;
   }
 
-  function addStickers({ id: roomId, roomNumber }: RoomRow, { tagUids }: RoomInFile): boolean {
-    const unknown = tagUids.filter((tagUid) => !tags.has(tagUid));
-    for (const tagUid of unknown) {
-      tags.set(tagUid, { roomId, roomNumber, tagUid });
-      toSave.addSticker({
-        id: newId(),
-        orgId,
-        roomId,
-        tagUid,
-        mountedOn: 'door',
-        label: '',
-        createdAt: now,
-        deletedAt: null,
-      });
+  function keepStickers({ id: roomId, roomNumber }: RoomRow, { stickers }: RoomInFile): boolean {
+    const changed = stickers.filter(({ tagUid, place }) => {
+      const known = tags.get(tagUid);
+      return !known || (place && !isSamePlace(place, known));
+    });
+    for (const { tagUid, place = USUAL_PLACE } of changed) {
+      const sticker = { id: tags.get(tagUid)?.id ?? newId(), roomId, tagUid, ...place };
+      tags.set(tagUid, { ...sticker, roomNumber });
+      toSave.addSticker({ ...sticker, orgId, createdAt: now, deletedAt: null });
     }
-    return unknown.length > 0;
+    return changed.length > 0;
   }
 
   function take(row: number, wanted: RoomInFile): Outcome {
@@ -94,15 +92,15 @@ export async function planRooms(
     const key = building.id + roomKey(wanted.floor, wanted.roomNumber);
     const known = stored.get(key);
     refuseRepeat(firstRows, key);
-    const holder = wanted.tagUids
-      .map((tagUid) => tags.get(tagUid))
+    const holder = wanted.stickers
+      .map(({ tagUid }) => tags.get(tagUid))
       .find((tag) => tag && tag.roomId !== known?.id);
     if (holder) throw new Problem('tag_in_use', { room: holder.roomNumber });
 
     // Nothing refuses the row from here on, so a skipped one leaves no trace in the plan.
     firstRows.set(key, row);
     const readdressed = keepBuilding(building, wanted.address);
-    const tagged = addStickers(known ?? addRoom(building.id, wanted), wanted);
+    const tagged = keepStickers(known ?? addRoom(building.id, wanted), wanted);
     if (!known) return 'created';
     return changeRoom(known, wanted) || tagged || readdressed ? 'updated' : 'unchanged';
   }

@@ -1,10 +1,13 @@
 // Whole tables of one organisation. Only tasks call these.
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
-import type { BuildingRow, RoomRow } from '../../db/tables/places';
+import type { BuildingRow, RoomRow, StickerRow } from '../../db/tables/places';
 import type { RouteRow, RouteStopRow } from '../../db/tables/planning';
 
 export type PlacedRoom = Pick<RoomRow, 'id' | 'floor' | 'roomNumber'> & { building: string };
+type Tag = Pick<StickerRow, 'id' | 'roomId' | 'tagUid' | 'mountedOn' | 'label'> & {
+  roomNumber: string;
+};
 
 export function findBuildings(db: Db, orgId: string): Promise<BuildingRow[]> {
   return db
@@ -37,14 +40,11 @@ export function findPlacedRooms(db: Db, orgId: string): Promise<PlacedRoom[]> {
     .execute();
 }
 
-export function findTags(
-  db: Db,
-  orgId: string,
-): Promise<{ roomId: string; roomNumber: string; tagUid: string }[]> {
+export function findTags(db: Db, orgId: string): Promise<Tag[]> {
   return db
     .selectFrom('stickers')
     .innerJoin('rooms', 'rooms.id', 'stickers.roomId')
-    .select(['roomId', 'roomNumber', 'tagUid'])
+    .select(['stickers.id', 'roomId', 'roomNumber', 'tagUid', 'mountedOn', 'label'])
     .where('stickers.orgId', '=', orgId)
     .where('stickers.deletedAt', 'is', null)
     .orderBy('tagUid')

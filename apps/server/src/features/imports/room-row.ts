@@ -1,7 +1,8 @@
-import { buildingInput, roomInput, tagUid, type RoomInput } from '@ronde/contract';
-import { unique } from '@ronde/rules';
+import { buildingInput, roomInput, stickerInput, tagUid, type RoomInput } from '@ronde/contract';
+import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Entry } from './entries';
+import { placesOf, type StickerPlace } from './sticker-place';
 import { coveringOf, rolloutOf, yesOrNo } from './values';
 
 export interface RoomInFile {
@@ -11,11 +12,19 @@ export interface RoomInFile {
   roomNumber: string;
   /** Undefined where the file says nothing, and null where it clears a field. */
   fields: Partial<RoomInput>;
-  tagUids: string[];
+  stickers: { tagUid: string; place?: StickerPlace }[];
 }
 
 const tagUids = z.array(tagUid);
+const stickerPlaces = z.array(stickerInput.pick({ mountedOn: true, label: true }));
 const listOf = (text: string): string[] => text.split(/\s*[,;\r\n]\s*/).filter(Boolean);
+
+function readStickers(entry: Entry<'rooms'>): RoomInFile['stickers'] {
+  const uids = entry.optional('tagUid', tagUids, listOf) ?? [];
+  const places = entry.optional('stickerPlace', stickerPlaces, placesOf) ?? [];
+  const stickers = uids.map((uid, index) => ({ tagUid: uid, place: places[index] }));
+  return uniqBy(stickers, (sticker) => sticker.tagUid);
+}
 
 export function readRoom(entry: Entry<'rooms'>): RoomInFile {
   const { shape } = roomInput;
@@ -34,6 +43,6 @@ export function readRoom(entry: Entry<'rooms'>): RoomInFile {
       indoor: entry.optional('indoor', shape.indoor, yesOrNo),
       noSignal: entry.optional('noSignal', shape.noSignal.unwrap(), yesOrNo),
     },
-    tagUids: unique(entry.optional('tagUid', tagUids, listOf) ?? []),
+    stickers: readStickers(entry),
   };
 }

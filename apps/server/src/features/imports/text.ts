@@ -1,11 +1,12 @@
 import type { ImportField, ImportKind } from '@ronde/contract';
-import type { FloorCovering, Language, Role, RolloutStatus } from '@ronde/rules';
+import type { FloorCovering, Language, Mount, Role, RolloutStatus } from '@ronde/rules';
 
 /** The words of an export. An import must understand every one of them. */
 export interface ExportText {
   kind: Record<ImportKind, string>;
   header: Record<Exclude<ImportField, 'lastName'>, string>;
   covering: Record<FloorCovering, string>;
+  mount: Record<Mount, string>;
   rollout: Record<RolloutStatus, string>;
   role: Record<Role, string>;
   language: Record<Language, string>;
@@ -24,6 +25,7 @@ export const exportText: Record<Language, ExportText> = {
       name: 'Room name',
       floorCovering: 'Floor covering',
       tagUid: 'Tag UID',
+      stickerPlace: 'Sticker place',
       rolloutStatus: 'Rollout',
       indoor: 'Indoor',
       noSignal: 'No signal',
@@ -49,6 +51,7 @@ export const exportText: Record<Language, ExportText> = {
       outdoor: 'Outdoor',
       other: 'Other',
     },
+    mount: { door: 'Door', equipment: 'Equipment', tool: 'Tool', wall: 'Wall', other: 'Other' },
     rollout: { planned: 'Planned', active: 'Active', paused: 'Paused' },
     role: { employee: 'Employee', supervisor: 'Supervisor', admin: 'Administrator' },
     language: { en: 'English', fr: 'French' },
@@ -65,6 +68,7 @@ export const exportText: Record<Language, ExportText> = {
       name: 'Nom du local',
       floorCovering: 'Revêtement',
       tagUid: 'UID de l’autocollant',
+      stickerPlace: 'Emplacement de l’autocollant',
       rolloutStatus: 'Déploiement',
       indoor: 'Intérieur',
       noSignal: 'Sans réseau',
@@ -90,6 +94,7 @@ export const exportText: Record<Language, ExportText> = {
       outdoor: 'Extérieur',
       other: 'Autre',
     },
+    mount: { door: 'Porte', equipment: 'Équipement', tool: 'Outil', wall: 'Mur', other: 'Autre' },
     rollout: { planned: 'Prévu', active: 'Actif', paused: 'Suspendu' },
     role: { employee: 'Employé', supervisor: 'Superviseur', admin: 'Administrateur' },
     language: { en: 'Anglais', fr: 'Français' },

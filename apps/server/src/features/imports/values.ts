@@ -1,5 +1,5 @@
 // What people write in a cell, in English and French. Undefined means "not understood".
-import type { FloorCovering, Language, Role, RolloutStatus } from '@ronde/rules';
+import type { FloorCovering, Language, Mount, Role, RolloutStatus } from '@ronde/rules';
 import { range } from 'es-toolkit';
 import { bySpelling, wordsOf } from './words';
 
@@ -31,6 +31,14 @@ export const rolloutOf = oneOf<RolloutStatus>({
   planned: 'planned, planifie, prevu',
   active: 'active, actif, en service',
   paused: 'paused, en pause, suspendu',
+});
+
+export const mountOf = oneOf<Mount>({
+  door: 'door, porte',
+  equipment: 'equipment, equipement',
+  tool: 'tool, outil',
+  wall: 'wall, mur',
+  other: 'other, autre',
 });
 
 export const roleOf = oneOf<Role>({

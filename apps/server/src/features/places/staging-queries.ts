@@ -63,6 +63,7 @@ export async function copyStaged(db: Db, importId: string): Promise<number> {
     .expression(
       db.selectFrom('stagedStickers').select(STICKER_COLUMNS).where('importId', '=', importId),
     )
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(incoming('mountedOn', 'label')))
     .executeTakeFirst();
   return Number(rooms.numInsertedOrUpdatedRows) + Number(stickers.numInsertedOrUpdatedRows);
 }
