@@ -1,4 +1,5 @@
 import type { Context, Services } from './context';
+import { isUnwritable } from './db/outage';
 import { loadSessionTokens } from './features/sessions/service';
 import { createUptime } from './jobs/uptime';
 import { createShutdown } from './shutdown';
@@ -6,8 +7,15 @@ import { createTasks } from './tasks/pool';
 
 export async function createContext(services: Services): Promise<Context> {
   const { db, clock } = services;
+  const uptime = createUptime(clock);
+
+  function noteFailure(error: Error): never {
+    if (isUnwritable(error)) uptime.noteRefusedWrite();
+    throw error;
+  }
+
   const write: Context['write'] = (work) =>
-    db.transaction((tx) => work({ ...tx, now: clock.now() }));
+    db.transaction((tx) => work({ ...tx, now: clock.now() })).catch(noteFailure);
   return {
     ...services,
     db: db.reader,
@@ -17,6 +25,6 @@ export async function createContext(services: Services): Promise<Context> {
     tasks: createTasks(services),
     tokens: await loadSessionTokens(services),
     shutdown: createShutdown(),
-    uptime: createUptime(clock),
+    uptime,
   };
 }

@@ -8,7 +8,8 @@ import { findStalledJob } from './queries';
 const DATABASE_TIMEOUT = 2 * SECOND;
 
 export const healthHandlers = implement(healthEndpoints, {
-  async getHealth({ db, clock, log }) {
+  async getHealth({ db, clock, log, uptime }) {
+    if (uptime.isRefusingWrites()) throw new Problem('unavailable', { cause: 'storage' });
     const stalled = await pTimeout(findStalledJob(db, clock.now()), {
       milliseconds: DATABASE_TIMEOUT,
     }).catch((error: unknown) => {
