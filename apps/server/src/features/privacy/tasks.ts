@@ -9,7 +9,8 @@ import { teamSheets } from './team-queries';
 import { workSheets } from './work-queries';
 
 type AboutPlaces = 'buildings' | 'rooms' | 'stickers' | 'stagedRooms' | 'stagedStickers';
-type AboutTheCompany = 'organisations' | 'pastPayRules' | 'routes' | 'routeStops' | 'channels';
+type AboutTheCompany =
+  'organisations' | 'pastPayRules' | 'routes' | 'routeStops' | 'channels' | 'uptimes';
 type Secret = 'secrets' | 'accountTokens' | 'attempts' | 'knownDevices';
 /** What these say of a person shows in the sheets of sign-ins, scans, hours and notifications. */
 type Bookkeeping = 'devices' | 'shiftTimes' | 'approvals' | 'eventCounters' | 'jobs';

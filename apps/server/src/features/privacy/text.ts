@@ -71,7 +71,7 @@ export const headings = {
   reason: { en: 'Reason', fr: 'Raison' },
   note: { en: 'Note', fr: 'Note' },
   detail: { en: 'Details', fr: 'Détails' },
-  heartbeatAt: { en: 'Last contact', fr: 'Dernier contact' },
+  contactAt: { en: 'Last contact', fr: 'Dernier contact' },
   motion: { en: 'Motion', fr: 'Mouvement' },
   motionAt: { en: 'In that state since', fr: 'Dans cet état depuis' },
   movedAt: { en: 'Last motion', fr: 'Dernier mouvement' },

@@ -53,7 +53,7 @@ export const workSheets = {
   watches: (db, owner) =>
     ownShifts(db, owner)
       .innerJoin('watches', 'watches.shiftId', 'shifts.id')
-      .select(['workDate as date', 'heartbeatAt', 'motion', 'motionSince as motionAt'])
+      .select(['workDate as date', 'contactAt', 'motion', 'motionSince as motionAt'])
       .select(['movedAt', 'battery'])
       .execute(),
 
