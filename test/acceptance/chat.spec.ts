@@ -62,3 +62,21 @@ test('a long conversation opens at its end, follows new messages, and pages back
     await expect(line(1)).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
+
+test('a supervisor hands a team channel from one person to another', async ({ company, open }) => {
+  const supervisor = await company.addPerson('supervisor');
+  const ana = await company.addPerson('employee', { displayName: 'Ana Silva' });
+  const ben = await company.addPerson('employee', { displayName: 'Ben Roy' });
+  const body = { kind: 'team', title: 'Tower', memberIds: [ana.id] };
+  const path = `/chat/${(await supervisor.api.createChannel({ body })).id}`;
+  const [phone, desk] = await Promise.all([open(ana, path), open(supervisor, path)]);
+  await expect(phone.getByLabel('Write a message')).toBeVisible();
+
+  await desk.getByRole('button', { name: 'Edit channel' }).click();
+  await desk.getByRole('button', { name: /^Members/ }).click();
+  const picker = desk.getByRole('dialog', { name: 'Members' });
+  for (const name of ['Ana Silva', 'Ben Roy', 'Done']) await picker.getByText(name).click();
+  await desk.getByRole('button', { name: 'Save' }).click();
+  await expect(phone.getByText('You are not in this conversation')).toBeVisible();
+  expect((await ben.api.listChannels({ query: {} })).items).toHaveLength(2);
+});

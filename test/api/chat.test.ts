@@ -54,6 +54,27 @@ test('a channel is for its members only, admins excluded, over HTTP and the sock
   }
 });
 
+test('a team channel follows a change of members at once, and no other channel takes one', async () => {
+  const { admin, supervisor, ana, ben } = await createCrew(server);
+  const crew = await supervisor.api.createChannel({ body: { kind: 'team', memberIds: [ana.id] } });
+  const team = await teamChannelOf(ana);
+  const [toAna, toBen] = [await connect(ana, server), await connect(ben, server)];
+  const handTo = (member, params = crew, by = supervisor) =>
+    by.api.updateChannel({ params, body: { title: 'Tower', memberIds: [member.id] } });
+  const [, , changed] = await Promise.all([toAna.nextFrame(), toBen.nextFrame(), handTo(ben)]);
+  expect(changed).toMatchObject({ title: 'Tower', memberIds: [supervisor.id, ben.id].sort() });
+
+  await say(supervisor, crew, 'Crew');
+  await toBen.hears(['Crew']);
+  await say(supervisor, team, 'Public');
+  await toAna.hears(['Public']);
+  await expect(say(ana, crew, 'Hello')).rejects.toMatchObject({ status: 404 });
+  await expect(handTo(admin, crew, admin)).rejects.toMatchObject({ status: 404 });
+  await expect(handTo((await createCompany(server)).admin)).rejects.toMatchObject({ status: 404 });
+  for (const fixed of [team, await directChannel(supervisor, ana)])
+    await expect(handTo(ben, fixed)).rejects.toMatchObject({ code: 'channel_fixed' });
+});
+
 test('messages sent at once are numbered with no hole, and come in that order', async () => {
   const { ana, ben } = await createCrew(server);
   const team = await teamChannelOf(ana);

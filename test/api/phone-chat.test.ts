@@ -122,3 +122,16 @@ test('a connected phone learns at once that chat was switched off', async () => 
   await reaches('idle');
   expect(phone.account.state.getState().organisation.enabledModules).not.toContain('chat');
 });
+
+test('a read that can’t be reported, in a channel since left, holds nothing up', async () => {
+  const { supervisor, ana, ben, phone, chat, line } = await chatting();
+  const crew = await supervisor.api.createChannel({ body: { kind: 'team', memberIds: [ben.id] } });
+  await eventually(() => expect(chat.state.getState().channels).toHaveLength(2));
+  line.loses = () => true;
+  const body = { title: 'Tower', memberIds: [ana.id] };
+  await supervisor.api.updateChannel({ params: crew, body });
+  chat.markRead(crew.id, 0);
+  chat.catchUp();
+  await phone.settle();
+  expect(chat.state.getState()).toMatchObject({ channels: [{ everyone: true }], error: null });
+});

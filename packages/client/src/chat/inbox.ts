@@ -2,6 +2,7 @@ import type { Channel, ChannelInput, Message, Page } from '@ronde/contract';
 import { createStore } from 'zustand/vanilla';
 import type { AccountCore } from '../account/core';
 import { allPages } from '../api/create-api';
+import { ApiError } from '../api/errors';
 import { retrying } from '../support/retry';
 import type { Readable } from '../support/store';
 import {
@@ -73,7 +74,10 @@ export function createInbox({ api, scope, userId }: AccountCore, isWanted: () =>
 
   async function reportReads(): Promise<void> {
     for (const [id, number] of [...unreported]) {
-      await api.markChannelRead({ params: { id }, body: { number } });
+      await api.markChannelRead({ params: { id }, body: { number } }).catch((error: unknown) => {
+        // They may have been taken out of the channel since.
+        if (!(error instanceof ApiError && error.status === 404)) throw error;
+      });
       if (unreported.get(id) === number) unreported.delete(id);
     }
   }

@@ -10,6 +10,7 @@ export const chatProblems = defineProblems({
     message: 'A direct conversation is between you and one other person.',
     field: 'memberIds',
   },
+  channel_fixed: { status: 409, message: 'The members of this conversation can’t be changed.' },
 });
 
 const message = z.object({
@@ -47,14 +48,20 @@ const channel = z.object({
 });
 export type Channel = z.output<typeof channel>;
 
-export const channelTitle = text(1, 60);
+const channelTitle = text(1, 60);
 
-export const channelInput = z.object({
+const channelInput = z.object({
   kind,
   memberIds: z.array(id).min(1).max(1000),
   title: clearable(channelTitle),
 });
 export type ChannelInput = z.output<typeof channelInput>;
+
+export const channelChanges = z.object({
+  memberIds: channelInput.shape.memberIds,
+  title: channelTitle,
+});
+export type ChannelChanges = z.output<typeof channelChanges>;
 
 const channelQuery = pageQuery.extend({
   /** `named` leaves `memberIds` empty where it would list the whole organisation. */
@@ -73,7 +80,7 @@ export const pingFrame = z.object({ type: z.literal('ping') });
 export type ClientFrame = z.output<typeof helloFrame | typeof pingFrame>;
 
 export const serverFrame = z.discriminatedUnion('type', [
-  /** From here on every new message comes. It is sent again when a channel has been joined. */
+  /** From here on every new message comes. It is sent again when the person's channels may have changed. */
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('message'), channel: z.string(), message }),
   z.object({ type: z.literal('pong') }),
@@ -105,6 +112,17 @@ export const chatEndpoints = defineEndpoints({
     path: '/channels',
     summary: 'Open a channel; two people always get the same direct one',
     body: channelInput,
+    response: channel,
+  },
+  updateChannel: {
+    ...call,
+    method: 'PUT',
+    path: '/channels/:id',
+    summary:
+      'Set the name and members of one of the caller’s team channels; the caller stays in it',
+    access: 'supervisor',
+    params: byId,
+    body: channelChanges,
     response: channel,
   },
   listMessages: {

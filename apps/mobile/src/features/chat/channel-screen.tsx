@@ -7,11 +7,13 @@ import { Reconnecting } from './chat-connection';
 import { ChatScreen } from './chat-screen';
 import { Conversation } from './conversation';
 import { useChannel } from './queries';
+import { useTeamEditor } from './team-sheet';
 
 export function ChannelScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const channel = useChannel(id);
+  const { edit, sheet } = useTeamEditor(channel);
   if (useIsDesk()) return <ChatScreen />;
   return (
     <Screen
@@ -19,9 +21,11 @@ export function ChannelScreen(): ReactNode {
       back="/chat"
       title={channel ? channelName(t, channel) : t('navigation.chat')}
       subtitle={channel && channelAudience(t, channel)}
+      actions={edit && [edit]}
     >
       <Reconnecting />
       <Conversation id={id} />
+      {sheet}
     </Screen>
   );
 }

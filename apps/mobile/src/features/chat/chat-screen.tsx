@@ -10,15 +10,23 @@ import { channelAudience, channelName } from './channel-name';
 import { Reconnecting } from './chat-connection';
 import { Conversation } from './conversation';
 import { useChannel } from './queries';
-import { TeamSheet } from './team-sheet';
+import { TeamSheet, useTeamEditor } from './team-sheet';
 
 function ChannelPane({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const channel = useChannel(id);
+  const { edit, sheet } = useTeamEditor(channel);
   return (
     <>
-      {channel && <Section title={channelName(t, channel)} aside={channelAudience(t, channel)} />}
+      {channel && (
+        <Section
+          title={channelName(t, channel)}
+          aside={channelAudience(t, channel)}
+          action={edit}
+        />
+      )}
       <Conversation id={id} />
+      {sheet}
     </>
   );
 }
@@ -60,7 +68,9 @@ export function ChatScreen(): ReactNode {
           )
         }
       />
-      {starting === 'team' && <TeamSheet onCreate={start} onClose={close} />}
+      {starting === 'team' && (
+        <TeamSheet onSave={(team) => start({ kind: 'team', ...team })} onClose={close} />
+      )}
       {starting === 'direct' && (
         <PersonSheet
           title={t('chat.newMessage')}

@@ -15,6 +15,7 @@ export const chat = {
   notYours: 'You are not in this conversation',
   newMessage: 'New message',
   newTeam: 'New team channel',
+  editTeam: 'Edit channel',
   createTeam: 'Create channel',
   members: 'Members',
   messages: 'Messages',

@@ -17,6 +17,7 @@ export const chat: typeof english = {
   notYours: 'Vous ne faites pas partie de cette conversation',
   newMessage: 'Nouveau message',
   newTeam: 'Nouveau canal d’équipe',
+  editTeam: 'Modifier le canal',
   createTeam: 'Créer le canal',
   members: 'Membres',
   messages: 'Messages',

@@ -132,5 +132,6 @@ export const problems: Record<ProblemCode, string> = {
   ticket_not_assignable: 'Seul un superviseur peut assigner un billet.',
   ticket_not_raised:
     'Seuls un superviseur et la personne qui a ouvert le billet peuvent le modifier.',
+  channel_fixed: 'Les membres de cette conversation ne peuvent pas être modifiés.',
   bad_direct_channel: 'Une conversation privée se tient entre vous et une seule autre personne.',
 };

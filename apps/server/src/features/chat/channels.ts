@@ -1,19 +1,33 @@
-import type { Channel, ChannelInput, ChannelQuery } from '@ronde/contract';
+import type { Channel, ChannelChanges, ChannelInput, ChannelQuery } from '@ronde/contract';
 import { groupBy, unique } from '@ronde/rules';
 import { clamp } from 'es-toolkit';
 import type { Caller, Tx } from '../../context';
 import type { Db } from '../../db/database';
 import type { ChannelRow } from '../../db/tables/chat';
 import { newId } from '../../ids';
-import { Problem } from '../../problem';
+import { found, Problem } from '../../problem';
 import { countKept, findLastMessages } from './message-queries';
 import { toMessage } from './messages';
-import { addMembers, findActiveUserIds, findMembers, findSeen, keepChannel } from './queries';
+import {
+  addMembers,
+  findActiveUserIds,
+  findChannel,
+  findMembers,
+  findSeen,
+  keepChannel,
+  keepOnlyMembers,
+  renameChannel,
+} from './queries';
 import { teamChannelName } from './service';
 
-/** Signalled when this person has joined a channel. */
+/** Signalled when this person has joined or left a channel, or one of theirs has changed. */
 export function channelsTopic(userId: string): string {
   return `channels:${userId}`;
+}
+
+async function assertColleagues(db: Db, orgId: string, userIds: string[]): Promise<void> {
+  const colleagues = await findActiveUserIds(db, orgId, userIds);
+  if (colleagues.length < userIds.length) throw new Problem('person_not_found');
 }
 
 export async function createChannel(
@@ -24,8 +38,7 @@ export async function createChannel(
   const memberIds = unique([...named, userId]).sort();
   const isDirect = kind === 'direct';
   if (isDirect && memberIds.length !== 2) throw new Problem('bad_direct_channel');
-  const colleagues = await findActiveUserIds(tx.db, orgId, memberIds);
-  if (colleagues.length < memberIds.length) throw new Problem('person_not_found');
+  await assertColleagues(tx.db, orgId, memberIds);
 
   const id = newId();
   const channel = await keepChannel(tx.db, {
@@ -42,6 +55,26 @@ export async function createChannel(
     for (const memberId of memberIds) tx.signal(channelsTopic(memberId));
   }
   return channel;
+}
+
+export async function updateChannel(
+  tx: Tx,
+  caller: Caller,
+  id: string,
+  { memberIds, title }: ChannelChanges,
+): Promise<ChannelRow> {
+  await tx.lock('channels', id);
+  const channel = found(await findChannel(tx.db, caller, id));
+  if (channel.kind === 'direct' || channel.everyone) throw new Problem('channel_fixed');
+  const before = (await findMembers(tx.db, [id])).map(({ userId }) => userId);
+  const newcomers = unique(memberIds).filter((userId) => !before.includes(userId));
+  await assertColleagues(tx.db, caller.orgId, newcomers);
+
+  await keepOnlyMembers(tx.db, id, [...memberIds, caller.userId]);
+  await addMembers(tx.db, id, newcomers);
+  await renameChannel(tx.db, id, title);
+  for (const userId of [...before, ...newcomers]) tx.signal(channelsTopic(userId));
+  return { ...channel, title };
 }
 
 export async function toChannels(

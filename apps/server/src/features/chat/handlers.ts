@@ -2,7 +2,7 @@ import { chatEndpoints } from '@ronde/contract';
 import { mapPage } from '../../db/page';
 import { implement } from '../../http/handlers';
 import { found } from '../../problem';
-import { createChannel, toChannels } from './channels';
+import { createChannel, toChannels, updateChannel } from './channels';
 import { pageOfMessages } from './message-queries';
 import { sendMessage, toMessage } from './messages';
 import { findChannel, pageOfChannels, raiseSeen } from './queries';
@@ -15,6 +15,12 @@ export const chatHandlers = implement(chatEndpoints, {
 
   async createChannel(ctx, { caller, body }) {
     const row = await ctx.write((tx) => createChannel(tx, caller, body));
+    const [channel] = await toChannels(ctx.db, caller, [row], 'named');
+    return found(channel);
+  },
+
+  async updateChannel(ctx, { caller, params, body }) {
+    const row = await ctx.write((tx) => updateChannel(tx, caller, params.id, body));
     const [channel] = await toChannels(ctx.db, caller, [row], 'named');
     return found(channel);
   },

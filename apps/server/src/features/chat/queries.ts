@@ -54,6 +54,18 @@ export function addMembers(db: Db, channelId: string, userIds: string[]): Promis
   );
 }
 
+export async function keepOnlyMembers(db: Db, channelId: string, userIds: string[]): Promise<void> {
+  await db
+    .deleteFrom('channelMembers')
+    .where('channelId', '=', channelId)
+    .where('userId', 'not in', userIds)
+    .execute();
+}
+
+export async function renameChannel(db: Db, id: string, title: string): Promise<void> {
+  await db.updateTable('channels').set({ title }).where('id', '=', id).execute();
+}
+
 export function findMembers(
   db: Db,
   channelIds: string[],

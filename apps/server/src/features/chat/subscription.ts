@@ -18,8 +18,14 @@ export function subscribe(ctx: Context, hub: Hub, caller: Caller, follower: Foll
   const review = oneAtATime(async () => {
     const { organisation } = await authenticateSession(ctx, caller.session.id);
     if (!organisation.settings.enabledModules.includes('chat')) throw new Problem('module_off');
-    const joined = (await findChannels(ctx.db, caller)).filter(({ id }) => !following.has(id));
-    if (stopped || joined.length === 0) return;
+    const channels = await findChannels(ctx.db, caller);
+    if (stopped) return;
+    for (const [followed, stop] of following) {
+      if (channels.some(({ id }) => id === followed)) continue;
+      following.delete(followed);
+      stop();
+    }
+    const joined = channels.filter(({ id }) => !following.has(id));
     for (const channel of joined) following.set(channel.id, hub.follow(channel, follower));
     follower.send(READY);
   }, follower.fail);
