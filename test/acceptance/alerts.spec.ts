@@ -131,3 +131,49 @@ test('an admin changes a rule, then proves with a drill that a supervisor is rea
   await expect(desk.getByText(/Sam acknowledged it in/)).toBeVisible();
   await expectAccessible(desk);
 });
+
+test('a browser that refuses the sound says so, and one click lets it ring', async ({
+  server,
+  company,
+  open,
+}) => {
+  const { supervisor, ana } = await night(server, company);
+  const desk = await open(supervisor, '/dashboard');
+  const isSounding = await listenTo(desk);
+  await desk.getByRole('heading', { level: 1 }).click();
+  await desk.evaluate(() => {
+    const { prototype } = globalThis.HTMLMediaElement;
+    const { play } = prototype;
+    prototype.play = () => {
+      prototype.play = play;
+      return Promise.reject(new DOMException('No gesture', 'NotAllowedError'));
+    };
+  });
+  await ana.api.raiseAlert({ body: alertNow(server) });
+
+  const warning = takeoverOf(desk).getByText(/sound/i);
+  await expect(warning).toBeVisible();
+  expect(await isSounding()).toBe(false);
+  await warning.click();
+  await expect.poll(isSounding).toBe(true);
+  await expect(warning).toBeHidden();
+});
+
+test('an employee who is told of an alert sees where to go, and can’t acknowledge it', async ({
+  server,
+  company,
+  open,
+}) => {
+  const { ana } = await night(server, company);
+  const colleague = await company.addPerson('employee');
+  await company.admin.api.setAlertRule({
+    params: { type: 'inactivity' },
+    body: { threshold: 15, enabled: true, notifyRoles: ['employee', 'supervisor'] },
+  });
+  const { id } = await ana.api.raiseAlert({ body: alertNow(server, { type: 'inactivity' }) });
+  const phone = await open(colleague, `/alerts/${id}`);
+  await expect(phone.getByRole('main')).toContainText(/Ana is not responding.*304.*1 King St/);
+  await expectAccessible(phone);
+  await expect(phone.getByRole('button', { name: 'Call Ana' })).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Acknowledge' })).toBeHidden();
+});

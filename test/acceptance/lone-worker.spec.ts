@@ -97,6 +97,18 @@ test('an SOS with no signal offers the emergency call, and only a hold withdraws
   await expect.poll(() => alertsOf(company)).toMatchObject([withdrawn, withdrawn]);
 });
 
+test('SOS is one tap over a sheet and over a question', async ({ company, open }) => {
+  const phone = await startShift(company, open);
+  for (const [index, opener] of ['Break', 'End shift'].entries()) {
+    await button(phone, opener).click();
+    await button(phone.getByRole('dialog'), 'SOS').click();
+    await expect(text(phone, 'Sent')).toBeVisible();
+    expect(await alertsOf(company)).toHaveLength(index + 1);
+    await phone.getByRole('button', { name: "I'm OK now" }).press('Enter');
+    await phone.reload();
+  }
+});
+
 test('a browser says that it is not monitoring until its own sensor reports', async ({
   company,
   open,

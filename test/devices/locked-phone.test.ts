@@ -54,9 +54,23 @@ it('sounds and notifies for as long as the countdown runs, in the person’s lan
   await until('01:05');
   expect([alarm.isSounding(), notifications.scheduled.size]).toEqual([true, 0]);
   expect(notifications.shown).toMatchObject([{ title: 'Est-ce que ça va?', volume: 'loud' }]);
+  await until('01:05:30');
+  expect(notifications.shown).toHaveLength(7);
   phone.account.safety.confirmOk();
-  await phone.settle();
+  await until('01:06');
   expect([alarm.isSounding(), notifications.shown]).toEqual([false, []]);
+});
+
+it('leaves word on the lock screen that help is being called, until the person is OK', async () => {
+  const { phone, until, notifications } = await wokenAt('01:00');
+  phone.motion.mode = 'still';
+  await until('01:07');
+  expect(notifications.shown).toMatchObject([
+    { body: expect.stringContaining('calling for help') },
+  ]);
+  phone.account.safety.sayOk();
+  await phone.settle();
+  expect(notifications.shown).toEqual([]);
 });
 
 it('keeps a prompt scheduled just past the deadline, and moves it once a minute', async () => {

@@ -165,6 +165,17 @@ describe('heartbeats', () => {
     ]);
   });
 
+  it('follow any other call that gets through, where the system reports no change of signal', async () => {
+    const { phone, until } = await loneWorker('22:00');
+    phone.network.connected = false;
+    await until('22:03:10');
+    phone.network.requests.length = 0;
+    phone.network.connected = true;
+    await phone.account.refresh();
+    await phone.settle();
+    expect(callsTo(phone, '/heartbeats')).toHaveLength(1);
+  });
+
   it('cannot begin until the server knows of the shift, and the phone says so', async () => {
     const { phone } = await loneWorker('22:00', { offShift: true });
     await phone.setOnline(false);

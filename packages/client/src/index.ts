@@ -18,7 +18,7 @@ export { phoneTimeOf, type Entry } from './outbox/entries';
 export { unsettledItems, type OutboxState } from './outbox/outbox';
 export type { KnownPerson } from './people';
 export type * from './ports';
-export type { OwnAlert } from './safety/own-alert';
+export { awaitsHelp, type OwnAlert } from './safety/own-alert';
 export { POCKET_TEST_LENGTH, type PocketReport } from './safety/pocket-test';
 export { switchFor } from './support/holds';
 export type { Readable } from './support/store';

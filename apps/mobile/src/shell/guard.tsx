@@ -7,7 +7,8 @@ import { destinationOf, useEntries } from './entries';
 /** The sidebar adds to the stack all night long, and what lies deep in it should stop polling. */
 const MOST_KEPT_BEHIND = 2;
 
-const UNGUARDED = ['index', '(tabs)', '+not-found'];
+/** A rule may tell employees of an alert, and only the server knows whom it told. */
+const UNGUARDED = ['index', '(tabs)', '+not-found', 'alerts/[id]'];
 
 interface Props {
   route: { key: string; name: string };

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { TouchWatch } from '../features/safety/touch-watch';
 import { AccountProvider, useClient } from '../runtime';
-import { ScreenSlots, useIsDesk } from '../ui';
+import { QuestionOutlet, ScreenSlots, useIsDesk } from '../ui';
 import { ScreenCrash } from './crash';
 import { guarded } from './guard';
 import { Sidebar } from './sidebar';
@@ -23,7 +23,6 @@ export function SignedInLayout(): ReactNode {
     <AccountProvider account={account}>
       <TouchWatch>
         <Frame />
-        <Overlays />
       </TouchWatch>
     </AccountProvider>
   );
@@ -49,10 +48,10 @@ function Frame(): ReactNode {
   useFreshOnArrival();
   const isDesk = useIsDesk();
   return (
-    <View style={styles.frame}>
-      {isDesk && <Sidebar />}
-      <View style={styles.screens}>
-        <ScreenSlots value={isDesk ? deskSlots : phoneSlots}>
+    <ScreenSlots value={isDesk ? deskSlots : phoneSlots}>
+      <View style={styles.frame}>
+        {isDesk && <Sidebar />}
+        <View style={styles.screens}>
           <Stack
             screenOptions={{ headerShown: false, animation: isDesk ? 'none' : 'default' }}
             screenLayout={guarded}
@@ -61,9 +60,11 @@ function Frame(): ReactNode {
             <Stack.Screen name="index" />
             <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
           </Stack>
-        </ScreenSlots>
+        </View>
       </View>
-    </View>
+      <QuestionOutlet />
+      <Overlays />
+    </ScreenSlots>
   );
 }
 

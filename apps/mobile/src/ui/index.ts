@@ -17,6 +17,7 @@ export { PickerSheet } from './form/picker-sheet';
 export { FormProblem, SubmitButton } from './form/submit-button';
 export { SwitchField } from './form/switch-field';
 export { TextField } from './form/text-field';
+export { QuestionOutlet } from './overlay/notice-outlet';
 export { useConfirmDiscard } from './form/use-confirm-discard';
 export { useZodForm, type Form } from './form/use-zod-form';
 export { Icon } from './icon';

@@ -4,7 +4,7 @@ import { Overpass_800ExtraBold } from '@expo-google-fonts/overpass/800ExtraBold'
 import { useFonts } from 'expo-font';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { Platform, StatusBar, useColorScheme, View } from 'react-native';
-import { NoticeOutlet } from './overlay/notice-outlet';
+import { ToastOutlet } from './overlay/notice-outlet';
 import { NoticesProvider } from './overlay/notices';
 import { ThemeContext } from './theme';
 import { palettes } from './tokens';
@@ -16,7 +16,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Loads the typeface, picks the palette, and hosts toasts and confirmations. */
+/** Loads the typeface, picks the palette, and hosts toasts. */
 export function ThemeProvider({ choice = 'system', children }: Props): ReactNode {
   const system = useColorScheme();
   const dark = (choice === 'system' ? system : choice) === 'dark';
@@ -41,7 +41,7 @@ export function ThemeProvider({ choice = 'system', children }: Props): ReactNode
       <NoticesProvider>
         <View style={{ flex: 1, backgroundColor: theme.colors.ground }}>
           {ready && children}
-          <NoticeOutlet />
+          <ToastOutlet />
         </View>
       </NoticesProvider>
     </ThemeContext>

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useNow } from '../../i18n';
+import { useHasRole } from '../../runtime';
 import { Band, Button, QueryView, Row, Screen, Stack, Text, useIsDesk } from '../../ui';
 import { AlertNews, AlertStatus } from '../../widgets/alerts/alert-status';
 import { alertHeadline } from '../../widgets/alerts/alert-words';
@@ -19,6 +20,7 @@ function AlertDetail({ alert }: { alert: Alert }): ReactNode {
   const format = useFormat();
   const now = useNow();
   const isDesk = useIsDesk();
+  const supervises = useHasRole('supervisor');
   const [resolving, setResolving] = useState(false);
   const { move, call } = useAlertActions(alert, () => setResolving(true));
   const worrying = isSafetyKind(alert.kind) && alert.state !== 'resolved';
@@ -30,7 +32,7 @@ function AlertDetail({ alert }: { alert: Alert }): ReactNode {
       subtitle={format.dateTime(alert.raisedAt)}
       actions={isDesk && call ? [call] : []}
       footer={!isDesk && call && <Button large {...call} />}
-      mainAction={move}
+      mainAction={supervises ? move : undefined}
     >
       <Stack gap="xs">
         <Band gap="lg" tone={worrying ? 'danger' : 'neutral'}>
@@ -46,7 +48,7 @@ function AlertDetail({ alert }: { alert: Alert }): ReactNode {
         <Directions alert={alert} />
       </Stack>
       <AlertHistory alert={alert} />
-      <Recipients alertId={alert.id} />
+      {supervises && <Recipients alertId={alert.id} />}
       {resolving && <ResolveSheet alert={alert} onClose={() => setResolving(false)} />}
     </Screen>
   );

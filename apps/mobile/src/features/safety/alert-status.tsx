@@ -6,6 +6,7 @@ import { useFormat } from '../../i18n';
 import { useAccount, useMe, useServices } from '../../runtime';
 import { Band, Button, DoorPlate, Icon, Row, space, Stack, Takeover, Text, tones } from '../../ui';
 import { HoldButton } from './hold-button';
+import { SosButton } from './sos-button';
 import type { ShownAlert } from './use-own-alert';
 
 export function AlertStatus({ alert, stage, tone, icon, offerCall, fold }: ShownAlert): ReactNode {
@@ -20,14 +21,17 @@ export function AlertStatus({ alert, stage, tone, icon, offerCall, fold }: Shown
     <Takeover label={title}>
       <Stack grow style={styles.page}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.news}>
-          <Stack gap="none">
-            <Text level={1} variant="title">
-              {title}
-            </Text>
-            <Text color="muted">
-              {t('safety.alert.raisedAt', { time: format.time(alert.raisedAt) })}
-            </Text>
-          </Stack>
+          <Row>
+            <Stack grow gap="none">
+              <Text level={1} variant="title">
+                {title}
+              </Text>
+              <Text color="muted">
+                {t('safety.alert.raisedAt', { time: format.time(alert.raisedAt) })}
+              </Text>
+            </Stack>
+            {alert.body.type !== 'sos' && <SosButton />}
+          </Row>
           <Band tone={tone} role="alert" aria-live="assertive" style={styles.stage}>
             <Icon name={icon} color={tones[tone].strong} size={48} />
             <Text variant="title" color={tones[tone].strong}>

@@ -1,4 +1,4 @@
-import { switchFor, type Account, type Client } from '@ronde/client';
+import { awaitsHelp, switchFor, type Account, type Client } from '@ronde/client';
 import { MINUTE, SECOND, type Language } from '@ronde/rules';
 import type { TFunction } from 'i18next';
 import { AppState } from 'react-native';
@@ -7,9 +7,12 @@ import type { LocalNotification } from '../../ports/notifications';
 import type { Services } from '../../ports/services';
 
 const PROMPT_ID = 'are-you-ok';
+const ALERTED_ID = 'alert-raised';
 
 /** A running app gets this long to withdraw the prompt that stands in for it. */
 const PROMPT_MARGIN = 10 * SECOND;
+
+const RING_EVERY = 5 * SECOND;
 
 interface Parts {
   client: Client;
@@ -63,6 +66,16 @@ function askAloud({ services, translator }: Parts, { safety, scope, time }: Acco
     return { id: PROMPT_ID, title, body: t(`safety.prompt.${body}`), volume: 'loud' };
   }
 
+  // The alarm plays at the media volume, which may be nil. A notification has a volume of its own.
+  function ring(): void {
+    if (AppState.currentState === 'active') return;
+    inTurn(() => notifications.show(prompt('countdown')));
+  }
+  const keepRinging = switchFor(() => {
+    ring();
+    return scope.every(RING_EVERY, ring);
+  });
+
   function follow(): void {
     const { askAt, alertAt } = scope.closed ? {} : safety.monitor.getState();
     setSounding(alertAt != null);
@@ -75,13 +88,34 @@ function askAloud({ services, translator }: Parts, { safety, scope, time }: Acco
       await notifications.cancel(PROMPT_ID);
       if (typeof plan === 'number')
         await notifications.schedule(prompt('stopped'), plan - time.now());
-      else if (plan === 'now' && AppState.currentState !== 'active')
-        await notifications.show(prompt('countdown'));
     });
+    keepRinging(plan === 'now');
   }
 
   follow();
   safety.monitor.subscribe(follow);
+  scope.onClose(follow);
+}
+
+/** Someone who comes back to a phone that they left lying must learn that help is being called. */
+function tellOfAlert({ services, translator }: Parts, { safety, scope }: Account): void {
+  const { notifications } = services;
+  const inTurn = createQueue();
+  const setShown = switchFor(() => {
+    const t = translator();
+    const text = { title: t('safety.alert.type.inactivity'), body: t('safety.prompt.alerted') };
+    if (AppState.currentState !== 'active')
+      inTurn(() => notifications.show({ id: ALERTED_ID, volume: 'loud', ...text }));
+    return () => inTurn(() => notifications.cancel(ALERTED_ID));
+  });
+
+  function follow(): void {
+    const alerts = scope.closed ? [] : safety.alerts.getState().alerts;
+    setShown(alerts.some((alert) => alert.body.type === 'inactivity' && awaitsHelp(alert)));
+  }
+
+  follow();
+  safety.alerts.subscribe(follow);
   scope.onClose(follow);
 }
 
@@ -92,9 +126,13 @@ export function attendDevices(client: Client, services: Services, language: () =
   const parts = { client, services, translator };
   stayAwakeWhenNeeded(parts);
 
+  function attend(account: Account): void {
+    askAloud(parts, account);
+    tellOfAlert(parts, account);
+  }
   const { account: first } = client.state.getState();
-  if (first) askAloud(parts, first);
+  if (first) attend(first);
   client.state.subscribe(({ account }, before) => {
-    if (account && account !== before.account) askAloud(parts, account);
+    if (account && account !== before.account) attend(account);
   });
 }

@@ -7,7 +7,8 @@ export const safety = {
     body: 'It runs during your shift, and until everything is sent.',
   },
   prompt: {
-    countdown: "Open Ronde and tap I'm OK, or your supervisor is alerted in one minute.",
+    countdown: "Open Ronde and tap I'm OK, or your supervisor is alerted within a minute.",
+    alerted: "Ronde is calling for help. If you don’t need it, open Ronde and hold I'm OK now.",
     stopped: 'Ronde has stopped and is not watching you. Open it now.',
   },
   countdown: {

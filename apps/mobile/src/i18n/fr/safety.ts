@@ -10,7 +10,9 @@ export const safety: typeof english = {
   },
   prompt: {
     countdown:
-      'Ouvrez Ronde et touchez « Je vais bien », sinon votre superviseur sera alerté dans une minute.',
+      'Ouvrez Ronde et touchez « Je vais bien », sinon votre superviseur sera alerté d’ici une minute.',
+    alerted:
+      'Ronde demande de l’aide. Si vous n’en avez pas besoin, ouvrez Ronde pour le signaler.',
     stopped: 'Ronde s’est arrêtée et ne veille plus sur vous. Ouvrez-la maintenant.',
   },
   countdown: {

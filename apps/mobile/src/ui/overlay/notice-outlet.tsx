@@ -21,16 +21,17 @@ export function useLayer(): { layer: string; covered: boolean } {
 }
 
 /**
- * Shows the toast and the question while its layer is on top; the page has no layer. One outlet at
- * the root would not do: a modal covers it, and iOS presents a second modal only from the first.
+ * Shows the toast while its layer is on top; the page has no layer. One outlet at the root would
+ * not do: a modal covers it, and iOS presents a second modal only from the first.
  */
-export function NoticeOutlet({ layer }: { layer?: string }): ReactNode {
-  const { layers, question, toast } = useStore(useNotices());
-  if (layers.at(-1) !== layer) return null;
-  return (
-    <>
-      {toast && <Toast toast={toast} />}
-      {question && <ConfirmDialog question={question} onAnswer={question.answer} />}
-    </>
-  );
+export function ToastOutlet({ layer }: { layer?: string }): ReactNode {
+  const { layers, toast } = useStore(useNotices());
+  return layers.at(-1) === layer && toast && <Toast toast={toast} />;
+}
+
+/** The same for the question. The page's goes inside `ScreenSlots`, so that the dialog has them. */
+export function QuestionOutlet({ layer }: { layer?: string }): ReactNode {
+  const { layers, question } = useStore(useNotices());
+  if (layers.at(-1) !== layer || !question) return null;
+  return <ConfirmDialog question={question} onAnswer={question.answer} />;
 }

@@ -7,7 +7,7 @@ import { Row, Stack } from '../layout';
 import { Text, TextOrNode } from '../text';
 import { useIsDesk, useTheme } from '../theme';
 import { space } from '../tokens';
-import { NoticeOutlet, useLayer } from './notice-outlet';
+import { QuestionOutlet, ToastOutlet, useLayer } from './notice-outlet';
 import { Panel } from './panel';
 
 export interface SheetProps {
@@ -48,7 +48,12 @@ export function Sheet({
       label={title}
       onClose={onClose}
       covered={covered}
-      above={<NoticeOutlet layer={layer} />}
+      above={
+        <>
+          <ToastOutlet layer={layer} />
+          <QuestionOutlet layer={layer} />
+        </>
+      }
       style={[fill && styles.tall, wide && isDesk && styles.wide]}
     >
       <Row style={[gutter, styles.header]}>
