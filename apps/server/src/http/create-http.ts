@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
@@ -52,6 +53,8 @@ export async function createHttp({
     requestTimeout: TIME_TO_ARRIVE,
     // What has reached a stopping server is still served: it may be an SOS.
     return503OnClosing: false,
+    // The router would answer an overlong id with a 414 of its own, before the session is checked.
+    routerOptions: { maxParamLength: maxHeaderSize },
     trustProxy: settings.trustedProxies ?? false,
   });
   app.setValidatorCompiler(validatorCompiler);

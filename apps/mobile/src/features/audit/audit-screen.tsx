@@ -1,7 +1,8 @@
 import type { AuditEntry } from '@ronde/contract';
+import { addDays } from '@ronde/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n';
+import { useFormat, useToday } from '../../i18n';
 import {
   DataTable,
   EmptyState,
@@ -20,10 +21,10 @@ export function AuditScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const detailText = useDetailText();
-  const [filters, setFilters] = useState<AuditFilters>({});
+  const today = useToday();
+  const [filters, setFilters] = useState<AuditFilters>({ from: addDays(today, -29), to: today });
   const [opened, setOpened] = useState<AuditEntry>();
   const log = useAuditLog(filters);
-  const state = Object.values(filters).some(Boolean) ? 'noMatch' : 'empty';
 
   const when = ({ at }: AuditEntry): string => `${format.date(at)}, ${format.time(at)}`;
   const gist = ({ details }: AuditEntry): ReactNode =>
@@ -71,8 +72,8 @@ export function AuditScreen(): ReactNode {
             empty={
               <EmptyState
                 icon="scroll-text"
-                title={t(`audit.${state}.title`)}
-                message={t(`audit.${state}.message`)}
+                title={t('audit.empty.title')}
+                message={t('audit.empty.message')}
               />
             }
           />

@@ -2,7 +2,7 @@ import { AUDIT_AREAS } from '@ronde/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../i18n';
-import { Chips, Columns, DateField, SearchField, Stack } from '../../ui';
+import { Chips, Columns, DateRangeField, SearchField, Stack } from '../../ui';
 import { PersonField } from '../../widgets/person-field';
 import type { AuditFilters } from './queries';
 
@@ -14,7 +14,7 @@ interface Props {
 export function FilterBar({ filters, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const change = (some: AuditFilters): void => onChange({ ...filters, ...some });
+  const change = (some: Partial<AuditFilters>): void => onChange({ ...filters, ...some });
   const areas = AUDIT_AREAS.map((value) => ({ value, label: t(`audit.areas.${value}`) }));
   return (
     <Stack gap="sm">
@@ -24,7 +24,7 @@ export function FilterBar({ filters, onChange }: Props): ReactNode {
           value={filters.search ?? ''}
           onChange={(search) => change({ search })}
         />
-        <Columns min={140} gap="sm">
+        <Columns min={240} gap="sm">
           <PersonField
             hideLabel
             label={t('audit.who')}
@@ -33,12 +33,12 @@ export function FilterBar({ filters, onChange }: Props): ReactNode {
             value={filters.actorId ?? null}
             onChange={(actorId) => change({ actorId: actorId ?? undefined })}
           />
-          <DateField
+          <DateRangeField
             hideLabel
-            label={t('audit.upTo')}
+            label={t('common.period')}
             max={today}
-            value={filters.to ?? today}
-            onChange={(to) => change({ to: to ?? undefined })}
+            value={filters}
+            onChange={change}
           />
         </Columns>
       </Columns>

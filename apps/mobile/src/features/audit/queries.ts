@@ -1,4 +1,4 @@
-import type { AuditEntry, AuditQuery } from '@ronde/contract';
+import type { AuditEntry, AuditQuery, DateRange } from '@ronde/contract';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -9,7 +9,7 @@ import { useAfterTyping } from '../../ui';
 
 const PAGE_SIZE = 50;
 
-export type AuditFilters = Pick<AuditQuery, 'area' | 'actorId' | 'to' | 'search'>;
+export type AuditFilters = DateRange & Pick<AuditQuery, 'area' | 'actorId' | 'search'>;
 
 export function useAuditLog({
   search: typed = '',

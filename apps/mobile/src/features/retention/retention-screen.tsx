@@ -1,5 +1,5 @@
 import { retention, RETENTION_KINDS, type Retention, type RetentionPreview } from '@ronde/contract';
-import { unique } from '@ronde/rules';
+import { MINUTE, unique } from '@ronde/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi, useMe, useWrite } from '../../runtime';
@@ -32,7 +32,7 @@ export function RetentionScreen(): ReactNode {
     defaults: stored,
     async submit(body) {
       if (RETENTION_KINDS.every((kind) => body[kind] === null)) await save(body);
-      else setPreview(await api.previewRetention({ body }));
+      else setPreview(await api.previewRetention({ body }, { timeoutMs: MINUTE }));
     },
   });
   const chosen = form.watch();

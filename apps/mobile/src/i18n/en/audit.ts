@@ -7,14 +7,10 @@ export const audit = {
   detail: '{{label}}: {{value}}',
   search: 'Search by person, room or route',
   anyone: 'By anyone',
-  upTo: 'Up to',
   empty: {
-    title: 'Nothing has been logged yet',
-    message: 'Changes, corrections, approvals and exports appear here as they are made.',
-  },
-  noMatch: {
     title: 'No entry matches',
-    message: 'Try another search, person or date.',
+    message:
+      'Changes, corrections, approvals and exports are logged as they are made. Try another period or filter.',
   },
   areas: {
     people: 'People',

@@ -9,15 +9,10 @@ export const audit: typeof english = {
   detail: '{{label}} : {{value}}',
   search: 'Chercher une personne, un local, une route',
   anyone: 'Par tous',
-  upTo: 'Jusqu’au',
   empty: {
-    title: 'Rien n’a encore été consigné',
-    message:
-      'Les modifications, corrections, approbations et exportations s’inscrivent ici à mesure.',
-  },
-  noMatch: {
     title: 'Aucune entrée ne correspond',
-    message: 'Essayez une autre recherche, personne ou date.',
+    message:
+      'Les modifications, corrections, approbations et exportations s’inscrivent ici à mesure. Essayez une autre période ou un autre filtre.',
   },
   areas: {
     people: 'Personnes',

@@ -1,14 +1,14 @@
 // Guarantees: a change and its entry are committed together or not at all, and a file leaves the
 // server only once its entry is on disk.
 import { auditedCalls, isAudited, type AuditedCall, type AuditSubject } from '@ronde/contract';
-import { searchKey, unique } from '@ronde/rules';
+import { unique } from '@ronde/rules';
 import type { Caller, Context } from '../../context';
 import type { Handler } from '../../http/handlers';
 import { newId } from '../../ids';
 import { organisationStates } from './organisation-queries';
 import { placeStates } from './place-queries';
 import { saveEntry } from './queries';
-import { detailsOf, type ReadState, type State, type Target } from './state';
+import { detailsOf, searchKeyOf, type ReadState, type State, type Target } from './state';
 import { workStates } from './work-queries';
 
 const STATES: Record<AuditSubject, ReadState> = {
@@ -53,14 +53,14 @@ function createRecorder(ctx: Context, action: AuditedCall, call: Call): Recorder
         const before = first ? first.before : await read(tx.db, target);
         const result = await work(tx);
         const after = await read(tx.db, { id: idOfNew(result), ...target });
-        const name = (after ?? before)?.name ?? null;
+        const latest = after ?? before;
         await saveEntry(
           tx.db,
           {
             ...entry,
             at: tx.now,
-            subject: name,
-            searchKey: searchKey(name ?? ''),
+            subject: latest?.name ?? null,
+            searchKey: searchKeyOf(latest),
             details: detailsOf(before, after),
           },
           unique([before, after].flatMap((state) => state?.userIds ?? [])),

@@ -1,5 +1,5 @@
 import type { AuditDetail, AuditField, AuditValue } from '@ronde/contract';
-import type { RuleType } from '@ronde/rules';
+import { searchKey, type RuleType } from '@ronde/rules';
 import { isEqual } from 'es-toolkit';
 import type { Db } from '../../db/database';
 
@@ -38,16 +38,22 @@ export function nameFrom(...parts: (string | null | undefined)[]): string | null
   return parts.filter(Boolean).join(' · ') || null;
 }
 
+/** An entry is found by its record's name, and by the people in a night or a replacement. */
+export function searchKeyOf(state?: State): string {
+  const { person, substitute } = { ...state?.facts, ...state?.fields };
+  return searchKey([state?.name, person, substitute].join(' '));
+}
+
 function listed(fields: Fields = {}): AuditDetail[] {
   return Object.entries(fields).map(([field, value]) => ({ field: field as AuditField, value }));
 }
 
 export function detailsOf(before?: State, after?: State): AuditDetail[] {
-  const isSet = ({ value }: AuditDetail): boolean => value != null;
-  const { facts, fields } = after ?? before ?? {};
-  if (!before || !after) return listed({ ...facts, ...fields }).filter(isSet);
+  const { name, facts, fields } = after ?? before ?? {};
+  const addsToName = ({ value }: AuditDetail): boolean => value != null && value !== name;
+  if (!before || !after) return listed({ ...facts, ...fields }).filter(addsToName);
   const changes = listed(fields)
     .map((detail) => ({ ...detail, before: before.fields?.[detail.field] ?? null }))
     .filter((detail) => !isEqual(detail.before, detail.value));
-  return [...listed(facts).filter(isSet), ...changes];
+  return [...listed(facts).filter(addsToName), ...changes];
 }

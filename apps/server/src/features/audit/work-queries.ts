@@ -101,7 +101,7 @@ export const workStates = {
   async approvals(db, { orgId, from = '', to = '' }) {
     const fields = await db
       .selectFrom('approvals')
-      .select((eb) => eb.fn.count<number>('version').as('approvedShifts'))
+      .select((eb) => eb.fn.count<number>('seal').as('approvedShifts'))
       .where('orgId', '=', orgId)
       .where((eb) => eb.between('workDate', from, to))
       .executeTakeFirst();

@@ -125,6 +125,17 @@ export function findStatusesIn(
   return rooms.execute();
 }
 
+/** Deleted rooms count, so that a selection made just before a deletion still stands. */
+export async function countRoomsAmong(db: Db, orgId: string, ids: string[]): Promise<number> {
+  const { count } = await db
+    .selectFrom('rooms')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('orgId', '=', orgId)
+    .where('id', 'in', ids)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export async function setStatuses(
   db: Db,
   roomIds: string[],

@@ -1,11 +1,17 @@
 import type { RoomScope } from '@ronde/contract';
-import { groupBy, type RolloutStatus } from '@ronde/rules';
+import { groupBy, unique, type RolloutStatus } from '@ronde/rules';
 import type { Tx } from '../../context';
-import { found } from '../../problem';
+import { found, Problem } from '../../problem';
 import { followRoomChanges } from '../routes/service';
 import { beginPlacesChange } from './changes';
 import { archiveDeletedRooms } from './history-queries';
-import { deleteStickersIn, findLiveBuilding, findStatusesIn, setStatuses } from './queries';
+import {
+  countRoomsAmong,
+  deleteStickersIn,
+  findLiveBuilding,
+  findStatusesIn,
+  setStatuses,
+} from './queries';
 import { withStatus } from './rows';
 
 async function changeStatus(
@@ -17,6 +23,9 @@ async function changeStatus(
 ): Promise<string[]> {
   await beginPlacesChange(tx, orgId);
   found(await findLiveBuilding(tx.db, { orgId, id: scope.buildingId }), 'building_not_found');
+  const named = unique(scope.roomIds ?? []);
+  if ((await countRoomsAmong(tx.db, orgId, named)) < named.length)
+    throw new Problem('room_not_found');
   const rooms = (await findStatusesIn(tx.db, orgId, scope)).filter(
     (room) => deletedAt !== null || room.rolloutStatus !== rolloutStatus,
   );
