@@ -1,5 +1,5 @@
 import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { MINUTE } from '@ronde/rules';
 import { backUpSqlite, restoreSqlite } from '@ronde/server';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -112,6 +112,33 @@ describe.skipIf(onPostgres)('on SQLite', () => {
     const roomsIn = (scans) => scans.map(({ roomId }) => roomId);
     expect(roomsIn(items)).toEqual([rooms[0].id, rooms[2].id]);
     expect(roomsIn(cleaner.night.activeShift.scans)).toEqual(roomsIn(items));
+  });
+
+  test('a shift begun after the backup is gone, and its pending scans are kept as refusals', async () => {
+    const server = await serverForTest();
+    const { supervisor, ana, rooms } = await createCrew(server);
+    const phone = await phoneOf(server, ana);
+    onTestFinished(() => phone.kill());
+    const [live, file] = [
+      server.database.address.sqliteFile,
+      join(await folderForTest(), 'backup'),
+    ];
+    await backUpSqlite(live, file);
+    await phone.night.startShift();
+    await phone.advance(MINUTE);
+
+    await server.shutDown();
+    await phone.tap(rooms[0]);
+    await rm(dirname(live), { recursive: true });
+    await restoreSqlite(file, live);
+    await server.boot();
+    await phone.advance(2 * MINUTE);
+
+    expect(phone.night.activeShift).toBeFalsy();
+    expect(phone.outbox).toMatchObject({ pending: [], refused: [{ call: 'uploadScans' }] });
+    expect((await supervisor.api.listRefusals({ query: {} })).items).toMatchObject([
+      { call: '/scans' },
+    ]);
   });
 
   test('neither command overwrites, and restore takes only a sound file of this release or an earlier one', async () => {
