@@ -240,6 +240,7 @@ export const calls = {
 
   listChannels: employee(none, chat),
   createChannel: employee(sending(({ cleo }) => ({ kind: 'team', title: 'Floor 2', memberIds: [cleo.id] })), chat),
+  updateChannel: supervisor(on(({ spare }) => spare.team(), ({ cleo }) => ({ title: 'Floor 3', memberIds: [cleo.id] })), chat),
   listMessages: employee(on(({ channel }) => channel), { ...chat, anas: 'alone' }),
   sendMessage: employee(on(({ channel }) => channel, () => ({ id: v7(), body: 'Hello' })), { ...chat, anas: 'alone' }),
   markChannelRead: employee(on(({ channel }) => channel, () => ({ number: 1 })), { ...chat, anas: 'alone' }),

@@ -44,6 +44,10 @@ function sparesOf(
       supervisor.api.createTicket({
         body: { roomId: rooms[0].id, title: 'Leak', description: '', assigneeId: ana.id },
       }),
+    team: () =>
+      supervisor.api.createChannel({
+        body: { kind: 'team', title: spare.name(), memberIds: [admin.id] },
+      }),
     alert: () => ana.api.raiseAlert({ body: alertNow(server) }),
     hours: (date = spare.pastDate()) => ({
       startAt: nightTime('22:00', date),

@@ -4,7 +4,7 @@ import { DEMO_PASSWORD, DEMO_PEOPLE, EMPTY_COMPANY } from '../../demo-people';
 import type { DevServer } from '../dev-server';
 import { recallAlerts } from './alerts';
 import { chatAmongStaff } from './chat';
-import type { Demo, DemoStep } from './demo';
+import type { Actor, Demo, DemoStep } from './demo';
 import { workNights } from './nights';
 import { foundEmptyCompany, hirePeople, signInAgain } from './people';
 import { runPayroll } from './payroll';

@@ -69,7 +69,6 @@ export async function signInAgain(server: DevServer, people: DemoPerson[]): Prom
       apiOf(server).login({ body: { organisation: DEMO_COMPANY.slug, employeeCode, password } }),
     ),
   );
-  return attempts.flatMap((attempt) =>
-    attempt.status === 'fulfilled' ? toActor(server, attempt.value) : [],
-  );
+  const signedIn = attempts.filter((attempt) => attempt.status === 'fulfilled');
+  return Promise.all(signedIn.map(({ value }) => toActor(server, value)));
 }

@@ -31,6 +31,7 @@ export const auditedCalls = {
   issueActivationCodes: ['people', 'users'],
   printActivationSlips: ['people', 'users'],
   importStaff: ['people', 'allPeople'],
+  updateChannel: ['people', 'channel'],
 
   createBuilding: ['places', 'building'],
   updateBuilding: ['places', 'building'],

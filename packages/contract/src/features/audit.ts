@@ -18,7 +18,7 @@ export type AuditArea = (typeof AUDIT_AREAS)[number];
 /** All that an entry can hold beside names. No secret, reason, note or message is among them. */
 // prettier-ignore
 const auditField = z.enum([
-  'name', 'role', 'active', 'employeeCode', 'email', 'phone', 'language', 'people',
+  'name', 'role', 'active', 'employeeCode', 'email', 'phone', 'language', 'people', 'members',
   'address', 'building', 'floor', 'roomNumber', 'floorCovering', 'indoor', 'noSignal',
   'rolloutStatus', 'tagUid', 'mountedOn', 'rooms', 'activeRooms', 'stickers',
   'routes', 'stops', 'expectedMinutes', 'weekdays', 'archived', 'person', 'substitute',

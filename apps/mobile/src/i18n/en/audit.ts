@@ -29,6 +29,7 @@ export const audit = {
     email: 'E-mail',
     phone: 'Phone',
     language: 'Language',
+    members: 'Members',
     people: 'People',
     address: 'Address',
     building: 'Building',

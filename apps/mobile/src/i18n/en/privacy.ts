@@ -46,7 +46,7 @@ export const privacy = {
     },
     colleagues: {
       title: 'Colleagues',
-      text: 'They see your name, and what you write in a chat or ticket that you share. If you share a route, they see which of its rooms you did, and when.',
+      text: 'They see your name, and what you write in a chat or ticket that you share. If you share a route, they see which of its rooms you did, and when. Your employer can have them told of your alerts.',
     },
     direct: {
       title: 'Direct messages',

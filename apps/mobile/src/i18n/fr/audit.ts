@@ -31,6 +31,7 @@ export const audit: typeof english = {
     email: 'Courriel',
     phone: 'Téléphone',
     language: 'Langue',
+    members: 'Membres',
     people: 'Personnes',
     address: 'Adresse',
     building: 'Bâtiment',

@@ -48,7 +48,7 @@ export const privacy: typeof english = {
     },
     colleagues: {
       title: 'Vos collègues',
-      text: 'Ils voient votre nom et ce que vous écrivez dans une conversation ou un billet commun. Si vous partagez une route, ils voient quels locaux vous y avez faits, et quand.',
+      text: 'Ils voient votre nom et ce que vous écrivez dans une conversation ou un billet commun. Si vous partagez une route, ils voient quels locaux vous y avez faits, et quand. Votre employeur peut les faire prévenir de vos alertes.',
     },
     direct: {
       title: 'Les messages privés',

@@ -28,6 +28,24 @@ export const organisationStates = {
     return { name: null, fields };
   },
 
+  async channel(db, { orgId, id = '' }) {
+    const members = await db
+      .selectFrom('channels')
+      .innerJoin('channelMembers', 'channelMembers.channelId', 'channels.id')
+      .innerJoin('users', 'users.id', 'channelMembers.userId')
+      .select(['title', 'userId', 'displayName'])
+      .where('channels.orgId', '=', orgId)
+      .where('channels.id', '=', id)
+      .orderBy('sortKey')
+      .execute();
+    const name = members[0]?.title ?? null;
+    return {
+      name,
+      userIds: members.map(({ userId }) => userId),
+      fields: { name, members: members.map(({ displayName }) => displayName) },
+    };
+  },
+
   async organisation(db, { orgId }) {
     const organisation = await getOrganisation(db, orgId);
     const { name, timezone, settings } = organisation;

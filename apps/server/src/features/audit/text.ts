@@ -11,6 +11,7 @@ export const actionText: Record<AuditedCall, Record<Language, string>> = {
   issueActivationCodes: { en: 'Issued activation codes', fr: 'A émis des codes d’activation' },
   printActivationSlips: { en: 'Printed activation slips', fr: 'A imprimé des codes d’activation' },
   importStaff: { en: 'Imported staff', fr: 'A importé du personnel' },
+  updateChannel: { en: 'Changed a team channel', fr: 'A modifié une conversation d’équipe' },
   createBuilding: { en: 'Added a building', fr: 'A ajouté un bâtiment' },
   updateBuilding: { en: 'Changed a building', fr: 'A modifié un bâtiment' },
   deleteBuilding: { en: 'Deleted a building', fr: 'A supprimé un bâtiment' },
