@@ -324,15 +324,16 @@ test('a range with many rows gives the same report from another thread', async (
 });
 
 test.each([
-  [{ from: '2026-02-03' }, /ends before it starts/],
-  [{ from: '2026-02-30' }, /from/],
-  [{ to: 'tomorrow' }, /to/],
-  [{ to: undefined }, /to/],
-  [{ buildingId: 'main' }, /buildingId/],
-])('the range %o is refused with its cause', async (query, cause) => {
+  [{ from: '2026-02-03' }, /ends before it starts/, 'range_reversed'],
+  [{ from: '2026-02-30' }, /from/, 'bad_input'],
+  [{ to: 'tomorrow' }, /to/, 'bad_input'],
+  [{ to: undefined }, /to/, 'bad_input'],
+  [{ buildingId: 'main' }, /buildingId/, 'bad_input'],
+])('the range %o is refused with its cause', async (query, cause, code) => {
   const { supervisor } = await createCrew(server, [5]);
   await expect(reportOf(supervisor, query)).rejects.toMatchObject({
     status: 400,
+    code,
     message: expect.stringMatching(cause),
   });
 });

@@ -28,8 +28,10 @@ function answerFor(error: FastifyError | Problem): Answer {
   const [issue] = error.validation ?? [];
   if (issue) {
     const field = issue.instancePath.slice(1).replaceAll('/', '.') || undefined;
+    // A check made with `failsAs` has a code of its own, which the app can put into French.
+    const { params } = issue.params as { params?: { problem?: ProblemCode } };
     return {
-      code: 'bad_input',
+      code: params?.problem ?? 'bad_input',
       message: `${field ?? error.validationContext}: ${issue.message}`,
       field,
     };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
 import { useModule } from '../../runtime';
 import {
-  Chips,
+  ChoiceField,
   DoorPlate,
   EmptyState,
   List,
@@ -82,14 +82,16 @@ export function StopsSheet({ title, scope, onClose }: Props): ReactNode {
 
   return (
     <Sheet wide fill title={title} subtitle={format.dateRange(scope)} onClose={onClose}>
-      <Chips
+      <ChoiceField
+        inline
+        hideLabel
         label={t('reports.whichStops')}
-        options={[undefined, ...filters].map((value) => ({
+        options={(['all', ...filters] as const).map((value) => ({
           value,
-          label: t(`reports.only.${value ?? 'all'}`),
+          label: t(`reports.only.${value}`),
         }))}
-        value={only}
-        onChange={setOnly}
+        value={only ?? 'all'}
+        onChange={(chosen) => setOnly(chosen === 'all' ? undefined : chosen)}
       />
       <QueryView query={query}>
         {(nights) => (

@@ -50,7 +50,7 @@ export const reports = {
   outsideRooms: 'Outside rooms',
   whichStops: 'Which stops',
   only: {
-    all: 'All stops',
+    all: 'All',
     missed: 'Not visited',
     late: 'Late',
     manual: 'Picked by hand',

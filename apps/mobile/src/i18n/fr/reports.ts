@@ -54,7 +54,7 @@ export const reports: typeof english = {
   outsideRooms: 'Hors des locaux',
   whichStops: 'Arrêts à afficher',
   only: {
-    all: 'Tous les arrêts',
+    all: 'Tous',
     missed: 'Non visités',
     late: 'En retard',
     manual: 'Choisis à la main',

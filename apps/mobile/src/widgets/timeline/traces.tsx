@@ -44,12 +44,12 @@ export function VisitLine({
   return (
     <Flags flags={visit.flags}>
       {children}
-      <ScanLine scans={visit.scans} />
       {visit.evidence === 'manual' ? (
         <Status tone="wait" icon="hand" label={t('reports.manual')} />
       ) : (
         <Status icon="nfc" label={t('reports.nfc')} />
       )}
+      <ScanLine scans={visit.scans} />
       {!visit.inService && <Status icon="circle-pause" label={t('myRoute.state.not_in_service')} />}
     </Flags>
   );
