@@ -1,7 +1,7 @@
 import { allPages } from '@ronde/client';
 import { auditedCalls, endpoints, isAudited } from '@ronde/contract';
 import { DAY } from '@ronde/rules';
-import { pino } from 'pino';
+import { createLog } from '@ronde/server';
 import { expect, test } from 'vitest';
 import { calls } from '../support/calls';
 import { createCompany, PASSWORD } from '../support/company';
@@ -87,7 +87,7 @@ test('a refusal, a dry run and a list on screen leave no entry', async () => {
 });
 
 test('when the entry can’t be written, nothing changes and no file leaves', async () => {
-  const own = await serverForTest({ log: pino({ level: 'silent' }) });
+  const own = await serverForTest({ log: createLog('silent') });
   const { admin } = await createCompany(own);
   await own.ctx.write(({ db }) => db.schema.alterTable('auditEntries').renameTo('gone').execute());
 

@@ -3,7 +3,7 @@ import { endpoints } from '@ronde/contract';
 import { DAY, MODULES } from '@ronde/rules';
 import { rebuildFigures } from '@ronde/server';
 import fc from 'fast-check';
-import { pino } from 'pino';
+import { createLog } from '@ronde/server';
 import { expect, test } from 'vitest';
 import { calls } from '../support/calls';
 import { dump } from '../support/dump';
@@ -18,7 +18,7 @@ const SEED = Number(process.env.FUZZ_SEED ?? 2026);
 const NOT_JSON = ['{"name":', '\0'];
 
 const complaints = [];
-const log = pino({ level: 'warn' }, { write: (line) => complaints.push(line) });
+const log = createLog('warn', { write: (line) => complaints.push(line) });
 const server = await serverForFile({ log });
 const [world, rival] = await Promise.all([createWorld(server), createWorld(server)]);
 // A refusal rightly leaves a counted guess, the refused item, and the sign that a phone is alive.

@@ -57,9 +57,5 @@ export async function attemptJob(
 ): Promise<void> {
   const changes = await outcomeOf(ctx, job, handler, signal);
   const leavesNoRecord = changes.state === 'done' && job.recipientId === null;
-  await ctx.write(({ db }) =>
-    leavesNoRecord
-      ? deleteJob(db, { id: job.id, leaseId: job.leaseId })
-      : releaseJob(db, job, changes),
-  );
+  await ctx.write(({ db }) => (leavesNoRecord ? deleteJob(db, job) : releaseJob(db, job, changes)));
 }

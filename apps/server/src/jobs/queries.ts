@@ -24,13 +24,10 @@ export async function saveJob(db: Db, job: JobRow): Promise<void> {
     .execute();
 }
 
-export async function deleteJob(
-  db: Db,
-  match: { id: string; leaseId?: string | null },
-): Promise<void> {
+export async function deleteJob(db: Db, { id, leaseId }: JobRow): Promise<void> {
   await db
     .deleteFrom('jobs')
-    .where((eb) => eb.and(match))
+    .where((eb) => eb.and({ id, leaseId }))
     .execute();
 }
 

@@ -1,7 +1,7 @@
 import type { Tx } from '../context';
 import { newId } from '../ids';
 import type { JobKind } from './job';
-import { deleteJob, saveJob } from './queries';
+import { saveJob } from './queries';
 
 export const JOBS_TOPIC = 'jobs';
 
@@ -42,8 +42,4 @@ export async function schedule<Payload extends object>(
     finishedAt: null,
   });
   if (dueAt <= tx.now) tx.signal(JOBS_TOPIC);
-}
-
-export function unschedule(tx: Tx, kind: JobKind<object>, key: string): Promise<void> {
-  return deleteJob(tx.db, { id: `${kind.name}:${key}` });
 }
