@@ -101,7 +101,7 @@ function fill({ shift, held, begun }: Round, visit: Visit): void {
   for (const sheet of [...begun, ...held]) {
     const [slot] = emptySlots(sheet, visit.roomId, visit.startAt);
     if (!slot) continue;
-    slot.visit = { ...visit, userId: shift.userId, shiftId: shift.id, shiftStartAt: shift.startAt };
+    slot.visit = { userId: shift.userId, shiftId: shift.id, shiftStartAt: shift.startAt, ...visit };
     slot.skip = null;
     if (!begun.includes(sheet)) begun.push(sheet);
     return;

@@ -86,13 +86,13 @@ function payOnePerson<T extends DatedShift>(shifts: T[], history: PayRuleHistory
       const regularMs = Math.min(paidMs ?? 0, regularLeft);
       const overtimeMs = (paidMs ?? 0) - regularMs;
       const paid = {
-        ...shift,
         weekStart,
         paidMs,
         regularMs,
         overtimeMs,
         regularHours: hoursAdded(regularBefore, regularMs),
         overtimeHours: hoursAdded(overtimeBefore, overtimeMs),
+        ...shift,
       };
       week.push(paid);
       return paid;

@@ -9,7 +9,9 @@ import {
   SqliteQueryCompiler,
   type BinaryOperationNode,
   type QueryCompiler,
+  type ValuesNode,
 } from 'kysely';
+import { Json } from './json';
 
 function asListTest({
   operator,
@@ -30,7 +32,28 @@ class SqliteCompiler extends SqliteQueryCompiler {
   }
 }
 
+function postgresTypeOf(value: unknown): string {
+  if (value instanceof Json) return 'json';
+  if (typeof value === 'number') return 'bigint';
+  return typeof value === 'boolean' ? 'boolean' : 'text';
+}
+
 class PostgresCompiler extends PostgresQueryCompiler {
+  /** For the same reason, several rows to insert are bound as one array for each column. */
+  protected override visitValues(node: ValuesNode): void {
+    const rows = node.values.filter((row) => PrimitiveValueListNode.is(row));
+    if (rows.length < 2 || rows.length < node.values.length) return super.visitValues(node);
+    rows[0]?.values.forEach((_, index) => {
+      const column = rows.map(({ values }) => values[index]);
+      const sample = column.find((value) => value !== null);
+      this.append(index === 0 ? 'select ' : ', ');
+      if (sample === undefined) return this.append('null');
+      this.append('unnest(');
+      this.appendValue(column);
+      this.append(`::${postgresTypeOf(sample)}[])`);
+    });
+  }
+
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
     const list = asListTest(node);
     if (!list) return super.visitBinaryOperation(node);

@@ -1,6 +1,14 @@
-import { sql, type RawBuilder } from 'kysely';
+/** What is written to a `json` column: neither driver encodes arrays as JSON by itself. */
+export class Json {
+  constructor(readonly text: string) {}
 
-/** Wrap what is written to a `json` column: neither driver encodes arrays as JSON by itself. */
-export function json<T extends object>(value: T): RawBuilder<T> {
-  return sql<T>`${JSON.stringify(value)}`;
+  /** pg asks a parameter for this. */
+  toPostgres(): string {
+    return this.text;
+  }
+}
+
+/** Typed as the value that the column reads back as, so that Kysely checks it against the table. */
+export function json<T extends object>(value: T): T {
+  return new Json(JSON.stringify(value)) as T;
 }

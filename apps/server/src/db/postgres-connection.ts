@@ -5,6 +5,7 @@ import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Db } from './database';
 import { RondePostgresDialect } from './dialects';
+import { preparing } from './postgres-prepared';
 
 // Counts, sums and instants all fit a number, but pg hands them over as strings.
 const types = new pg.TypeOverrides();
@@ -43,7 +44,7 @@ export function connectPostgres(config: pg.PoolConfig, onError: (error: Error) =
   const pool = new pg.Pool(config)
     .on('error', noop)
     .on('connect', (client) => client.on('error', onError));
-  return new Kysely({ dialect: new RondePostgresDialect({ pool }) });
+  return new Kysely({ dialect: new RondePostgresDialect({ pool: preparing(pool) }) });
 }
 
 /** A connection with no limit on silence, for work that may take long. */

@@ -3,6 +3,7 @@ import { Kysely, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db } from './database';
 import { RondeSqliteDialect } from './dialects';
+import { Json } from './json';
 
 type Row = Record<string, unknown>;
 
@@ -13,22 +14,32 @@ const DECODERS: Record<string, (stored: unknown) => unknown> = {
 };
 
 function bindable(parameters: readonly unknown[]): unknown[] {
-  return parameters.map((value) => (typeof value === 'boolean' ? Number(value) : value));
+  return parameters.map((value) => {
+    if (value instanceof Json) return value.text;
+    return typeof value === 'boolean' ? Number(value) : value;
+  });
+}
+
+/** Naming the values here takes half the time that the driver needs for it. */
+function rowReader(columns: Sqlite.ColumnDefinition[]): (values: unknown[]) => Row {
+  const blank: Row = Object.fromEntries(columns.map(({ name }) => [name, null]));
+  const decoders = columns.map(({ type }) => DECODERS[type?.toLowerCase() ?? '']);
+  return (values) => {
+    const row = { ...blank };
+    columns.forEach(({ name }, index) => {
+      const value = values[index];
+      const decode = decoders[index];
+      if (value !== null) row[name] = decode ? decode(value) : value;
+    });
+    return row;
+  };
 }
 
 function prepare(connection: Sqlite.Database, sql: string): SqliteStatement {
-  const statement = connection.prepare<[unknown[]], Row>(sql);
-  const encoded = (statement.reader ? statement.columns() : []).flatMap(({ name, type }) => {
-    const decode = DECODERS[type?.toLowerCase() ?? ''];
-    return decode ? { name, decode } : [];
-  });
-  const all = (parameters: readonly unknown[]): Row[] => {
-    const rows = statement.all(bindable(parameters));
-    for (const { name, decode } of encoded) {
-      for (const row of rows) if (row[name] !== null) row[name] = decode(row[name]);
-    }
-    return rows;
-  };
+  const statement = connection.prepare<[unknown[]], unknown[]>(sql);
+  const toRow = rowReader(statement.reader ? statement.raw().columns() : []);
+  const all = (parameters: readonly unknown[]): Row[] =>
+    statement.all(bindable(parameters)).map(toRow);
   return {
     reader: statement.reader,
     all,

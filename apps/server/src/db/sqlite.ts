@@ -10,6 +10,10 @@ import { connectSqlite } from './sqlite-connection';
 export async function openSqlite(file: string): Promise<Database> {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const writer = connectSqlite(file);
+  // Otherwise each unit of work copies the pages that it changes to a temporary file.
+  writer.connection.pragma('temp_store = MEMORY');
+  // A page that many commits change is then moved from the log to the database only once.
+  writer.connection.pragma('wal_autocheckpoint = 8000');
   const commits = createGroupCommit(writer.connection);
   await commits
     .run(() => migrate(writer.db, sql`text`))

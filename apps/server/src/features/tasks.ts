@@ -1,5 +1,6 @@
 import type { Task } from '../tasks/task';
 import { slipsTask } from './activations/tasks';
+import { dashboardJsonTask } from './dashboard/tasks';
 import { importTasks } from './imports/tasks';
 import { proofTask } from './proof/tasks';
 import { ownDataTask } from './privacy/tasks';
@@ -13,6 +14,7 @@ export const tasks: Task<never, unknown>[] = [
   ...Object.values(importTasks),
   proofTask,
   reportTask,
+  dashboardJsonTask,
   placesJsonTask,
   ownDataTask,
   retentionPreviewTask,

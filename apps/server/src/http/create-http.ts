@@ -1,13 +1,16 @@
 import { maxHeaderSize } from 'node:http';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { MAX_BODY_BYTES, SERVER_TIME_HEADER } from '@ronde/contract';
 import { MINUTE, SECOND } from '@ronde/rules';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
+import type { z } from 'zod';
+import { toJson } from '../compiled';
 import type { Context } from '../context';
 import { Problem } from '../problem';
 import type { Shutdown } from '../shutdown';
@@ -58,7 +61,11 @@ export async function createHttp({
     trustProxy: settings.trustedProxies ?? false,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (answer) =>
+        toJson(schema, answer),
+  );
   acceptEmptyJson(app);
   answerErrors(app);
   logRequests(app);
@@ -72,9 +79,12 @@ export async function createHttp({
   });
 
   // Upgrading requests would blank the app on a server reached by plain HTTP.
-  await app.register(helmet, {
+  const setHeaders = helmet({
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,

@@ -32,7 +32,5 @@ export interface Staged {
   batch: number;
 }
 
-/** `statusHistory` is written as JSON text, and never read back. */
-export type StagedRoomRow = Staged &
-  Omit<RoomRow, 'deletedAt' | 'statusHistory'> & { statusHistory: string };
+export type StagedRoomRow = Staged & Omit<RoomRow, 'deletedAt'>;
 export type StagedStickerRow = Staged & Omit<StickerRow, 'deletedAt'>;

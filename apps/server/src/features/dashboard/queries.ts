@@ -12,6 +12,17 @@ export type ActiveShift = ShiftRow &
     noSignal: boolean | null;
   };
 
+export async function hasMoreOnShiftThan(db: Db, orgId: string, count: number): Promise<boolean> {
+  const beyond = await db
+    .selectFrom('shifts')
+    .select('userId')
+    .where((eb) => eb.and({ state: 'active', orgId }))
+    .limit(1)
+    .offset(count)
+    .executeTakeFirst();
+  return beyond !== undefined;
+}
+
 /** By name. */
 export function findActiveShifts(db: Db, orgId: string): Promise<ActiveShift[]> {
   return db

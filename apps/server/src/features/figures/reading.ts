@@ -46,10 +46,10 @@ export async function readTimelines(db: Db, shifts: ShiftRow[]): Promise<ShiftTi
   const skips = groupBy(await findSkips(db, ids), ({ shiftId }) => shiftId);
   return shifts.map((row) => {
     const shift = {
-      ...row,
       events: events.get(row.id) ?? [],
       scans: scans.get(row.id) ?? [],
       skips: skips.get(row.id) ?? [],
+      ...row,
     };
     return Object.assign(shift, timelineOf(shift));
   });

@@ -1,5 +1,5 @@
 import { countsFrom, groupBy, sharesOf, sumBy } from '@ronde/rules';
-import { isEqual } from 'es-toolkit';
+import { isEqual, zipWith } from 'es-toolkit';
 import type { Tx } from '../../context';
 import type {
   ComplianceRow,
@@ -32,10 +32,13 @@ export function blankSummary({ startAt }: Pick<PlacedShift, 'startAt'>): ShiftSu
   };
 }
 
-function shiftRowOf(shift: ShiftTimeline): ShiftRow {
-  const { events, scans, skips, segments, visits, activityMs, lastScan, ...row } = shift;
+function shiftRowOf(row: PlacedShift, shift: ShiftTimeline): ShiftRow {
+  const { events, scans, activityMs, lastScan } = shift;
   return {
     ...row,
+    breaks: shift.breaks,
+    flags: shift.flags,
+    lastFactAt: shift.lastFactAt,
     inRoomMs: activityMs.in_room,
     betweenRoomsMs: activityMs.between_rooms,
     breakMs: activityMs.break,
@@ -70,12 +73,12 @@ function timeRowsOf({
 function complianceRowsOf(outcome: AssignmentOutcome): ComplianceRow[] {
   const { assignment, started, onShift } = outcome;
   return sharesOf(outcome).map((share) => ({
-    ...share,
     assignmentId: assignment.id,
     orgId: assignment.orgId,
     workDate: assignment.date,
     routeId: assignment.routeId,
     countsFrom: countsFrom({ ...assignment, started, onShift }),
+    ...share,
   }));
 }
 
@@ -85,7 +88,9 @@ export async function summarise(tx: Tx, crew: Crew): Promise<void> {
   const before = await findShifts(db, crew.orgId, crew);
   const { shifts, outcomes } = await judgeCrew(db, crew, before, now);
 
-  const changed = shifts.map(shiftRowOf).filter((row, index) => !isEqual(row, before[index]));
+  const changed = zipWith(before, shifts, shiftRowOf).filter(
+    (row, index) => !isEqual(row, before[index]),
+  );
   const shiftIds = shifts.map(({ id }) => id);
   const assignmentIds = outcomes.map(({ assignment }) => assignment.id);
   await saveShifts(db, changed);

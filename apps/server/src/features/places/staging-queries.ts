@@ -1,5 +1,6 @@
 import type { Db } from '../../db/database';
 import { incoming, writeAll } from '../../db/bulk';
+import { json } from '../../db/json';
 import type { Staged } from '../../db/tables/places';
 import type { Batch } from './batches';
 
@@ -34,17 +35,22 @@ const STICKER_COLUMNS = [
   'createdAt',
 ] as const;
 
-export async function stageBatch(db: Db, place: Staged, { rooms, stickers }: Batch): Promise<void> {
+export async function stageBatch(
+  db: Db,
+  { importId, batch }: Staged,
+  { rooms, stickers }: Batch,
+): Promise<void> {
   await writeAll(
     rooms.map(({ deletedAt, ...room }) => ({
+      importId,
+      batch,
       ...room,
-      ...place,
-      statusHistory: JSON.stringify(room.statusHistory),
+      statusHistory: json(room.statusHistory),
     })),
     (rows) => db.insertInto('stagedRooms').values(rows),
   );
   await writeAll(
-    stickers.map(({ deletedAt, ...sticker }) => ({ ...sticker, ...place })),
+    stickers.map(({ deletedAt, ...sticker }) => ({ importId, batch, ...sticker })),
     (rows) => db.insertInto('stagedStickers').values(rows),
   );
 }

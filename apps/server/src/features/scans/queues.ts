@@ -110,11 +110,11 @@ export const scanQueue: Queue<z.output<typeof scanItem>, Senders> = {
 
         neighbours.set(scan.userId, [...earlier, scan]);
         accepted.push({
-          ...scan,
           employeeCode: found(codes.get(scan.userId)),
           buildingId: room.buildingId,
           floor: room.floor,
           inService: wasInService(room.statusHistory, scan.at),
+          ...scan,
         });
         return 'stored';
       },

@@ -2,25 +2,33 @@ import type { Caller } from '../../context';
 import type { Db } from '../../db/database';
 import type { SessionRow } from '../../db/tables/accounts';
 
-export async function findCaller(db: Db, sessionId: string): Promise<Caller | undefined> {
-  const row = await db
+/** In the order of the ids. */
+export async function findCallers(
+  db: Db,
+  sessionIds: readonly string[],
+): Promise<(Caller | undefined)[]> {
+  const rows = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('organisations', 'organisations.id', 'users.orgId')
     .selectAll('users')
-    .select(['expiresAt', 'slug', 'name', 'timezone', 'settings', 'placesVersion'])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
-  if (!row) return undefined;
-  const { expiresAt, slug, name, timezone, settings, placesVersion, ...user } = row;
-  return {
-    userId: user.id,
-    orgId: user.orgId,
-    role: user.role,
-    user,
-    organisation: { id: user.orgId, slug, name, timezone, settings, placesVersion },
-    session: { id: sessionId, expiresAt },
-  };
+    .select(['sessions.id as sessionId', 'expiresAt'])
+    .select(['slug', 'name', 'timezone', 'settings', 'placesVersion'])
+    .where('sessions.id', 'in', sessionIds)
+    .execute();
+  const callers = new Map<string, Caller>();
+  for (const row of rows) {
+    const { sessionId, expiresAt, slug, name, timezone, settings, placesVersion, ...user } = row;
+    callers.set(sessionId, {
+      userId: user.id,
+      orgId: user.orgId,
+      role: user.role,
+      user,
+      organisation: { id: user.orgId, slug, name, timezone, settings, placesVersion },
+      session: { id: sessionId, expiresAt },
+    });
+  }
+  return sessionIds.map((id) => callers.get(id));
 }
 
 export async function insertSession(db: Db, row: SessionRow): Promise<void> {

@@ -1,6 +1,9 @@
 import { toInstant, type Credentials, type Me, type SignedIn } from '@ronde/contract';
 import { DAY } from '@ronde/rules';
+import DataLoader from 'dataloader';
+import { memoize } from 'es-toolkit';
 import type { Caller, Context, Services, SessionTokens, Tx } from '../../context';
+import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import { fingerprint, newSecret } from '../../ids';
 import { Problem } from '../../problem';
@@ -10,7 +13,7 @@ import { hashPassword, passwordMatches } from './passwords';
 import {
   deleteSessions,
   extendSession,
-  findCaller,
+  findCallers,
   insertSession,
   keepSecret,
   type SessionMatch,
@@ -36,13 +39,22 @@ export async function loadSessionTokens({ db, settings }: Services): Promise<Ses
   );
 }
 
+/** Requests that arrive together share one query. Nothing is kept, so a revoked session ends at once. */
+const callersIn = memoize(
+  (db: Db) =>
+    new DataLoader((sessionIds: readonly string[]) => findCallers(db, sessionIds), {
+      cache: false,
+      batchScheduleFn: setImmediate,
+    }),
+);
+
 export async function authenticate(ctx: Context, token: string): Promise<Caller> {
   return authenticateSession(ctx, await ctx.tokens.sessionIdOf(token));
 }
 
 /** Also how a connection that stays open checks that its session still stands. */
 export async function authenticateSession(ctx: Context, sessionId?: string): Promise<Caller> {
-  const caller = sessionId && (await findCaller(ctx.db, sessionId));
+  const caller = sessionId && (await callersIn(ctx.db).load(sessionId));
   const now = ctx.clock.now();
   if (!caller || caller.session.expiresAt <= now) throw new Problem('unauthenticated');
   if (!caller.user.active) throw new Problem('not_linked');

@@ -1,4 +1,5 @@
 import { snapshotEndpoints } from '@ronde/contract';
+import { toJson } from '../../compiled';
 import { implement } from '../../http/handlers';
 import { fingerprint } from '../../ids';
 import { placesAsJson } from '../places/service';
@@ -23,7 +24,7 @@ export const snapshotHandlers = implement(snapshotEndpoints, {
     if (query.placesVersion === placesVersion) return { ...snapshot, places: null };
 
     // Places can run to megabytes, and come as JSON already.
-    const opening = `${JSON.stringify(allButPlaces.parse(snapshot)).slice(0, -1)},"places":`;
+    const opening = `${toJson(allButPlaces, snapshot).slice(0, -1)},"places":`;
     const places = await placesAsJson(ctx, caller.organisation);
     return reply
       .type('application/json')

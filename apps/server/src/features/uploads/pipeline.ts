@@ -4,6 +4,7 @@ import { problemMessage, type ProblemCode, type Upload, type Verdict } from '@ro
 import { correctTime, isInFuture } from '@ronde/rules';
 import { attempt } from 'es-toolkit';
 import type { z } from 'zod';
+import { compiled } from '../../compiled';
 import type { Caller, Tx } from '../../context';
 import type { QueuedRow, RefusalRow } from '../../db/tables/facts';
 import { fingerprint, newId } from '../../ids';
@@ -71,7 +72,7 @@ function read<I extends Item>(
   uploadOffsetMs: number,
   origin: Pick<QueuedRow, 'orgId' | 'userId' | 'syncedAt'>,
 ): { item: Received<I> } | Ruling {
-  const { data, error } = schema.safeParse(sent);
+  const { data, error } = compiled(schema).safeParse(sent);
   if (error) {
     const [issue] = error.issues;
     return refused('bad_input', `${issue?.path.join('.') || 'item'}: ${issue?.message}`);
@@ -80,7 +81,7 @@ function read<I extends Item>(
   const reportedAt = Date.parse(at ?? scannedAt ?? '');
   const time = correctTime(reportedAt, clockOffsetMs ?? uploadOffsetMs);
   return time.at >= 0
-    ? { item: { ...fields, id, reportedAt, ...time, ...origin } }
+    ? { item: { id, reportedAt, ...fields, ...time, ...origin } }
     : refused('bad_year');
 }
 

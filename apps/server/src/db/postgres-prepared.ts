@@ -1,0 +1,35 @@
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+
+/** Each one holds some of the database's memory, on every connection that has run it. */
+const MAX_STATEMENTS = 500;
+
+/** What a prepared `select *` raises once a newer server has added a column to its table. */
+const RESULT_HAS_CHANGED = '0A000';
+
+/** Names each statement, so that a connection parses it only once. */
+export function preparing(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  let named = 0;
+
+  async function query(client: pg.PoolClient, text: string, values: unknown[]): Promise<unknown> {
+    if (!names.has(text) && names.size < MAX_STATEMENTS) names.set(text, `s${named++}`);
+    try {
+      return await client.query({ name: names.get(text), text, values });
+    } catch (error) {
+      if (error instanceof pg.DatabaseError && error.code === RESULT_HAS_CHANGED) names.clear();
+      throw error;
+    }
+  }
+
+  return {
+    async connect() {
+      const client = await pool.connect();
+      return {
+        query: (text: string, values: unknown[]) => query(client, text, values),
+        release: (broken?: boolean) => client.release(broken),
+      } as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}
