@@ -1,9 +1,8 @@
 // For a deeper search: FUZZ_RUNS=200 FUZZ_SEED=7 npx vitest run test/api/malformed.test.ts
 import { endpoints } from '@ronde/contract';
 import { DAY, MODULES } from '@ronde/rules';
-import { rebuildFigures } from '@ronde/server';
+import { createLog, rebuildFigures } from '@ronde/server';
 import fc from 'fast-check';
-import { createLog } from '@ronde/server';
 import { expect, test } from 'vitest';
 import { calls } from '../support/calls';
 import { dump } from '../support/dump';
