@@ -3,13 +3,11 @@ import Activity from 'lucide-react-native/icons/activity';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -26,8 +24,6 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
@@ -35,7 +31,6 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -55,7 +50,6 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
-import Funnel from 'lucide-react-native/icons/funnel';
 import Globe from 'lucide-react-native/icons/globe';
 import Hand from 'lucide-react-native/icons/hand';
 import History from 'lucide-react-native/icons/history';
@@ -70,7 +64,6 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
-import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -96,7 +89,6 @@ import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
 import Server from 'lucide-react-native/icons/server';
 import Settings from 'lucide-react-native/icons/settings';
-import Share2 from 'lucide-react-native/icons/share-2';
 import Shield from 'lucide-react-native/icons/shield';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -106,9 +98,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Square from 'lucide-react-native/icons/square';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import Sun from 'lucide-react-native/icons/sun';
 import Tag from 'lucide-react-native/icons/tag';
 import Target from 'lucide-react-native/icons/target';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -123,7 +113,6 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -135,13 +124,11 @@ export const icons = {
   archive: Archive,
   'archive-restore': ArchiveRestore,
   'arrow-down': ArrowDown,
-  'arrow-down-to-line': ArrowDownToLine,
   'arrow-left': ArrowLeft,
   'arrow-left-right': ArrowLeftRight,
   'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,
   'arrow-up-down': ArrowUpDown,
-  'arrow-up-to-line': ArrowUpToLine,
   'badge-check': BadgeCheck,
   ban: Ban,
   banknote: Banknote,
@@ -158,8 +145,6 @@ export const icons = {
   'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
-  'chevron-up': ChevronUp,
-  circle: Circle,
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
   'circle-dashed': CircleDashed,
@@ -167,7 +152,6 @@ export const icons = {
   'circle-pause': CirclePause,
   'circle-question-mark': CircleQuestionMark,
   'circle-x': CircleX,
-  'clipboard-check': ClipboardCheck,
   clock: Clock,
   'cloud-off': CloudOff,
   'cloud-upload': CloudUpload,
@@ -187,7 +171,6 @@ export const icons = {
   'file-text': FileText,
   flag: Flag,
   footprints: Footprints,
-  funnel: Funnel,
   globe: Globe,
   hand: Hand,
   history: History,
@@ -202,7 +185,6 @@ export const icons = {
   link: Link,
   'list-checks': ListChecks,
   lock: Lock,
-  'log-in': LogIn,
   'log-out': LogOut,
   mail: Mail,
   'map-pin': MapPin,
@@ -228,7 +210,6 @@ export const icons = {
   send: Send,
   server: Server,
   settings: Settings,
-  'share-2': Share2,
   shield: Shield,
   'shield-alert': ShieldAlert,
   'shield-check': ShieldCheck,
@@ -238,9 +219,7 @@ export const icons = {
   'skip-forward': SkipForward,
   'sliders-horizontal': SlidersHorizontal,
   smartphone: Smartphone,
-  square: Square,
   'sticky-note': StickyNote,
-  sun: Sun,
   tag: Tag,
   target: Target,
   ticket: Ticket,
@@ -255,7 +234,6 @@ export const icons = {
   'user-plus': UserPlus,
   'user-x': UserX,
   users: Users,
-  'volume-2': Volume2,
   'volume-x': VolumeX,
   wifi: Wifi,
   'wifi-off': WifiOff,

@@ -18,7 +18,6 @@ export { FormProblem, SubmitButton } from './form/submit-button';
 export { SwitchField } from './form/switch-field';
 export { TextField } from './form/text-field';
 export { QuestionOutlet } from './overlay/notice-outlet';
-export { useConfirmDiscard } from './form/use-confirm-discard';
 export { useZodForm, type Form } from './form/use-zod-form';
 export { Icon } from './icon';
 export { IconButton } from './icon-button';
