@@ -38,7 +38,7 @@ export function countedShares(db: Db, scope: ReportScope): Rows<'compliance'> {
     .where('countsFrom', '<=', now);
 }
 
-export function roomTimes(db: Db, scope: ReportScope & { floor?: string }): Rows<'shiftTimes'> {
+function roomTimes(db: Db, scope: ReportScope & { floor?: string }): Rows<'shiftTimes'> {
   const { orgId, userId, buildingId, floor, from, to } = scope;
   return db
     .selectFrom('shiftTimes')

@@ -15,7 +15,7 @@ const COLOURS = {
   wait: '#7D4B00',
   waitSoft: '#FFF0CC',
 };
-export type Colour = keyof typeof COLOURS;
+type Colour = keyof typeof COLOURS;
 
 // In points, on a Letter page.
 export const PAGE = { width: 612, left: 48, right: 564, top: 48, bottom: 736, footer: 764 };
