@@ -94,3 +94,15 @@ test('of several stretches in doubt, the one that fits the error is blamed', () 
   expect(hindsights).toEqual([{ since, by: -2 * HOUR }]);
   expect(time.inDoubt()).toBe(false);
 });
+
+test('a sleep that was taken for a slow clock put right is made good at the next contact', () => {
+  startWith(-10 * MINUTE);
+  const hindsights = [];
+  time.onHindsight((hindsight) => hindsights.push(hindsight));
+  pass(9 * MINUTE);
+  clock.sleptFor(9 * MINUTE);
+  const since = time.now();
+  pass(HOUR);
+  time.learn(truth.now(), time.now());
+  expect(hindsights).toEqual([{ since, by: 9 * MINUTE }]);
+});

@@ -29,7 +29,8 @@ interface Doubt {
   /** When it ended, by `now`. */
   at: number;
   length: number;
-  restart: boolean;
+  /** It may have left `now` behind, and not only ahead. */
+  mayLag: boolean;
 }
 
 /** `now` was out from `since` onwards, and `by` must be added to what it said. */
@@ -63,12 +64,12 @@ function offsetAfterRestart(last: Reading | undefined, phoneTime: number): numbe
   return Math.max(0, justAfterLast - phoneTime);
 }
 
-/** A clock can be set back unseen only across a restart, and forward only by a doubt's length. */
+/** A plain sleep never leaves `now` behind, and no doubt puts it ahead by more than its length. */
 function blame(doubts: readonly Doubt[], error: number): Doubt | undefined {
   if (isRight(error)) return undefined;
   return doubts
-    .filter(({ length, restart }) =>
-      error < 0 ? restart : length > error || isRight(length - error),
+    .filter(({ length, mayLag }) =>
+      error < 0 ? mayLag : length > error || isRight(length - error),
     )
     .sort((a, b) => a.length - b.length)[0];
 }
@@ -83,9 +84,9 @@ export function createTime(clock: Clock, shelf: Shelf): Time {
   const listeners = new Set<(hindsight: Hindsight) => void>();
   if (last) doubt(wall - last.phoneTime, true);
 
-  function doubt(length: number, restart: boolean): void {
+  function doubt(length: number, mayLag: boolean): void {
     if (isRight(length)) return;
-    doubts = [...doubts, { at: wall + offset, length, restart }].slice(-DOUBTS_KEPT);
+    doubts = [...doubts, { at: wall + offset, length, mayLag }].slice(-DOUBTS_KEPT);
     shelf.tryWrite('clock-doubts', doubts);
   }
 
@@ -112,6 +113,8 @@ export function createTime(clock: Clock, shelf: Shelf): Time {
     if (jump < -DRIFT || (jump > DRIFT && (holds.size > 0 || putRight))) {
       offset -= jump;
       save();
+      // A slow clock that slept for about as long as it is slow looks just like one put right.
+      if (jump > 0 && holds.size === 0) doubt(offset + jump, true);
     } else {
       doubt(jump, false);
     }
