@@ -1,3 +1,4 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { createCompany } from '../support/company';
 import { filesOf, reasonsOf, workbookOf } from '../support/spreadsheets';
@@ -47,6 +48,24 @@ test('a merged cell counts for each row that it spans, and no further', async ()
   });
   expect(reasonsOf(await importRooms(file))).toEqual({ 6: 'cell_empty' });
   expect(placesOf(await allRooms())).toEqual(['Annex/1/101', 'Annex/1/102', 'Annex/2/201']);
+});
+
+test('a tab that holds a chart is passed over', async () => {
+  const { importRooms, inspectRooms, allRooms } = await newFiles();
+  const parts = unzipSync(
+    await workbookOf({
+      Chart: [['x']],
+      List: [
+        ['Building', 'Floor', 'Room'],
+        ['A', 1, 101],
+      ],
+    }),
+  );
+  const links = 'xl/_rels/workbook.xml.rels';
+  parts[links] = strToU8(strFromU8(parts[links]).replace('/worksheet"', '/chartsheet"'));
+  await importRooms(zipSync(parts));
+  expect(placesOf(await allRooms())).toEqual(['A/1/101']);
+  expect((await inspectRooms(zipSync(parts))).sheets).toEqual(['List']);
 });
 
 test('a curly apostrophe or an invisible space makes no second building', async () => {

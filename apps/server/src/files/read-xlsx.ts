@@ -60,7 +60,9 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
     const parts = withPaddedNumbers(withinLimits(bytes));
     const paths = sheetPaths(parts);
     const sheets = await readXlsxFile(asBuffer(zipSync(parts, { level: 0 })));
-    return sheets.map(({ sheet: name, data }, place) => {
+    return sheets.flatMap(({ sheet: name, data }, place) => {
+      // A tab that holds only a chart has no data, whatever the parser's types say.
+      if (!Array.isArray(data)) return [];
       const lines = data
         .map((values, index) => ({ row: index + 1, cells: values.map(toCell) }))
         .filter(({ cells }) => cells.some(Boolean));
