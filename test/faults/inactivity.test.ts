@@ -192,6 +192,24 @@ describe('the inactivity clock', () => {
     expect(phone.motion.isSampled()).toBe(false);
   });
 
+  it('stops on a device opened mid-shift, while the one that is carried moves', async () => {
+    const { server, ana, until, alerts } = await loneWorker('01:00');
+    await until('01:02');
+    const desk = await phoneOf(server, ana);
+    desk.motion.mode = 'silent';
+    await until('01:12');
+    expect([await alerts(), desk.account.safety.duty.getState().elsewhere]).toEqual([[], true]);
+  });
+
+  it('goes on, across a restart, on the phone that scanned, however another device moves', async () => {
+    const { server, ana, phone, until, alerts } = await stillFrom('01:00');
+    await phoneOf(server, ana);
+    await until('01:02');
+    await phone.restart();
+    await until('01:06');
+    expect(await alerts()).toMatchObject([{ type: 'inactivity' }]);
+  });
+
   it('stops on a device left at the desk once another scans, until it is carried', async () => {
     const { server, ana, rooms, phone: desk, until, monitor, alerts } = await stillFrom('01:00');
     const carried = await phoneOf(server, ana);

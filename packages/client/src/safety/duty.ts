@@ -1,3 +1,4 @@
+import { MINUTE } from '@ronde/rules';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { AccountCore } from '../account/core';
@@ -5,6 +6,10 @@ import type { Night } from '../night/night';
 import type { Readable } from '../support/store';
 
 const KEY = 'shift-elsewhere';
+const CARRIED_KEY = 'shift-carried';
+
+/** Two heartbeats. A device that has not reported motion since may have died. */
+const MOVED_LATELY = 2 * MINUTE;
 
 export interface DutyState {
   /** The active shift, while its owner is signed in here. */
@@ -17,12 +22,15 @@ export interface Duty {
   state: Readable<DutyState>;
   /** This device is being carried. */
   claim: () => void;
+  /** Some device, perhaps this one, reported motion to the server then. */
+  hearOfMotion: (at: number) => void;
 }
 
 /**
  * Decides whether this is the device that its owner carries. A browser left open at the desk sees
  * the same shift, and must neither raise an alert nor vouch for a phone that has died. A device
- * stands down only on proof: a fact made elsewhere since it last started, moved or scanned.
+ * stands down only on proof: a fact made elsewhere since it last started, moved or scanned, or
+ * else motion elsewhere in a shift in which it has done nothing itself.
  */
 export function createDuty(core: AccountCore, night: Night): Duty {
   const { outbox, storage, time } = core;
@@ -30,6 +38,7 @@ export function createDuty(core: AccountCore, night: Night): Duty {
   const state = createStore<DutyState>(() => ({ shiftId: null, elsewhere: false }));
   let claimedAt = time.factTime();
   let leftShiftId = storage.read<string | null>(KEY) ?? null;
+  let carriedShiftId = storage.read<string | null>(CARRIED_KEY) ?? null;
 
   function leaveToOthers(shiftId: string | null): void {
     if (shiftId !== leftShiftId) storage.tryWrite(KEY, shiftId);
@@ -44,8 +53,18 @@ export function createDuty(core: AccountCore, night: Night): Duty {
   }
 
   function claim(): void {
+    const shiftId = night.state.getState().activeShift?.id ?? null;
+    if (shiftId !== carriedShiftId) storage.tryWrite(CARRIED_KEY, shiftId);
+    carriedShiftId = shiftId;
     claimedAt = time.factTime();
     leaveToOthers(null);
+    publish();
+  }
+
+  function hearOfMotion(at: number): void {
+    const { shiftId } = state.getState();
+    if (shiftId === carriedShiftId || time.now() - at > MOVED_LATELY) return;
+    leaveToOthers(shiftId);
     publish();
   }
 
@@ -64,5 +83,5 @@ export function createDuty(core: AccountCore, night: Night): Duty {
   readFacts();
   night.state.subscribe(readFacts);
   core.state.subscribe(publish);
-  return { state, claim };
+  return { state, claim, hearOfMotion };
 }

@@ -48,8 +48,11 @@ export function startHeartbeat({
     lastBeatFailed = false;
     readBattery();
     api.sendHeartbeat({ body: { shiftId, motion, pending, battery } }).then(
-      // It may have been ended on another device.
-      ({ known }) => known || core.refresh(),
+      ({ known, movedAt }) => {
+        // It may have been ended on another device.
+        if (!known) void core.refresh();
+        if (movedAt) duty.hearOfMotion(Date.parse(movedAt));
+      },
       () => (lastBeatFailed = true),
     );
   }

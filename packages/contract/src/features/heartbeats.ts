@@ -1,7 +1,7 @@
 import { PROTECTION_STATES } from '@ronde/rules';
 import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
-import { droppedIfBad, id } from '../core/fields';
+import { droppedIfBad, id, instant } from '../core/fields';
 
 const heartbeat = z.object({
   shiftId: id,
@@ -18,6 +18,8 @@ const heartbeatAnswer = z.object({
   known: z.boolean(),
   /** It will also raise an alert if the phone falls silent. */
   watched: z.boolean(),
+  /** When any of the person's devices last reported motion in this shift. */
+  movedAt: instant.nullish(),
 });
 export type HeartbeatAnswer = z.output<typeof heartbeatAnswer>;
 

@@ -1,4 +1,4 @@
-import { heartbeatEndpoints } from '@ronde/contract';
+import { heartbeatEndpoints, toInstant } from '@ronde/contract';
 import { implement } from '../../http/handlers';
 import { isOnShift, saveHeartbeat } from './queries';
 import { watchesSilence } from './silence';
@@ -6,7 +6,8 @@ import { watchesSilence } from './silence';
 export const watchHandlers = implement(heartbeatEndpoints, {
   async sendHeartbeat(ctx, { caller, body }) {
     const known = await isOnShift(ctx.db, caller.userId, body.shiftId);
-    if (known) await ctx.write(({ db, now }) => saveHeartbeat(db, body, now));
-    return { known, watched: known && watchesSilence(caller.organisation) };
+    if (!known) return { known, watched: false };
+    const { movedAt } = await ctx.write(({ db, now }) => saveHeartbeat(db, body, now));
+    return { known, watched: watchesSilence(caller.organisation), movedAt: toInstant(movedAt) };
   },
 });

@@ -17,7 +17,11 @@ export async function isOnShift(db: Db, userId: string, id: string): Promise<boo
   return shift?.userId === userId && shift.state === 'active';
 }
 
-export async function saveHeartbeat(db: Db, heartbeat: Heartbeat, now: number): Promise<void> {
+export function saveHeartbeat(
+  db: Db,
+  heartbeat: Heartbeat,
+  now: number,
+): Promise<Pick<WatchRow, 'movedAt'>> {
   const { shiftId, motion, pending, battery } = heartbeat;
   const news = {
     contactAt: now,
@@ -29,11 +33,12 @@ export async function saveHeartbeat(db: Db, heartbeat: Heartbeat, now: number): 
   };
   const motionSince = sql<number>`case when watches.motion = excluded.motion
     then watches."motionSince" else excluded."motionSince" end`;
-  await db
+  return db
     .insertInto('watches')
     .values({ shiftId, ...news, motionSince: now })
     .onConflict((conflict) => conflict.column('shiftId').doUpdateSet({ ...news, motionSince }))
-    .execute();
+    .returning('movedAt')
+    .executeTakeFirstOrThrow();
 }
 
 /** For those of these people who are on shift. */
