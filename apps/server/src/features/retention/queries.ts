@@ -32,6 +32,10 @@ function rows<Table extends keyof Tables>(
   return { table, key, where: eb.and(conditions(eb)) };
 }
 
+function isGone(table: keyof Tables, id: Expression<string>): Expression<SqlBool> {
+  return sql`not exists (select 1 from ${sql.table(table)} as kept where kept.id = ${id})`;
+}
+
 export async function countRows(db: Db, { table, where }: Rows): Promise<number> {
   const query = sql<{
     count: number;
@@ -85,23 +89,15 @@ export const expiredRows: Record<RetentionKind, Expired> = {
       eb('status', 'in', ['done', 'cancelled']),
       eb('updatedAt', '<', before),
     ]),
-    rows('ticketMoves', ({ eb, not, exists, selectFrom }) => [
+    rows('ticketMoves', (eb) => [
       eb('orgId', '=', orgId),
       eb('syncedAt', '<', before),
-      not(
-        exists(selectFrom('tickets').select('tickets.id').whereRef('tickets.id', '=', 'ticketId')),
-      ),
+      isGone('tickets', eb.ref('ticketId')),
     ]),
-    rows('ticketReports', ({ eb, not, exists, selectFrom }) => [
+    rows('ticketReports', (eb) => [
       eb('orgId', '=', orgId),
       eb('syncedAt', '<', before),
-      not(
-        exists(
-          selectFrom('tickets')
-            .select('tickets.id')
-            .whereRef('tickets.id', '=', 'ticketReports.id'),
-        ),
-      ),
+      isGone('tickets', eb.ref('ticketReports.id')),
     ]),
   ],
 
@@ -139,18 +135,12 @@ export function leftovers(now: number): Rows[] {
     rows('sessions', (eb) => [eb('expiresAt', '<=', now)]),
     rows('attempts', (eb) => [eb('forgottenAt', '<=', now)], ['source', 'target']),
     rows('accountTokens', (eb) => [eb('expiresAt', '<', longAgo)]),
-    rows('jobs', ({ eb, not, exists, selectFrom }) => [
+    rows('jobs', (eb) => [
       eb('state', 'in', ['done', 'failed']),
       eb('dueAt', '<', longAgo),
       eb('finishedAt', '<', longAgo),
       // An alert shows who was told and how for as long as it is kept.
-      not(
-        exists(
-          selectFrom('alerts')
-            .select('alerts.id')
-            .where('alerts.id', '=', sql<string>`replace(cause, 'alert:', '')`),
-        ),
-      ),
+      isGone('alerts', sql`replace(cause, 'alert:', '')`),
     ]),
   ];
 }

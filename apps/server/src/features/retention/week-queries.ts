@@ -2,7 +2,7 @@ import type { DateRange } from '@ronde/contract';
 import { isSafetyKind, type ReviewKind } from '@ronde/rules';
 import type { Db } from '../../db/database';
 
-export interface Night {
+interface Night {
   userId: string;
   date: string;
 }

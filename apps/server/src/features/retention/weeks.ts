@@ -15,7 +15,7 @@ import { findCrew, lockCrew } from '../figures/service';
 import { readPayRules } from '../timesheets/service';
 import { deleteWork, findNextDate, findOpenNights, findWork, type Work } from './week-queries';
 
-export interface CrewWeek extends DateRange {
+interface CrewWeek extends DateRange {
   userIds: readonly string[];
   work: Work[];
   /** Something in it is still open. */
