@@ -7,7 +7,7 @@ export const audit: typeof english = {
   record: 'Objet',
   details: 'Détails',
   detail: '{{label}} : {{value}}',
-  search: 'Chercher une personne, un local, une route',
+  search: 'Personne, local ou route',
   anyone: 'Par tous',
   empty: {
     title: 'Aucune entrée ne correspond',
