@@ -51,7 +51,10 @@ test('a supervisor corrects a forgotten End, approves the week and exports what 
     Status: 'Approved',
     Note: 'Corrected',
   });
-  expect(lines.at(-1)).toMatchObject({ 'Regular hours': '40.00', 'Overtime hours': '5.00' });
+  expect(lines.at(-1)).toMatchObject({
+    'Period total (regular)': '40.00',
+    'Period total (overtime)': '5.00',
+  });
 });
 
 test('a cleaner disputes a shift, and its correction survives a colleague’s edit', async ({

@@ -102,6 +102,38 @@ describe('corrections', () => {
     expect([struck.paidMinutes, (await reportOf()).minutes]).toEqual([0, 0]);
   });
 
+  test('scans that arrive after a correction left them out are kept for the next one', async () => {
+    const { desk, ana, rooms, assign, reportOf } = await setUp();
+    await assign(ana);
+    const shift = shiftOf(server, ana);
+    await shift.start('22:00');
+    await desk.correct(shift, '22:00', '02:00');
+    await desk.approve(shift);
+
+    const scans = [shift.arrive(rooms[0], '05:00'), shift.arrive(rooms[1], '21:00')];
+    expect(await shift.sendScans(...scans)).toEqual(['stored', 'outside_shift']);
+    expect(await desk.rows()).toMatchObject([{ doubts: ['after_approval'], paidMinutes: 240 }]);
+    expect((await reportOf()).visited).toBe(0);
+    await desk.correct(shift, '22:00', '06:00');
+    expect(await reportOf()).toMatchObject({ visited: 1, in_room: 60 });
+  });
+
+  test('a night that syncs after it was added by hand counts once that is struck out', async () => {
+    const { desk, ana, rooms, assign, reportOf } = await setUp();
+    await assign(ana);
+    const added = await desk.add(ana, '22:00', '06:00');
+    const shift = shiftOf(server, ana);
+    await shift.sendEvents(shift.event('start', '21:58'), shift.event('end', '06:00'));
+    expect(await shift.sendScans(shift.arrive(rooms[0], '22:10'))).toEqual(['stored']);
+    expect(await desk.inbox()).toMatchObject([{ kind: 'auto_closed', shiftId: shift.id }]);
+
+    await desk.correct({ id: added.shiftId }, '22:00', '22:00');
+    expect(await desk.rows()).toMatchObject([{ paidMinutes: 482 }, { paidMinutes: 0 }]);
+    expect(await reportOf()).toMatchObject({ visited: 1, minutes: 482 });
+    expect(await desk.inbox()).toEqual([]);
+    expect((await desk.correct(shift, '21:30', '06:00')).paidMinutes).toBe(510);
+  });
+
   test('ending a shift that is still running ends it on the phone', async () => {
     const { desk, ana } = await setUp();
     const shift = shiftOf(server, ana, WEDNESDAY);

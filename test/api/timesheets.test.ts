@@ -136,24 +136,24 @@ describe('the files', () => {
     }
 
     const lines = linesOf(await desk.file('csv'));
-    for (const column of ['Paid minutes', 'Regular hours', 'Overtime hours', 'Paid hours']) {
-      const sums = ['Shift', 'Week total', 'Employee total'].map((kind) =>
-        sumBy(
-          lines.filter(({ Line }) => Line === kind),
-          (line) => hundredths(line[column]),
-        ),
-      );
-      expect(sums).toEqual(Array(3).fill(hundredths(lines.at(-1)[column])));
+    const { paidHours, regularHours, overtimeHours } = await desk.totals();
+    const sumOf = (column) => sumBy(lines, (line) => hundredths(line[column])) / 100;
+    expect(lines).toHaveLength(18);
+    expect([paidHours, regularHours, overtimeHours]).toEqual([136.1, 110.25, 25.85]);
+    expect(['Paid hours', 'Regular hours', 'Overtime hours'].map(sumOf)).toEqual([
+      136.1, 110.25, 25.85,
+    ]);
+    for (const total of ['Week total', 'Period total']) {
+      expect([`${total} (regular)`, `${total} (overtime)`].map(sumOf)).toEqual([110.25, 25.85]);
     }
-    // Nine times 7.33 would be 65.97.
-    expect(lines.find(({ Line }) => Line === 'Employee total')).toMatchObject({
+    // They make 66 hours, where nine times 7.33 would be 65.97.
+    expect(lines[8]).toMatchObject({
       Employee: 'Ana',
       Code: ana.employeeCode,
-      'Paid hours': '66.00',
+      'Period total (regular)': '54.67',
+      'Period total (overtime)': '11.33',
     });
 
-    const { paidHours } = await desk.totals();
-    expect(Number(lines.at(-1)['Paid hours'])).toBe(paidHours);
     const sheets = await readXlsxFile(Buffer.from(await desk.file('xlsx')));
     expect(sheets.map(({ sheet }) => sheet)).toEqual(['Shifts', 'Weeks', 'People']);
     for (const {

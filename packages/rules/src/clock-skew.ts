@@ -1,6 +1,6 @@
 import { MINUTE } from './units';
 
-const CLOCK_TOLERANCE = 2 * MINUTE;
+export const CLOCK_TOLERANCE = 2 * MINUTE;
 
 /** The time that figures use. `clockOffsetMs` is server time minus phone time. */
 export function correctTime(

@@ -3,7 +3,7 @@ import { groupBy } from './collections';
 import { compareIds, inTimeOrder, type SkipFact } from './facts';
 import { holdsAt, windowHolds, type Holders, type NightWindow } from './night';
 import { wasPlannedAt, type NightStop } from './night-stops';
-import { isWithinShift } from './shift-span';
+import { placeInShift } from './shift-span';
 import type { Visit } from './visits';
 import type { DatedShift } from './work-date';
 
@@ -135,7 +135,7 @@ export function fillSheets(
 
   for (const round of rounds) {
     for (const skip of inTimeOrder(round.shift.skips)) {
-      if (isWithinShift(round.shift, skip.at)) explain(round, skip);
+      if (placeInShift(round.shift, skip)) explain(round, skip);
     }
   }
 

@@ -11,6 +11,7 @@ export * from './facts';
 export type { NightPlan, StopSkip, StopVisit, StopWork, WorkedShift } from './filling';
 export * from './motion';
 export * from './night';
+export * from './night-copies';
 export * from './night-outcome';
 export * from './night-stops';
 export * from './own-night';

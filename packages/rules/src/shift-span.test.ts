@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { at, event, MONDAY, plan, TORONTO, worked } from '../test/builders';
 import type { NightPlan } from './filling';
 import { nightWindow } from './night';
-import { resolveShifts } from './shift-span';
+import { placeInShift, resolveShifts } from './shift-span';
 import { HOUR } from './units';
 import { workDateOf, type DatedShift } from './work-date';
 
@@ -37,6 +37,21 @@ describe('auto-close', () => {
     expect(resolveShifts(shifts, noon)).toMatchObject([
       { state: 'ended', startAt: at('21:30'), endAt: at('05:00') },
     ]);
+  });
+});
+
+describe('a fact just outside its shift', () => {
+  const shift = worked({ end: '06:00' });
+  const timeOf = (time: string, clockSkew: boolean): number | undefined =>
+    placeInShift(shift, { at: at(time), clockSkew })?.at;
+
+  it('is left out when its clock was right', () => {
+    expect([timeOf('21:59:59', false), timeOf('06:00:01', false)]).toEqual([undefined, undefined]);
+  });
+
+  it('is moved to the edge when its time is a correction, by two minutes at most', () => {
+    expect([timeOf('21:59:59', true), timeOf('06:02', true)]).toEqual([at('22:00'), at('06:00')]);
+    expect(timeOf('06:02:01', true)).toBeUndefined();
   });
 });
 

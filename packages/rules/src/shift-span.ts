@@ -1,3 +1,4 @@
+import { CLOCK_TOLERANCE } from './clock-skew';
 import { compareIds, type ShiftCorrection, type ShiftEventFact } from './facts';
 import { HOUR } from './units';
 
@@ -24,6 +25,11 @@ function firstEventAt({ events }: ShiftSource, kind: 'start' | 'end'): number {
   return Math.min(...events.filter((event) => event.kind === kind).map((event) => event.at));
 }
 
+/** Corrected to no length, which says that it was not worked. It then stands in no other's way. */
+export function isStruckOut({ correction }: Pick<ShiftSource, 'correction'>): boolean {
+  return correction != null && correction.endAt === correction.startAt;
+}
+
 function spanOf(shift: ShiftSource, startAt: number, nextStartAt: number, now: number): ShiftSpan {
   if (shift.correction) {
     return { startAt, endAt: Math.min(shift.correction.endAt, nextStartAt), state: 'ended' };
@@ -48,12 +54,29 @@ export function resolveShifts<T extends ShiftSource>(
     .map((shift) => ({ shift, startAt: shift.correction?.startAt ?? firstEventAt(shift, 'start') }))
     .filter(({ startAt }) => Number.isFinite(startAt))
     .sort((a, b) => a.startAt - b.startAt || compareIds(a.shift.id, b.shift.id))
-    .map(({ shift, startAt }, index, all) => ({
-      ...shift,
-      ...spanOf(shift, startAt, all[index + 1]?.startAt ?? Infinity, now),
-    }));
+    .map(({ shift, startAt }, index, all) => {
+      const next = all.find((later, position) => position > index && !isStruckOut(later.shift));
+      return { ...shift, ...spanOf(shift, startAt, next?.startAt ?? Infinity, now) };
+    });
+}
+
+function latestEndOf({ startAt, endAt }: ShiftSpan): number {
+  return endAt ?? startAt + AUTO_CLOSE_AFTER;
 }
 
 export function isWithinShift(shift: ShiftSpan, at: number): boolean {
-  return at >= shift.startAt && at <= (shift.endAt ?? shift.startAt + AUTO_CLOSE_AFTER);
+  return at >= shift.startAt && at <= latestEndOf(shift);
+}
+
+/**
+ * The fact as its shift counts it, or null if it lies outside. A corrected time is an estimate that
+ * varies from one upload to the next, so one that just misses the shift is moved to its edge.
+ */
+export function placeInShift<F extends { at: number; clockSkew?: boolean }>(
+  shift: ShiftSpan,
+  fact: F,
+): F | null {
+  if (isWithinShift(shift, fact.at)) return fact;
+  const at = fact.at < shift.startAt ? shift.startAt : latestEndOf(shift);
+  return fact.clockSkew && Math.abs(fact.at - at) <= CLOCK_TOLERANCE ? { ...fact, at } : null;
 }

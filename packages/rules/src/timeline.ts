@@ -1,7 +1,7 @@
 import { breaksOf, type Break } from './breaks';
 import { inTimeOrder, type ScanFact, type ShiftCorrection, type ShiftEventFact } from './facts';
 import { segmentsOf, TIME_FLAGS, type Activity, type Segment } from './segments';
-import { isWithinShift, type ShiftSpan } from './shift-span';
+import { placeInShift, type ShiftSpan } from './shift-span';
 import { visitsOf, type Visit } from './visits';
 
 export const SHIFT_FLAGS = [...TIME_FLAGS, 'overlong_break', 'scans_outside', 'corrected'] as const;
@@ -40,8 +40,8 @@ function correctedBreaks(correction: ShiftCorrection, shiftEndAt: number | null)
  * shift is left out, just as it is refused when it arrives after the shift's end is known.
  */
 export function timelineOf(shift: ShiftFacts): Timeline {
-  const events = inTimeOrder(shift.events.filter(({ at }) => isWithinShift(shift, at)));
-  const scans = inTimeOrder(shift.scans.filter(({ at }) => isWithinShift(shift, at)));
+  const events = inTimeOrder(shift.events).flatMap((event) => placeInShift(shift, event) ?? []);
+  const scans = inTimeOrder(shift.scans).flatMap((scan) => placeInShift(shift, scan) ?? []);
   const lastScan = scans[scans.length - 1] ?? null;
   const lastFactAt = Math.max(
     events[events.length - 1]?.at ?? shift.startAt,

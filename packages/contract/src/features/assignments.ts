@@ -24,6 +24,10 @@ export const assignmentProblems = defineProblems({
     message: 'A substitute has this night. Undo the replacement, or record another.',
   },
   night_started: { status: 409, message: 'This night has begun. Record a replacement instead.' },
+  night_worked: {
+    status: 409,
+    message: 'Work was recorded on this night, so it can’t be removed.',
+  },
 });
 
 /** Local times. An end that is not after the start is the next day's. */
@@ -139,7 +143,7 @@ export const assignmentEndpoints = defineEndpoints({
   deleteAssignment: {
     method: 'DELETE',
     path: '/assignments/:id',
-    summary: 'Remove a night that has not begun',
+    summary: 'Remove a night, past or coming, on which no stop was visited or explained',
     access: 'supervisor',
     params: byId,
     response: done,

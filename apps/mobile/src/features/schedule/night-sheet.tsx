@@ -39,9 +39,10 @@ export function NightSheet({
     return <ChangeNightSheet id={id} night={night} canReassign={notBegun} onClose={onClose} />;
 
   async function remove(assignmentId: string): Promise<void> {
+    const which = `${route.routeName} · ${format.day(date)}`;
     const confirmed = await confirm({
       title: t('schedule.removeNightTitle', { name: entry.userName }),
-      message: `${route.routeName} · ${format.day(date)}`,
+      message: notBegun ? which : `${which}\n\n${t('schedule.removeCountedNight')}`,
       confirmLabel: t('common.remove'),
       danger: true,
     });
@@ -58,7 +59,7 @@ export function NightSheet({
       subtitle={format.longDate(date)}
       onClose={onClose}
       otherAction={
-        id && notBegun
+        id && entry.visited === 0
           ? {
               label: t('schedule.removeNight'),
               icon: 'trash',
@@ -76,7 +77,7 @@ export function NightSheet({
       </Band>
       {!id && <Text color="muted">{t('schedule.farAhead')}</Text>}
       <Stack gap="none">
-        {canReplace && state !== 'over' && (
+        {canReplace && (
           <ListRow
             icon="arrow-left-right"
             title={t('replacements.record')}

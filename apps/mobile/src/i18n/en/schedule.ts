@@ -39,6 +39,8 @@ export const schedule = {
   farAhead: 'This night is too far ahead to change by itself. It follows its weekly pattern.',
   removeNight: 'Remove this night',
   removeNightTitle: 'Take {{name}} off this night?',
+  removeCountedNight:
+    'Its missed stops leave the reports and the proof of service. Do this only for a night that was not due. The audit log records it.',
   nightRemoved: 'Night removed',
   endPattern: 'End the pattern',
   endPatternTitle: 'End this weekly pattern?',

@@ -101,6 +101,7 @@ export const problems: Record<ProblemCode, string> = {
   night_over: 'Cette nuit est terminée, et les nuits passées ne changent plus.',
   night_replaced: 'Cette nuit fait l’objet d’un remplacement. Annulez-le ou inscrivez-en un autre.',
   night_started: 'Cette nuit est commencée. Inscrivez plutôt un remplacement.',
+  night_worked: 'Du travail a été enregistré pour cette nuit, elle ne peut donc pas être retirée.',
   no_weekdays: 'Choisissez au moins un jour.',
   pattern_reversed: 'La récurrence se termine avant de commencer.',
   schedule_too_long: 'Un horaire couvre au plus six semaines.',

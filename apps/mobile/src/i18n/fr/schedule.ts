@@ -41,6 +41,8 @@ export const schedule: typeof english = {
   farAhead: 'Cette nuit est trop éloignée pour être modifiée seule. Elle suit sa récurrence.',
   removeNight: 'Retirer cette nuit',
   removeNightTitle: 'Retirer {{name}} de cette nuit?',
+  removeCountedNight:
+    'Ses arrêts manqués sont retirés des rapports et de la preuve de service. Ne le faites que pour une nuit prévue par erreur. Le journal d’audit en garde la trace.',
   nightRemoved: 'Nuit retirée',
   endPattern: 'Mettre fin à la récurrence',
   endPatternTitle: 'Mettre fin à cette récurrence?',

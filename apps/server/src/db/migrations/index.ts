@@ -12,6 +12,7 @@ import { chat } from './120-chat';
 import { timesheets } from './130-timesheets';
 import { privacy } from './140-privacy';
 import { contact } from './145-contact';
+import { earlierCopies } from './160-earlier-copies';
 import type { Migration } from './schema-tools';
 
 /** Run in the order of their names. A released migration never changes. */
@@ -30,4 +31,5 @@ export const migrations: Record<string, Migration> = {
   '130-timesheets': timesheets,
   '140-privacy': privacy,
   '145-contact': contact,
+  '160-earlier-copies': earlierCopies,
 };

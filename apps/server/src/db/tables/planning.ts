@@ -1,4 +1,4 @@
-import type { Attendance, NightStop, NightWindow } from '@ronde/rules';
+import type { Attendance, NightCopies, NightWindow } from '@ronde/rules';
 
 export interface RouteRow {
   id: string;
@@ -35,15 +35,13 @@ export interface PatternRow extends PlannedTimes {
 }
 
 /** Its `Attendance` is a summary, kept up to date by features/figures. */
-export interface AssignmentRow extends PlannedTimes, NightWindow, Attendance {
+export interface AssignmentRow extends PlannedTimes, NightWindow, NightCopies, Attendance {
   id: string;
   orgId: string;
   routeId: string;
   /** Who holds it now. */
   userId: string;
   date: string;
-  lateAfterMinutes: number;
-  stops: NightStop[];
   patternId: string | null;
   replacementId: string | null;
 }

@@ -3,6 +3,7 @@ import { nightState } from '@ronde/rules';
 import type { Tx } from '../../context';
 import type { AssignmentRow } from '../../db/tables/planning';
 import { found, Problem } from '../../problem';
+import { readOutcomes } from '../figures/service';
 import { lockOrganisation } from '../organisations/service';
 import { exceptFromPattern } from '../schedule/service';
 import {
@@ -28,7 +29,6 @@ async function assertFreeFor(
 /** A night that is edited by itself no longer follows its pattern. */
 async function takeForEditing(tx: Tx, orgId: string, id: string): Promise<AssignmentRow> {
   const night = found((await lockNights(tx, orgId, { id }))[0]);
-  if (nightState(night, tx.now) === 'over') throw new Problem('night_over');
   await exceptFromPattern(tx, night);
   return { ...night, patternId: null };
 }
@@ -53,6 +53,7 @@ export async function updateAssignment(
 ): Promise<AssignmentRow> {
   const organisation = await lockOrganisation(tx, orgId);
   const night = await takeForEditing(tx, orgId, id);
+  if (nightState(night, tx.now) === 'over') throw new Problem('night_over');
   const { userId = night.userId } = changes;
   if (userId === night.userId) return changeNight(tx, organisation, night, changes);
   if (night.started) throw new Problem('night_started');
@@ -61,9 +62,11 @@ export async function updateAssignment(
   return changeNight(tx, organisation, night, changes);
 }
 
+/** A past night too, or one entered by mistake would count as missed for ever. */
 export async function deleteAssignment(tx: Tx, orgId: string, id: string): Promise<void> {
   const organisation = await lockOrganisation(tx, orgId);
   const night = await takeForEditing(tx, orgId, id);
-  if (night.started) throw new Problem('night_started');
+  const [outcome] = await readOutcomes(tx.db, orgId, [night], tx.now);
+  if (outcome?.stops.some(({ visit, skip }) => visit ?? skip)) throw new Problem('night_worked');
   await removeNights(tx, organisation, [night]);
 }

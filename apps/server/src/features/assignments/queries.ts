@@ -17,7 +17,7 @@ export type NightFilter = Partial<
 export type NightKey = Pick<AssignmentRow, 'id' | 'userId' | 'date'>;
 
 const CHANGEABLE = {
-  ...incoming('userId', 'patternId', 'replacementId', 'lateAfterMinutes', 'stops'),
+  ...incoming('userId', 'patternId', 'replacementId', 'lateAfterMinutes', 'stops', 'earlierCopies'),
   ...incoming('plannedStart', 'plannedEnd', 'plannedStartAt', 'plannedEndAt', 'closesAt'),
 };
 
@@ -36,7 +36,11 @@ export function findNights(
 }
 
 export function saveNights(db: Db, nights: AssignmentRow[]): Promise<void> {
-  const rows = nights.map((night) => ({ ...night, stops: json(night.stops) }));
+  const rows = nights.map((night) => ({
+    ...night,
+    stops: json(night.stops),
+    earlierCopies: night.earlierCopies && json(night.earlierCopies),
+  }));
   return writeAll(rows, (part) =>
     db
       .insertInto('assignments')

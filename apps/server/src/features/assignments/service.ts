@@ -10,6 +10,7 @@ import {
   reviseStops,
   takesEdits,
   unique,
+  withCopy,
   WORK_DATE_REACH,
 } from '@ronde/rules';
 import { isEqual } from 'es-toolkit';
@@ -80,6 +81,7 @@ export async function addNights(
     date,
     lateAfterMinutes: organisation.settings.alertRules.missed_stop.threshold,
     stops,
+    earlierCopies: null,
     replacementId: null,
     started: false,
     onShift: false,
@@ -157,8 +159,8 @@ export async function reviseOpenNights(tx: Tx, orgId: string, routeIds?: string[
     // No phone can have begun a night that far ahead, so its copy need not remember anything.
     const stops =
       night.date > tomorrow ? copyStops(route) : reviseStops(night.stops, route, tx.now);
-    const changed = { ...night, stops, lateAfterMinutes };
-    return isEqual(changed, night) ? [] : changed;
+    const copy = { stops, lateAfterMinutes };
+    return isEqual({ ...night, ...copy }, night) ? [] : withCopy(night, copy, tx.now);
   });
   await saveNights(tx.db, revised);
   await refreshSummaries(tx, orgId, scopeOf(revised));

@@ -1,4 +1,5 @@
 import {
+  asItEnded,
   groupBy,
   judgeNights,
   timelineOf,
@@ -63,7 +64,8 @@ export async function judgeCrew(
 ): Promise<CrewWork> {
   const shifts = await readTimelines(db, shiftRows);
   const assignments = withHolders(await findAssignments(db, crew.orgId, crew), crew.replacements);
-  return { shifts, outcomes: judgeNights(assignments, shifts, now) };
+  const nights = assignments.map((night) => asItEnded(night, shifts));
+  return { shifts, outcomes: judgeNights(nights, shifts, now) };
 }
 
 /** The shifts and assignments of these people on these dates, and of all who share one with them. */

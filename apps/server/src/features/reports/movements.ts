@@ -8,7 +8,7 @@ import {
   type ShiftsQuery,
   type ShiftTrace,
 } from '@ronde/contract';
-import { inTimeOrder, isWithinShift, MINUTE, unique } from '@ronde/rules';
+import { inTimeOrder, MINUTE, placeInShift, unique } from '@ronde/rules';
 import { mapValues } from 'es-toolkit';
 import type { Db } from '../../db/database';
 import { mapPage } from '../../db/page';
@@ -89,7 +89,7 @@ export async function traceShift(db: Db, row: ShiftRow, showsTime: boolean): Pro
       endAt: toInstant(endAt),
       overlong,
     })),
-    scansOutside: inTimeOrder(shift.scans.filter(({ at }) => !isWithinShift(shift, at))).map(
+    scansOutside: inTimeOrder(shift.scans.filter((scan) => !placeInShift(shift, scan))).map(
       (scan) => ({ ...toScanTrace(scan), room: labels.roomOf(scan.roomId) }),
     ),
   };

@@ -5,7 +5,7 @@ import {
   DUPLICATE_WINDOW,
   groupBy,
   isDuplicateRead,
-  isWithinShift,
+  placeInShift,
   unique,
   wasInService,
   WORK_DATE_REACH,
@@ -16,7 +16,7 @@ import type { Db } from '../../db/database';
 import type { ScanRow } from '../../db/tables/facts';
 import type { ShiftRow } from '../../db/tables/figures';
 import { found } from '../../problem';
-import { findShiftsById, refreshSummaries } from '../figures/service';
+import { findRecordedSpans, findShiftsById, refreshSummaries } from '../figures/service';
 import { archiveDeletedRooms } from '../places/service';
 import type { Queue, Senders } from '../uploads/service';
 import {
@@ -30,7 +30,7 @@ import {
   type Neighbour,
 } from './queries';
 
-type InShift = Pick<ScanRow, 'shiftId' | 'userId' | 'at'>;
+type InShift = Pick<ScanRow, 'shiftId' | 'userId' | 'at' | 'clockSkew'>;
 type Shifts = Map<string, ShiftRow>;
 
 async function shiftsNamedBy(db: Db, items: InShift[]): Promise<Shifts> {
@@ -38,11 +38,26 @@ async function shiftsNamedBy(db: Db, items: InShift[]): Promise<Shifts> {
   return new Map(shifts.map((shift) => [shift.id, shift]));
 }
 
-/** Why the item can't be part of the shift that it names, or null if it can. */
-function misplacement({ shiftId, userId, at }: InShift, shifts: Shifts): ProblemCode | null {
-  const shift = shifts.get(shiftId);
-  if (shift?.userId !== userId) return 'shift_not_found';
-  return isWithinShift(shift, at) ? null : 'outside_shift';
+/**
+ * Makes the test of why an item can't be part of the shift that it names. What the phone recorded
+ * within its shift is kept whatever a supervisor has made of the hours: they may be corrected again.
+ */
+async function misplacementTest(
+  { db, now }: Tx,
+  orgId: string,
+  items: InShift[],
+  shifts: Shifts,
+): Promise<(item: InShift) => ProblemCode | null> {
+  const overrun = [...shifts.values()].filter((shift) =>
+    items.some((item) => item.shiftId === shift.id && !placeInShift(shift, item)),
+  );
+  const recorded = await findRecordedSpans(db, orgId, overrun, now);
+  return (item) => {
+    const shift = shifts.get(item.shiftId);
+    if (shift?.userId !== item.userId) return 'shift_not_found';
+    const fits = placeInShift(shift, item) ?? placeInShift(recorded.get(shift.id) ?? shift, item);
+    return fits ? null : 'outside_shift';
+  };
 }
 
 /** By person, the stored scans that these could repeat, in their own shift or the one beside it. */
@@ -88,6 +103,7 @@ export const scanQueue: Queue<z.output<typeof scanItem>, Senders> = {
     const ids = items.map(({ id }) => id);
     const codes = new Map(users.map(({ id, employeeCode }) => [id, employeeCode]));
     const shifts = await shiftsNamedBy(tx.db, items);
+    const misplacement = await misplacementTest(tx, orgId, items, shifts);
     const rooms = await findRooms(tx.db, orgId, items);
     const stickerIds = await findStickerIds(tx.db, orgId, items);
     const neighbours = await neighboursOf(tx.db, orgId, items, shifts);
@@ -97,7 +113,7 @@ export const scanQueue: Queue<z.output<typeof scanItem>, Senders> = {
       known: await findScansById(tx.db, ids),
 
       judge(scan) {
-        const misplaced = misplacement(scan, shifts);
+        const misplaced = misplacement(scan);
         if (misplaced) return misplaced;
         const room = rooms.get(scan.roomId);
         if (!room) return 'room_not_found';
@@ -135,14 +151,15 @@ export const scanQueue: Queue<z.output<typeof scanItem>, Senders> = {
 export const skipQueue: Queue<z.output<typeof skipItem>> = {
   endpoint: scanEndpoints.uploadSkips,
 
-  async open({ db }, { orgId }, items) {
+  async open(tx, { orgId }, items) {
+    const { db } = tx;
     const ids = items.map(({ id }) => id);
     const shifts = await shiftsNamedBy(db, items);
+    const misplacement = await misplacementTest(tx, orgId, items, shifts);
     const rooms = await findRooms(db, orgId, items);
     return {
       known: await findSkipsById(db, ids),
-      judge: (skip) =>
-        misplacement(skip, shifts) ?? (rooms.has(skip.roomId) ? 'stored' : 'room_not_found'),
+      judge: (skip) => misplacement(skip) ?? (rooms.has(skip.roomId) ? 'stored' : 'room_not_found'),
       save: (skips) => insertSkips(db, skips),
     };
   },

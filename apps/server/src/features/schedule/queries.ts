@@ -1,4 +1,5 @@
 import type { DateRange, Page, Pattern, PatternQuery } from '@ronde/contract';
+import type { NightCopies } from '@ronde/rules';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { json } from '../../db/json';
@@ -9,7 +10,7 @@ import type { AssignmentRow, PatternRow, RouteRow } from '../../db/tables/planni
 type PatternFilter = Partial<Pick<PatternRow, 'id' | 'routeId' | 'userId'>>;
 export type NamedPattern = PatternRow & Pattern;
 
-export type ScheduledNight = Omit<AssignmentRow, 'orgId' | 'stops' | 'lateAfterMinutes'> & {
+export type ScheduledNight = Omit<AssignmentRow, 'orgId' | keyof NightCopies> & {
   userName: string;
   planned: number | null;
   visited: number | null;
@@ -59,6 +60,21 @@ export async function deletePatterns(db: Db, orgId: string, filter: PatternFilte
   await db
     .deleteFrom('patterns')
     .where((eb) => eb.and({ orgId, ...filter }))
+    .execute();
+}
+
+/** The dates from `since` on which the pattern's person is replaced on its route. */
+export function findAbsences(
+  db: Db,
+  { orgId, routeId, userId }: PatternRow,
+  since: string,
+): Promise<{ date: string }[]> {
+  return db
+    .selectFrom('replacements')
+    .select('date')
+    .where((eb) => eb.and({ orgId, routeId, absentUserId: userId }))
+    .where('date', '>=', since)
+    .where('undoneAt', 'is', null)
     .execute();
 }
 

@@ -4,7 +4,7 @@ import type { OrganisationRow } from '../../db/tables/accounts';
 import type { AssignmentRow, PatternRow } from '../../db/tables/planning';
 import { addNights, findNights, lockComingNights, removeNights } from '../assignments/service';
 import { lockOrganisation, zoneOf } from '../organisations/service';
-import { deletePatterns, findPatterns, savePattern } from './queries';
+import { deletePatterns, findAbsences, findPatterns, savePattern } from './queries';
 
 export { readSchedule } from './grid';
 export { findPatterns };
@@ -20,9 +20,10 @@ export async function fillPattern(
   const zone = zoneOf(organisation);
   const since = only ?? localDate(zone, tx.now);
   const existing = await findNights(tx.db, organisation.id, { routeId, since });
-  const taken = existing
-    .filter((night) => night.patternId === patternId || night.userId === userId)
-    .map(({ date }) => date);
+  const taken = [
+    ...existing.filter((night) => night.patternId === patternId || night.userId === userId),
+    ...(await findAbsences(tx.db, pattern, since)),
+  ].map(({ date }) => date);
   const dates = patternDates(pattern, since, only ?? addDays(since, PATTERN_HORIZON_DAYS)).filter(
     (date) =>
       !taken.includes(date) && nightWindow(zone, date, plannedStart, plannedEnd).closesAt > tx.now,
@@ -35,14 +36,16 @@ export async function fillPattern(
   );
 }
 
-/** Stops the night's pattern, if it has one, from making that night again. */
+/** Stops the pattern that made the night, or that would have, from making it again. */
 export async function exceptFromPattern(
   tx: Tx,
-  { orgId, patternId, date }: AssignmentRow,
+  { orgId, patternId, routeId, userId, date }: AssignmentRow,
 ): Promise<void> {
-  const [pattern] = patternId ? await findPatterns(tx.db, orgId, { id: patternId }) : [];
-  if (pattern)
+  const filter = patternId ? { id: patternId } : { routeId, userId };
+  for (const pattern of await findPatterns(tx.db, orgId, filter)) {
+    if (patternDates(pattern, date, date).length === 0) continue;
     await savePattern(tx.db, { ...pattern, exceptDates: [...pattern.exceptDates, date] });
+  }
 }
 
 /** Takes a person or a route off the schedule. Past nights, and one under way, stay. */

@@ -1,6 +1,7 @@
 import type { HoursInput } from '@ronde/contract';
 import {
   faultOf,
+  isStruckOut,
   localDate,
   localTime,
   overlap,
@@ -43,10 +44,13 @@ async function refuseOverlap(
   { id, userId }: ShiftKey,
   correction: ShiftCorrection,
 ): Promise<void> {
+  if (isStruckOut({ correction })) return;
   const zone = zoneOf(organisation);
   const dates = rangeAround([localDate(zone, correction.startAt)], WORK_DATE_REACH + 1);
   const nearby = await findShiftsOf(tx.db, { orgId, userIds: [userId], ...dates });
-  const other = nearby.find((shift) => shift.id !== id && overlap(shift, correction));
+  const other = nearby.find(
+    (shift) => shift.id !== id && !isStruckOut(shift) && overlap(shift, correction),
+  );
   if (!other) return;
   throw new Problem('shifts_overlap', {
     shiftId: other.id,

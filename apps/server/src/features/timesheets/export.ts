@@ -21,6 +21,7 @@ const FIGURES = [
   'overtimeHours',
   'paidHours',
 ] as const;
+const TOTALS = ['weekRegular', 'weekOvertime', 'periodRegular', 'periodOvertime'] as const;
 const WHO = ['name', 'code'] as const;
 const OF_SHIFT = ['week', 'date', 'start', 'end', ...FIGURES, 'status', 'note'] as const;
 
@@ -31,7 +32,6 @@ function shiftLine(row: TimesheetRow, zone: Zone, text: TimesheetText): Line {
   const local = (at: string): string =>
     `${localDate(zone, Date.parse(at))} ${localTime(zone, Date.parse(at))}`;
   const line: Line = {
-    line: text.lines.shift,
     week: row.weekStart,
     date: row.workDate,
     start: local(row.startAt),
@@ -51,6 +51,25 @@ function sumsOf(rows: TimesheetRow[]): Line {
   );
 }
 
+/** A total sits in columns of its own, on the last line that it covers, so every column adds up. */
+function csvLines({ rows, weeks }: Timesheet, zone: Zone, text: TimesheetText): Line[] {
+  const period = sumsOf(rows);
+  return weeks.flatMap(([, ofWeek]) => {
+    const week = sumsOf(ofWeek);
+    return ofWeek.map((row) => ({
+      ...shiftLine(row, zone, text),
+      ...(row === ofWeek.at(-1) && {
+        weekRegular: week.regularHours,
+        weekOvertime: week.overtimeHours,
+      }),
+      ...(row === rows.at(-1) && {
+        periodRegular: period.regularHours,
+        periodOvertime: period.overtimeHours,
+      }),
+    }));
+  });
+}
+
 function tablesOf(
   timesheets: Timesheet[],
   { format, language, zone }: ExportRequest,
@@ -61,32 +80,30 @@ function tablesOf(
       const { displayName: name, employeeCode: code } = timesheet.payee;
       return linesOf(timesheet).map((line) => ({ name, code, ...line }));
     });
-
-  const shifts = named(({ rows }) => rows.map((row) => shiftLine(row, zone, text)));
-  const weeks = named((timesheet) =>
-    timesheet.weeks.map(([week, rows]) => ({ line: text.lines.week, week, ...sumsOf(rows) })),
-  );
-  const people = named(({ rows }) => [{ line: text.lines.person, ...sumsOf(rows) }]);
-  const everyone = timesheets.flatMap(({ rows }) => rows);
-  const total = { name: text.lines.total, line: text.lines.total, ...sumsOf(everyone) };
-
   const table = (name: string, columns: Column[], lines: Line[]): Table => ({
     name,
     columns: columns.map((column) => ({
       title: text.columns[column],
-      ...(FIGURES.some((figure) => figure === column) && { decimals: 2 }),
+      ...([...FIGURES, ...TOTALS].some((figure) => figure === column) && { decimals: 2 }),
     })),
-    rows: [...lines, total].map((line) => columns.map((column) => line[column] ?? null)),
+    rows: lines.map((line) => columns.map((column) => line[column] ?? null)),
   });
 
-  // A CSV has one table, so a column tells its shifts from their totals.
   if (format === 'csv') {
-    return [table(text.fileName, [...WHO, 'line', ...OF_SHIFT], [...shifts, ...weeks, ...people])];
+    const lines = named((timesheet) => csvLines(timesheet, zone, text));
+    return [table(text.fileName, [...WHO, ...OF_SHIFT, ...TOTALS], lines)];
   }
+
+  const shifts = named(({ rows }) => rows.map((row) => shiftLine(row, zone, text)));
+  const weeks = named((timesheet) =>
+    timesheet.weeks.map(([week, rows]) => ({ week, ...sumsOf(rows) })),
+  );
+  const people = named(({ rows }) => [sumsOf(rows)]);
+  const total = { name: text.total, ...sumsOf(timesheets.flatMap(({ rows }) => rows)) };
   return [
-    table(text.sheets.shifts, [...WHO, ...OF_SHIFT], shifts),
-    table(text.sheets.weeks, [...WHO, 'week', ...FIGURES], weeks),
-    table(text.sheets.people, [...WHO, ...FIGURES], people),
+    table(text.sheets.shifts, [...WHO, ...OF_SHIFT], [...shifts, total]),
+    table(text.sheets.weeks, [...WHO, 'week', ...FIGURES], [...weeks, total]),
+    table(text.sheets.people, [...WHO, ...FIGURES], [...people, total]),
   ];
 }
 
