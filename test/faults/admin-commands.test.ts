@@ -8,7 +8,7 @@ import { markAsNewer, onPostgres } from '../support/database';
 import { createCrew, MONDAY, shiftOf } from '../support/night';
 import { phoneOf } from '../support/phone';
 import { eventually, folderForTest, runAdmin, settingsFor } from '../support/production';
-import { alertNow } from '../support/safety';
+import { alertNow, alertsSeenBy } from '../support/safety';
 import { readSummaries, wipeSummaries } from '../support/summaries';
 import { say, teamChannelOf } from '../support/tickets';
 import { serverForTest } from '../support/vitest-server';
@@ -110,34 +110,52 @@ describe.skipIf(onPostgres)('on SQLite', () => {
     await eventually(() => expect(heard).toEqual(alerts));
     const { items } = await ana.api.listScans({ query: { from: MONDAY, to: MONDAY } });
     const roomsIn = (scans) => scans.map(({ roomId }) => roomId);
-    expect(roomsIn(items)).toEqual([rooms[0].id, rooms[2].id]);
+    expect(roomsIn(items)).toEqual(rooms.slice(0, 3).map(({ id }) => id));
     expect(roomsIn(cleaner.night.activeShift.scans)).toEqual(roomsIn(items));
   });
 
-  test('a shift begun after the backup is gone, and its pending scans are kept as refusals', async () => {
+  test('a phone gives back a shift begun after the backup, stays on it, and is watched again', async () => {
     const server = await serverForTest();
     const { supervisor, ana, rooms } = await createCrew(server);
     const phone = await phoneOf(server, ana);
     onTestFinished(() => phone.kill());
-    const [live, file] = [
-      server.database.address.sqliteFile,
-      join(await folderForTest(), 'backup'),
-    ];
+    const live = server.database.address.sqliteFile;
+    const file = join(await folderForTest(), 'backup');
+    const scans = async () =>
+      (await ana.api.listScans({ query: { from: MONDAY, to: MONDAY } })).items.map(
+        ({ syncedAt, ...scan }) => scan,
+      );
     await backUpSqlite(live, file);
+
+    phone.clock.setError(-10 * MINUTE);
     await phone.night.startShift();
     await phone.advance(MINUTE);
+    await phone.tap(rooms[0]);
+    phone.night.skip(rooms[1].id, 'locked');
+    await phone.advance(MINUTE);
+    const [acknowledged] = await scans();
+    const shiftIds = new Set();
+    phone.account.night.state.subscribe(({ activeShift }) => shiftIds.add(activeShift?.id));
 
     await server.shutDown();
-    await phone.tap(rooms[0]);
+    await phone.tap(rooms[2]);
     await rm(dirname(live), { recursive: true });
     await restoreSqlite(file, live);
     await server.boot();
     await phone.advance(2 * MINUTE);
 
-    expect(phone.night.activeShift).toBeFalsy();
-    expect(phone.outbox).toMatchObject({ pending: [], refused: [{ call: 'uploadScans' }] });
-    expect((await supervisor.api.listRefusals({ query: {} })).items).toMatchObject([
-      { call: '/scans' },
+    expect([...shiftIds]).toEqual([acknowledged.shiftId]);
+    expect(phone.outbox).toMatchObject({ pending: [], sent: [], refused: [] });
+    expect(acknowledged.flags).toEqual(['clock_skew']);
+    expect(await scans()).toMatchObject([acknowledged, { roomId: rooms[2].id }]);
+    expect((await ana.api.getSnapshot({ query: {} })).work.skips).toMatchObject([
+      { reason: 'locked' },
+    ]);
+
+    phone.kill();
+    await server.advance(21 * MINUTE);
+    expect(await alertsSeenBy(supervisor)).toMatchObject([
+      { kind: 'no_contact', userId: ana.id, lastRoomId: rooms[2].id },
     ]);
   });
 

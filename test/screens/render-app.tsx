@@ -36,7 +36,10 @@ export async function press(name, role = 'button') {
 /** What the phone has uploaded, as a real snapshot would give it back. */
 function uploadedWork(api) {
   const items = (name) => api.callsTo(name).flatMap(({ body }) => body.items);
-  const fact = (item) => ({ ...item, at: Date.parse(item.at ?? item.scannedAt), clockSkew: false });
+  const fact = (item) => {
+    const at = Date.parse(item.at ?? item.scannedAt);
+    return { ...item, at, reportedAt: at, clockSkew: false };
+  };
   return {
     events: items('uploadShiftEvents').map((item) => ({ minutes: null, ...fact(item) })),
     scans: items('uploadScans').map((item) => ({

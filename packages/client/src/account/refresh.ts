@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '@ronde/rules';
 import type { StoreApi } from 'zustand/vanilla';
+import { findLost } from '../outbox/lost';
 import type { NetworkSignal } from '../ports';
 import type { AccountCore, AccountState } from './core';
 import { setOnline } from './session';
@@ -32,7 +33,14 @@ export function createRefresh(parts: RefreshParts): AccountCore['refresh'] {
     }
     const held = snapshots.held();
     if (scope.closed || !held.snapshot) return false;
-    const { user, organisation, sessionExpiresAt } = held.snapshot;
+    const { user, organisation, sessionExpiresAt, work } = held.snapshot;
+    // Before the new snapshot takes the old one's place, on disk or on screen.
+    const memory = {
+      work: state.getState().snapshot?.work,
+      sent,
+      refused: outbox.state.getState().refused,
+    };
+    outbox.resend(findLost(memory, work, time.now()));
     const saved = snapshots.save();
     const me = { user, organisation, sessionExpiresAt };
     state.setState({ ...held, ...me, refreshedAt: time.now(), refreshFailed: false });

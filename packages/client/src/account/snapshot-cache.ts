@@ -5,7 +5,7 @@ import type { Shelf } from '../support/shelf';
 import { indexPlaces, type PlaceIndex } from './places';
 
 /** Raise it when a cached snapshot of an earlier release would no longer do. */
-const FORMAT = 1;
+const FORMAT = 2;
 
 /** A large organisation's places take longer than other calls are given. */
 const TIMEOUT = MINUTE;

@@ -11,16 +11,19 @@ export type QueuedCall = {
 
 export type QueuedItem<Call extends QueuedCall> = z.input<Endpoints[Call]['item']>;
 
-export type Entry = {
-  [Call in QueuedCall]: { order: number; call: Call; item: QueuedItem<Call> };
-}[QueuedCall] & {
+export type Action = { [Call in QueuedCall]: { call: Call; item: QueuedItem<Call> } }[QueuedCall];
+
+export type Entry = Action & {
+  order: number;
+  /** The server seemed to have lost it. If it then stays out of the snapshot, it is let go. */
+  resent?: boolean;
   /** Once refused: the server's problem code, and the same in English. */
   reason?: string;
   message?: string;
 };
 
 /** What the phone's clock showed when the action was made. */
-export function phoneTimeOf({ item }: Entry): number {
+export function phoneTimeOf({ item }: Action): number {
   return Date.parse('scannedAt' in item ? item.scannedAt : item.at);
 }
 

@@ -68,6 +68,19 @@ test('an item leaves only on a verdict that names it, and a duplicate stops coun
   ]);
 });
 
+test('what the server has lost goes first, and an upload that it overtakes is judged again', async () => {
+  const store = await storeWith({ b: 'uploadScans' });
+  const { outbox, uploads, ids } = open(store, (items) => {
+    if (uploads.length > 1) return storeAll(items);
+    outbox.resend([{ call: 'uploadShiftEvents', item: { id: 'a' } }]);
+    return [{ id: 'b', outcome: 'refused', reason: 'shift_not_found' }];
+  });
+  outbox.flush();
+  await settled();
+  expect(uploads).toEqual(['b', 'a', 'b']);
+  expect([ids('sent'), ids('refused')]).toEqual([['a', 'b'], []]);
+});
+
 test('what a newer release or a fault left on disk is kept, and holds nothing up', async () => {
   const store = await storeWith({ a: 'uploadScans' });
   const foreign = {

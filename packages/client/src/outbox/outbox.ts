@@ -17,7 +17,14 @@ import type { Scope } from '../support/scope';
 import type { Shelf } from '../support/shelf';
 import type { Readable } from '../support/store';
 import type { Hindsight, Time } from '../time';
-import { entryFolder, phoneTimeOf, type Entry, type QueuedCall, type QueuedItem } from './entries';
+import {
+  entryFolder,
+  phoneTimeOf,
+  type Action,
+  type Entry,
+  type QueuedCall,
+  type QueuedItem,
+} from './entries';
 
 /** Well under the server's limit, so that a batch gets through one bar of signal in time. */
 const BATCH_SIZE = 100;
@@ -34,6 +41,8 @@ export interface OutboxState {
 export interface Outbox {
   state: Readable<OutboxState>;
   add<Call extends QueuedCall>(call: Call, item: QueuedItem<Call>): void;
+  /** Puts what the server has lost ahead of all that is pending, which may depend on it. */
+  resend(actions: readonly Action[]): void;
   /** Sends now, without waiting for the next retry. */
   flush(): void;
   /** Before each upload, `urgent` is called, and any promise that it answers with is waited for. */
@@ -144,6 +153,8 @@ export function createOutbox({ api, clock, time, scope, storage, cache }: Outbox
       const items = batch.map(({ item }) => item);
       const { results } = await api[call]({ body: { sentAt: toInstant(clock.now()), items } });
       if (scope.closed) return;
+      // Something lost was put ahead meanwhile, and these may have been refused for want of it.
+      if (state.getState().pending[0]?.item.id !== items[0]?.id) continue;
       if (!fileVerdicts(batch, results)) throw new Error('The server left an item unjudged.');
     }
   }
@@ -172,6 +183,20 @@ export function createOutbox({ api, clock, time, scope, storage, cache }: Outbox
         throw new ActionError('not_saved', error);
       }
       state.setState({ pending: [...pending, entry] });
+      flush();
+    },
+    resend(actions) {
+      if (actions.length === 0) return;
+      const { pending, refused } = state.getState();
+      const first = (pending[0]?.order ?? 0) - actions.length;
+      const entries = actions.map(
+        ({ call, item }, index) => ({ order: first + index, call, item, resent: true }) as Entry,
+      );
+      for (const entry of entries) if (disk.pending.trySave(entry)) disk.refused.remove(entry);
+      state.setState({
+        pending: [...entries, ...without(pending, entries)],
+        refused: without(refused, entries),
+      });
       flush();
     },
     dismissRefused() {

@@ -1,5 +1,6 @@
 // The input of `ownNight` in the rules, ready to use: times here are epoch ms, already corrected.
 import {
+  BREAK_MINUTES,
   SCAN_KINDS,
   SHIFT_EVENT_KINDS,
   SHIFT_STATES,
@@ -11,7 +12,8 @@ import { z } from 'zod';
 import { date, id } from '../core/fields';
 
 const ms = z.number();
-const fact = z.object({ id, shiftId: id, at: ms, clockSkew: z.boolean() });
+/** `reportedAt` is by the phone's clock, so that the fact can be sent again just as it was. */
+const fact = z.object({ id, shiftId: id, at: ms, reportedAt: ms, clockSkew: z.boolean() });
 
 const skip = z.object({
   shiftId: id,
@@ -63,7 +65,9 @@ const heldAssignment = z.object({
 export type HeldAssignment = z.output<typeof heldAssignment>;
 
 export const snapshotWork = z.object({
-  events: z.array(fact.extend({ kind: z.enum(SHIFT_EVENT_KINDS), minutes: z.int().nullable() })),
+  events: z.array(
+    fact.extend({ kind: z.enum(SHIFT_EVENT_KINDS), minutes: z.literal(BREAK_MINUTES).nullable() }),
+  ),
   scans: z.array(
     fact.extend({
       kind: z.enum(SCAN_KINDS),

@@ -11,14 +11,14 @@ export interface Scope {
   dates: readonly string[];
 }
 
-export type StoredEvent = Pick<ShiftEventRow, keyof ShiftEventFact | 'syncedAt'>;
+export type StoredEvent = Pick<ShiftEventRow, keyof ShiftEventFact | 'reportedAt' | 'syncedAt'>;
 export type StoredScan = Pick<
   ScanRow,
   keyof ScanFact | 'reportedAt' | 'syncedAt' | 'buildingId' | 'floor'
 >;
-export type StoredSkip = Pick<SkipRow, keyof SkipFact>;
+export type StoredSkip = Pick<SkipRow, keyof SkipFact | 'reportedAt'>;
 
-const FACT = ['id', 'shiftId', 'at', 'clockSkew', 'syncedAt'] as const;
+const FACT = ['id', 'shiftId', 'at', 'reportedAt', 'clockSkew', 'syncedAt'] as const;
 const WINDOW = ['id', 'userId', 'date', 'plannedStartAt', 'plannedEndAt', 'closesAt'] as const;
 
 // Facts are read by the ids of shifts that were found within the organisation.
@@ -34,7 +34,7 @@ export function findScans(db: Db, shiftIds: string[]): Promise<StoredScan[]> {
   return db
     .selectFrom('scans')
     .select([...FACT, 'kind', 'roomId', 'stickerId', 'followUpOf', 'inService'])
-    .select(['reportedAt', 'buildingId', 'floor'])
+    .select(['buildingId', 'floor'])
     .where('shiftId', 'in', shiftIds)
     .execute();
 }
