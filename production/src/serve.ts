@@ -14,6 +14,7 @@ function warningsAbout(env: Environment): string[] {
     !env.PUBLIC_URL && 'PUBLIC_URL is not set: links in invitations and alerts lead to localhost',
     !env.SMTP_URL && 'SMTP_URL is not set: no invitation or alert goes out by e-mail',
     !env.EXPO_ACCESS_TOKEN && 'EXPO_ACCESS_TOKEN is not set: no push reaches a phone',
+    !env.TWILIO_ACCOUNT_SID && 'TWILIO_ACCOUNT_SID is not set: no alert goes out by SMS',
     !existsSync(WEB_ROOT) && 'The web app is missing: run "npm run build"',
   ].filter((warning) => warning !== false);
 }

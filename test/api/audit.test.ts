@@ -76,6 +76,38 @@ test('a correction shows who changed whose hours, from what to what', async () =
   });
 });
 
+test('an import shows each account that it changes or puts in charge, and voids a misdirected code', async () => {
+  const { admin } = await createCompany(server);
+  const body = { displayName: 'Dan', role: 'employee', phone: '+15145550100' };
+  const { id, employeeCode } = await admin.api.createUser({ body });
+  const { items } = await admin.api.issueActivationCodes({ body: { userIds: [id], bySms: true } });
+  await filesOf(admin).importStaff(
+    'Name,Role,Phone\nDan,admin,+15145550199\nEve,supervisor,\nFay,employee,',
+  );
+
+  expect(await logOf(admin, { limit: 3 })).toMatchObject([
+    { action: 'createUser', subject: 'Eve' },
+    {
+      action: 'updateUser',
+      subject: 'Dan',
+      details: [
+        { field: 'role', before: 'employee', value: 'admin' },
+        { field: 'phone', before: '+15145550100', value: '+15145550199' },
+      ],
+    },
+    { action: 'importStaff', details: [{ field: 'people', before: 2, value: 4 }] },
+  ]);
+  await expect(
+    server.api.activate({ body: { employeeCode, code: items[0].code, password: PASSWORD } }),
+  ).rejects.toMatchObject({ code: 'code_expired' });
+});
+
+test('an employee’s download is logged as their own, whomever they asked for', async () => {
+  const query = { from: MONDAY, to: MONDAY, format: 'csv', userId: world.ana.id };
+  await world.ben.api.download('listTimesheets', { query });
+  expect((await logOf(world.admin))[0]).toMatchObject({ actorName: 'Ben', subject: 'Ben' });
+});
+
 test('a refusal, a dry run and a list on screen leave no entry', async () => {
   const { admin } = await createCompany(server);
   await expect(

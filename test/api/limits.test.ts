@@ -4,6 +4,7 @@ import { json } from 'node:stream/consumers';
 import { MAX_BODY_BYTES, MAX_STOPS, MAX_UPLOAD_ITEMS } from '@ronde/contract';
 import { v7 } from 'uuid';
 import { expect, test } from 'vitest';
+import { actorOf } from '../support/company';
 import { createCrew, nightTime, shiftOf } from '../support/night';
 import { alertNow } from '../support/safety';
 import { serverForFile, serverForTest } from '../support/vitest-server';
@@ -78,7 +79,8 @@ test('the largest valid route fits, and one stop more is refused with the limit'
 
 test('the request limit is for each session, says when to come back, and spares SOS and /health', async () => {
   const strict = await serverForTest({ settings: { rateLimitPerMinute: 20 } });
-  const { ana, ben } = await createCrew(strict);
+  const { ben, addPerson } = await createCrew(strict);
+  const ana = await addPerson('employee', { seenNotice: false });
   for (let call = 0; call < 20; call++) await ana.api.getMe();
   const refusal = await fetch(`${strict.url}/rooms`, {
     headers: { authorization: `Bearer ${ana.token}` },
@@ -90,6 +92,25 @@ test('the request limit is for each session, says when to come back, and spares 
   expect((await ana.api.raiseAlert({ body: alertNow(strict) })).state).toBe('open');
   for (let call = 0; call < 21; call++)
     expect(await strict.api.getHealth()).toEqual({ status: 'ok' });
+});
+
+test.each([
+  ['GET', '/me', 401],
+  ['POST', '/alerts', 401],
+  ['GET', '/dashboard', 403],
+  ['GET', '/nowhere', 404],
+])('%s %s counts though it is answered %i, and holds up no SOS', async (method, path, status) => {
+  const strict = await serverForTest({
+    database: server.database,
+    clock: server.clock,
+    settings: { rateLimitPerMinute: 2 },
+  });
+  const headers = status === 403 ? { authorization: `Bearer ${ana.token}` } : {};
+  const call = async () => (await fetch(strict.url + path, { method, headers })).status;
+  expect([await call(), await call(), await call()]).toEqual([status, status, 429]);
+
+  const { api } = actorOf(strict, { user: ana, token: ana.token });
+  expect((await api.raiseAlert({ body: alertNow(strict) })).state).toBe('open');
 });
 
 test.each(['/health', '/me', '/nowhere'])(

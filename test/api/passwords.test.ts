@@ -70,6 +70,21 @@ test('changing a password needs the old one, and keeps only this session', async
   expect(await statusOf(login(person, NEW_PASSWORD))).toBe(200);
 });
 
+test('of two changes made at once with the old password, only one stands', async () => {
+  const owner = await addPerson();
+  const intruder = actorOf(server, await login(owner));
+  const passwords = [NEW_PASSWORD, 'someone else’s choice'];
+  const statuses = await Promise.all(
+    [owner, intruder].map(({ api }, index) =>
+      statusOf(
+        api.changePassword({ body: { currentPassword: PASSWORD, newPassword: passwords[index] } }),
+      ),
+    ),
+  );
+  expect(statuses.filter((status) => status === 200)).toHaveLength(1);
+  expect(await statusOf(login(owner, passwords[statuses.indexOf(200)]))).toBe(200);
+});
+
 test('an admin signs one of their own people out everywhere, and nobody else’s', async () => {
   const person = await addPerson();
   const outsider = (await createCompany(server)).admin;
@@ -109,6 +124,15 @@ describe('wrong guesses', () => {
     expect(await statusOf(login(colleague))).toBe(200);
   });
 
+  test('get no allowance of their own from a device that knew only an earlier password', async () => {
+    const person = await addPerson();
+    const intruder = { deviceKey: 'the phone of an intruder' };
+    await login(person, PASSWORD, intruder);
+    await reset((await askForReset(person))[0]);
+    await guess(person, 10);
+    expect(await statusOf(login(person, 'a guess', intruder))).toBe(429);
+  });
+
   test('are told apart by address, on the word of a trusted proxy alone', async () => {
     const proxied = await serverForTest({
       database: server.database,
@@ -127,6 +151,9 @@ describe('wrong guesses', () => {
     expect(await statusOf(login(person, PASSWORD, {}, from('192.0.2.2', proxied)))).toBe(200);
     await guess(person, 10, from('192.0.2.3', server));
     expect(await statusOf(login(person, PASSWORD, {}, from('192.0.2.4', server)))).toBe(429);
+
+    await guess(person, 10, from('2001:db8::1', proxied));
+    expect(await statusOf(login(person, PASSWORD, {}, from('2001:db8::2', proxied)))).toBe(429);
   });
 
   test('are limited alike for an account that does not exist', async () => {

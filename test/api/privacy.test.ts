@@ -3,8 +3,9 @@ import { v7 } from 'uuid';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createCompany } from '../support/company';
 import { sheetsOf } from '../support/documents';
-import { nightTime, shiftOf } from '../support/night';
+import { createCrew, nightTime, shiftOf } from '../support/night';
 import { phoneOf } from '../support/phone';
+import { alertNow } from '../support/safety';
 import { serverForFile, serverForTest } from '../support/vitest-server';
 import { createWorld } from '../support/world';
 
@@ -40,6 +41,34 @@ describe('the notice', () => {
     await expect
       .poll(async () => (await rosa.api.getMe()).user.noticeSeenAt)
       .toBe(nightTime('22:00'));
+  });
+});
+
+describe('a colleague', () => {
+  test('who was told of an alert doesn’t see the note that resolves it', async () => {
+    const { admin, supervisor, ana, ben } = await createCrew(server);
+    await admin.api.setAlertRule({
+      params: { type: 'inactivity' },
+      body: { threshold: 15, notifyRoles: ['employee', 'supervisor'], enabled: true },
+    });
+    const params = await ana.api.raiseAlert({ body: alertNow(server, { type: 'inactivity' }) });
+    await supervisor.api.acknowledgeAlert({ params });
+    await supervisor.api.resolveAlert({ params, body: { note: 'Fainted' } });
+    const noteFor = async ({ api }) => (await api.getAlert({ params })).note;
+    expect([await noteFor(ana), await noteFor(ben)]).toEqual(['Fainted', '']);
+  });
+
+  test('who takes over a night sees neither the minutes nor the flags of the other’s visits', async () => {
+    const { supervisor, ana, ben, rooms, assign, replace } = await createCrew(server);
+    const params = await assign(ana, { plannedStart: '18:00' });
+    const shift = shiftOf(server, ana);
+    await shift.start('18:00');
+    await shift.sendScans(shift.arrive(rooms[0], '18:10'));
+    await shift.end('19:00');
+    await replace(ana, ben);
+    const visitFor = async ({ api }) => (await api.getAssignment({ params })).stops[0].visit;
+    expect(await visitFor(supervisor)).toMatchObject({ minutes: 50, flags: ['estimated'] });
+    expect(await visitFor(ben)).toMatchObject({ minutes: null, flags: [] });
   });
 });
 

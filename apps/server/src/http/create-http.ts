@@ -3,7 +3,6 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 import { MAX_BODY_BYTES, SERVER_TIME_HEADER } from '@ronde/contract';
 import { MINUTE, SECOND } from '@ronde/rules';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
@@ -15,6 +14,7 @@ import type { Context } from '../context';
 import { Problem } from '../problem';
 import type { Shutdown } from '../shutdown';
 import { answerErrors } from './errors';
+import { limitRequests } from './request-limit';
 import { logRequests } from './request-log';
 
 /** For a request to arrive whole: enough for the largest file on a poor connection. */
@@ -91,13 +91,9 @@ export async function createHttp({
     globalDecompression: false,
   });
   await app.register(multipart);
-  await app.register(rateLimit, {
-    max: settings.rateLimitPerMinute,
-    timeWindow: MINUTE,
-    // By session, so that a crew behind one Wi-Fi doesn't share an allowance.
-    keyGenerator: (request) => request.caller?.session.id ?? request.ip,
-    errorResponseBuilder: (_request, { ttl }) =>
-      new Problem('too_fast', { seconds: Math.ceil(ttl / SECOND) }),
+  await limitRequests(app, settings.rateLimitPerMinute);
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
+    throw new Problem('not_found');
   });
   const appOrigin = new URL(settings.appUrl).origin;
   if (appOrigin !== new URL(settings.publicUrl).origin) {

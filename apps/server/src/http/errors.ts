@@ -44,9 +44,6 @@ function answerFor(error: FastifyError | Problem): Answer {
 
 export function answerErrors(app: FastifyInstance): void {
   app.decorateReply('problem', null);
-  app.setNotFoundHandler(() => {
-    throw new Problem('not_found');
-  });
   app.setErrorHandler<FastifyError | Problem>((error, request, reply) => {
     const answer = answerFor(error);
     const { status } = problems[answer.code];

@@ -9,6 +9,8 @@ import { readMultipartBody } from './multipart';
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | null;
+    /** Why the caller is not let in. It waits here until the request limit has counted the call. */
+    refusal: Problem | null;
   }
 }
 
@@ -23,10 +25,10 @@ async function admit(
   const caller = await authenticate(
     /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '',
   );
+  request.caller = caller;
   if (!hasRole(caller.role, access)) throw new Problem('forbidden');
   if (module && !caller.organisation.settings.enabledModules.includes(module))
     throw new Problem('module_off');
-  request.caller = caller;
 }
 
 export function mountHandlers(
@@ -36,12 +38,13 @@ export function mountHandlers(
   authenticate: Authenticate,
 ): void {
   app.decorateRequest('caller', null);
+  app.decorateRequest('refusal', null);
   for (const { name, endpoint, handle } of handlers) {
     app.route({
       method: endpoint.method,
       url: endpoint.path,
       bodyLimit: endpoint.maxBodyBytes,
-      config: endpoint.unlimited ? { rateLimit: false } : {},
+      config: { unlimited: endpoint.unlimited },
       schema: {
         operationId: name,
         summary: endpoint.summary,
@@ -53,8 +56,13 @@ export function mountHandlers(
         ...(endpoint.multipart && { consumes: ['multipart/form-data'] }),
         response: { 200: endpoint.response, '4xx': errorBody },
       },
+      onRequest: (request) =>
+        admit(request, endpoint, authenticate).catch((error: unknown) => {
+          if (!(error instanceof Problem)) throw error;
+          request.refusal = error;
+        }),
       // Before the body is read, so that a stranger learns nothing from the input checks.
-      onRequest: (request) => admit(request, endpoint, authenticate),
+      preParsing: (request, _reply, payload, done) => done(request.refusal, payload),
       preValidation: endpoint.multipart ? [readMultipartBody] : [],
       async handler(request, reply) {
         const { caller, params, query, body } = request;

@@ -1,6 +1,7 @@
 import { activationEndpoints } from '@ronde/contract';
 import { sendFile } from '../../files/send-file';
 import { implement } from '../../http/handlers';
+import { addressOf } from '../../http/request-limit';
 import { Problem } from '../../problem';
 import { redeemToken } from '../invites/service';
 import { throttled } from '../sessions/service';
@@ -25,7 +26,7 @@ export const activationHandlers = implement(activationEndpoints, {
   },
 
   activate: (ctx, { body, request }) =>
-    throttled(ctx, { source: request.ip, target: `activation:${body.employeeCode}` }, () =>
+    throttled(ctx, { source: addressOf(request), target: `activation:${body.employeeCode}` }, () =>
       redeemToken(ctx, { secret: secretOf(body), purpose: 'activation' }, body),
     ),
 });

@@ -16,7 +16,8 @@ async function readableAlert(db: Db, caller: Caller, id: string): Promise<AlertR
   if (hasRole(caller.role, 'supervisor') || alert.userId === caller.userId) return alert;
   const told = await findRecipients(db, id);
   if (!told.some(({ userId }) => userId === caller.userId)) throw new Problem('not_found');
-  return alert;
+  // A colleague was told so that they could help. What came of it may be medical.
+  return { ...alert, note: '' };
 }
 
 export const alertHandlers = implement(alertEndpoints, {

@@ -7,8 +7,10 @@ import { readOutcomes } from '../figures/service';
 import { findRoomLabels } from '../places/service';
 import { findNightNames, type NightKey } from './queries';
 
-function toStop(stop: StopOutcome, room: RoomLabel, showsTime: boolean): AssignmentStop {
+function toStop(stop: StopOutcome, room: RoomLabel, caller: Caller): AssignmentStop {
   const { visit, skip } = stop;
+  const isTheirsToSee = hasRole(caller.role, 'supervisor') || visit?.userId === caller.userId;
+  const showsTime = isTheirsToSee && caller.organisation.settings.enabledModules.includes('time');
   return {
     ...stop,
     room,
@@ -17,6 +19,7 @@ function toStop(stop: StopOutcome, room: RoomLabel, showsTime: boolean): Assignm
       ...visit,
       startAt: toInstant(visit.startAt),
       minutes: showsTime && visit.durationMs !== null ? visit.durationMs / MINUTE : null,
+      flags: isTheirsToSee ? visit.flags : [],
     },
     skip: skip && { reason: skip.reason, note: skip.note ?? null, at: toInstant(skip.at) },
   };
@@ -24,21 +27,17 @@ function toStop(stop: StopOutcome, room: RoomLabel, showsTime: boolean): Assignm
 
 export async function viewAssignments(
   db: Db,
-  { organisation, userId, role }: Caller,
+  caller: Caller,
   nights: NightKey[],
   now: number,
 ): Promise<Assignment[]> {
-  const outcomes = await readOutcomes(db, organisation.id, nights, now);
+  const outcomes = await readOutcomes(db, caller.orgId, nights, now);
   const names = await findNightNames(
     db,
     nights.map(({ id }) => id),
   );
   const roomIds = unique(outcomes.flatMap(({ stops }) => stops.map(({ roomId }) => roomId)));
-  const rooms = await findRoomLabels(db, organisation.id, roomIds);
-  const showsTime = ({ visit }: StopOutcome): boolean =>
-    organisation.settings.enabledModules.includes('time') &&
-    (hasRole(role, 'supervisor') || visit?.userId === userId);
-
+  const rooms = await findRoomLabels(db, caller.orgId, roomIds);
   return outcomes.map(({ assignment, stops }) => ({
     ...assignment,
     ...found(names.get(assignment.id)),
@@ -46,6 +45,6 @@ export async function viewAssignments(
     plannedEndAt: toInstant(assignment.plannedEndAt),
     state: nightState(assignment, now),
     progress: progressOf(stops),
-    stops: stops.map((stop) => toStop(stop, found(rooms.get(stop.roomId)), showsTime(stop))),
+    stops: stops.map((stop) => toStop(stop, found(rooms.get(stop.roomId)), caller)),
   }));
 }

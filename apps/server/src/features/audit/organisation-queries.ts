@@ -1,17 +1,21 @@
+import type { UserRow } from '../../db/tables/accounts';
 import { getOrganisation, retentionOf } from '../organisations/service';
 import { findNames, findUser } from '../users/service';
-import { nameFrom, type ReadState } from './state';
+import { nameFrom, type ReadState, type State } from './state';
+
+export function accountState(user: UserRow): State {
+  const { id, displayName: name, role, active, employeeCode, email, phone, language } = user;
+  return {
+    name,
+    userIds: [id],
+    fields: { role, name, employeeCode, email, phone, language, active },
+  };
+}
 
 export const organisationStates = {
   async user(db, { orgId, id = '' }) {
     const user = await findUser(db, { orgId, id });
-    if (!user) return undefined;
-    const { displayName: name, role, active, employeeCode, email, phone, language } = user;
-    return {
-      name,
-      userIds: [id],
-      fields: { role, name, employeeCode, email, phone, language, active },
-    };
+    return user && accountState(user);
   },
 
   async users(db, { orgId, userIds = [] }) {

@@ -2,10 +2,12 @@
 // server only once its entry is on disk.
 import { auditedCalls, isAudited, type AuditedCall, type AuditSubject } from '@ronde/contract';
 import { unique } from '@ronde/rules';
-import type { Caller, Context } from '../../context';
+import type { Caller, Context, Tx } from '../../context';
+import type { UserRow } from '../../db/tables/accounts';
 import type { Handler } from '../../http/handlers';
 import { newId } from '../../ids';
-import { organisationStates } from './organisation-queries';
+import { visibleUserId } from '../shifts/service';
+import { accountState, organisationStates } from './organisation-queries';
 import { placeStates } from './place-queries';
 import { saveEntry } from './queries';
 import { detailsOf, searchKeyOf, type ReadState, type State, type Target } from './state';
@@ -24,6 +26,13 @@ interface Call {
   body?: object;
 }
 
+interface Change {
+  id: string;
+  action: AuditedCall;
+  before?: State;
+  after?: State;
+}
+
 interface Recorder {
   write: Context['write'];
   hasWritten: () => boolean;
@@ -35,42 +44,71 @@ function idOfNew(result: unknown): string | undefined {
   return record.id ?? record.shiftId ?? record.user?.id;
 }
 
+function writeEntry(
+  tx: Tx,
+  { orgId, user }: Caller,
+  { id, action, before, after }: Change,
+): Promise<void> {
+  const latest = after ?? before;
+  const entry = {
+    id,
+    orgId,
+    at: tx.now,
+    area: auditedCalls[action][0],
+    action,
+    actorId: user.id,
+    actorName: user.displayName,
+    subject: latest?.name ?? null,
+    searchKey: searchKeyOf(latest),
+    details: detailsOf(before, after),
+  };
+  return saveEntry(tx.db, entry, unique([before, after].flatMap((state) => state?.userIds ?? [])));
+}
+
+function targetOf({ caller, params, query, body }: Call): Target {
+  const named: Omit<Target, 'orgId'> = { ...body, ...query, ...params };
+  // An employee gets their own file whomever they name, and the entry must say so.
+  return { ...named, orgId: caller.orgId, userId: visibleUserId(caller, named.userId) };
+}
+
 /** A call of several transactions has one entry, which each of them brings up to date. */
 function createRecorder(ctx: Context, action: AuditedCall, call: Call): Recorder {
-  const { orgId, user } = call.caller;
-  const [area, subject] = auditedCalls[action];
-  const entry = { id: newId(), orgId, area, action, actorId: user.id, actorName: user.displayName };
-  const target: Target = { ...call.body, ...call.query, ...call.params, orgId };
-  const read = STATES[subject];
+  const id = newId();
+  const target = targetOf(call);
+  const read = STATES[auditedCalls[action][1]];
   let first: { before?: State } | undefined;
 
   return {
     hasWritten: () => first !== undefined,
+
     async write(work) {
       const committed = await ctx.write(async (tx) => {
         // Audited calls take turns, so that none is credited with another's change.
-        await tx.lock('organisations', orgId);
+        await tx.lock('organisations', target.orgId);
         const before = first ? first.before : await read(tx.db, target);
         const result = await work(tx);
         const after = await read(tx.db, { id: idOfNew(result), ...target });
-        const latest = after ?? before;
-        await saveEntry(
-          tx.db,
-          {
-            ...entry,
-            at: tx.now,
-            subject: latest?.name ?? null,
-            searchKey: searchKeyOf(latest),
-            details: detailsOf(before, after),
-          },
-          unique([before, after].flatMap((state) => state?.userIds ?? [])),
-        );
+        await writeEntry(tx, call.caller, { id, action, before, after });
         return { before, result };
       });
       first ??= committed;
       return committed.result;
     },
   };
+}
+
+/** For an account that an import adds or changes: a count would not show who was let in. */
+export function auditAccount(
+  tx: Tx,
+  caller: Caller,
+  { before, after }: { before?: UserRow; after: UserRow },
+): Promise<void> {
+  return writeEntry(tx, caller, {
+    id: newId(),
+    action: before ? 'updateUser' : 'createUser',
+    before: before && accountState(before),
+    after: accountState(after),
+  });
 }
 
 /** Logs a handler's transactions and files, if the contract lists its endpoint as audited. */

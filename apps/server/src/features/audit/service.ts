@@ -1,1 +1,2 @@
+export { auditAccount } from './recording';
 export { actionText } from './text';

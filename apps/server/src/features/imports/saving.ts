@@ -1,11 +1,12 @@
 // Each import is planned on another thread and saved here, all or nothing. Each answers with JSON.
 import type { Caller, Context, Tx } from '../../context';
-import { Problem } from '../../problem';
-import { sendInvite } from '../invites/service';
+import { found, Problem } from '../../problem';
+import { auditAccount } from '../audit/service';
+import { revokeMisdirectedTokens, sendInvite } from '../invites/service';
 import { savePlaces } from '../places/service';
 import { createRoute, followRoomChanges, updateRoute } from '../routes/service';
 import { accessTopic } from '../sessions/service';
-import { createUser, updateUser } from '../users/service';
+import { createUser, findUser, updateUser } from '../users/service';
 import type { StaffChange } from './plan-staff';
 import { importTasks, type ImportRequest } from './tasks';
 
@@ -36,13 +37,16 @@ async function savePerson(
   change: StaffChange,
 ): Promise<void> {
   if ('id' in change) {
-    await updateUser(tx, caller.orgId, change.id, change.changes);
+    const before = await findUser(tx.db, { orgId: caller.orgId, id: change.id });
+    const after = await updateUser(tx, caller.orgId, change.id, change.changes);
+    await revokeMisdirectedTokens(tx.db, found(before), after);
     tx.signal(accessTopic(change.id));
-    return;
+    return auditAccount(tx, caller, { before, after });
   }
   const { role = 'employee', language = caller.user.language, ...fields } = change.newcomer;
   const user = await createUser(tx, caller.orgId, { ...fields, role, language });
   if (user.email) await sendInvite(tx, settings, caller.organisation, user);
+  if (role !== 'employee') await auditAccount(tx, caller, { after: user });
 }
 
 export async function importStaff(ctx: Context, caller: Caller, body: Body): Promise<string> {

@@ -11,7 +11,14 @@ import { createUser, toUser } from '../users/service';
 import { inviteMail } from './text';
 import { deliverToken, issueToken, revokeTokens } from './tokens';
 
-export { deliverToken, issueToken, readInvitations, redeemToken, revokeTokens } from './tokens';
+export {
+  deliverToken,
+  issueToken,
+  readInvitations,
+  redeemToken,
+  revokeMisdirectedTokens,
+  revokeTokens,
+} from './tokens';
 
 const INVITE_DAYS = 7;
 

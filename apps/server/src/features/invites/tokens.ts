@@ -2,14 +2,13 @@ import type { Invitation, PasswordChoice, ProblemCode, SignedIn } from '@ronde/c
 import { DAY } from '@ronde/rules';
 import type { Context, Tx } from '../../context';
 import type { Db } from '../../db/database';
-import type { AccountTokenRow } from '../../db/tables/accounts';
+import type { AccountTokenRow, UserRow } from '../../db/tables/accounts';
 import type { JobRow } from '../../db/tables/jobs';
 import { fingerprint } from '../../ids';
 import type { JobKind } from '../../jobs/job';
 import { found, Problem } from '../../problem';
 import { bySms, cancelDeliveries, deliver, findDeliveries } from '../deliveries/service';
-import { endSessions, hashPassword, openSession } from '../sessions/service';
-import { changeUser } from '../users/service';
+import { hashPassword, openSession, replacePassword } from '../sessions/service';
 import { deleteTokens, findOffers, findTokenHolder, insertToken } from './queries';
 
 type Purpose = AccountTokenRow['purpose'];
@@ -49,6 +48,22 @@ export async function revokeTokens(
   return ids;
 }
 
+/** A link or a code that went to an address or a number since corrected may be in the wrong hands. */
+export async function revokeMisdirectedTokens(
+  db: Db,
+  before: UserRow,
+  after: UserRow,
+): Promise<void> {
+  const userId = after.id;
+  if (!after.active || (before.email && after.email !== before.email))
+    await revokeTokens(db, { userId });
+  else if (
+    (before.phone && after.phone !== before.phone) ||
+    after.employeeCode !== before.employeeCode
+  )
+    await revokeTokens(db, { userId, purpose: 'activation' });
+}
+
 /** Sets the password of a token's holder, ends their sessions, and opens a new one. */
 export async function redeemToken(
   ctx: Context,
@@ -62,10 +77,10 @@ export async function redeemToken(
   const passwordHash = await hashPassword(password);
 
   return openSession(ctx, deviceKey, async (tx) => {
+    await tx.lock('users', user.id);
     // Deleting is what spends a token, so of two requests only one gets past this line.
     if (!(await revokeTokens(tx.db, { userId: user.id })).includes(id)) throw new Problem(refusal);
-    await endSessions(tx, { userId: user.id });
-    return changeUser(tx.db, user, { passwordHash, language });
+    return replacePassword(tx, user, { passwordHash, language });
   });
 }
 

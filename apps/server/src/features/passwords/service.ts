@@ -9,13 +9,13 @@ import { issueCode } from '../activations/service';
 import { byMail } from '../deliveries/service';
 import { deliverToken, issueToken, revokeTokens } from '../invites/service';
 import {
-  endSessions,
   hashPassword,
   passwordMatches,
+  replacePassword,
   throttled,
   waitAfter,
 } from '../sessions/service';
-import { changeUser, findAccount } from '../users/service';
+import { findAccount, lockUser } from '../users/service';
 import { resetMail } from './text';
 
 const RESET_LIFETIME = HOUR;
@@ -74,8 +74,10 @@ export async function changePassword(
   });
   const passwordHash = await hashPassword(newPassword);
   await ctx.write(async (tx) => {
-    await changeUser(tx.db, user, { passwordHash });
+    // An intruder's change that was already under way must not undo the owner's reset.
+    const current = await lockUser(tx, user);
+    if (current.passwordHash !== user.passwordHash) throw new Problem('wrong_password');
     await revokeTokens(tx.db, { userId: user.id });
-    await endSessions(tx, { userId: user.id, except: session.id });
+    await replacePassword(tx, user, { passwordHash }, session.id);
   });
 }

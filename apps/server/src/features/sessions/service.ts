@@ -1,31 +1,26 @@
-import { toInstant, type Credentials, type Me, type SignedIn } from '@ronde/contract';
 import { DAY } from '@ronde/rules';
 import DataLoader from 'dataloader';
 import { memoize } from 'es-toolkit';
 import type { Caller, Context, Services, SessionTokens, Tx } from '../../context';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
-import { fingerprint, newSecret } from '../../ids';
+import { newSecret } from '../../ids';
 import { Problem } from '../../problem';
-import { getOrganisation, toOrganisation } from '../organisations/service';
-import { findAccount, findUser, toUser } from '../users/service';
-import { hashPassword, passwordMatches } from './passwords';
+import { changeUser } from '../users/service';
 import {
   deleteSessions,
   extendSession,
   findCallers,
-  insertSession,
   keepSecret,
   type SessionMatch,
 } from './queries';
-import { throttled } from './throttle';
-import { findKnownDevice, rememberDevice } from './throttle-queries';
+import { SESSION_LIFETIME } from './sign-in';
+import { forgetDevices } from './throttle-queries';
 import { createSessionTokens } from './tokens';
 
-export { hashPassword, passwordMatches };
+export { hashPassword, passwordMatches } from './passwords';
+export { openSession, toMe } from './sign-in';
 export { throttled, waitAfter } from './throttle';
-
-const SESSION_LIFETIME = 30 * DAY;
 
 /** Signalled when someone's sessions, role or membership change, for their open connections. */
 export function accessTopic(userId: string): string {
@@ -66,69 +61,21 @@ export async function authenticateSession(ctx: Context, sessionId?: string): Pro
   return { ...caller, session };
 }
 
-function deviceIdOf(user: UserRow, deviceKey: string): string {
-  return fingerprint(`${user.id}:${deviceKey}`);
-}
-
-/** Opens a session for the user whom `identify` vouches for, in the same transaction. */
-export async function openSession(
-  ctx: Context,
-  deviceKey: string | undefined,
-  identify: (tx: Tx) => Promise<UserRow>,
-): Promise<SignedIn> {
-  const { token, sessionId } = await ctx.tokens.issue();
-  return ctx.write(async (tx) => {
-    const user = await identify(tx);
-    if (!user.active) throw new Problem('not_linked');
-    const session = {
-      id: sessionId,
-      userId: user.id,
-      createdAt: tx.now,
-      expiresAt: tx.now + SESSION_LIFETIME,
-    };
-    await insertSession(tx.db, session);
-    if (deviceKey)
-      await rememberDevice(tx.db, { id: deviceIdOf(user, deviceKey), userId: user.id });
-    const organisation = await getOrganisation(tx.db, user.orgId);
-    return { token, ...toMe({ user, organisation, session }, tx.now) };
-  });
-}
-
-export async function signIn(
-  ctx: Context,
-  { password, deviceKey, ...name }: Credentials,
-  address: string,
-): Promise<SignedIn> {
-  const user = await findAccount(ctx.db, name);
-  const device =
-    user && deviceKey ? await findKnownDevice(ctx.db, deviceIdOf(user, deviceKey)) : undefined;
-  const attempt = { source: device?.id ?? address, target: Object.values(name).join(' ') };
-  const { id, orgId, passwordHash } = await throttled(ctx, attempt, async () => {
-    if (!(await passwordMatches(password, user?.passwordHash)) || !user)
-      throw new Problem('wrong_credentials');
-    return user;
-  });
-  return openSession(ctx, deviceKey, async ({ db }) => {
-    // The password may have been changed while this one was being checked.
-    const current = await findUser(db, { orgId, id });
-    if (current?.passwordHash !== passwordHash) throw new Problem('wrong_credentials');
-    return current;
-  });
-}
-
 /** Ends the session named, or else all of that person's. */
 export async function endSessions(tx: Tx, match: SessionMatch): Promise<void> {
   await deleteSessions(tx.db, match);
   tx.signal(accessTopic(match.userId));
 }
 
-export function toMe(
-  { user, organisation, session }: Pick<Caller, 'user' | 'organisation' | 'session'>,
-  now: number,
-): Me {
-  return {
-    user: toUser(user),
-    organisation: toOrganisation(organisation, now),
-    sessionExpiresAt: toInstant(session.expiresAt),
-  };
+/** Whoever knew the old password loses their sessions, and their devices' own allowances of guesses. */
+export async function replacePassword(
+  tx: Tx,
+  user: UserRow,
+  changes: Pick<UserRow, 'passwordHash'> & Partial<Pick<UserRow, 'language'>>,
+  keptSessionId?: string,
+): Promise<UserRow> {
+  const changed = await changeUser(tx.db, user, changes);
+  await endSessions(tx, { userId: user.id, except: keptSessionId });
+  await forgetDevices(tx.db, user.id);
+  return changed;
 }

@@ -48,3 +48,7 @@ export async function rememberDevice(db: Db, row: KnownDeviceRow): Promise<void>
 export function findKnownDevice(db: Db, id: string): Promise<KnownDeviceRow | undefined> {
   return db.selectFrom('knownDevices').selectAll().where('id', '=', id).executeTakeFirst();
 }
+
+export async function forgetDevices(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('knownDevices').where('userId', '=', userId).execute();
+}

@@ -1,27 +1,13 @@
 import { userEndpoints } from '@ronde/contract';
-import type { Db } from '../../db/database';
 import { mapPage } from '../../db/page';
-import type { UserRow } from '../../db/tables/accounts';
 import { implement } from '../../http/handlers';
 import { found } from '../../problem';
-import { readInvitations, revokeTokens } from '../invites/service';
+import { readInvitations, revokeMisdirectedTokens } from '../invites/service';
 import { deleteDevicesOf } from '../notifications/service';
 import { freeComingNights } from '../schedule/service';
 import { accessTopic, endSessions } from '../sessions/service';
 import { findUser, pageOfUsers } from './queries';
 import { changeUser, createUser, toUser, updateUser } from './service';
-
-/** A link or a code that went to an address or a number since corrected may be in the wrong hands. */
-async function revokeMisdirectedTokens(db: Db, before: UserRow, after: UserRow): Promise<void> {
-  const userId = after.id;
-  if (!after.active || (before.email && after.email !== before.email))
-    await revokeTokens(db, { userId });
-  else if (
-    (before.phone && after.phone !== before.phone) ||
-    after.employeeCode !== before.employeeCode
-  )
-    await revokeTokens(db, { userId, purpose: 'activation' });
-}
 
 export const userHandlers = implement(userEndpoints, {
   listPeople: async ({ db }, { caller, query }) =>

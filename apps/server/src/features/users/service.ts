@@ -16,6 +16,12 @@ import {
 
 export { changeUser, findAccount, findActiveUsers, findNames, findUser };
 
+/** The account as it is now, which then stays so until the transaction ends. */
+export async function lockUser(tx: Tx, { orgId, id }: UserRow): Promise<UserRow> {
+  await tx.lock('users', id);
+  return found(await findUser(tx.db, { orgId, id }));
+}
+
 async function unusedCode(db: Db, orgId: string): Promise<string> {
   const employeeCode = newReadableCode(6);
   return (await findUser(db, { orgId, employeeCode })) ? unusedCode(db, orgId) : employeeCode;
