@@ -27,11 +27,16 @@ test('French fills in the same values as English', () => {
   expect(placeholders(fr)).toEqual(placeholders(en));
 });
 
+test('French punctuation can’t be parted from its word at the end of a line', () => {
+  expect(JSON.stringify(fr).match(/[^"]*(« | [:»%])[^"]*/g)).toBeNull();
+});
+
 test('times and dates are the organisation’s, on both sides of a clock change', () => {
   const format = formatIn('en');
   expect(format.dateTime('2026-03-08T03:00:00Z')).toBe('Mar 7, 22:00');
   expect(format.dateTime(NOW)).toBe('Mar 8, 03:30');
-  expect(formatIn('fr').longDate('2026-03-01')).toBe('dimanche 1 mars 2026');
+  expect(formatIn('fr').longDate('2026-03-01')).toBe('dimanche 1er mars 2026');
+  expect(formatIn('fr').date('2021-03-21')).toBe('21 mars 2021');
 });
 
 test('durations round only for display, and unknown is never zero', () => {

@@ -80,9 +80,10 @@ export function createFormat(t: TFunction, language: string, { zone, now }: Time
   const styled = (style: keyof typeof DATE_STYLES) => (day: Instant) => {
     const date = typeof day === 'string' && PLAIN_DATE.test(day) ? day : localDate(zone, ms(day));
     const options = { ...DATE_STYLES[style], timeZone: 'UTC' };
-    return (dateFormats[locale + style] ??= new Intl.DateTimeFormat(locale, options)).format(
-      ms(date),
-    );
+    const formatter = (dateFormats[locale + style] ??= new Intl.DateTimeFormat(locale, options));
+    const text = formatter.format(ms(date));
+    // French writes the first of the month as an ordinal, which Intl doesn't do.
+    return language === 'fr' ? text.replace(/\b1(?=\s)/, '1er') : text;
   };
 
   const format: Format = {

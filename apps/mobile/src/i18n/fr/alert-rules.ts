@@ -9,7 +9,7 @@ export const alertRules: typeof english = {
     employees: 'Tous les collègues, en service ou non. Ils ne peuvent pas la prendre en charge.',
   },
   lateness: {
-    hint: 'Ces alertes ne sonnent jamais : une notification discrète par règle, par route et par nuit.',
+    hint: 'Ces alertes ne sonnent jamais : une notification discrète par règle, par route et par nuit.',
     rolesHint: 'L’alerte s’affiche au tableau de bord dans tous les cas.',
     employees: 'Seulement la personne en retard.',
   },
@@ -23,7 +23,7 @@ export const alertRules: typeof english = {
     inactivity: {
       summary: 'Après {{duration}} sans mouvement',
       threshold: 'Durée sans mouvement',
-      hint: 'De {{min}} à {{max}} minutes. Le téléphone demande ensuite pendant 60 secondes si ça va.',
+      hint: 'De {{min}} à {{max}} minutes. Le téléphone demande ensuite si ça va, puis attend 60 secondes.',
     },
     no_contact: {
       summary: 'Après {{duration}} de silence',
@@ -55,7 +55,7 @@ export const alertRules: typeof english = {
     title: 'Qui est joignable',
     hint: 'Les notifications exigent l’application mobile, une session ouverte et l’autorisation. Les textos exigent un numéro, à saisir sous Employés. La personne qui gère votre serveur configure les canaux.',
     notJoined: 'Compte non activé',
-    unreachable: 'Rien ne joint {{names}} quand Ronde est fermée.',
+    unreachable: 'Impossible de joindre {{names}} quand Ronde est fermée.',
   },
   drill: {
     hint: 'Envoie une alerte de test, marquée comme telle, par le même chemin qu’un SOS, pour vérifier que quelqu’un se réveille.',
@@ -65,6 +65,6 @@ export const alertRules: typeof english = {
       'Le téléphone de chaque superviseur sonnera jusqu’à ce que l’un d’eux le prenne en charge.',
     waiting: 'En attente d’une prise en charge',
     answered: '{{name}} l’a pris en charge en {{duration}}',
-    last: 'Dernier exercice : {{time}}',
+    last: 'Dernier exercice : {{time}}',
   },
 };

@@ -19,7 +19,7 @@ export const alerts: typeof english = {
     drill: 'Exercice',
   },
   headline: {
-    sos: 'SOS : {{name}}',
+    sos: 'SOS : {{name}}',
     inactivity: '{{name}} ne répond pas',
     no_contact: 'Aucun contact avec {{name}}',
     late_start: '{{name}} a manqué le début prévu',
@@ -29,12 +29,12 @@ export const alerts: typeof english = {
   },
   state: { open: 'Ouverte', acknowledged: 'Prise en charge par {{name}}', resolved: 'Résolue' },
   news: {
-    drill: 'Ceci est un test. Personne n’est en danger.',
+    drill: 'Ceci est un exercice. Personne n’est en danger.',
     ok: 'A indiqué que ça va à {{time}}',
     active: 'Nouveaux signes d’activité à {{time}}',
     renewed: 'Téléphone de retour à {{time}}, mais ni mouvement ni scan depuis',
     silent: 'Dernier contact à {{time}}',
-    sensorSilent: 'Le capteur ne répondait pas : la personne bougeait peut-être',
+    sensorSilent: 'Le capteur ne répondait pas : la personne bougeait peut-être',
   },
   where: 'Lieu',
   raised: 'Déclenchée',
@@ -85,6 +85,6 @@ export const alerts: typeof english = {
     open: 'Voir l’alerte',
     silence: 'Couper le son',
   },
-  connectionLost: 'Connexion perdue : cet écran ne reçoit plus les alertes.',
+  connectionLost: 'Connexion perdue : cet écran ne reçoit plus les alertes.',
   soundBlocked: 'Le son est bloqué. Cliquez ou touchez l’écran pour que les alertes sonnent.',
 };

@@ -26,7 +26,7 @@ export const chat: typeof english = {
   earlier: 'Voir les messages précédents',
   write: 'Écrire un message',
   you: 'Vous',
-  said: '{{name}}\u00a0:',
+  said: '{{name}} :',
   sending: 'Envoi en cours',
   notSent: 'Non envoyé',
 };

@@ -11,11 +11,11 @@ export const dashboard: typeof english = {
   },
   noDanger: 'Aucune alerte de sécurité',
   noSilence: 'Tous les téléphones répondent',
-  noGap: 'Chaque route a quelqu’un',
+  noGap: 'Toutes les routes sont couvertes',
   andOthers: '{{name}} et {{count}} de plus',
   stillExpected_one: '{{count}} personne attendue',
   stillExpected_other: '{{count}} personnes attendues',
-  nobodyExpected: 'Personne d’autre d’attendu',
+  nobodyExpected: 'Personne d’autre n’est attendu',
   staff: 'Personnel en service',
   nobody: 'Personne n’est en service',
   nobodyHint:

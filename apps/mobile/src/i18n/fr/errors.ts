@@ -8,5 +8,5 @@ export const errors: typeof english = {
   unknown_tag: 'Autocollant non enregistré.',
   unreadable: 'Lecture impossible, réessayez',
   not_saved:
-    'Non enregistré : la mémoire du téléphone est pleine ou bloquée. Libérez de l’espace, puis réessayez.',
+    'Non enregistré : la mémoire du téléphone est pleine ou bloquée. Libérez de l’espace, puis réessayez.',
 };

@@ -1,15 +1,16 @@
 import type { imports as english } from '../en/imports';
 
 export const imports: typeof english = {
-  title: 'Import et export',
+  title: 'Importer, exporter',
   intro:
-    'Importez un fichier Excel ou CSV tel quel : vous verrez chaque changement avant de l’enregistrer. Un export peut être modifié puis réimporté, ou servir de modèle.',
+    'Importez un fichier Excel ou CSV tel quel : vous verrez chaque changement avant de l’enregistrer. Un fichier exporté peut être modifié puis réimporté, ou servir de modèle.',
   kind: { rooms: 'Locaux', staff: 'Personnel', routes: 'Routes' },
   subject: { rooms: 'Local', staff: 'Personne', routes: 'Route' },
   about: {
     rooms:
       'Une ligne par local, avec son bâtiment, son étage et son numéro. Une colonne d’UID enregistre aussi les autocollants.',
-    staff: 'Une ligne par personne. Le nom suffit; celles qui ont un courriel sont invitées.',
+    staff:
+      'Une ligne par personne. Le nom suffit; les personnes qui ont un courriel sont invitées.',
     routes:
       'Une ligne par arrêt, avec sa route, son local et ses minutes. Importez d’abord les locaux.',
   },
@@ -18,7 +19,7 @@ export const imports: typeof english = {
     staff: 'Importer le personnel',
     routes: 'Importer des routes',
   },
-  export: { xlsx: 'Export Excel', csv: 'Export CSV' },
+  export: { xlsx: 'Exporter (Excel)', csv: 'Exporter (CSV)' },
 
   unreadable: 'Impossible de lire ce fichier',
   sheet: 'Feuille',
@@ -91,11 +92,11 @@ export const imports: typeof english = {
   },
   row: 'Ligne',
   rowNumber: 'Ligne {{row}}',
-  confirm: 'Confirmer l’import',
-  importing: 'Import en cours…',
-  finished: 'Import terminé',
+  confirm: 'Confirmer l’importation',
+  importing: 'Importation en cours…',
+  finished: 'Importation terminée',
   summary: 'Ajouts : {{created}} · Modifications : {{updated}} · Lignes ignorées : {{skipped}}',
   failedHint:
-    'Un import est enregistré en entier ou pas du tout : vous pouvez réessayer sans risque.',
+    'Une importation est enregistrée en entier ou pas du tout : vous pouvez réessayer sans risque.',
   see: { rooms: 'Voir les bâtiments', staff: 'Voir les employés', routes: 'Voir les routes' },
 };

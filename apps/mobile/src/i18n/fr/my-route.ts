@@ -30,7 +30,7 @@ export const myRoute: typeof english = {
   skipSaved: 'Local {{room}} noté comme non nettoyé',
   none: 'Aucune route aujourd’hui',
   noneHint:
-    'Vous pouvez quand même scanner tout local. Si vous attendiez une route, parlez à votre superviseur.',
+    'Vous pouvez quand même scanner n’importe quel local. Si vous attendiez une route, parlez à votre superviseur.',
   notDownloaded: 'Vos locaux ne sont pas encore sur ce téléphone',
-  notDownloadedHint: 'Trouvez du réseau une fois. Ensuite, tout fonctionne hors ligne.',
+  notDownloadedHint: 'Il faut du réseau la première fois. Ensuite, tout fonctionne hors ligne.',
 };

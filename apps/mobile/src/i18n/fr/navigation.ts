@@ -3,7 +3,7 @@ import type { navigation as english } from '../en/navigation';
 export const navigation: typeof english = {
   home: 'Accueil',
   scan: 'Scanner',
-  unsent: 'Éléments non envoyés',
+  unsent: 'Envois en attente',
   route: 'Route',
   dashboard: 'Tableau de bord',
   alerts: 'Alertes',

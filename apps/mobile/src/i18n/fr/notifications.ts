@@ -11,13 +11,13 @@ export const notifications: typeof english = {
   why: {
     employee:
       'Elles vous signalent les billets, les messages et les vérifications de sécurité, même si le téléphone est verrouillé.',
-    supervisor: 'Elles vous préviennent dès qu’une personne a besoin d’aide.',
+    supervisor: 'Elles vous avisent dès qu’une personne a besoin d’aide.',
   },
   permission: {
     granted: 'Autorisées',
     unasked: 'Non activées',
     denied: 'Bloquées',
-    unsupported: 'Non offertes',
+    unsupported: 'Non disponibles',
   },
   channels: {
     loud: 'Alarmes de sécurité',

@@ -17,27 +17,27 @@ export const organisation: typeof english = {
   emergencyNumber: 'Numéro d’urgence',
   emergencyNumberHint: 'Le numéro composé pour joindre les services d’urgence.',
 
-  presets: 'Partez d’une formule',
+  presets: 'Choisissez une formule',
   preset: { simple: 'Simple', team: 'Équipe', full: 'Complète' },
   presetHint: {
     simple: 'Scans, routes et sécurité',
     team: 'Ajoute les billets, les messages et les remplacements',
     full: 'Ajoute les heures, les feuilles de temps et les graphiques',
   },
-  oneByOne: 'Ou choisissez à la pièce',
+  oneByOne: 'Ou réglez chaque module',
   moduleHint: {
     time: 'Minutes par local, Mes heures et feuilles de temps',
     charts: 'Répartition du temps et déplacements de chaque nuit',
-    chat: 'Canaux d’équipe et messages directs',
-    tickets: 'Signaler des problèmes et attribuer du travail',
-    inactivity: 'Alerte quand une personne ne bouge plus ou que son téléphone se tait',
+    chat: 'Canaux d’équipe et messages privés',
+    tickets: 'Signaler des problèmes et assigner du travail',
+    inactivity: 'Alerte quand une personne ne bouge plus ou que son téléphone ne répond plus',
     replacements: 'Confier la route d’une personne absente à quelqu’un d’autre',
   },
   modulesNote:
     'Un module désactivé est masqué pour tous et garde ses données. Les quarts, les scans, les routes, la conformité, le SOS et les alertes restent toujours actifs.',
   stopWatching: 'Cesser de surveiller l’inactivité?',
   stopWatchingEffect:
-    'Personne ne sera avisé si quelqu’un cesse de bouger pendant son quart ou si son téléphone se tait. Le SOS fonctionne toujours.',
+    'Personne ne sera avisé si quelqu’un cesse de bouger pendant son quart ou si son téléphone ne répond plus. Le SOS fonctionne toujours.',
   switchOff: 'Désactiver',
 
   checklist: 'Liste de démarrage',

@@ -1,7 +1,7 @@
 import type { outbox as english } from '../en/outbox';
 
 export const outbox: typeof english = {
-  title: 'Pas encore envoyé',
+  title: 'Envois en attente',
   offline: 'Hors ligne – {{pending}} en attente',
   online: 'En ligne – {{pending}} en attente',
   refusedCount_one: '{{count}} action a été refusée',
@@ -9,7 +9,7 @@ export const outbox: typeof english = {
   seeWhy: 'Détails',
   pending: 'En attente',
   pendingHint:
-    'Ces actions sont en sûreté sur ce téléphone et partiront seules dès qu’il y aura du réseau.',
+    'Ces actions sont conservées sur ce téléphone et partiront d’elles-mêmes dès qu’il y aura du réseau.',
   sendNow: 'Envoyer maintenant',
   refused: 'Refusées',
   refusedHint: 'Le serveur n’a pas accepté ces actions. Votre superviseur les voit aussi.',

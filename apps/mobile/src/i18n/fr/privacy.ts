@@ -6,7 +6,7 @@ export const privacy: typeof english = {
   parts: {
     recorded: 'Ce qui est enregistré',
     never: 'Ce qui ne l’est jamais',
-    who: 'Qui le voit',
+    who: 'Qui y a accès',
     kept: 'Durée de conservation',
   },
   points: {
@@ -19,7 +19,7 @@ export const privacy: typeof english = {
       text: 'Quel local, et quand. On en tire le temps passé, les retards et les locaux manqués.',
     },
     safety: {
-      title: 'Si votre téléphone bouge, en quart',
+      title: 'Les mouvements de votre téléphone, pendant le quart',
       text: 'Chaque minute, il indique « en mouvement » ou « immobile », et le niveau de sa pile. Seul le dernier état est gardé. Une longue immobilité, un long silence ou un SOS devient une alerte.',
     },
     writing: {
@@ -28,18 +28,18 @@ export const privacy: typeof english = {
     },
     account: {
       title: 'Votre compte et votre horaire',
-      text: 'Vos nom, code, courriel, numéro de téléphone, connexions et notifications. Vos routes, et la raison quand on vous remplace.',
+      text: 'Votre nom, votre code, vos coordonnées, vos connexions et vos notifications. Vos routes et, quand on vous remplace, le motif.',
     },
     position: {
       title: 'Votre position',
-      text: 'Ronde ne connaît que les autocollants que vous touchez. Un iPhone demande la localisation pour rester éveillé dans votre poche, et jette chaque position.',
+      text: 'Ronde ne connaît que les autocollants que vous scannez. Un iPhone demande la localisation pour rester éveillé dans votre poche, mais Ronde ne garde aucune position.',
     },
     senses: {
       title: 'Le son, les images, vos autres applications',
       text: 'Ronde n’utilise ni micro ni caméra, et ne voit ni vos contacts ni vos appels.',
     },
     offShift: {
-      title: 'Vos mouvements hors quart',
+      title: 'Vos mouvements en dehors d’un quart',
       text: 'La détection de mouvement cesse à la fin du quart. Le SOS fonctionne toujours.',
     },
     managers: {
@@ -48,7 +48,7 @@ export const privacy: typeof english = {
     },
     colleagues: {
       title: 'Vos collègues',
-      text: 'Ils voient votre nom et ce que vous écrivez dans une conversation ou un billet commun. Si vous partagez une route, ils voient quels locaux vous y avez faits, et quand. Votre employeur peut les faire prévenir de vos alertes.',
+      text: 'Ils voient votre nom et ce que vous écrivez dans une conversation ou un billet commun. Si vous partagez une route, ils voient quels locaux vous y avez faits, et quand. Votre employeur peut choisir de les aviser de vos alertes.',
     },
     direct: {
       title: 'Les messages privés',
@@ -62,7 +62,7 @@ export const privacy: typeof english = {
   seenOn: 'Vu le {{date}}',
   open: 'Ce que Ronde enregistre',
   download: 'Télécharger mes données',
-  downloadHint: 'Ce qui est conservé sur vous, en fichier Excel',
+  downloadHint: 'Ce qui est conservé à votre sujet, dans un fichier Excel',
   preparing: 'Préparation du fichier…',
   column: 'Avis vu',
   fact: 'Avis de confidentialité vu',

@@ -13,7 +13,7 @@ export const proof: typeof english = {
   contents: 'Dans le document',
   shown: 'Le client voit',
   shownHint:
-    'La conformité, chaque nuit, chaque local par étage, les arrêts manqués et leurs raisons, et la solidité des preuves.',
+    'La conformité, chaque nuit, chaque local par étage, les arrêts manqués et leurs motifs, et la solidité des preuves.',
   hidden: 'Le client ne voit jamais',
   hiddenHint: 'Les noms du personnel, les heures travaillées, les alertes ni les notes.',
 };

@@ -19,7 +19,7 @@ export const replacements: typeof english = {
   undoMessage: '{{route}} revient à {{absent}}.',
   keep: 'Le garder',
   wasUndone: 'Remplacement annulé',
-  tonight: 'Couverture de cette nuit',
+  tonight: 'Routes de cette nuit',
   allCovered: 'Toutes les routes sont couvertes',
   nothingPlanned: 'Aucune route n’est prévue cette nuit',
   byDate: 'Par date',

@@ -5,9 +5,9 @@ export const reports: typeof english = {
   allBuildings: 'Tous les bâtiments',
   empty: 'Rien pour cette période',
   emptyHint:
-    'Essayez une période plus longue ou moins de filtres. Les résultats paraissent dès qu’un quart commence.',
+    'Essayez une période plus longue ou moins de filtres. Les résultats s’affichent dès qu’un quart commence.',
   ownEmptyHint:
-    'Vos résultats paraissent ici après un premier quart. Essayez une période plus longue.',
+    'Vos résultats s’affichent ici après un premier quart. Essayez une période plus longue.',
   noPlanned: 'Aucun arrêt prévu',
   noPlannedHint: 'Ces quarts n’avaient pas de route : il n’y a pas de conformité à afficher.',
   criterion: {
@@ -17,11 +17,11 @@ export const reports: typeof english = {
     time: 'Temps pris',
   },
   nothingToJudge: 'Rien à mesurer',
-  meets: 'Objectif atteint : {{target}}',
-  misses: 'Objectif manqué : {{target}}',
+  meets: 'Objectif de {{target}} atteint',
+  misses: 'Objectif de {{target}} manqué',
   target: 'Objectif de {{target}}',
   onTarget: 'Objectif atteint',
-  offTarget: 'Objectif non atteint',
+  offTarget: 'Objectif manqué',
   belowTarget: 'Sous l’objectif',
   underWay: 'En cours',
   underWayTitle: 'La nuit du {{date}} est en cours',
@@ -78,9 +78,9 @@ export const reports: typeof english = {
   miss: {
     locked: 'Manqué : verrouillé',
     occupied: 'Manqué : occupé',
-    other: 'Manqué : autre raison',
+    other: 'Manqué : autre motif',
     no_show: 'Manqué : personne n’est venu',
-    unexplained: 'Manqué : aucune raison donnée',
+    unexplained: 'Manqué : aucun motif donné',
     pending: 'Pas encore visité',
   },
   flag: {

@@ -2,7 +2,7 @@ import type { retention as english } from '../en/retention';
 
 export const retention: typeof english = {
   intro:
-    'Rien n’est supprimé tant que vous ne choisissez pas de durée. Ce qui la dépasse est ensuite supprimé pour de bon, chaque jour. Le personnel voit ces durées dans son avis de confidentialité.',
+    'Rien n’est supprimé tant que vous ne choisissez pas de durée. Ce qui la dépasse est ensuite supprimé définitivement, chaque jour. Le personnel voit ces durées dans son avis de confidentialité.',
   forEver: 'Sans limite',
   months_one: '{{count}} mois',
   months_other: '{{count}} mois',
@@ -29,7 +29,7 @@ export const retention: typeof english = {
     },
     messages: {
       label: 'Messages',
-      hint: 'Dans les conversations d’équipe et privées, lus ou non.',
+      hint: 'Dans les canaux d’équipe et les conversations privées, lus ou non.',
       count_one: '{{number}} message',
       count_other: '{{number}} messages',
     },

@@ -1,7 +1,7 @@
 import type { review as english } from '../en/review';
 
 export const review: typeof english = {
-  subtitle: 'Un signalement ne change jamais la paie ni la conformité',
+  subtitle: 'Un point à vérifier ne change jamais la paie ni la conformité',
   filter: 'Type d’élément',
   empty: 'Rien à vérifier',
   emptyHint: 'Tout ce qui demande votre jugement arrive ici automatiquement.',
@@ -29,7 +29,7 @@ export const review: typeof english = {
     dispute: '« {{note}} »',
     auto_closed: 'Il a été fermé automatiquement et ne sera payé qu’une fois sa vraie fin saisie.',
     after_approval:
-      'Ses heures, ses scans ou son temps supplémentaire ont changé depuis. Vérifiez, puis approuvez de nouveau.',
+      'Sa durée, ses scans ou ses heures supplémentaires ont changé depuis. Vérifiez, puis approuvez de nouveau.',
     overlong_break:
       'Le retour au travail a tardé de plus de 5 minutes. Seule la durée choisie compte comme pause.',
     clock_skew: 'Le téléphone avait plus de 2 minutes d’écart. Ses heures ont été rectifiées.',

@@ -4,7 +4,7 @@ export const routes: typeof english = {
   title: 'Routes',
   new: 'Nouvelle route',
   search: 'Rechercher une route',
-  live: 'En usage',
+  live: 'Actives',
   archived: 'Archivées',
   stops: 'Arrêts',
   stopCount_one: '{{count}} arrêt',

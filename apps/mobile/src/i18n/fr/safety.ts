@@ -10,7 +10,7 @@ export const safety: typeof english = {
   },
   prompt: {
     countdown:
-      'Ouvrez Ronde et touchez « Je vais bien », sinon votre superviseur sera alerté d’ici une minute.',
+      'Ouvrez Ronde et touchez « Je vais bien », sinon votre superviseur sera alerté d’ici une minute.',
     alerted:
       'Ronde demande de l’aide. Si vous n’en avez pas besoin, ouvrez Ronde pour le signaler.',
     stopped: 'Ronde s’est arrêtée et ne veille plus sur vous. Ouvrez-la maintenant.',
@@ -18,9 +18,9 @@ export const safety: typeof english = {
   countdown: {
     title: 'Est-ce que ça va?',
     still: 'Votre téléphone n’a pas bougé depuis un moment.',
-    sensorSilent: 'Le capteur de mouvement ne répond pas : Ronde ne sait pas si vous bougez.',
-    seconds_one: 'seconde avant d’alerter votre superviseur',
-    seconds_other: 'secondes avant d’alerter votre superviseur',
+    sensorSilent: 'Le capteur de mouvement ne répond pas : Ronde ne sait pas si vous bougez.',
+    seconds_one: 'seconde avant que votre superviseur soit alerté',
+    seconds_other: 'secondes avant que votre superviseur soit alerté',
     ok: 'Je vais bien',
   },
   alert: {
@@ -35,18 +35,18 @@ export const safety: typeof english = {
     },
     explanation: {
       unsent:
-        'Personne n’est encore au courant. Ronde réessaie toutes les 30 secondes. Cherchez du réseau si vous le pouvez.',
+        'Personne n’est encore au courant. Ronde réessaie toutes les 30 secondes. Cherchez du réseau si vous le pouvez.',
       open: 'En attente de la réponse d’un superviseur.',
       acknowledged: 'On sait que vous avez besoin d’aide. Gardez votre téléphone près de vous.',
       resolved:
         '{{name}} l’a prise en charge. Touchez SOS de nouveau s’il vous faut encore de l’aide.',
       ok: 'Votre superviseur sera avisé dès le retour du réseau.',
     },
-    expired: 'Votre session a expiré : cette alerte ne partira qu’à votre prochaine connexion.',
+    expired: 'Votre session est terminée : cette alerte ne partira qu’à votre prochaine connexion.',
     lastRoom: 'Dernier local scanné',
     call: 'Appeler les secours',
     noDialler: 'Cet appareil ne peut pas téléphoner. Composez le {{number}} sur un téléphone.',
-    okNow: 'Ça va, maintenant',
+    okNow: 'Je vais bien maintenant',
     hold: 'Appuyez sans relâcher',
     keepHolding: 'Appuyez jusqu’à ce que la barre soit pleine',
     hide: 'Retour à l’application',
@@ -58,7 +58,7 @@ export const safety: typeof english = {
     not_monitored: 'Sans surveillance',
     paused: 'Veille suspendue',
     watching: 'Ronde sonne après {{duration}} sans mouvement.',
-    asksAt: 'Ronde vous demandera si ça va à {{time}}, sauf si vous bougez.',
+    asksAt: 'Ronde sonnera à {{time}} si vous ne bougez pas.',
     alerted: 'La veille reprend dès que vous bougez.',
     onBreak: 'Elle reprend à {{time}}, à la fin de votre pause.',
     silent:
@@ -66,7 +66,7 @@ export const safety: typeof english = {
     moduleOff:
       'Votre organisation n’utilise pas l’alerte d’inactivité. Le SOS fonctionne toujours.',
     elsewhere: 'Vous faites ce quart avec un autre appareil.',
-    unheardOf: 'Personne ne sait encore que vous êtes ici : cherchez du réseau',
+    unheardOf: 'Personne ne sait encore que vous êtes ici : cherchez du réseau',
   },
   access: {
     restricted: 'La veille peut s’arrêter quand l’écran se verrouille',
@@ -76,7 +76,7 @@ export const safety: typeof english = {
     impossible: 'Un navigateur ne veille que si la page est visible.',
   },
   pocketTest: {
-    title: 'Test en poche',
+    title: 'Test du téléphone en poche',
     summary: 'Vérifier que la veille fonctionne avec l’écran verrouillé',
     instructions:
       'Lancez le test, verrouillez l’écran et mettez le téléphone dans votre poche. L’alarme sonne brièvement après 2 minutes. Personne n’est alerté.',

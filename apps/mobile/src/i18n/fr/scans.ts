@@ -2,7 +2,7 @@ import type { scans as english } from '../en/scans';
 
 export const scans: typeof english = {
   title: 'Scanner',
-  armed: 'Prêt à lire',
+  armed: 'Prêt à scanner',
   prompt: 'Approchez le téléphone de l’autocollant',
   promptHint: 'Une fois en entrant, une fois en sortant.',
   readSticker: 'Scanner un autocollant',
@@ -10,19 +10,19 @@ export const scans: typeof english = {
   choices: 'Ce que ce scan enregistre',
   kind: {
     arrive: 'Arrivée',
-    done: 'Tâche faite',
+    done: 'Terminé',
   },
   saved: {
     arrive: 'Arrivée à {{time}}',
-    done: 'Fait à {{time}}',
+    done: 'Terminé à {{time}}',
   },
   duplicate: 'Déjà scanné il y a un instant',
   notInService: 'Enregistré, mais ce local est hors service',
   manual: 'Scan manuel',
   noShiftHint: 'Les scans ne sont enregistrés que pendant un quart.',
-  unknownHint: 'Pour enregistrer ce local quand même, touchez Autocollant absent.',
+  unknownHint: 'Pour noter votre passage, touchez « Autocollant absent ».',
   unknownOfflineHint:
-    'Il est peut-être nouveau, et le téléphone est hors ligne. Pour enregistrer ce local quand même, touchez Autocollant absent.',
+    'Il est peut-être nouveau, et le téléphone est hors ligne. Pour noter votre passage, touchez « Autocollant absent ».',
   unreadableHint: 'Tenez le téléphone immobile contre l’autocollant pendant une seconde.',
   notSaved: 'Ce scan n’a pas été enregistré',
   nfcOff: 'Le NFC est désactivé',
@@ -35,8 +35,8 @@ export const scans: typeof english = {
   thisRoom: 'Ce local',
   whichRoom: 'Quel local?',
   pickHint: {
-    noNfc: 'Il sera enregistré comme scan manuel.',
-    stickerMissing: 'Le local sans autocollant sera enregistré comme scan manuel.',
+    noNfc: 'Votre passage sera noté comme scan manuel.',
+    stickerMissing: 'Sans autocollant, votre passage sera noté comme scan manuel.',
     cantClean: 'Celui que vous ne pouvez pas nettoyer.',
   },
   noRooms: 'Ce téléphone n’a encore aucun local. Trouvez du réseau, ou parlez à votre superviseur.',

@@ -55,7 +55,7 @@ export const schedule: typeof english = {
   state: {
     upcoming: 'À venir',
     awaited: 'Pas commencé',
-    in_progress: 'En quart',
+    in_progress: 'En service',
     left: 'Inachevé',
     over: 'Passé',
     done: 'Terminé',

@@ -2,22 +2,22 @@ import type { shifts as english } from '../en/shifts';
 
 export const shifts: typeof english = {
   home: 'Accueil',
-  on: 'En quart',
-  off: 'Hors quart',
+  on: 'En service',
+  off: 'Pas en service',
   start: 'Commencer le quart',
   startHint: 'Commencez votre quart en arrivant.',
   since: 'Depuis {{time}}',
   last: 'Dernier quart : {{start}} – {{end}}',
   inRoom: 'Dans le local {{room}} depuis {{time}}',
-  end: 'Finir le quart',
-  endQuestion: 'Finir votre quart?',
+  end: 'Terminer le quart',
+  endQuestion: 'Terminer votre quart?',
   stopsLeft_one: 'Il reste {{count}} arrêt à faire sur votre route.',
   stopsLeft_other: 'Il reste {{count}} arrêts à faire sur votre route.',
   break: 'Pause',
-  breakHint: 'Elle finit d’elle-même, ou à votre prochain scan.',
+  breakHint: 'Elle se termine d’elle-même, ou à votre prochain scan.',
   onBreak: 'En pause',
   breakLeft: 'Encore {{minutes}} min',
-  breakEnds: 'Votre pause finit à {{time}}.',
+  breakEnds: 'Votre pause se termine à {{time}}.',
   backToWork: 'Reprendre le travail',
   autoClosed: 'Votre quart a été fermé après 14 heures',
   autoClosedHint:
@@ -25,6 +25,6 @@ export const shifts: typeof english = {
   stillWorking: 'Encore au travail? Commencez un nouveau quart.',
   finished: 'J’ai terminé',
   expiredHint:
-    'Vos scans sont conservés. Vous pouvez encore finir votre quart et appeler à l’aide.',
+    'Vos scans sont conservés. Vous pouvez encore terminer votre quart et appeler à l’aide.',
   signInAgain: 'Se reconnecter',
 };

@@ -16,8 +16,8 @@ export const signIn: typeof english = {
   unavailable: 'Connexion indisponible, réessayez',
   knownPeople: 'Sur cet appareil',
   forget: 'Retirer de la liste',
-  waiting_one: '{{name}} a {{count}} élément en attente',
-  waiting_other: '{{name}} a {{count}} éléments en attente',
+  waiting_one: '{{name}} a {{count}} action en attente',
+  waiting_other: '{{name}} a {{count}} actions en attente',
   waitsForSignal: 'Ce téléphone enverra le tout dès qu’il aura du réseau.',
   waitsForSignIn:
     'Rien n’est perdu. L’envoi se fera quand {{name}} se reconnectera sur ce téléphone.',
@@ -25,7 +25,7 @@ export const signIn: typeof english = {
   back: 'Retour à la connexion',
 
   server: 'Serveur : {{serverUrl}}',
-  serverTitle: 'Joindre votre entreprise',
+  serverTitle: 'Rejoindre votre organisation',
   serverIntro:
     'Entrez l’adresse du serveur inscrite sur votre coupon, ou collez le lien de votre invitation.',
   serverAddress: 'Adresse du serveur',
@@ -47,7 +47,7 @@ export const signIn: typeof english = {
   cannotSend: 'Ce serveur ne peut pas envoyer ces messages',
   askAdmin: 'Demandez un code d’activation à votre administrateur.',
 
-  linkTitle: { invite: 'Bienvenue sur Ronde', reset: 'Choisissez un nouveau mot de passe' },
+  linkTitle: { invite: 'Bienvenue dans Ronde', reset: 'Choisissez un nouveau mot de passe' },
   linkIntro: {
     invite:
       '{{displayName}}, choisissez un mot de passe pour rejoindre {{organisationName}}. Votre identifiant sera {{email}}.',

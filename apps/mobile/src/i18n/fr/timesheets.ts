@@ -29,7 +29,7 @@ export const timesheets: typeof english = {
   empty: 'Aucun quart dans cette période',
   emptyHint: 'Choisissez d’autres dates, ou ajoutez un quart qu’aucun téléphone n’a enregistré.',
   ownEmptyHint:
-    'Choisissez d’autres dates. Un quart paraît ici dès que votre téléphone l’a envoyé.',
+    'Choisissez d’autres dates. Un quart s’affiche ici dès que votre téléphone l’a envoyé.',
   approve_one: 'Approuver {{count}} quart',
   approve_other: 'Approuver {{count}} quarts',
   approveTitle_one: 'Approuver {{count}} quart?',

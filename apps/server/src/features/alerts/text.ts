@@ -57,7 +57,7 @@ const words: Record<Language, Words> = {
     },
     drill: (name) => ({
       title: 'EXERCICE : alerte de test',
-      body: `${name} teste les alertes. Personne n’est en danger. Prenez-la en charge comme une vraie.`,
+      body: `${name} teste les alertes. Personne n’est en danger. Prenez cet exercice en charge comme une vraie alerte.`,
     }),
     room: ({ roomNumber, floor, buildingName }) => `${roomNumber}, étage ${floor}, ${buildingName}`,
     lastRoom: (room) => `Dernier local : ${room}.`,
