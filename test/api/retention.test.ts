@@ -146,6 +146,20 @@ test('a period taken back within the hour deletes nothing', async () => {
   expect(await rowsOf(server, 'shifts')).toHaveLength(1);
 });
 
+test('a server that starts, as after a restore, waits the hour again', async () => {
+  const server = await serverForTest();
+  const { admin, ana, rooms } = await createCrew(server);
+  await work(server, ana, '2025-11-03', rooms[0]);
+  await admin.api.setRetention(keep({ work: 1 }));
+  await server.shutDown();
+  server.clock.set(server.clock.now() + DAY);
+  await server.boot();
+  await server.advance(HOUR - 1);
+  expect(await rowsOf(server, 'shifts')).toHaveLength(1);
+  await server.advance(1);
+  expect(await rowsOf(server, 'shifts')).toEqual([]);
+});
+
 test('an SOS is stored in the middle of a large deletion', async () => {
   const server = await serverForTest();
   const { admin, ana } = await createCrew(server);

@@ -4,7 +4,7 @@ import { createContext } from './create-context';
 import { handlers, jobHandlers } from './features';
 import { withAudit } from './features/audit/recording';
 import { serveChatSocket } from './features/chat/socket';
-import { startClearingLeftovers } from './features/retention/jobs';
+import { startRetention } from './features/retention/jobs';
 import { authenticate } from './features/sessions/service';
 import { startPatrols } from './features/watch/jobs';
 import { serveApiDocs } from './http/api-docs';
@@ -23,7 +23,7 @@ export interface Server {
 export async function createServer(services: Services): Promise<Server> {
   const ctx = await createContext(services);
   await ctx.write(startPatrols);
-  await ctx.write(startClearingLeftovers);
+  await ctx.write(startRetention);
   const jobs = createJobRunner(ctx, jobHandlers);
   const http = await createHttp(ctx);
   await serveChatSocket(http, ctx);

@@ -7,7 +7,7 @@ export { openDatabase } from './db/open';
 export { backUpSqlite, restoreSqlite } from './db/sqlite-backup';
 export { rebuildFigures } from './features/figures/service';
 export { foundOrganisation } from './features/invites/service';
-export { findOrganisations } from './features/organisations/queries';
+export { findOrganisations } from './features/organisations/service';
 export { createPasswordLink } from './features/passwords/service';
 export { PermanentFailure } from './jobs/job';
 export { createLog } from './log';

@@ -13,7 +13,8 @@ import { Problem } from '../../problem';
 import { getOrganisation, insertOrganisation, saveOrganisation } from './queries';
 import { canonicalTimezone, nearbyYears, zoneOf } from './zones';
 
-export { getOrganisation, zoneOf };
+export { findOrganisations, getOrganisation } from './queries';
+export { zoneOf } from './zones';
 
 type StoredSettings = OrganisationRow['settings'];
 

@@ -5,7 +5,7 @@ import type { Context, Tx } from '../../context';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import { onJob, type JobKind } from '../../jobs/job';
 import { schedule } from '../../jobs/schedule';
-import { getOrganisation, retentionOf } from '../organisations/service';
+import { findOrganisations, getOrganisation, retentionOf } from '../organisations/service';
 import { expiriesOf } from './periods';
 import { BATCH_SIZE, deleteBatch, leftovers, type Rows } from './queries';
 import { crewWeeksBefore, deleteLastDate } from './weeks';
@@ -65,8 +65,12 @@ export function scheduleRetention(tx: Tx, orgId: string): Promise<void> {
   return schedule(tx, applyRetention, { orgId }, { key: orgId, dueAt: tx.now + GRACE });
 }
 
-export function startClearingLeftovers(tx: Tx): Promise<void> {
-  return schedule(tx, clearLeftovers, {}, { key: 'standing' });
+/** Each start gives the grace anew: a restored backup may hold a period since made longer. */
+export async function startRetention(tx: Tx): Promise<void> {
+  await schedule(tx, clearLeftovers, {}, { key: 'standing' });
+  for (const { id, settings } of await findOrganisations(tx.db)) {
+    if (settings.retention) await scheduleRetention(tx, id);
+  }
 }
 
 export const retentionJobs = [
