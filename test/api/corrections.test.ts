@@ -90,7 +90,7 @@ describe('corrections', () => {
 
   test('an added shift takes its assignment’s date, and can be struck out', async () => {
     const { desk, ana, assign, reportOf } = await setUp();
-    await assign(ana);
+    const night = await assign(ana);
     const added = await desk.add(ana, '00:20', '06:00');
     expect(added).toMatchObject({
       workDate: MONDAY,
@@ -100,6 +100,9 @@ describe('corrections', () => {
 
     const struck = await desk.correct({ id: added.shiftId }, '00:20', '00:20');
     expect([struck.paidMinutes, (await reportOf()).minutes]).toEqual([0, 0]);
+    const query = { from: night.date, to: night.date };
+    const [{ stops }] = (await ana.api.listReportStops({ query })).items;
+    expect(stops[0].miss.reason).toBe('no_show');
   });
 
   test('scans that arrive after a correction left them out are kept for the next one', async () => {
@@ -208,6 +211,16 @@ describe('corrections', () => {
 });
 
 describe('approval', () => {
+  test('a supervisor’s own hours wait for someone else, and an admin’s need not', async () => {
+    const { desk, admin, supervisor, ana } = await setUp();
+    const own = await workFullNight(server, supervisor);
+    await workFullNight(server, ana);
+    await expect(desk.approve(own)).rejects.toMatchObject({ status: 409, code: 'own_hours' });
+    expect(await desk.approveAll()).toEqual({ approved: 1, changed: [] });
+    await workFullNight(server, admin);
+    expect(await hoursDesk(admin).approveAll()).toEqual({ approved: 2, changed: [] });
+  });
+
   test('in bulk it passes by what needs review, and whoever’s hours changed since they were read', async () => {
     const { desk, ana, ben } = await setUp();
     await workFullNight(server, ana);

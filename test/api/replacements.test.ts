@@ -67,6 +67,32 @@ test('a chain is undone from its end', async () => {
   expect(await nightsOf(ana)).toMatchObject([{ replacementId: null }]);
 });
 
+test('undone, it leaves the substitute what they did while it stood', async () => {
+  const { supervisor, ana, ben, rooms, assign, replace } = await createCrew(server);
+  await assign(ana);
+  const replacement = await replace(ana, ben);
+  server.clock.set(nightTime('01:00'));
+  await supervisor.api.undoReplacement({ params: replacement });
+  const shift = shiftOf(server, ben);
+  await shift.sendEvents(shift.event('start', '00:10'), shift.event('end', '00:50'));
+  await shift.sendScans(shift.arrive(rooms[0], '00:20'));
+  expect(await nightsOf(ana)).toMatchObject([{ progress: { planned: 4, visited: 1 } }]);
+});
+
+test('recorded for a past night and undone, it leaves the substitute’s own day as it was', async () => {
+  const { supervisor, ana, ben, rooms, assign, replace } = await createCrew(server);
+  await assign(ana);
+  const own = await assign(ben, { date: '2026-02-03', plannedStart: null, plannedEnd: null });
+  server.clock.set(nightTime('11:00'));
+  const shift = shiftOf(server, ben);
+  await shift.sendEvents(shift.event('start', '05:00'), shift.event('end', '09:00'));
+  await shift.sendScans(shift.arrive(rooms[0], '05:10'));
+
+  await supervisor.api.undoReplacement({ params: await replace(ana, ben) });
+  expect((await ben.api.getAssignment({ params: own })).progress.visited).toBe(1);
+  expect(await nightsOf(ana)).toMatchObject([{ progress: { visited: 0 } }]);
+});
+
 test('made mid-shift, it gives the route 90%, and the two people 4/4 and 5/6', async () => {
   const { ana, ben, rooms, assign, replace } = await createCrew(server, Array(10).fill(10));
   const night = await assign(ana);

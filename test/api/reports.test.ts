@@ -325,6 +325,7 @@ test('a range with many rows gives the same report from another thread', async (
 
 test.each([
   [{ from: '2026-02-03' }, /ends before it starts/, 'range_reversed'],
+  [{ from: '2024-01-01' }, /two years at most/, 'range_too_long'],
   [{ from: '2026-02-30' }, /from/, 'bad_input'],
   [{ to: 'tomorrow' }, /to/, 'bad_input'],
   [{ to: undefined }, /to/, 'bad_input'],

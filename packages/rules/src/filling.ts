@@ -1,9 +1,9 @@
 import type { Break } from './breaks';
 import { groupBy } from './collections';
-import { compareIds, inTimeOrder, type SkipFact } from './facts';
+import { compareIds, inTimeOrder, type ShiftCorrection, type SkipFact } from './facts';
 import { holdsAt, windowHolds, type Holders, type NightWindow } from './night';
 import { wasPlannedAt, type NightStop } from './night-stops';
-import { placeInShift } from './shift-span';
+import { isStruckOut, placeInShift } from './shift-span';
 import type { Visit } from './visits';
 import type { DatedShift } from './work-date';
 
@@ -40,6 +40,7 @@ export interface WorkedShift extends DatedShift {
   visits: readonly Visit[];
   breaks: readonly Break[];
   skips: readonly SkipFact[];
+  correction?: ShiftCorrection | null;
 }
 
 export interface Slot extends StopWork {
@@ -82,7 +83,7 @@ function remoteness(plan: NightPlan, shift: WorkedShift): number {
 
 function startRound(shift: WorkedShift, sheets: readonly Sheet[]): Round {
   const held = sheets
-    .filter(({ plan }) => holdsAt(plan, shift.userId, shift.startAt))
+    .filter(({ plan }) => holdsAt(plan, shift))
     .sort(
       ({ plan: a }, { plan: b }) =>
         remoteness(a, shift) - remoteness(b, shift) ||
@@ -123,7 +124,8 @@ export function fillSheets(
   sheets: readonly Sheet[],
   shifts: readonly WorkedShift[],
 ): { shift: WorkedShift; served: Sheet[] }[] {
-  const rounds = [...shifts]
+  const rounds = shifts
+    .filter((shift) => !isStruckOut(shift))
     .sort((a, b) => a.startAt - b.startAt || compareIds(a.id, b.id))
     .map((shift) => startRound(shift, sheets));
 

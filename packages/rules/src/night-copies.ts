@@ -33,7 +33,7 @@ export function asItEnded<N extends Holders & NightCopies & { date: string }>(
 ): N {
   if (!night.earlierCopies) return night;
   const ends = shifts
-    .filter((shift) => shift.workDate === night.date && holdsAt(night, shift.userId, shift.startAt))
+    .filter((shift) => shift.workDate === night.date && holdsAt(night, shift))
     .map(({ endAt }) => endAt ?? Infinity);
   const last = night.earlierCopies.find(({ replacedAt }) => replacedAt > Math.max(...ends));
   return last ? { ...night, stops: last.stops, lateAfterMinutes: last.lateAfterMinutes } : night;

@@ -14,8 +14,14 @@ export interface NightWindow {
 export interface Holders {
   /** Who holds the assignment now. */
   userId: string;
-  /** Who held it before a replacement, and until when. */
-  formerHolders: readonly { userId: string; until: number }[];
+  /** Who was replaced, and the substitutes who held it from `since` until that was undone. */
+  formerHolders: readonly { userId: string; since?: number; until: number }[];
+}
+
+export interface HeldShift {
+  userId: string;
+  startAt: number;
+  endAt?: number | null;
 }
 
 export interface Attendance {
@@ -51,11 +57,14 @@ export function windowHolds({ plannedStartAt, closesAt }: NightWindow, at: numbe
   return plannedStartAt !== null && at >= plannedStartAt - EARLY_START && at <= closesAt;
 }
 
-/** Someone who was replaced keeps the assignment for the shifts that they had begun by then. */
-export function holdsAt(night: Holders, userId: string, shiftStartAt: number): boolean {
+/** A former holder keeps the assignment for the shifts that they worked while it was theirs. */
+export function holdsAt(night: Holders, { userId, startAt, endAt }: HeldShift): boolean {
   return (
     night.userId === userId ||
-    night.formerHolders.some((former) => former.userId === userId && shiftStartAt <= former.until)
+    night.formerHolders.some(
+      ({ userId: former, since = 0, until }) =>
+        former === userId && startAt <= until && since <= (endAt ?? Infinity),
+    )
   );
 }
 

@@ -4,6 +4,7 @@ import { isPlanned } from './compliance';
 import type { ScanFact } from './facts';
 import type { StopOutcome } from './night-outcome';
 import { MINUTE } from './units';
+import type { Role } from './vocabulary';
 
 /** Most pressing first. */
 export const REVIEW_KINDS = [
@@ -82,4 +83,9 @@ export function roomsPickedByHand(scans: readonly Read[]): string[] {
 export function shiftsPickingByHand(scans: readonly Read[], since: number): number {
   const lastReadAt = Math.max(since, ...scans.filter((scan) => scan.stickerId).map(({ at }) => at));
   return unique(scans.filter(({ at }) => at > lastReadAt).map(({ shiftId }) => shiftId)).length;
+}
+
+/** Supervisors can correct their own hours, so someone else approves them. An admin may be alone. */
+export function mayApprove(approver: { id: string; role: Role }, ownerId: string): boolean {
+  return approver.id !== ownerId || approver.role === 'admin';
 }

@@ -1,6 +1,6 @@
 import { addDays } from './calendar';
 import { compareIds } from './facts';
-import { holdsAt, windowHolds, type Holders, type NightWindow } from './night';
+import { holdsAt, windowHolds, type HeldShift, type Holders, type NightWindow } from './night';
 import { isWithinShift, type ShiftSpan } from './shift-span';
 import { HOUR } from './units';
 import { localDate, type Zone } from './zone';
@@ -27,13 +27,13 @@ function carriesOver(shift: ShiftSpan, at: number): boolean {
  * by whoever shares an assignment with them.
  */
 export function workDateOf(
-  { userId, startAt }: { userId: string; startAt: number },
+  { userId, startAt, endAt }: HeldShift,
   assignments: readonly DatedNight[],
   earlierShifts: readonly DatedShift[],
   zone: Zone,
 ): string {
   const held = assignments
-    .filter((night) => holdsAt(night, userId, startAt))
+    .filter((night) => holdsAt(night, { userId, startAt, endAt }))
     .sort((a, b) => compareIds(a.date, b.date));
 
   const distance = (night: DatedNight): number => Math.abs((night.plannedStartAt ?? 0) - startAt);
@@ -46,9 +46,8 @@ export function workDateOf(
   const recent = earlierShifts.filter((shift) => carriesOver(shift, startAt));
   const continued = held.find(
     (night) =>
-      recent.some(
-        (shift) => shift.workDate === night.date && holdsAt(night, shift.userId, shift.startAt),
-      ) && night.date >= addDays(today, -WORK_DATE_REACH),
+      recent.some((shift) => shift.workDate === night.date && holdsAt(night, shift)) &&
+      night.date >= addDays(today, -WORK_DATE_REACH),
   );
   return continued?.date ?? today;
 }

@@ -71,7 +71,7 @@ export type DateRange = z.output<typeof dateRange>;
 
 const MAX_RANGE_DAYS = 731;
 
-/** For a call whose work grows with the number of dates, whether or not anyone worked on them. */
+/** For reports and proofs, which are laid out night by night. */
 export const boundedDateRange = dateRange.refine(
   ({ from, to }) => daysBetween(from, to) <= MAX_RANGE_DAYS,
   {

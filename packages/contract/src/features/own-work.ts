@@ -53,7 +53,7 @@ const heldAssignment = z.object({
   routeName: z.string(),
   date,
   userId: id,
-  formerHolders: z.array(z.object({ userId: id, until: ms })),
+  formerHolders: z.array(z.object({ userId: id, since: ms.optional(), until: ms })),
   /** The name of the person whom its holder replaces. */
   coveringFor: z.string().nullable(),
   plannedStartAt: ms.nullable(),

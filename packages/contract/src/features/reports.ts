@@ -1,7 +1,7 @@
 import { ACTIVITIES, EVIDENCE, MISS_REASONS, SCAN_KINDS, TIME_FLAGS } from '@ronde/rules';
 import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
-import { boundedDateRange, byId, date, dateRange, id, instant, text } from '../core/fields';
+import { boundedDateRange, byId, date, id, instant, text } from '../core/fields';
 import { listOf, pageQuery } from '../core/list';
 import { progress } from './assignments';
 import { targets } from './organisations';
@@ -14,7 +14,10 @@ const minutesByActivity = z.record(z.enum(ACTIVITIES), z.number());
 const timeFlags = z.array(z.enum(TIME_FLAGS));
 
 /** An employee gets their own figures, whatever `userId` says. */
-const reportQuery = dateRange.safeExtend({ userId: id.optional(), buildingId: id.optional() });
+const reportQuery = boundedDateRange.safeExtend({
+  userId: id.optional(),
+  buildingId: id.optional(),
+});
 export type ReportQuery = z.output<typeof reportQuery>;
 
 const score = z.object({

@@ -30,6 +30,7 @@ export const timesheetProblems = defineProblems({
     message: 'This shift has changed since you opened it. Check its hours, then try again.',
   },
   end_unknown: { status: 409, message: 'This shift has no known end. Correct it first.' },
+  own_hours: { status: 409, message: 'Another supervisor or an admin must approve your hours.' },
   dispute_open: { status: 409, message: 'A dispute about this shift is waiting for its answer.' },
   no_dispute: { status: 409, message: 'No dispute about this shift is waiting for an answer.' },
 });
@@ -186,7 +187,8 @@ export const timesheetEndpoints = defineEndpoints({
   approveTimesheets: {
     method: 'POST',
     path: '/timesheets/approvals',
-    summary: 'Approve these people’s shifts of a period, except those that need review',
+    summary:
+      'Approve these people’s shifts of a period, except a supervisor’s own and those that need review',
     access: 'supervisor',
     module: 'time',
     body: bulkApproval,

@@ -1,8 +1,9 @@
 import type { Api } from '@ronde/client';
 import type { BulkApproval, BulkOutcome, DateRange, PersonTotals } from '@ronde/contract';
-import { sumBy } from '@ronde/rules';
+import { mayApprove, sumBy } from '@ronde/rules';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
+import { useMe } from '../../runtime';
 import { useAttempt, useConfirm, useToast, type Action } from '../../ui';
 import { useChangeHours } from './queries';
 
@@ -22,13 +23,15 @@ async function approveInParts(api: Api, { people, ...range }: BulkApproval): Pro
 }
 
 /** Approves these people's shifts as the screen shows them. Undefined when none is ready. */
-export function useApproveAll(range: DateRange, shown: PersonTotals[]): Action | undefined {
+export function useApproveAll(range: DateRange, listed: PersonTotals[]): Action | undefined {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
   const attempt = useAttempt();
   const toast = useToast();
   const { change, changing } = useChangeHours();
+  const { user } = useMe();
+  const shown = listed.filter(({ userId }) => mayApprove(user, userId));
   const count = sumBy(shown, ({ shifts }) => shifts.ready);
   const held = sumBy(shown, ({ shifts }) => shifts.needs_review);
   const people = shown

@@ -120,6 +120,7 @@ export const problems: Record<ProblemCode, string> = {
     'Ces heures chevauchent son quart de {{start}} à {{end}}. Corrigez d’abord celui-là.',
   shift_changed:
     'Ce quart a changé depuis que vous l’avez ouvert. Vérifiez ses heures, puis réessayez.',
+  own_hours: 'Un autre superviseur ou un administrateur doit approuver vos heures.',
   end_unknown: 'La fin de ce quart est inconnue. Corrigez-le d’abord.',
   dispute_open: 'Une contestation de ce quart attend sa réponse.',
   no_dispute: 'Aucune contestation de ce quart n’attend de réponse.',

@@ -59,10 +59,11 @@ export function withHolders<A extends { id: string; userId: string }>(
 ): (A & { formerHolders: Holders['formerHolders'][number][] })[] {
   const chains = groupBy(replacements, ({ assignmentId }) => assignmentId);
   return assignments.map((assignment) => ({
-    formerHolders: (chains.get(assignment.id) ?? []).flatMap((link) => [
-      { userId: link.absentUserId, until: link.createdAt },
-      ...(link.undoneAt === null ? [] : [{ userId: link.substituteUserId, until: link.undoneAt }]),
-    ]),
+    formerHolders: (chains.get(assignment.id) ?? []).map((link) =>
+      link.undoneAt === null
+        ? { userId: link.absentUserId, until: link.createdAt }
+        : { userId: link.substituteUserId, since: link.createdAt, until: link.undoneAt },
+    ),
     ...assignment,
   }));
 }

@@ -84,8 +84,7 @@ export async function readOwnWork(
     colleagueShifts: others
       .filter((shift) =>
         held.some(
-          ({ assignment }) =>
-            assignment.date === shift.workDate && holdsAt(assignment, shift.userId, shift.startAt),
+          ({ assignment }) => assignment.date === shift.workDate && holdsAt(assignment, shift),
         ),
       )
       .map((shift) => pick(shift, ['userId', 'workDate', 'startAt', 'endAt', 'state'])),

@@ -1,6 +1,6 @@
 // Each approval holds the organisation's lock, so a change of pay rules comes wholly before or after it.
 import type { BulkApproval, BulkOutcome } from '@ronde/contract';
-import { DOUBTS } from '@ronde/rules';
+import { DOUBTS, mayApprove } from '@ronde/rules';
 import type { Caller, Context, Tx } from '../../context';
 import { Problem } from '../../problem';
 import { findDoubts, settleDoubts } from '../review/service';
@@ -47,6 +47,7 @@ export async function approveShift(
 ): Promise<void> {
   await tx.lock('organisations', caller.orgId);
   const shift = await lockShift(tx, caller, id, version);
+  if (!mayApprove(caller.user, shift.userId)) throw new Problem('own_hours');
   if (shift.state !== 'ended') throw new Problem('end_unknown');
   const doubts = await findDoubts(tx.db, [id]);
   if (doubts.get(id)?.includes('dispute')) throw new Problem('dispute_open');
@@ -72,6 +73,7 @@ export async function approveTimesheets(
 
   const outcome: BulkOutcome = { approved: 0, changed: [] };
   for (const { userId, version } of people) {
+    if (!mayApprove(caller.user, userId)) continue;
     const approved = await ctx.write(async (tx) => {
       await tx.lock('organisations', orgId);
       await tx.lock('users', userId);
