@@ -15,7 +15,7 @@ start(
     motion: standIns.motion.around(real.motion),
     nfc: standIns.nfc,
     ...standIns.network.around(real),
-    push: createLocalPush(real.notifications, real.newId()),
+    push: createLocalPush(real.notifications, `local:${real.newId()}`),
   },
   DevFrame,
 );

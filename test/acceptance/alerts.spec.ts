@@ -1,9 +1,9 @@
+import { press } from '../support/gestures';
 import { shiftOf } from '../support/night';
 import { alertNow, heartbeat } from '../support/safety';
 import { expect, expectAccessible, PHONE, setOnline, test } from './fixtures';
 
 const takeoverOf = (page) => page.getByRole('dialog', { name: 'Safety alert' });
-const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 
 /** Ana is on shift in room 304, and Sam supervises. */
 async function night(server, company) {

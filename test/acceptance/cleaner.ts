@@ -1,4 +1,4 @@
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export { button } from '../support/gestures';
 
 /** Screens that lie under the open one stay in the page. */
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });

@@ -1,8 +1,7 @@
 import { PASSWORD, uniqueTagUid } from '../support/company';
+import { fill } from '../support/gestures';
 import { button, roomCard, shown, tapTag } from './cleaner';
 import { expect, PHONE, setOnline, test } from './fixtures';
-
-const fill = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
 test('from an empty organisation to a cleaner on the dashboard, by the screens alone', async ({
   server,

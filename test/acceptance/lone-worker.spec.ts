@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@ronde/rules';
+import { button } from '../support/gestures';
 import { expect, expectAccessible, setOnline, test } from './fixtures';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
 const question = (page) => page.getByRole('heading', { name: 'Are you OK?' });
 const setMotion = (page, mode) =>

@@ -3,14 +3,9 @@ import { MINUTE, SECOND } from '@ronde/rules';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestBackground } from '../stand-ins/safety-devices';
 import { anAlert, aSession } from './records';
-import { pass, renderApp } from './render-app';
+import { pass, press, renderApp } from './render-app';
 
 const button = (name) => screen.getByRole('button', { name });
-
-async function press(name) {
-  fireEvent.press(button(name));
-  await pass();
-}
 
 /** `alert` is what the server answers about any alert. The sensor reports every second. */
 async function open(path, { session = aSession({}, { inactivityMinutes: 5 }), services } = {}) {

@@ -1,3 +1,4 @@
+import { createLocalPush } from '@ronde/dev/phone/local-push';
 import { createStandInNfc } from '@ronde/dev/phone/nfc';
 import { clock } from '@ronde/mobile/src/adapters/clock';
 import { v7 } from 'uuid';
@@ -5,7 +6,6 @@ import { createTestChatSocket } from './chat-socket';
 import { createTestMotion } from './motion';
 import { createTestNetwork } from './network';
 import { createTestNotifications } from './notifications';
-import { createTestPushChannel } from './push-channel';
 import { createTestAlarm, createTestBackground, createTestDialler } from './safety-devices';
 import { createTestSecrets, createTestStorage } from './storage';
 
@@ -39,7 +39,7 @@ export function createTestServices(fetch, replaced = {}) {
     nfc: createStandInNfc(),
     notifications,
     openSocket: chatSocket.open,
-    push: createTestPushChannel(notifications),
+    push: createLocalPush(notifications, 'ExponentPushToken[test]'),
     secrets: createTestSecrets(),
     storage: createTestStorage(),
     ...replaced,

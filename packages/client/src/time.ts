@@ -12,6 +12,7 @@
  */
 import { correctTime, SECOND } from '@ronde/rules';
 import type { Clock } from './ports';
+import { createHolds } from './support/holds';
 import type { Shelf } from './support/shelf';
 
 /** The two clocks part by this little without anyone touching them. */
@@ -80,7 +81,7 @@ export function createTime(clock: Clock, shelf: Shelf): Time {
   const last = shelf.read<Reading>('clock');
   let offset = offsetAfterRestart(last, wall);
   let doubts = shelf.read<Doubt[]>('clock-doubts') ?? [];
-  const holds = new Set<object>();
+  const awake = createHolds();
   const listeners = new Set<(hindsight: Hindsight) => void>();
   if (last) doubt(wall - last.phoneTime, true);
 
@@ -110,11 +111,11 @@ export function createTime(clock: Clock, shelf: Shelf): Time {
     monotonic = clock.monotonic();
     const jump = Math.round(wall - monotonic - expected);
     const putRight = !isRight(offset) && isRight(offset - jump);
-    if (jump < -DRIFT || (jump > DRIFT && (holds.size > 0 || putRight))) {
+    if (jump < -DRIFT || (jump > DRIFT && (awake.state.getState() || putRight))) {
       offset -= jump;
       save();
       // A slow clock that slept for about as long as it is slow looks just like one put right.
-      if (jump > 0 && holds.size === 0) doubt(offset + jump, true);
+      if (jump > 0 && !awake.state.getState()) doubt(offset + jump, true);
     } else {
       doubt(jump, false);
     }
@@ -145,12 +146,11 @@ export function createTime(clock: Clock, shelf: Shelf): Time {
       return () => void listeners.delete(listener);
     },
     holdAwake() {
-      const hold = {};
       now();
-      holds.add(hold);
+      const release = awake.hold();
       return () => {
         now();
-        holds.delete(hold);
+        release();
       };
     },
   };

@@ -18,13 +18,7 @@ interface Props<Value> {
 }
 
 /** Two to four views of one thing, joined in a bar. */
-export function Segmented<Value>({
-  label,
-  options,
-  value,
-  onChange,
-  large,
-}: Props<Value>): ReactNode {
+export function Segmented<Value>({ label, ...choice }: Props<Value>): ReactNode {
   const { colors } = useTheme();
   return (
     <View
@@ -32,37 +26,42 @@ export function Segmented<Value>({
       aria-label={label}
       style={[styles.bar, { backgroundColor: colors.band, outlineColor: colors.outline }]}
     >
-      {options.map((option) => (
-        <Segment
-          key={String(option.value)}
-          option={option}
-          large={large}
-          chosen={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={styles.share}
-        />
-      ))}
+      <Segments {...choice} style={styles.share} />
     </View>
   );
 }
 
 /** A filter with any number of choices, which scrolls sideways where they don't fit. */
-export function Chips<Value>({ label, options, value, onChange, large }: Props<Value>): ReactNode {
+export function Chips<Value>({ label, ...choice }: Props<Value>): ReactNode {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+    >
       <Row role="radiogroup" aria-label={label}>
-        {options.map((option) => (
-          <Segment
-            key={String(option.value)}
-            option={option}
-            large={large}
-            chosen={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
+        <Segments {...choice} />
       </Row>
     </ScrollView>
   );
+}
+
+function Segments<Value>({
+  options,
+  value,
+  onChange,
+  ...look
+}: Omit<Props<Value>, 'label'> & Pick<SegmentProps, 'style'>): ReactNode {
+  return options.map((option) => (
+    <Segment
+      key={String(option.value)}
+      {...look}
+      option={option}
+      chosen={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
 }
 
 interface SegmentProps {

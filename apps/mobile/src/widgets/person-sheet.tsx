@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePeople } from '../features/employees/queries';
 import { PickerSheet } from '../ui';
+import { personOption } from './person-option';
 import { usePickerStatus } from './use-picker-status';
 
 interface Props {
@@ -18,11 +19,7 @@ export function PersonSheet({ title, except, onPick, onClose }: Props): ReactNod
   const people = usePeople();
   const options = (people.data ?? [])
     .filter(({ id, active }) => active && id !== except)
-    .map(({ id, displayName, role }) => ({
-      value: id,
-      label: displayName,
-      detail: t(`vocabulary.role.${role}`),
-    }));
+    .map((person) => personOption(t, person));
   return (
     <PickerSheet
       {...usePickerStatus(people)}

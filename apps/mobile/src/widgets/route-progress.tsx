@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccountState, useNight } from '../features/shifts/queries';
+import { useNight } from '../features/shifts/queries';
 import { useFormat } from '../i18n';
-import { useAccount } from '../runtime';
-import { EmptyState, Figure, Loading, ProgressBar, Row, space, Status } from '../ui';
+import { Figure, ProgressBar, Row, space, Status } from '../ui';
 
 /** Today's "12 / 25", over all of the signed-in person's routes. */
 export function RouteProgress({ onPress }: { onPress?: () => void }): ReactNode {
@@ -46,33 +45,5 @@ export function RouteProgress({ onPress }: { onPress?: () => void }): ReactNode 
         ])}
       </Row>
     </Figure>
-  );
-}
-
-/** Tells "you have no route" from "the phone doesn't know yet". */
-export function NoRoute({ compact }: { compact?: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const { refresh } = useAccount();
-  const downloaded = useAccountState(({ snapshot }) => snapshot !== null);
-  const failed = useAccountState(({ refreshFailed }) => refreshFailed);
-  if (downloaded)
-    return (
-      <EmptyState
-        compact={compact}
-        icon="route"
-        title={t('myRoute.none')}
-        message={t('myRoute.noneHint')}
-      />
-    );
-  if (!failed) return <Loading />;
-  return (
-    <EmptyState
-      compact={compact}
-      tone="wait"
-      icon="cloud-off"
-      title={t('myRoute.notDownloaded')}
-      message={t('myRoute.notDownloadedHint')}
-      action={{ label: t('common.retry'), onPress: refresh }}
-    />
   );
 }

@@ -37,8 +37,6 @@ export interface AccountState extends Me, Holdings {
   rejection: string | null;
   /** Its owner has left, and the session stays open only to send what they left behind. */
   signedOut: boolean;
-  /** How many `holdSession` calls are still to be released. */
-  holds: number;
 }
 
 /** What every queued item starts from. */

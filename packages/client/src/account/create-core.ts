@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createApi } from '../api/create-api';
 import type { Connection } from '../api/transport';
 import { createOutbox } from '../outbox/outbox';
+import { createHolds } from '../support/holds';
 import { createScope } from '../support/scope';
 import { cachedShelf, keptShelf } from '../support/shelf';
 import type { AccountCore, AccountState, Phone, Session } from './core';
@@ -31,9 +32,8 @@ export function createCore(phone: Phone, { serverUrl, token, me }: Session): Acc
     expired: false,
     rejection: null,
     signedOut: false,
-    holds: 0,
   }));
-  const holds = new Set<object>();
+  const holds = createHolds();
 
   const core: AccountCore = {
     userId,
@@ -53,14 +53,8 @@ export function createCore(phone: Phone, { serverUrl, token, me }: Session): Acc
       clockOffsetMs,
     }),
     refresh: createRefresh({ state, snapshots, outbox, scope, time }),
-    holdSession() {
-      const hold = {};
-      state.setState({ holds: holds.add(hold).size });
-      return () => {
-        if (holds.delete(hold)) state.setState({ holds: holds.size });
-      };
-    },
-    leave: () => leave(core, state),
+    holdSession: holds.hold,
+    leave: () => leave(core, state, holds.state),
   };
 
   watchExpiry(core, state);

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { ApiError } from '../api/errors';
 import type { CallWatcher } from '../api/transport';
 import { retrying } from '../support/retry';
+import type { Readable } from '../support/store';
 import type { Time } from '../time';
 import type { AccountCore, AccountState } from './core';
 
@@ -41,26 +42,29 @@ export function watchExpiry({ scope, time, foreground }: AccountCore, state: Sta
   scope.onClose(foreground.subscribe(check));
 }
 
-export function leave({ api, outbox, scope }: AccountCore, state: State): void {
+export function leave(
+  { api, outbox, scope }: AccountCore,
+  state: State,
+  held: Readable<boolean>,
+): void {
   let loggingOut = false;
   const logOut = retrying(scope, async () => {
     await api.logout();
     scope.close();
   });
   function check(): void {
-    const { rejection, holds } = state.getState();
+    const { rejection } = state.getState();
     if (rejection) {
       scope.close();
       // The server still honours a session whose role fell short, and would go on sending it pushes.
       if (rejection === 'forbidden') api.logout().catch(() => undefined);
       return;
     }
-    if (loggingOut || holds > 0 || outbox.state.getState().pending.length > 0) return;
+    if (loggingOut || held.getState() || outbox.state.getState().pending.length > 0) return;
     loggingOut = true;
     logOut();
   }
   state.setState({ signedOut: true });
-  scope.onClose(state.subscribe(check));
-  scope.onClose(outbox.state.subscribe(check));
+  for (const store of [state, outbox.state, held]) scope.onClose(store.subscribe(check));
   check();
 }

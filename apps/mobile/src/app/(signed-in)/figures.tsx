@@ -1,1 +1,1 @@
-export { FiguresScreen as default } from '../../features/reports/reports-screen';
+export { FiguresScreen as default } from '../../features/reports/figures-screen';

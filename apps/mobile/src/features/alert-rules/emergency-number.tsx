@@ -1,16 +1,16 @@
-import { organisation, type OrganisationChanges } from '@ronde/contract';
+import { organisation } from '@ronde/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi, useMe, useWrite } from '../../runtime';
+import { useMe } from '../../runtime';
 import { FormSheet, ListRow, Text, TextField, useToast, useZodForm } from '../../ui';
+import { useUpdateOrganisation } from '../organisation/queries';
 
 const schema = organisation.pick({ emergencyNumber: true });
 
 function EmergencyNumberSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const api = useApi();
-  const save = useWrite((body: OrganisationChanges) => api.updateOrganisation({ body }));
+  const save = useUpdateOrganisation();
   const form = useZodForm({
     schema,
     defaults: { emergencyNumber: useMe().organisation.emergencyNumber },

@@ -2,7 +2,7 @@ import type { Alert, AlertReadiness, AlertRule } from '@ronde/contract';
 import { SECOND, type RuleType } from '@ronde/rules';
 import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useWrite } from '../../runtime';
-import { ALERT_KEYS } from '../alerts/queries';
+import { ALERT_QUERIES } from '../alerts/queries';
 
 type RuleSettings = Pick<AlertRule, 'threshold' | 'notifyRoles' | 'enabled'>;
 
@@ -33,5 +33,5 @@ export function useReadiness(): UseQueryResult<AlertReadiness> {
 
 export function useStartDrill(): UseMutationResult<Alert, Error, void> {
   const api = useApi();
-  return useWrite(() => api.startDrill(), ALERT_KEYS);
+  return useWrite(() => api.startDrill(), ALERT_QUERIES);
 }

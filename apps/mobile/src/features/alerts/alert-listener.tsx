@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useMe, useServices } from '../../runtime';
 import { useEvents } from '../notifications/queries';
 import { AlertTakeover } from './alert-takeover';
-import { ALERT_KEYS, useOpenSafetyAlerts } from './queries';
+import { ALERT_QUERIES, useOpenSafetyAlerts } from './queries';
 
 /** Covers the screen and sounds for as long as someone else's safety alert is open, oldest first. */
 export function AlertListener(): ReactNode {
@@ -18,7 +18,7 @@ export function AlertListener(): ReactNode {
 
   useEvents(({ type }) => {
     if (type !== 'alert') return;
-    for (const key of ALERT_KEYS) void cache.invalidateQueries({ queryKey: [key] });
+    for (const key of ALERT_QUERIES) void cache.invalidateQueries({ queryKey: [key] });
   });
 
   const ringing = open.filter(

@@ -44,7 +44,7 @@ export function AlertsScreen(): ReactNode {
   const format = useFormat();
   const now = useNow();
   const [view, setView] = useState<View>('all');
-  const query = useAlerts(FILTERS[view]);
+  const { query, loadMore } = useAlerts(FILTERS[view]);
   const openRules: Action = {
     label: t('alertRules.title'),
     icon: 'sliders-horizontal',
@@ -106,9 +106,7 @@ export function AlertsScreen(): ReactNode {
               children: <AlertStatus alert={alert} />,
             })}
             onOpen={({ id }) => router.push(`/alerts/${id}`)}
-            onEndReached={() =>
-              query.hasNextPage && !query.isFetchingNextPage && void query.fetchNextPage()
-            }
+            onEndReached={loadMore}
             loadingMore={query.isFetchingNextPage}
             empty={
               <EmptyState

@@ -1,29 +1,20 @@
 import type { Alert, AlertQuery, AlertRecipient } from '@ronde/contract';
 import { SECOND } from '@ronde/rules';
-import {
-  useInfiniteQuery,
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useApi, useHasRole, useWrite } from '../../runtime';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useApi, useHasRole, usePages, useWrite, type Pages } from '../../runtime';
 
 /** The queries that show alerts. */
-export const ALERT_KEYS = ['alerts', 'dashboard', 'setup'];
+export const ALERT_QUERIES = ['alerts', 'dashboard', 'setup'];
 
 const refetchInterval = 5 * SECOND;
 
 export type AlertFilter = Pick<AlertQuery, 'state' | 'about'>;
 
-export function useAlerts(filter: AlertFilter): UseInfiniteQueryResult<Alert[]> {
+export function useAlerts(filter: AlertFilter): Pages<Alert> {
   const api = useApi();
-  return useInfiniteQuery({
+  return usePages({
     queryKey: ['alerts', 'list', filter],
     queryFn: ({ pageParam: cursor }) => api.listAlerts({ query: { ...filter, cursor, limit: 50 } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
     refetchInterval,
   });
 }
@@ -65,13 +56,13 @@ export function useOpenAlertCount(): number {
 
 export function useAcknowledge(id: string): UseMutationResult<Alert, Error, void> {
   const api = useApi();
-  return useWrite(() => api.acknowledgeAlert({ params: { id } }), ALERT_KEYS);
+  return useWrite(() => api.acknowledgeAlert({ params: { id } }), ALERT_QUERIES);
 }
 
 export function useResolve(id: string): UseMutationResult<Alert, Error, { note: string }> {
   const api = useApi();
   return useWrite(
     (body: { note: string }) => api.resolveAlert({ params: { id }, body }),
-    ALERT_KEYS,
+    ALERT_QUERIES,
   );
 }

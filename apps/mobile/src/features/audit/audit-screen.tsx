@@ -24,7 +24,7 @@ export function AuditScreen(): ReactNode {
   const today = useToday();
   const [filters, setFilters] = useState<AuditFilters>({ from: addDays(today, -29), to: today });
   const [opened, setOpened] = useState<AuditEntry>();
-  const log = useAuditLog(filters);
+  const { query, loadMore } = useAuditLog(filters);
 
   const when = ({ at }: AuditEntry): string => `${format.date(at)}, ${format.time(at)}`;
   const gist = ({ details }: AuditEntry): ReactNode =>
@@ -49,7 +49,7 @@ export function AuditScreen(): ReactNode {
   return (
     <Screen fill title={t('navigation.audit-log')} back="/organisation">
       <FilterBar filters={filters} onChange={setFilters} />
-      <QueryView query={log}>
+      <QueryView query={query}>
         {(entries) => (
           <DataTable
             label={t('navigation.audit-log')}
@@ -67,8 +67,8 @@ export function AuditScreen(): ReactNode {
               ),
             })}
             onOpen={setOpened}
-            onEndReached={() => log.hasNextPage && !log.isFetching && void log.fetchNextPage()}
-            loadingMore={log.isFetchingNextPage}
+            onEndReached={loadMore}
+            loadingMore={query.isFetchingNextPage}
             empty={
               <EmptyState
                 icon="scroll-text"

@@ -6,7 +6,7 @@ import { useFormat, useNow } from '../../i18n';
 import { useAccount } from '../../runtime';
 import { Count, List, ListRow, Stack, Status, Text } from '../../ui';
 import { channelName } from './channel-name';
-import { InboxView } from './chat-connection';
+import { InboxView } from './inbox-view';
 import { useInbox } from './queries';
 
 interface Props {

@@ -7,7 +7,7 @@ import { Reconnecting } from './chat-connection';
 import { ChatScreen } from './chat-screen';
 import { Conversation } from './conversation';
 import { useChannel } from './queries';
-import { useTeamEditor } from './team-sheet';
+import { useTeamEditor } from './use-team-editor';
 
 export function ChannelScreen(): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,8 @@ import { channelAudience, channelName } from './channel-name';
 import { Reconnecting } from './chat-connection';
 import { Conversation } from './conversation';
 import { useChannel } from './queries';
-import { TeamSheet, useTeamEditor } from './team-sheet';
+import { TeamSheet } from './team-sheet';
+import { useTeamEditor } from './use-team-editor';
 
 function ChannelPane({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();

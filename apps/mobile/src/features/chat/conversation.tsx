@@ -9,7 +9,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '../../runtime';
 import { Button, EmptyState, List, space, Stack, useAttempt } from '../../ui';
 import { Composer } from '../../widgets/composer';
-import { InboxView } from './chat-connection';
+import { InboxView } from './inbox-view';
 import { MessageRow, UnsentRow } from './message-row';
 import { useInbox } from './queries';
 

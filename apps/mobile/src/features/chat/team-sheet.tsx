@@ -1,8 +1,8 @@
 import { channelChanges, type Channel, type ChannelChanges } from '@ronde/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useApi, useHasRole } from '../../runtime';
-import { FormSheet, MultiPickerField, TextField, useZodForm, type Action } from '../../ui';
+import { useAccount } from '../../runtime';
+import { FormSheet, MultiPickerField, TextField, useZodForm } from '../../ui';
 import { usePickerStatus } from '../../widgets/use-picker-status';
 import { usePeople } from '../employees/queries';
 
@@ -45,24 +45,4 @@ export function TeamSheet({ channel, onSave, onClose }: Props): ReactNode {
       />
     </FormSheet>
   );
-}
-
-/** The way to edit this channel, if this person may, and the sheet that it opens. */
-export function useTeamEditor(channel?: Channel): { edit?: Action; sheet?: ReactNode } {
-  const { t } = useTranslation();
-  const { chat } = useAccount();
-  const api = useApi();
-  const supervises = useHasRole('supervisor');
-  const [editing, setEditing] = useState(false);
-  if (!supervises || channel?.kind !== 'team' || channel.everyone) return {};
-  return {
-    edit: { label: t('chat.editTeam'), icon: 'users', onPress: () => setEditing(true) },
-    sheet: editing && (
-      <TeamSheet
-        channel={channel}
-        onSave={(body) => api.updateChannel({ params: channel, body }).then(chat.catchUp)}
-        onClose={() => setEditing(false)}
-      />
-    ),
-  };
 }

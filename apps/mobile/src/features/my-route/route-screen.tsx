@@ -3,9 +3,10 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
-import { useAccount } from '../../runtime';
+import { useRefreshOnFocus } from '../../runtime';
 import { List, Screen } from '../../ui';
-import { NoRoute, RouteProgress } from '../../widgets/route-progress';
+import { NoRoute } from '../../widgets/no-route';
+import { RouteProgress } from '../../widgets/route-progress';
 import { useNight, usePlaces } from '../shifts/queries';
 import { routeLines, type RouteLine } from './route-lines';
 import { StopRow } from './stop-row';
@@ -14,10 +15,9 @@ import { StopSheet } from './stop-sheet';
 export function RouteScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { refresh } = useAccount();
   const today = useNight((night) => night.today);
   const hasRoute = useNight(({ routes }) => routes.length > 0);
-  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+  useRefreshOnFocus();
   return (
     <Screen
       fill

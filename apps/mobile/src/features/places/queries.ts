@@ -1,18 +1,7 @@
 import { allPages } from '@ronde/client';
-import type {
-  Building,
-  BuildingDetail,
-  FloorCoverage,
-  RoomDetail,
-  RoomQuery,
-} from '@ronde/contract';
-import {
-  useInfiniteQuery,
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useApi } from '../../runtime';
+import type { Building, BuildingDetail, RoomDetail, RoomQuery } from '@ronde/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useApi, usePages, type Pages } from '../../runtime';
 import { useAfterTyping } from '../../ui';
 
 const PAGE_SIZE = 100;
@@ -34,15 +23,6 @@ export function useBuilding(id: string): UseQueryResult<BuildingDetail> {
   });
 }
 
-export function useFloors(id: string): UseQueryResult<FloorCoverage[]> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['places', 'building', id],
-    queryFn: () => api.getBuilding({ params: { id } }),
-    select: ({ floors }) => floors,
-  });
-}
-
 export function useRoom(id: string): UseQueryResult<RoomDetail> {
   const api = useApi();
   return useQuery({
@@ -51,35 +31,19 @@ export function useRoom(id: string): UseQueryResult<RoomDetail> {
   });
 }
 
-function itemsOf({ pages }: { pages: { items: RoomDetail[] }[] }): RoomDetail[] {
-  return pages.flatMap(({ items }) => items);
-}
-
 /** Searched by the server and read a page at a time, so that 30,000 rooms cost no more than 100. */
 export function useRooms({
   search: typed = '',
   ...scope
-}: Pick<RoomQuery, 'buildingId' | 'floor' | 'search'>): {
-  query: UseInfiniteQueryResult<RoomDetail[]>;
-  loadMore: () => void;
-} {
+}: Pick<RoomQuery, 'buildingId' | 'floor' | 'search'>): Pages<RoomDetail> {
   const api = useApi();
   const search = useAfterTyping(typed.trim());
   const place = `${scope.buildingId}/${scope.floor}`;
-  const query = useInfiniteQuery({
+  return usePages({
     queryKey: ['places', 'rooms', place, search],
     queryFn: ({ pageParam: cursor, signal }) =>
       api.listRooms({ query: { ...scope, search, cursor, limit: PAGE_SIZE } }, { signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
     // The last matches stay while the next ones load, but never another floor's rooms.
     placeholderData: (data, previous) => (previous?.queryKey[2] === place ? data : undefined),
-    select: itemsOf,
   });
-  return {
-    query,
-    loadMore() {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
-  };
 }

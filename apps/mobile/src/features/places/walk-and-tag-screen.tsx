@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
 import { EmptyState, ListRow, QueryView, Screen, Section, Status, Text } from '../../ui';
 import { BuildingField } from '../../widgets/building-field';
-import { useFloors } from './queries';
+import { useBuilding } from './queries';
 import { Walk } from './walk';
 
 export function WalkAndTagScreen(): ReactNode {
@@ -29,8 +29,8 @@ function Floors({ buildingId }: { buildingId: string }): ReactNode {
   const format = useFormat();
   return (
     <Section title={t('places.walk.pickFloor')}>
-      <QueryView compact query={useFloors(buildingId)}>
-        {(floors) =>
+      <QueryView compact query={useBuilding(buildingId)}>
+        {({ floors }) =>
           floors.length === 0 ? (
             <EmptyState
               compact

@@ -1,19 +1,10 @@
-import type { ReportQuery } from '@ronde/contract';
-import { addDays } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../i18n';
-import { useMe } from '../../runtime';
 import { Columns, DateRangeField, Screen, useIsDesk } from '../../ui';
 import { BuildingField } from '../../widgets/building-field';
 import { PersonField } from '../../widgets/person-field';
-import { useReportFilters } from '../../widgets/use-report-filters';
 import { ReportView } from './report-view';
-
-function useFilters(): ReturnType<typeof useReportFilters> {
-  const today = useToday();
-  return useReportFilters({ from: addDays(today, -6), to: today });
-}
+import { useFilters } from './use-filters';
 
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -45,18 +36,6 @@ export function ReportsScreen(): ReactNode {
         />
       </Columns>
       <ReportView filters={filters} onChangeRange={change} emptyHint={t('reports.emptyHint')} />
-    </Screen>
-  );
-}
-
-export function FiguresScreen(): ReactNode {
-  const { t } = useTranslation();
-  const [{ from, to }, change] = useFilters();
-  const filters: ReportQuery = { from, to, userId: useMe().user.id };
-  return (
-    <Screen title={t('navigation.figures')}>
-      <DateRangeField label={t('common.period')} hideLabel value={filters} onChange={change} />
-      <ReportView filters={filters} onChangeRange={change} emptyHint={t('reports.ownEmptyHint')} />
     </Screen>
   );
 }

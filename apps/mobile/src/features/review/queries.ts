@@ -1,14 +1,8 @@
 import { MAX_PAGE_SIZE, type Refusal, type ReviewCounts, type ReviewItem } from '@ronde/contract';
 import { SECOND, type ReviewKind } from '@ronde/rules';
-import {
-  useInfiniteQuery,
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useApi, useHasRole, useWrite } from '../../runtime';
+import { useApi, useHasRole, usePages, useWrite, type Pages } from '../../runtime';
 
 const LOOK_AGAIN = 30 * SECOND;
 
@@ -26,15 +20,12 @@ export function useReviewCount(): number {
   return useReviewCounts()?.total ?? 0;
 }
 
-export function useReviewItems(kind?: ReviewKind): UseInfiniteQueryResult<ReviewItem[]> {
+export function useReviewItems(kind?: ReviewKind): Pages<ReviewItem> {
   const api = useApi();
-  return useInfiniteQuery({
+  return usePages({
     queryKey: ['review', 'items', kind],
     queryFn: ({ pageParam: cursor }) =>
       api.listReviewItems({ query: { kind, cursor, limit: 100 } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
     refetchInterval: useIsFocused() && LOOK_AGAIN,
   });
 }

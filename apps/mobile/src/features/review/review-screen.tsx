@@ -56,7 +56,7 @@ export function ReviewScreen(): ReactNode {
   const [chosen, setChosen] = useState<ReviewKind | 'all'>('all');
   // When the last of a kind is settled, the list goes back to all.
   const kind = kinds.find((each) => each === chosen);
-  const query = useReviewItems(kind);
+  const { query, loadMore } = useReviewItems(kind);
   const [opened, setOpened] = useState<ReviewItem>();
 
   return (
@@ -94,9 +94,7 @@ export function ReviewScreen(): ReactNode {
               data={items}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => <ReviewRow item={item} onOpen={() => setOpened(item)} />}
-              onEndReached={() =>
-                void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }))
-              }
+              onEndReached={loadMore}
             />
           )
         }

@@ -93,7 +93,11 @@ export function RouteEditor({ start, saved }: Props): ReactNode {
       footer={problem !== undefined && <FormProblem form={{ ...form, problem }} />}
     >
       <Row grow gap="xxl" align="stretch">
-        {isWide && <ScrollView style={styles.side}>{details}</ScrollView>}
+        {isWide && (
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.side}>
+            {details}
+          </ScrollView>
+        )}
         <StopList
           ref={list}
           stops={stops}

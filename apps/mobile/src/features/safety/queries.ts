@@ -9,7 +9,6 @@ export function useBackgroundAccess(): [BackgroundAccess | undefined, () => Prom
   const { data, refetch } = useQuery({
     queryKey: ['background-access'],
     queryFn: background.getAccess,
-    networkMode: 'always',
     refetchOnWindowFocus: 'always',
   });
   const request = useCallback(async () => {

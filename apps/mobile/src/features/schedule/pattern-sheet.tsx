@@ -1,17 +1,9 @@
 import { endpoints, type Pattern } from '@ronde/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Columns,
-  DateField,
-  FormSheet,
-  Text,
-  useAttempt,
-  useConfirm,
-  useToast,
-  useZodForm,
-} from '../../ui';
+import { FormSheet, Text, useAttempt, useConfirm, useToast, useZodForm } from '../../ui';
 import { PersonField } from '../../widgets/person-field';
+import { PatternDatesFields } from '../../widgets/planning/pattern-dates';
 import { PlannedTimesFields } from '../../widgets/planning/planned-times';
 import { WeekdaysField } from '../../widgets/planning/weekdays';
 import { useDeletePattern, useUpdatePattern } from './queries';
@@ -69,17 +61,7 @@ export function PatternSheet({
       <Text color="muted">{t('schedule.changePatternHint')}</Text>
       <PersonField form={form} name="userId" label={t('common.employee')} />
       <WeekdaysField form={form} name="weekdays" label={t('schedule.nights')} />
-      <Columns min={180} gap="md">
-        <DateField form={form} name="startsOn" label={t('schedule.startsOn')} />
-        <DateField
-          form={form}
-          name="endsOn"
-          label={t('schedule.endsOn')}
-          placeholder={t('schedule.noEnd')}
-          min={form.watch('startsOn')}
-          optional
-        />
-      </Columns>
+      <PatternDatesFields form={form} start="startsOn" />
       <PlannedTimesFields form={form} />
     </FormSheet>
   );

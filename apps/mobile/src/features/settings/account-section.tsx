@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH, passwordChange } from '@ronde/contract';
+import { passwordChange } from '@ronde/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi, useMe } from '../../runtime';
@@ -12,6 +12,7 @@ import {
   useToast,
   useZodForm,
 } from '../../ui';
+import { NewPasswordField } from '../../widgets/new-password-field';
 
 export function AccountSection(): ReactNode {
   const { t } = useTranslation();
@@ -58,13 +59,7 @@ function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
         kind="password"
         label={t('settings.currentPassword')}
       />
-      <TextField
-        form={form}
-        name="newPassword"
-        kind="newPassword"
-        label={t('signIn.newPassword')}
-        hint={t('signIn.passwordHint', { count: MIN_PASSWORD_LENGTH })}
-      />
+      <NewPasswordField form={form} name="newPassword" />
     </FormSheet>
   );
 }

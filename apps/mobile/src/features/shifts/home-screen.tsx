@@ -1,7 +1,7 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useMe } from '../../runtime';
+import { useAccount, useMe, useRefreshOnFocus } from '../../runtime';
 import { Row, Screen, Tile, type Action } from '../../ui';
 import { NotificationBanner } from '../../widgets/notification-banner';
 import { OwnProtection } from '../../widgets/own-protection';
@@ -17,13 +17,13 @@ import { Whereabouts } from './whereabouts';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { user } = useMe();
-  const { night, refresh } = useAccount();
+  const { night } = useAccount();
   const onShift = useNight(({ activeShift }) => activeShift !== null);
   const onBreak = useNight(({ currentBreak }) => currentBreak !== null);
   const record = useRecord();
   const startShift = useStartShift();
   const [choosingBreak, setChoosingBreak] = useState(false);
-  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+  useRefreshOnFocus();
 
   const scan: Action = {
     label: t('scans.title'),

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { NoRoute, RouteProgress } from '../../widgets/route-progress';
+import { NoRoute } from '../../widgets/no-route';
+import { RouteProgress } from '../../widgets/route-progress';
 import { useNight } from './queries';
 
 export function RouteSummary(): ReactNode {

@@ -1,9 +1,10 @@
 import type { Account } from '@ronde/client';
-import { activation, MIN_PASSWORD_LENGTH } from '@ronde/contract';
+import { activation } from '@ronde/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Facts, goBack, SubmitButton, TextField, useZodForm } from '../../ui';
+import { NewPasswordField } from '../../widgets/new-password-field';
 import { Entrance } from './entrance';
 import { LinkDestination, SignedInWarning } from './link-extras';
 import { ServerForm } from './server-form';
@@ -37,13 +38,7 @@ function ActivationForm({
       {!form.submitting && <SignedInWarning />}
       <TextField form={form} name="employeeCode" kind="code" label={t('signIn.employeeCode')} />
       <TextField form={form} name="code" kind="code" label={t('signIn.activationCode')} />
-      <TextField
-        form={form}
-        name="password"
-        kind="newPassword"
-        label={t('signIn.newPassword')}
-        hint={t('signIn.passwordHint', { count: MIN_PASSWORD_LENGTH })}
-      />
+      <NewPasswordField form={form} name="password" />
       <SubmitButton form={form} label={t('signIn.saveAndSignIn')} />
       <LinkDestination serverUrl={serverUrl} />
       <Button variant="quiet" label={t('signIn.back')} onPress={() => goBack('/sign-in')} />

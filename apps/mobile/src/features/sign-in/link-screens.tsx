@@ -1,11 +1,12 @@
 import { ApiError, createApi } from '@ronde/client';
-import { MIN_PASSWORD_LENGTH, passwordChoice, type LinkHolder } from '@ronde/contract';
+import { passwordChoice, type LinkHolder } from '@ronde/contract';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../runtime';
-import { Banner, Button, QueryView, SubmitButton, Text, TextField, useZodForm } from '../../ui';
+import { Banner, Button, QueryView, SubmitButton, Text, useZodForm } from '../../ui';
+import { NewPasswordField } from '../../widgets/new-password-field';
 import { Entrance } from './entrance';
 import { LinkDestination, SignedInWarning } from './link-extras';
 import { ServerForm } from './server-form';
@@ -85,13 +86,7 @@ function PasswordForm({ link, holder }: { link: MailedLink; holder: LinkHolder }
     <>
       <Text color="muted">{t(`signIn.linkIntro.${purpose}`, { replace: holder })}</Text>
       {!form.submitting && <SignedInWarning />}
-      <TextField
-        form={form}
-        name="password"
-        kind="newPassword"
-        label={t('signIn.newPassword')}
-        hint={t('signIn.passwordHint', { count: MIN_PASSWORD_LENGTH })}
-      />
+      <NewPasswordField form={form} name="password" />
       <SubmitButton form={form} label={t('signIn.saveAndSignIn')} />
       <LinkDestination serverUrl={serverUrl} />
     </>

@@ -26,7 +26,11 @@ function Buttons({ ticket }: { ticket: ShownDetail }): ReactNode {
 /** A ticket beside the list, at a desk. */
 export function TicketPane({ id }: { id: string }): ReactNode {
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <QueryView query={useTicket(id)}>
         {(ticket) => <TicketBody ticket={ticket} buttons={<Buttons ticket={ticket} />} />}
       </QueryView>

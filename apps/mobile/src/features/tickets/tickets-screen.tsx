@@ -1,8 +1,7 @@
 import { TICKET_STATUSES } from '@ronde/rules';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../runtime';
+import { useRefreshOnFocus } from '../../runtime';
 import { Chips, EmptyState, Screen, useIsDesk, type Option } from '../../ui';
 import { ListAndDetail, useSelection } from '../../widgets/list-and-detail';
 import type { TicketFilter } from './queries';
@@ -12,12 +11,11 @@ import { TicketSheet } from './ticket-sheet';
 
 export function TicketsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { refresh } = useAccount();
   const isDesk = useIsDesk();
   const [id, open] = useSelection('/tickets');
   const [filter, setFilter] = useState<TicketFilter>('live');
   const [raising, setRaising] = useState(false);
-  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+  useRefreshOnFocus();
 
   const filters: Option<TicketFilter>[] = [
     { value: 'live', label: t('tickets.toDo') },

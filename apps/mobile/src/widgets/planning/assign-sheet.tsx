@@ -5,17 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRoutes } from '../../features/routes/queries';
 import { useCreateAssignment, useCreatePattern } from '../../features/schedule/queries';
-import {
-  ChoiceField,
-  Columns,
-  DateField,
-  FormSheet,
-  PickerField,
-  useToast,
-  useZodForm,
-} from '../../ui';
+import { ChoiceField, DateField, FormSheet, PickerField, useToast, useZodForm } from '../../ui';
 import { PersonField } from '../person-field';
 import { usePickerStatus } from '../use-picker-status';
+import { PatternDatesFields } from './pattern-dates';
 import { PlannedTimesFields, type PlannedTimes } from './planned-times';
 import { WeekdaysField } from './weekdays';
 
@@ -107,17 +100,7 @@ export function AssignSheet({ date: firstDate, route, weekly = false, onClose }:
             label={t('schedule.nights')}
             hint={t('schedule.nightHint')}
           />
-          <Columns min={180} gap="md">
-            <DateField form={form} name="date" label={t('schedule.startsOn')} />
-            <DateField
-              form={form}
-              name="endsOn"
-              label={t('schedule.endsOn')}
-              placeholder={t('schedule.noEnd')}
-              min={form.watch('date')}
-              optional
-            />
-          </Columns>
+          <PatternDatesFields form={form} start="date" />
         </>
       ) : (
         <DateField

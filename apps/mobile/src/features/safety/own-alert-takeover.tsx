@@ -9,7 +9,14 @@ import { HoldButton } from './hold-button';
 import { SosButton } from './sos-button';
 import type { ShownAlert } from './use-own-alert';
 
-export function AlertStatus({ alert, stage, tone, icon, offerCall, fold }: ShownAlert): ReactNode {
+export function OwnAlertTakeover({
+  alert,
+  stage,
+  tone,
+  icon,
+  offerCall,
+  fold,
+}: ShownAlert): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { safety, state } = useAccount();
