@@ -1,6 +1,7 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { MINUTE, SECOND } from '@ronde/rules';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { createTestBackground } from '../stand-ins/safety-devices';
 import { anAlert, aSession } from './records';
 import { pass, press, renderApp } from './render-app';
@@ -115,4 +116,11 @@ test('the pocket test sounds when it is over, and reports', async () => {
   expect(alarm.isSounding()).toBe(true);
   await pass(2 * SECOND);
   expect(alarm.isSounding()).toBe(false);
+});
+
+test('an SOS puts the keyboard away, which would cover the buttons under its news', async () => {
+  await open('/chat');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await press('SOS');
+  expect(dismiss).toHaveBeenCalled();
 });

@@ -7,6 +7,7 @@ import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { ScreenSlots } from './screen-slots';
 import { useIsDesk, useTheme } from './theme';
 import { space } from './tokens';
+import { useSystemBack } from './use-system-back';
 
 interface Props extends ScreenHeaderProps {
   /** The body fills the screen and does its own scrolling, as a long list does. */
@@ -23,6 +24,7 @@ export function Screen({ fill, narrow, footer, children, ...header }: Props): Re
   const isDesk = useIsDesk();
   const insets = useSafeAreaInsets();
   const { banner, aboveTabs, back } = useContext(ScreenSlots);
+  useSystemBack(typeof header.back === 'function' ? header.back : undefined);
   const bottomAction = isDesk ? undefined : header.mainAction;
   const body = [isDesk ? styles.deskBody : styles.phoneBody, narrow && isDesk && styles.narrow];
   const safeArea = {

@@ -1,13 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Modal,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import type { Action } from '../button';
 import { Icon } from '../icon';
 import { IconButton } from '../icon-button';
@@ -16,6 +9,7 @@ import { useIsDesk, useTheme } from '../theme';
 import { radius, space, target } from '../tokens';
 import { Touchable } from '../touchable';
 import { Backdrop } from './backdrop';
+import { ModalLayer } from './modal-layer';
 import { Panel } from './panel';
 
 interface Props {
@@ -97,7 +91,7 @@ export function Menu({ actions, subject }: Props): ReactNode {
         </Panel>
       )}
       {typeof place === 'object' && (
-        <Modal transparent aria-label={label} onRequestClose={close}>
+        <ModalLayer label={label} onClose={close}>
           <Backdrop onPress={close} />
           <View
             style={[
@@ -108,7 +102,7 @@ export function Menu({ actions, subject }: Props): ReactNode {
           >
             {items}
           </View>
-        </Modal>
+        </ModalLayer>
       )}
     </>
   );

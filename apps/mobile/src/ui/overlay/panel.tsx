@@ -1,8 +1,6 @@
 import { useContext, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
-  Platform,
   StyleSheet,
   View,
   type StyleProp,
@@ -13,6 +11,7 @@ import { ScreenSlots } from '../screen-slots';
 import { useIsDesk, useTheme } from '../theme';
 import { radius, space, topBarHeight } from '../tokens';
 import { Backdrop } from './backdrop';
+import { ModalLayer } from './modal-layer';
 
 interface Props {
   label: string;
@@ -25,10 +24,7 @@ interface Props {
   children: ReactNode;
 }
 
-/**
- * A surface over the page: at the bottom on a phone, in the middle at a desk. React Native's own
- * Modal traps the keyboard's focus, closes on Escape and Back, and keeps React's contexts.
- */
+/** A surface over the page: at the bottom on a phone, in the middle at a desk. */
 export function Panel({ label, onClose, style, covered, above, children }: Props): ReactNode {
   const { colors } = useTheme();
   const isDesk = useIsDesk();
@@ -37,18 +33,14 @@ export function Panel({ label, onClose, style, covered, above, children }: Props
   const surface = {
     backgroundColor: colors.ground,
     borderColor: colors.rule,
-    paddingBottom: insets.bottom,
+    ...(!isDesk && {
+      paddingBottom: insets.bottom,
+      paddingLeft: insets.left,
+      paddingRight: insets.right,
+    }),
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      // A phone gives each modal a window of its own; a browser has to be told.
-      aria-hidden={Platform.OS === 'web' && covered}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={label} covered={covered} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
         <Backdrop onPress={onClose} />
         <View
@@ -66,7 +58,7 @@ export function Panel({ label, onClose, style, covered, above, children }: Props
         </View>
       )}
       {above}
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 import { useTheme } from '../theme';
 import type { ColorName } from '../tokens';
+import { ModalLayer } from './modal-layer';
 
 interface Props {
   label: string;
@@ -14,30 +14,20 @@ interface Props {
 /** Covers everything, open sheets included, for as long as it is mounted. Back does not close it. */
 export function Takeover({ label, fill = 'ground', children }: Props): ReactNode {
   const { colors } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
-  const page = (
-    <View
-      // It takes the focus itself, so that a key meant for the page below presses nothing here.
-      tabIndex={-1}
-      style={[
-        StyleSheet.absoluteFill,
-        { outlineStyle: 'solid', outlineWidth: 0 },
-        { backgroundColor: colors[fill], paddingTop: top, paddingBottom: bottom },
-      ]}
-    >
-      {children}
-    </View>
-  );
-  // iOS refuses to present a modal beside one that is already open.
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{page}</FullWindowOverlay>;
+  const { top, right, bottom, left } = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={() => undefined}
-    >
-      {page}
-    </Modal>
+    <ModalLayer label={label}>
+      <View
+        // It takes the focus itself, so that a key meant for the page below presses nothing here.
+        tabIndex={-1}
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: colors[fill], outlineStyle: 'solid', outlineWidth: 0 },
+          { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+        ]}
+      >
+        {children}
+      </View>
+    </ModalLayer>
   );
 }

@@ -1,0 +1,29 @@
+import { expect, test } from '@jest/globals';
+import { SECOND } from '@ronde/rules';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { anAlert, aSession } from './records';
+import { pass, renderApp } from './render-app';
+
+test('a list whose end is reached during a refresh still gets its next page', async () => {
+  const [ana, ben] = ['Ana', 'Ben'].map((userName) => anAlert({ userName, state: 'resolved' }));
+  let nextCursor = null;
+  async function listAlerts({ query }) {
+    if (query.state) return { items: [], nextCursor: null };
+    await new Promise((resolve) => setTimeout(resolve, SECOND));
+    return query.cursor ? { items: [ben], nextCursor: null } : { items: [ana], nextCursor };
+  }
+  const session = aSession({ role: 'supervisor' });
+  const { api } = await renderApp('/alerts', { session, handlers: { listAlerts } });
+  const reads = () => api.callsTo('listAlerts').filter(({ query }) => !query.state).length;
+  await pass(2 * SECOND);
+  await pass();
+
+  // The second read says that there is more, and the third is left under way.
+  nextCursor = 'older';
+  while (reads() < 3) await pass(SECOND / 4);
+  expect(screen.queryByText('SOS from Ben')).toBeNull();
+  fireEvent(screen.getByText('SOS from Ana'), 'endReached');
+  await pass(3 * SECOND);
+  await pass();
+  expect(screen.getByText('SOS from Ben')).toBeOnTheScreen();
+});
