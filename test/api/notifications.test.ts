@@ -54,7 +54,7 @@ test('each person gets one event, and a push in their language on each phone', a
   for (const phone of phones) expect(server.push.sentTo(phone)).toMatchObject([push, push]);
 });
 
-test('a phone gets pushes only for the last person who signed in on it', async () => {
+test('signing in on a phone takes its pushes over from the previous user', async () => {
   const { admin, addPerson } = await createCompany(server);
   const next = await addPerson();
   const phone = await registerPhone(admin);

@@ -57,7 +57,7 @@ describe('compliance', () => {
     ]);
   });
 
-  test('route W, A, W, B with visits W, A, B is 75%', async () => {
+  test('a room that is due twice and visited once leaves four stops at 75%', async () => {
     const { supervisor, ana, rooms, route, assign } = await createCrew(server);
     const [w, a, b] = rooms;
     const stops = [w, a, w, b].map(({ id }, index) => ({
@@ -89,7 +89,7 @@ describe('compliance', () => {
     expect(fraction(await reportOf(admin))).toBe('3/4');
   });
 
-  test('totals divide summed counts and round half up: 2/2 and 9/20 are 50%, 23/40 is 58%', async () => {
+  test('a total is no average of percentages, and its half goes up', async () => {
     const crew = await createCrew(server, Array(20).fill(5));
     const { supervisor, ana, ben, rooms, route, assign } = crew;
     const lobby = await supervisor.api.createRoute({

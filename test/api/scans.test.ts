@@ -108,7 +108,7 @@ test('bad items block nothing, and are kept once for a supervisor', async () => 
   });
 });
 
-test('a scan is judged as things stood when it was made', async () => {
+test('later changes don’t alter the verdict on an earlier scan', async () => {
   const {
     admin,
     ana,

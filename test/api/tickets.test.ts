@@ -101,7 +101,7 @@ test.each([
   expect(accepted).toEqual(ALLOWED_MOVES);
 });
 
-test('reassigning returns a ticket to assigned, unassigning to open, and cancelled is final', async () => {
+test('a new assignee makes a ticket assigned, none makes it open, and cancelled is final', async () => {
   const { supervisor, ana, ben, rooms } = await createCrew(server);
   const ticket = await raiseTicket(supervisor, rooms[0], { assigneeId: ana.id });
   await sendMoves(ana, move(ticket, 'in_progress'));

@@ -188,7 +188,7 @@ describe('heartbeats', () => {
 });
 
 describe('the app is kept awake', () => {
-  it('on shift, and after End until the outbox is empty', async () => {
+  it('through a shift, and past its end while anything is pending', async () => {
     const { phone, isAwake } = await loneWorker('05:50');
     await phone.restart();
     expect(isAwake()).toBe(true);

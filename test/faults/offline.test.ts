@@ -113,7 +113,7 @@ describe('scanning', () => {
     expect(await answer).toBe('unknown_tag');
   });
 
-  test('a scan is judged as things stood when it was made', async () => {
+  test('what changed while a scan was pending doesn’t count against it', async () => {
     await phone.setOnline(false);
     await at('23:00');
     await phone.tap(rooms[0]);
@@ -138,7 +138,7 @@ describe('scanning', () => {
 });
 
 describe('the outbox', () => {
-  test('Start, 3 scans, a ticket move and End, each sent ten times: one of each, one notification', async () => {
+  test('a night’s uploads, repeated tenfold, are stored once and notify once', async () => {
     // Ana, on shift, is the one who hears when a supervisor moves her ticket.
     await startShift();
     const { supervisor, ana } = crew;
@@ -298,7 +298,7 @@ describe('the snapshot', () => {
 });
 
 describe('shifts', () => {
-  test('a second phone that is online continues the active shift', async () => {
+  test('Start shift on another connected phone joins the running shift', async () => {
     const second = await phoneOf(server, crew.ana);
     await startShift();
     await second.night.startShift();

@@ -75,7 +75,7 @@ test('signing in again while the last session is still sending loses and doubles
   expect(phone.night.activeShift.scans).toHaveLength(1);
 });
 
-test('a 403 signs out, and the items wait for that person’s next sign-in', async () => {
+test('a 403 signs out, and what is pending goes when its owner returns', async () => {
   await scanOffline();
   await setActive(ana, false);
   await phone.setOnline(true);

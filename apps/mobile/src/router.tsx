@@ -1,7 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 
-// Fast Refresh needs this in another file than the one that registers the root.
+// Kept out of start.tsx, where Fast Refresh would not reach it.
 const routes = require.context('./app');
 
 export function Router(): ReactNode {

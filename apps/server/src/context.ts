@@ -17,7 +17,7 @@ export interface Settings {
   appUrl: string;
   /** The exported web app, to serve under /app. */
   webRoot?: string;
-  /** Unset: made once and kept in the database. */
+  /** Without one, the server generates its own and stores it. */
   sessionSecret?: string;
   rateLimitPerMinute: number;
   /** The proxies whose word on a caller's address is believed: addresses or ranges, with commas. */

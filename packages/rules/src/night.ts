@@ -35,7 +35,7 @@ export interface Attendance {
 export const NIGHT_STATES = ['upcoming', 'awaited', 'in_progress', 'left', 'over'] as const;
 export type NightState = (typeof NIGHT_STATES)[number];
 
-/** Times are local `HH:MM`. An end that is not after the start is the next day's. */
+/** Times are local `HH:MM`. The end is the first such time after the start. */
 export function nightWindow(
   zone: Zone,
   date: string,

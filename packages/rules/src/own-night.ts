@@ -27,7 +27,7 @@ export interface OwnNight<P extends NightPlan = NightPlan> {
   shifts: OwnShift[];
   activeShift: OwnShift | null;
   currentBreak: Break | null;
-  /** The active shift's work date, or else the one that a shift started now would get. */
+  /** The date that work done now counts for, on shift or not. */
   today: string;
   /** Today's routes that this person holds, in the order in which they are worked. */
   routes: NightOutcome<P>[];

@@ -65,7 +65,7 @@ describe('the work date', () => {
     expect(dateOf('00:20', [])).toBe(TUESDAY);
   });
 
-  it("is Monday's for a 00:20 start on Monday's 22:00 to 06:00", () => {
+  it("is still Monday's when a 22:00 to 06:00 night begins late, at 00:20", () => {
     expect(dateOf('00:20', [plan('A')])).toBe(MONDAY);
     expect(dateOf('06:01', [plan('A')])).toBe(TUESDAY);
     expect(dateOf('00:20', [plan('A', { userId: 'ben' })])).toBe(TUESDAY);

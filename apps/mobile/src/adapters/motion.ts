@@ -14,8 +14,8 @@ const RENEW_AFTER = 3 * SECOND;
 const LET_ANY_THROUGH = -(2 ** 31);
 
 /**
- * On Android expo-sensors unregisters when the screen locks, even under a foreground service, but
- * registers for its first listener at any time. So there is one listener, removed and added again.
+ * A foreground service doesn't keep expo-sensors on Android from letting go of the sensor at a screen
+ * lock. It takes it again for a first listener, so there is just one, removed and added anew.
  * None of that is documented: read SensorProxy.kt and SensorSubscription.kt before an upgrade.
  */
 export function createMotionSensor(): MotionSensor {

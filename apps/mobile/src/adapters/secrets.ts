@@ -6,7 +6,7 @@ import {
   setItemAsync,
 } from 'expo-secure-store';
 
-// The default can't be read on a locked iPhone, which is just when an alert is sent.
+// An alert goes while the iPhone is locked, when the keychain would normally withhold the token.
 const options = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export function createSecrets(): SecretStore {

@@ -30,7 +30,7 @@ export const assignmentProblems = defineProblems({
   },
 });
 
-/** Local times. An end that is not after the start is the next day's. */
+/** Local times. The end is the first such time after the start. */
 export const plannedTimes = z
   .object({ plannedStart: timeOfDay.nullish(), plannedEnd: timeOfDay.nullish() })
   .refine(({ plannedStart, plannedEnd }) => !plannedStart === !plannedEnd, {

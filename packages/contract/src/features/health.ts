@@ -5,7 +5,7 @@ export const healthEndpoints = defineEndpoints({
   getHealth: {
     method: 'GET',
     path: '/health',
-    summary: '200 when the database answers and no job is overdue; else 503 with `details.cause`',
+    summary: '200, or 503 with `details.cause` for a silent database or a late job',
     access: 'public',
     unlimited: true,
     response: z.object({ status: z.literal('ok') }),

@@ -15,7 +15,7 @@ export function useLatestChoice(read: ScanFact): ScanFact {
   );
 }
 
-/** Arrive and Task done, with the stored one selected. */
+/** Shows what a read was taken to mean, and lets that be changed once. */
 export function Choices({ read }: { read: ScanFact }): ReactNode {
   const { t } = useTranslation();
   const { night } = useAccount();

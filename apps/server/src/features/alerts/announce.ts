@@ -1,4 +1,4 @@
-// Deliveries are rows in the alert's own transaction: a restart or a hanging channel loses none.
+// Deliveries are rows in the alert's own transaction, so they outlast a crash and a stuck sender.
 import type { User } from '@ronde/contract';
 import {
   DAY,

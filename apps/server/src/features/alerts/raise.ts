@@ -67,7 +67,7 @@ function timeReader(
   };
 }
 
-/** The room that the phone sent, or else the last one of the shift. */
+/** The phone's word comes first: it may hold scans that the shift's rows lack. */
 async function locate(
   ctx: Context,
   caller: Caller,
