@@ -9,6 +9,9 @@ import { blame, readEnvironment, type Environment } from './settings';
 /** Only a database that hangs makes stopping take this long. */
 const STOP_DEADLINE = 8 * SECOND;
 
+/** After a restart every phone connects at once, and Node's usual queue of 511 would drop most. */
+const BACKLOG = 16_384;
+
 function warningsAbout(env: Environment): string[] {
   return [
     !env.PUBLIC_URL && 'PUBLIC_URL is not set: links in invitations and alerts lead to localhost',
@@ -31,10 +34,12 @@ runProgram(async () => {
   for (const warning of warningsAbout(env)) log.warn(warning);
   const { http } = await createServer(services);
   const stopping = stopSignal();
-  await http.listen({ host: env.HOST, port: env.PORT }).catch((error: NodeJS.ErrnoException) => {
-    const isPort = error.code === 'EADDRINUSE' || error.code === 'EACCES';
-    blame(isPort ? 'PORT' : 'HOST', 'Could not listen')(error);
-  });
+  await http
+    .listen({ host: env.HOST, port: env.PORT, backlog: BACKLOG })
+    .catch((error: NodeJS.ErrnoException) => {
+      const isPort = error.code === 'EADDRINUSE' || error.code === 'EACCES';
+      blame(isPort ? 'PORT' : 'HOST', 'Could not listen')(error);
+    });
 
   log.info({ signal: await stopping }, 'stopping');
   setTimeout(() => {

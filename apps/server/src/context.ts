@@ -54,6 +54,7 @@ export interface Context extends Omit<Services, 'db'> {
   /** As `write`, for steps that only prepare a change, which the audit log must not take for it. */
   prepare: Context['write'];
   listen: Database['listen'];
+  queriesBlock: Database['queriesBlock'];
   tokens: SessionTokens;
   uptime: OwnUptime;
   shutdown: Shutdown;

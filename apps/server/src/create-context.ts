@@ -22,6 +22,7 @@ export async function createContext(services: Services): Promise<Context> {
     write,
     prepare: write,
     listen: db.listen,
+    queriesBlock: db.queriesBlock,
     tasks: createTasks(services),
     tokens: await loadSessionTokens(services),
     shutdown: createShutdown(),

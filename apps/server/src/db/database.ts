@@ -22,6 +22,8 @@ export type DatabaseAddress = { sqliteFile: string } | { postgresUrl: string };
 export interface Database {
   address: DatabaseAddress;
   reader: Db;
+  /** A query runs on the thread that makes it, and holds up all else there. */
+  queriesBlock: boolean;
   transaction: <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
   /** `look` may be called when nothing has changed. Returns the way to stop listening. */
   listen: (topic: string, look: () => void) => () => void;

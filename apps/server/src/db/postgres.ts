@@ -91,6 +91,7 @@ export async function openPostgres(
   return {
     address: { postgresUrl: url },
     reader: root,
+    queriesBlock: false,
     listen: signals.listen,
     transaction,
     async close() {

@@ -28,6 +28,7 @@ export async function openSqlite(file: string): Promise<Database> {
   return {
     address: { sqliteFile: file },
     reader: reader.db,
+    queriesBlock: true,
     listen: signals.listen,
     async transaction(work) {
       const topics = new Set<string>();

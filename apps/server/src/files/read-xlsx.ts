@@ -1,5 +1,4 @@
 import { unzipSync, zipSync, type Unzipped } from 'fflate';
-import readXlsxFile from 'read-excel-file/node';
 import { Problem } from '../problem';
 import { MAX_ROWS, MAX_TITLE_ROWS, type Sheet } from './grid';
 import { fillMergedCells, sheetPaths, withPaddedNumbers } from './xlsx-display';
@@ -56,6 +55,7 @@ function toCell(value: unknown): string | Date {
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   if (signatureOf(bytes) === COMPOUND_FILE) throw new Problem('file_old_excel');
+  const { default: readXlsxFile } = await import('read-excel-file/node');
   try {
     const parts = withPaddedNumbers(withinLimits(bytes));
     const paths = sheetPaths(parts);

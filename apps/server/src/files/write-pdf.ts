@@ -1,6 +1,5 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import PdfDocument from 'pdfkit';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -8,10 +7,11 @@ const fontFile = (name: string): string =>
   createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
 
 /** A Letter document with the fonts `regular` and `bold`. PDF's own fonts can't spell many names. */
-export function writePdf(
+export async function writePdf(
   options: PDFKit.PDFDocumentOptions,
   draw: (pdf: Pdf) => void,
 ): Promise<Uint8Array> {
+  const { default: PdfDocument } = await import('pdfkit');
   const pdf = new PdfDocument({ size: 'LETTER', ...options });
   pdf.registerFont('regular', fontFile('DejaVuSans'));
   pdf.registerFont('bold', fontFile('DejaVuSans-Bold'));

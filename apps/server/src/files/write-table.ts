@@ -2,7 +2,7 @@ import type { TableFormat } from '@ronde/contract';
 import type { Language } from '@ronde/rules';
 import { stringify } from 'csv-stringify/sync';
 import { clamp } from 'es-toolkit';
-import writeXlsxFile, { type Cell as XlsxCell } from 'write-excel-file/node';
+import type { Cell as XlsxCell } from 'write-excel-file/node';
 import { guardText } from './formula-guard';
 import type { Cell, Table } from './table';
 
@@ -40,7 +40,7 @@ function widthOf({ columns, rows }: Table, index: number): number {
   return clamp(longest + 2, 10, 60);
 }
 
-function toXlsx(tables: Table[]): Promise<Uint8Array> {
+async function toXlsx(tables: Table[]): Promise<Uint8Array> {
   const sheets = tables.map((table) => ({
     sheet: table.name.replace(/[[\]/\\:*?']/g, ' ').slice(0, 31),
     stickyRowsCount: 1,
@@ -52,6 +52,7 @@ function toXlsx(tables: Table[]): Promise<Uint8Array> {
       ),
     ],
   }));
+  const { default: writeXlsxFile } = await import('write-excel-file/node');
   return writeXlsxFile(sheets).toBuffer();
 }
 

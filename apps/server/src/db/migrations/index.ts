@@ -13,6 +13,7 @@ import { timesheets } from './130-timesheets';
 import { privacy } from './140-privacy';
 import { contact } from './145-contact';
 import { earlierCopies } from './160-earlier-copies';
+import { watchIndexes } from './190-watch-indexes';
 import type { Migration } from './schema-tools';
 
 /** Run in the order of their names. A released migration never changes. */
@@ -32,4 +33,5 @@ export const migrations: Record<string, Migration> = {
   '140-privacy': privacy,
   '145-contact': contact,
   '160-earlier-copies': earlierCopies,
+  '190-watch-indexes': watchIndexes,
 };

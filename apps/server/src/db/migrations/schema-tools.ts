@@ -27,6 +27,7 @@ interface SchemaTools {
   table: (name: string) => CreateTableBuilder<string>;
   alter: (table: string) => AlterTableBuilder;
   index: (table: string, ...columns: string[]) => CreateIndexBuilder<string>;
+  dropIndex: (name: string) => Promise<void>;
 }
 
 export type Migration = (tools: SchemaTools) => Promise<void>;
@@ -44,5 +45,6 @@ export function schemaTools(
         .createIndex([table, ...columns].join('_'))
         .on(table)
         .columns(columns),
+    dropIndex: (name) => schema.dropIndex(name).execute(),
   };
 }

@@ -10,8 +10,9 @@ export type NightFilter = Partial<
   Record<'id' | 'routeId' | 'userId' | 'patternId' | 'date', string>
 > & {
   routeIds?: string[];
-  /** The earliest date. */
+  /** The earliest date, and the latest. */
   since?: string;
+  until?: string;
 };
 
 export type NightKey = Pick<AssignmentRow, 'id' | 'userId' | 'date'>;
@@ -24,7 +25,7 @@ const CHANGEABLE = {
 export function findNights(
   db: Db,
   orgId: string,
-  { routeIds, since, ...equal }: NightFilter,
+  { routeIds, since, until, ...equal }: NightFilter,
 ): Promise<AssignmentRow[]> {
   let nights = db
     .selectFrom('assignments')
@@ -32,7 +33,23 @@ export function findNights(
     .where((eb) => eb.and({ orgId, ...equal }));
   if (routeIds) nights = nights.where('routeId', 'in', routeIds);
   if (since) nights = nights.where('date', '>=', since);
+  if (until) nights = nights.where('date', '<=', until);
   return nights.execute();
+}
+
+export async function setThresholdAfter(
+  db: Db,
+  orgId: string,
+  date: string,
+  lateAfterMinutes: number,
+): Promise<void> {
+  await db
+    .updateTable('assignments')
+    .set({ lateAfterMinutes })
+    .where('orgId', '=', orgId)
+    .where('date', '>', date)
+    .where('lateAfterMinutes', '!=', lateAfterMinutes)
+    .execute();
 }
 
 export function saveNights(db: Db, nights: AssignmentRow[]): Promise<void> {

@@ -29,6 +29,7 @@ import {
   findNights,
   findRoute,
   saveNights,
+  setThresholdAfter,
   type NightFilter,
 } from './queries';
 
@@ -141,13 +142,10 @@ export async function retimeComingNights(tx: Tx, orgId: string): Promise<void> {
   await refreshSummaries(tx, orgId, scopeOf(coming));
 }
 
-/**
- * Carries a change of stops, room status or threshold to the nights that still take edits, on
- * these routes or else on all.
- */
-export async function reviseOpenNights(tx: Tx, orgId: string, routeIds?: string[]): Promise<void> {
+/** Carries a change of stops, room status or threshold to those of these nights that still take edits. */
+export async function reviseOpenNights(tx: Tx, orgId: string, filter: NightFilter): Promise<void> {
   const organisation = await lockOrganisation(tx, orgId);
-  const recent = await lockRecentNights(tx, organisation, { routeIds });
+  const recent = await lockRecentNights(tx, organisation, filter);
   const open = recent.filter((night) => takesEdits(night, tx.now));
   const currentStops = await findCurrentStops(tx.db, unique(open.map(({ routeId }) => routeId)));
   const routes = groupBy(currentStops, ({ routeId }) => routeId);
@@ -164,4 +162,17 @@ export async function reviseOpenNights(tx: Tx, orgId: string, routeIds?: string[
   });
   await saveNights(tx.db, revised);
   await refreshSummaries(tx, orgId, scopeOf(revised));
+}
+
+/** Nobody can be late yet for a night far ahead, so those have no figures to work out again. */
+export async function followThreshold(tx: Tx, orgId: string): Promise<void> {
+  const organisation = await lockOrganisation(tx, orgId);
+  const until = addDays(localDate(zoneOf(organisation), tx.now), 1);
+  await reviseOpenNights(tx, orgId, { until });
+  await setThresholdAfter(
+    tx.db,
+    orgId,
+    until,
+    organisation.settings.alertRules.missed_stop.threshold,
+  );
 }

@@ -12,13 +12,13 @@ function toStop(stop: StopOutcome, room: RoomLabel, caller: Caller): AssignmentS
   const isTheirsToSee = hasRole(caller.role, 'supervisor') || visit?.userId === caller.userId;
   const showsTime = isTheirsToSee && caller.organisation.settings.enabledModules.includes('time');
   return {
-    ...stop,
     room,
+    ...stop,
     deadline: toInstant(stop.deadline),
     visit: visit && {
+      minutes: showsTime && visit.durationMs !== null ? visit.durationMs / MINUTE : null,
       ...visit,
       startAt: toInstant(visit.startAt),
-      minutes: showsTime && visit.durationMs !== null ? visit.durationMs / MINUTE : null,
       flags: isTheirsToSee ? visit.flags : [],
     },
     skip: skip && { reason: skip.reason, note: skip.note ?? null, at: toInstant(skip.at) },

@@ -34,7 +34,7 @@ export function withPartners(userIds: readonly string[], replacements: Replaceme
   return unique([...userIds, ...holders.flat()]);
 }
 
-function wholeCrew(userIds: readonly string[], replacements: ReplacementRow[]): string[] {
+export function wholeCrew(userIds: readonly string[], replacements: ReplacementRow[]): string[] {
   const grown = withPartners(userIds, replacements);
   return grown.length === userIds.length ? grown : wholeCrew(grown, replacements);
 }

@@ -12,6 +12,7 @@ import { blankSummary, summarise } from './summaries';
 import { saveShifts } from './summary-queries';
 
 export { findCrew, findShiftsById, lockCrew, rangeAround, scopeOf };
+export { wholeCrew } from './crews';
 export { findRecordedSpans } from './placing';
 export { readCrewWork, readNights, readOutcomes, readTimelines } from './reading';
 export type { AssignmentOutcome, CrewWork, ShiftTimeline } from './reading';

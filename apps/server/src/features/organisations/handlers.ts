@@ -1,7 +1,7 @@
 import { organisationEndpoints } from '@ronde/contract';
 import { RULE_TYPES } from '@ronde/rules';
 import { implement } from '../../http/handlers';
-import { retimeComingNights, reviseOpenNights } from '../assignments/service';
+import { followThreshold, retimeComingNights } from '../assignments/service';
 import { keepRulesOfApprovedWeeks } from '../timesheets/service';
 import { setAlertRule, toAlertRule, updateOrganisation } from './service';
 import { readSetup } from './setup-queries';
@@ -28,7 +28,7 @@ export const organisationHandlers = implement(organisationEndpoints, {
   setAlertRule: (ctx, { caller, params, body }) =>
     ctx.write(async (tx) => {
       const rule = await setAlertRule(tx, caller.orgId, { ...params, ...body });
-      if (rule.type === 'missed_stop') await reviseOpenNights(tx, caller.orgId);
+      if (rule.type === 'missed_stop') await followThreshold(tx, caller.orgId);
       return rule;
     }),
 });

@@ -34,7 +34,7 @@ function requestOf<Query extends ReportQuery>(
 export const reportHandlers = implement(reportEndpoints, {
   async getReport(ctx, call) {
     const request = requestOf(ctx, call);
-    return (await spansMoreThan(ctx.db, request, ROWS_ON_THIS_THREAD))
+    return ctx.queriesBlock && (await spansMoreThan(ctx.db, request, ROWS_ON_THIS_THREAD))
       ? ctx.tasks.run(reportTask, request)
       : readReport(ctx.db, request);
   },

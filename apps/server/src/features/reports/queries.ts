@@ -1,6 +1,6 @@
 // Sums of stored summaries. No rule is restated here, and no scan is read.
 import type { ReportQuery, Standing } from '@ronde/contract';
-import type { Activity, StopTotals } from '@ronde/rules';
+import { unique, type Activity, type StopTotals } from '@ronde/rules';
 import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import type { Tables } from '../../db/tables';
@@ -83,29 +83,31 @@ export function sumStopsByNight(
 }
 
 export async function findDatesUnderWay(db: Db, scope: ReportScope): Promise<string[]> {
-  const { orgId, userId, buildingId } = scope;
-  const activeDates = db
+  const active = await db
     .selectFrom('shifts')
     .select('workDate')
-    .where((eb) => eb.and({ state: 'active', orgId }));
-  const nights = await db
-    .selectFrom('assignments')
-    .select('date')
-    .distinct()
-    .where((eb) => eb.and({ orgId, onShift: true }))
-    .where('date', 'in', activeDates)
-    .where((night) =>
-      night.exists(
-        night
-          .selectFrom('compliance')
-          .select('assignmentId')
-          .whereRef('assignmentId', '=', 'assignments.id')
-          .where((eb) => eb.and({ 'compliance.userId': userId, buildingId }))
-          .whereRef('visited', '<', 'planned'),
-      ),
-    )
+    .where((eb) => eb.and({ state: 'active', orgId: scope.orgId }))
     .execute();
-  return nights.map(({ date }) => date);
+  const dates = unique(active.map(({ workDate }) => workDate));
+  const underWay: string[] = [];
+  for (const date of dates.filter((one) => one >= scope.from && one <= scope.to)) {
+    const unfinished = await countedShares(db, { ...scope, from: date, to: date })
+      .select('workDate')
+      .whereRef('visited', '<', 'planned')
+      .where(
+        (eb) =>
+          eb
+            .selectFrom('assignments')
+            .select('onShift')
+            .whereRef('assignments.id', '=', 'assignmentId'),
+        '=',
+        true,
+      )
+      .limit(1)
+      .executeTakeFirst();
+    if (unfinished) underWay.push(date);
+  }
+  return underWay;
 }
 
 export function sumStopsByRouteAndPerson(

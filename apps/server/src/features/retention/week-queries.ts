@@ -48,7 +48,7 @@ export async function findWork(
       .where((eb) => eb.between(date, from, to))
       .where((eb) => eb.and(userIds ? [eb('userId', 'in', userIds)] : []))
       .execute();
-    return rows.map((row) => ({ ...row, table }));
+    return rows.map((row) => ({ table, ...row }));
   };
   return [...(await read('shifts', 'workDate')), ...(await read('assignments', 'date'))];
 }

@@ -4,6 +4,7 @@ import type { DateRange } from '@ronde/contract';
 import {
   addDays,
   datesBetween,
+  groupBy,
   payDependsFrom,
   reviewKindsShown,
   type PayRuleHistory,
@@ -11,7 +12,7 @@ import {
 import type { Tx } from '../../context';
 import type { Db } from '../../db/database';
 import type { OrganisationRow } from '../../db/tables/accounts';
-import { findCrew, lockCrew } from '../figures/service';
+import { findCrew, lockCrew, wholeCrew } from '../figures/service';
 import { readPayRules } from '../timesheets/service';
 import { deleteWork, findNextDate, findOpenNights, findWork, type Work } from './week-queries';
 
@@ -57,15 +58,16 @@ export async function* crewWeeksBefore(
     const week = weekAround(rules, date);
     const dates = datesBetween(week.from, week.to);
     const held = await findHeld(db, organisation, week);
-    const work = await findWork(db, orgId, week);
-    const people = new Set(work.map(({ userId }) => userId));
+    const work = groupBy(await findWork(db, orgId, week), ({ userId }) => userId);
+    const people = new Set(work.keys());
+    const { replacements } = await findCrew(db, orgId, { userIds: [...people], dates });
     for (const userId of people) {
-      const { userIds } = await findCrew(db, orgId, { userIds: [userId], dates });
+      const userIds = wholeCrew([userId], replacements);
       userIds.forEach((id) => people.delete(id));
       yield {
         ...week,
         userIds,
-        work: work.filter((item) => userIds.includes(item.userId)),
+        work: userIds.flatMap((id) => work.get(id) ?? []),
         held: userIds.some((id) => held.has(id)),
       };
     }

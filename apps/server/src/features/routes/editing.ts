@@ -43,7 +43,7 @@ export async function updateRoute(
   if (changes.archived) await freeComingNights(tx, orgId, { routeId: id });
   if (stops) {
     await setStops(tx, orgId, id, stops);
-    await reviseOpenNights(tx, orgId, [id]);
+    await reviseOpenNights(tx, orgId, { routeId: id });
   }
   return getRoute(tx.db, orgId, id);
 }

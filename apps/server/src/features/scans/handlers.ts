@@ -1,7 +1,7 @@
 import { scanEndpoints } from '@ronde/contract';
 import { mapPage } from '../../db/page';
 import { implement } from '../../http/handlers';
-import { visibleUserId } from '../shifts/service';
+import { datesOfPage, visibleUserId } from '../shifts/service';
 import { pooled, receiveUpload } from '../uploads/service';
 import { pageOfScans } from './queries';
 import { scanQueue, skipQueue } from './queues';
@@ -16,7 +16,8 @@ export const scanHandlers = implement(scanEndpoints, {
     ctx.write((tx) => receiveUpload(tx, caller, body, skipQueue)),
 
   async listScans({ db }, { caller, query }) {
-    const userId = visibleUserId(caller, query.userId);
-    return mapPage(await pageOfScans(db, caller.orgId, { ...query, userId }), toScan);
+    const visible = { ...query, userId: visibleUserId(caller, query.userId) };
+    const dates = await datesOfPage(db, caller.orgId, visible);
+    return mapPage(await pageOfScans(db, caller.orgId, { ...visible, ...dates }), toScan);
   },
 });

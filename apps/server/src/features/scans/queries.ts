@@ -1,5 +1,5 @@
 import type { Page, WorkQuery } from '@ronde/contract';
-import { DAY } from '@ronde/rules';
+import { DAY, unique } from '@ronde/rules';
 import { writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { decodeCursor, readPage } from '../../db/page';
@@ -24,7 +24,7 @@ export async function findRooms(
   orgId: string,
   named: { roomId: string }[],
 ): Promise<Map<string, ScannedRoom>> {
-  const ids = named.map(({ roomId }) => roomId);
+  const ids = unique(named.map(({ roomId }) => roomId));
   const rooms = await db.selectFrom('rooms').select(ROOM).where('id', 'in', ids).execute();
   return new Map(rooms.filter((room) => room.orgId === orgId).map((room) => [room.id, room]));
 }
@@ -34,7 +34,7 @@ export async function findStickerIds(
   orgId: string,
   named: { stickerId: string | null }[],
 ): Promise<Set<string>> {
-  const ids = named.flatMap(({ stickerId }) => stickerId ?? []);
+  const ids = unique(named.flatMap(({ stickerId }) => stickerId ?? []));
   const stickers = await db
     .selectFrom('stickers')
     .select(['id', 'orgId'])

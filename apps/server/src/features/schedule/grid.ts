@@ -24,8 +24,8 @@ type Entry = ScheduleEntry & { routeId: string; date: string };
 
 function madeEntry(night: ScheduledNight, now: number): Entry {
   return {
-    ...night,
     state: nightState(night, now),
+    ...night,
     planned: night.planned ?? 0,
     visited: night.visited ?? 0,
   };

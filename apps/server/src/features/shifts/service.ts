@@ -3,9 +3,10 @@ import { hasRole } from '@ronde/rules';
 import type { Caller } from '../../context';
 import type { Db } from '../../db/database';
 import type { ShiftRow } from '../../db/tables/figures';
-import { findActiveShifts, pageOfShifts } from './queries';
+import { findActiveShifts } from './queries';
 
-export { findActiveShifts, pageOfShifts };
+export { findActiveShifts };
+export { datesOfPage, pageOfShifts } from './queries';
 
 export async function isOnShift(
   db: Db,

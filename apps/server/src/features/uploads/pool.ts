@@ -1,4 +1,4 @@
-// An upload costs nearly the same few queries whatever its size. So while one transaction runs,
+// An upload costs nearly the same few queries whatever its size. So while its transactions run,
 // an organisation's further uploads gather, and share the next. A lone upload never waits.
 import { setImmediate } from 'node:timers/promises';
 import { MAX_UPLOAD_ITEMS, type Upload, type Verdict } from '@ronde/contract';
@@ -8,9 +8,17 @@ import { receiveTogether, type Arrival, type Item, type Queue, type Senders } fr
 /** With the limit on items, it keeps a transaction short: an SOS may be next in line. */
 const MAX_UPLOADS = 50;
 
+/** Transactions at once, so that this process works on one while PostgreSQL works on another. */
+const LANES = 3;
+
 interface Waiting extends Arrival {
   resolve: (answer: { results: Verdict[] }) => void;
   reject: (error: unknown) => void;
+}
+
+interface Line {
+  waiting: Waiting[];
+  lanes: number;
 }
 
 type Group = [Waiting, ...Waiting[]];
@@ -27,7 +35,7 @@ function takeGroup(line: Waiting[]): Group {
 
 /** Makes the function that receives one upload of a busy queue. */
 export function pooled<I extends Item>(queue: Queue<I, Senders>): Receive {
-  const linesByServer = new WeakMap<Context, Map<string, Waiting[]>>();
+  const linesByServer = new WeakMap<Context, Map<string, Line>>();
 
   async function answer(ctx: Context, group: Group): Promise<void> {
     try {
@@ -40,22 +48,22 @@ export function pooled<I extends Item>(queue: Queue<I, Senders>): Receive {
     }
   }
 
-  async function serve(ctx: Context, line: Waiting[], close: () => void): Promise<void> {
-    while (line.length > 0) {
+  async function serve(ctx: Context, line: Line): Promise<void> {
+    line.lanes += 1;
+    while (line.waiting.length > 0) {
       // Lets the requests that have already come in join the line.
       await setImmediate();
-      await answer(ctx, takeGroup(line));
+      if (line.waiting.length > 0) await answer(ctx, takeGroup(line.waiting));
     }
-    close();
+    line.lanes -= 1;
   }
 
   return (ctx, caller, upload) =>
     new Promise((resolve, reject) => {
-      const lines = linesByServer.get(ctx) ?? new Map<string, Waiting[]>();
-      const line = lines.get(caller.orgId) ?? [];
-      line.push({ caller, upload, resolve, reject });
-      if (lines.has(caller.orgId)) return;
+      const lines = linesByServer.get(ctx) ?? new Map<string, Line>();
+      const line = lines.get(caller.orgId) ?? { waiting: [], lanes: 0 };
       linesByServer.set(ctx, lines.set(caller.orgId, line));
-      void serve(ctx, line, () => lines.delete(caller.orgId));
+      line.waiting.push({ caller, upload, resolve, reject });
+      if (line.lanes < LANES) void serve(ctx, line);
     });
 }

@@ -10,13 +10,14 @@ export async function checkEach<Row extends { id: string; orgId: string }>(
   rows: Row[],
   check: (row: Row, organisation: OrganisationRow) => Promise<unknown>,
 ): Promise<void> {
+  // SQLite answers without yielding, and an SOS may be waiting.
+  await setImmediate();
   for (const [orgId, own] of groupBy(rows, (row) => row.orgId)) {
     const organisation = await getOrganisation(db, orgId);
     for (const row of own) {
       await check(row, organisation).catch((error: unknown) =>
         log.error({ err: error, row: row.id }, 'the patrol could not check a row'),
       );
-      // SQLite answers without yielding, and an SOS may be waiting.
       await setImmediate();
     }
   }

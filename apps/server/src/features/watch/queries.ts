@@ -1,7 +1,8 @@
 // The patrol serves every organisation at once, so its searches are not scoped by one.
-import type { Heartbeat } from '@ronde/contract';
-import { AUTO_CLOSE_AFTER, DAY, HOUR, MINUTE } from '@ronde/rules';
+import { toInstant, type Heartbeat } from '@ronde/contract';
+import { addDays, AUTO_CLOSE_AFTER, DAY, HOUR, MINUTE } from '@ronde/rules';
 import { sql, type NotNull } from 'kysely';
+import { incoming, writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import type { ShiftRow } from '../../db/tables/figures';
@@ -175,18 +176,23 @@ export function findShiftsLeftEarly(db: Db, now: number, limit: number): Promise
   );
 }
 
-export async function markJudged(db: Db, shiftId: string, upTo: number): Promise<void> {
-  await db
-    .insertInto('watches')
-    .values({ shiftId, judgedUpTo: upTo })
-    .onConflict((conflict) => conflict.column('shiftId').doUpdateSet({ judgedUpTo: upTo }))
-    .execute();
+export function markJudged(db: Db, shifts: CaughtUpShift[]): Promise<void> {
+  const rows = shifts.map(({ id, caughtUpAt }) => ({ shiftId: id, judgedUpTo: caughtUpAt }));
+  return writeAll(rows, (part) =>
+    db
+      .insertInto('watches')
+      .values(part)
+      .onConflict((conflict) => conflict.column('shiftId').doUpdateSet(incoming('judgedUpTo'))),
+  );
 }
 
 type Overstayer = Pick<UserRow, 'id' | 'language' | 'active'> & { shiftId: string };
 
 /** People still on shift after their planned end, with no other route under way, not yet reminded. */
 export function findOverstayers(db: Db, now: number): Promise<Overstayer[]> {
+  // Without them, each person's every night would be read. They hold in any time zone.
+  const today = toInstant(now).slice(0, 10);
+  const [from, to] = [addDays(today, -3), addDays(today, 1)];
   return db
     .selectFrom('assignments')
     .innerJoin('shifts', (join) =>
@@ -200,7 +206,8 @@ export function findOverstayers(db: Db, now: number): Promise<Overstayer[]> {
     .select(['users.id', 'language', 'active', 'shifts.id as shiftId'])
     .where('closesAt', '<=', now)
     .where('closesAt', '>', now - AUTO_CLOSE_AFTER)
-    .where('shifts.state', '=', 'active')
+    .where('shifts.startAt', '>', now - 2 * AUTO_CLOSE_AFTER)
+    .where('shifts.endAt', 'is', null)
     .where('remindedAt', 'is', null)
     .where((eb) =>
       eb.not(
@@ -210,6 +217,7 @@ export function findOverstayers(db: Db, now: number): Promise<Overstayer[]> {
             .select('other.id')
             .whereRef('other.orgId', '=', 'shifts.orgId')
             .whereRef('other.userId', '=', 'shifts.userId')
+            .where((other) => other.between('other.date', from, to))
             .where('other.plannedStartAt', '<=', now)
             .where('other.closesAt', '>', now),
         ),
