@@ -131,3 +131,24 @@ test('a file from Excel is put right, previewed, imported and exported', async (
     'Musée,1,007,Café,Other,,Planned',
   );
 });
+
+test('a covered list draws no more rows, and comes back where it was', async ({
+  company,
+  open,
+}) => {
+  const rooms = Array.from({ length: 100 }, (_, index) => `1,${100 + index}`);
+  await filesOf(company.admin).importRooms(`Floor,Room\n${rooms.join('\n')}`, {
+    building: 'Annex',
+  });
+  const page = await open(company.admin, '/buildings');
+  await shown(page, 'Annex').click();
+  await page.getByRole('row', { name: 'Room 100' }).hover();
+  await page.mouse.wheel(0, 10_000);
+  const lastRoom = page.getByRole('row', { name: 'Room 199' });
+  await lastRoom.click();
+
+  await expect(page.getByRole('heading', { name: 'Room 199' })).toBeVisible();
+  expect(await page.getByRole('row', { includeHidden: true }).count()).toBeLessThan(50);
+  await button(page, 'Back').click();
+  await expect(lastRoom).toBeInViewport();
+});

@@ -2,6 +2,7 @@ import { Redirect, useIsFocused } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { ScreenHidden } from '../ui';
 import { destinationOf, useEntries } from './entries';
 
 /** The sidebar adds to the stack all night long, and what lies deep in it should stop polling. */
@@ -38,7 +39,11 @@ function Guard({ route, children }: Props): ReactNode {
 
   // A browser would let the keyboard reach a tab that is only covered.
   const isHidden = Platform.OS === 'web' && !isFocused;
-  return <View style={[styles.screen, isHidden && styles.hidden]}>{children}</View>;
+  return (
+    <View style={[styles.screen, isHidden && styles.hidden]}>
+      <ScreenHidden value={isHidden}>{children}</ScreenHidden>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ screen: { flex: 1 }, hidden: { display: 'none' } });

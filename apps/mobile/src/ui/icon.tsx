@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { icons, type IconName } from './icons';
 import { useTheme } from './theme';
@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** A pictogram. Screen readers skip it, so a word always goes with it. */
-export function Icon({ name, size = 20, color = 'ink' }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = 'ink' }: Props): ReactNode {
   const { colors } = useTheme();
   const Pictogram = icons[name];
   return (
@@ -19,4 +19,4 @@ export function Icon({ name, size = 20, color = 'ink' }: Props): ReactNode {
       <Pictogram size={size} color={colors[color]} strokeWidth={size <= 16 ? 2.5 : 2} />
     </View>
   );
-}
+});

@@ -37,7 +37,7 @@ export { ProgressBar } from './progress-bar';
 export { QueryView } from './query-view';
 export { Screen } from './screen';
 export { goBack } from './screen-header';
-export { ScreenSlots } from './screen-slots';
+export { ScreenHidden, ScreenSlots } from './screen-slots';
 export { SearchField } from './search-field';
 export { Section } from './section';
 export { Chips, Segmented } from './segmented';

@@ -1,23 +1,33 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { Activity, use, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { rowBleed } from './list-row';
+import { ScreenHidden } from './screen-slots';
 import { space } from './tokens';
+
+/** The next page is asked for this many heights of the list before its end, to outrun a fling. */
+const READ_AHEAD = 2;
 
 /** A long list of `ListRow`s that fills its parent and draws only what shows. */
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
+  // Rows that are not displayed measure nothing, so FlashList would find room to draw them all.
+  const mode = use(ScreenHidden) ? 'hidden' : 'visible';
   return (
     <View style={styles.frame}>
-      <FlashList
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        // On by default, it would follow the top row to its new place after a sort or a search.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        {...props}
-      />
+      <Activity mode={mode}>
+        {' '}
+        <FlashList
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          // On by default, it would follow the top row to its new place after a sort or a search.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          onEndReachedThreshold={READ_AHEAD}
+          {...props}
+        />
+      </Activity>
     </View>
   );
 }

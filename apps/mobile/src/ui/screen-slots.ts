@@ -13,3 +13,6 @@ interface Slots {
 
 /** What the frame around the screens puts on each of them. */
 export const ScreenSlots = createContext<Slots>({});
+
+/** True within a screen that a browser keeps mounted but does not display. */
+export const ScreenHidden = createContext(false);

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { useTheme } from './theme';
 import { fonts, typeScale, type ColorName, type TextVariant } from './tokens';
@@ -22,7 +22,8 @@ function widenDots(child: ReactNode): ReactNode {
   return typeof child === 'string' ? child.replaceAll('·', '·\u00a0') : child;
 }
 
-export function Text({
+/** Memoised, as `Icon` is: the two are most of any screen, and few of them change when it does. */
+export const Text = memo(function Text({
   variant = 'body',
   color = 'ink',
   weight,
@@ -51,7 +52,7 @@ export function Text({
       {typeof children === 'string' ? widenDots(children) : Children.map(children, widenDots)}
     </NativeText>
   );
-}
+});
 
 /** Sets a string or a number as text, and leaves an element as it is. */
 export function TextOrNode({ children, ...rest }: Props): ReactNode {

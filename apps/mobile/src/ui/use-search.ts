@@ -1,5 +1,5 @@
 import { searchKey } from '@ronde/rules';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 /** The items whose text holds every word of the search. Typing stays ahead of the filtering. */
 export function useSearch<Item>(
@@ -8,16 +8,15 @@ export function useSearch<Item>(
   textOf?: (item: Item) => string,
 ): readonly Item[] {
   const wanted = useDeferredValue(searchKey(search));
-  // Folding accents is the slow part with thousands of rows, so each text is folded once.
-  const [keys] = useState(() => new Map<string, string>());
+  const searchedText = wanted === '' ? undefined : textOf;
+  // Folding accents is the slow part with thousands of rows, so only the first letter typed does it.
+  const keys = useMemo(
+    () => searchedText && items.map((item) => searchKey(searchedText(item))),
+    [items, searchedText],
+  );
   return useMemo(() => {
-    if (!textOf || wanted === '') return items;
+    if (!keys) return items;
     const words = wanted.split(' ');
-    return items.filter((item) => {
-      const text = textOf(item);
-      const key = keys.get(text) ?? searchKey(text);
-      keys.set(text, key);
-      return words.every((word) => key.includes(word));
-    });
-  }, [items, wanted, textOf, keys]);
+    return items.filter((_, index) => words.every((word) => keys[index]?.includes(word)));
+  }, [items, keys, wanted]);
 }

@@ -1,4 +1,5 @@
-import type { ReadResult } from '@ronde/client';
+import type { NightState, ReadResult } from '@ronde/client';
+import type { ScanFact } from '@ronde/rules';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useServices, useTagReader, type TagReader } from '../../runtime';
@@ -14,11 +15,16 @@ interface Scanner {
   pick: (roomId: string) => Promise<boolean>;
 }
 
+function readOfOpenRoom({ activeShift: shift }: NightState): ScanFact | undefined {
+  const inRoom = shift?.lastScan?.kind === 'arrive';
+  return inRoom ? shift.scans.findLast(({ followUpOf }) => !followUpOf) : undefined;
+}
+
 export function useScanner(): Scanner {
   const { t } = useTranslation();
   const { night } = useAccount();
   const { haptics, nfc } = useServices();
-  const shift = useNight(({ activeShift }) => activeShift);
+  const shiftId = useNight(({ activeShift }) => activeShift?.id);
   const [latest, setLatest] = useState<{ attempt: Attempt; shiftId?: string }>();
   const tries = useRef(0);
 
@@ -32,23 +38,24 @@ export function useScanner(): Scanner {
     }
     haptics.buzz(attempt.outcome);
     // An unknown tag waits on the server, and must not take the screen from a later read.
-    if (turn === tries.current) setLatest({ attempt, shiftId: shift?.id });
+    if (turn === tries.current) setLatest({ attempt, shiftId });
     return attempt.outcome === 'saved';
   }
 
   const reader = useTagReader({
     // Off shift, an iPhone's sheet would only cover "Start shift first."
-    enabled: shift !== null || nfc.staysArmed,
+    enabled: shiftId !== undefined || nfc.staysArmed,
     prompt: t('scans.prompt'),
     onTag: (tagUid) => tell(() => night.read(tagUid)),
   });
 
-  const inRoom = shift?.lastScan?.kind === 'arrive';
-  const lastRead = inRoom ? shift.scans.findLast(({ followUpOf }) => !followUpOf) : undefined;
+  const tried = latest?.shiftId === shiftId ? latest?.attempt : undefined;
+  // Followed only until the first try, or each read would draw the screen twice.
+  const lastRead = useNight((state) => (tried ? undefined : readOfOpenRoom(state)));
   const standing: Attempt | null = lastRead ? { outcome: 'saved', scan: lastRead } : null;
   return {
     reader,
-    attempt: latest && latest.shiftId === shift?.id ? latest.attempt : standing,
+    attempt: tried ?? standing,
     pick: (roomId) => tell(() => ({ outcome: 'saved', scan: night.pick(roomId) })),
   };
 }

@@ -1,9 +1,18 @@
-import { ApiError, heldTickets, latestCopies, withOwnMoves, type Shown } from '@ronde/client';
+import {
+  ApiError,
+  heldTickets,
+  latestCopies,
+  withOwnMoves,
+  type Entry,
+  type OutboxState,
+  type Shown,
+} from '@ronde/client';
 import type { Ticket, TicketChange, TicketQuery, TicketWithNotes } from '@ronde/contract';
 import { LIVE_STATUSES, SECOND, ticketTitle, type RoomProblem } from '@ronde/rules';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useAccount, useApi, useHasRole, useLanguage, useMe, useModule } from '../../runtime';
 import { useAccountState, useOutbox, usePlaces } from '../shifts/queries';
 
@@ -24,11 +33,22 @@ function matches({ status }: Ticket, filter: TicketFilter = status): boolean {
   return filter === 'live' ? LIVE_STATUSES.includes(status) : status === filter;
 }
 
+function isAboutTickets({ call }: Entry): boolean {
+  return call === 'uploadTicketMoves' || call === 'uploadTicketReports';
+}
+
+/** Their part of the outbox alone, so that a scan redraws no ticket. */
+function useTicketEntries(): Pick<OutboxState, 'pending' | 'sent'> {
+  const pending = useOutbox(useShallow((outbox) => outbox.pending.filter(isAboutTickets)));
+  const sent = useOutbox(useShallow((outbox) => outbox.sent.filter(isAboutTickets)));
+  return useMemo(() => ({ pending, sent }), [pending, sent]);
+}
+
 function useHeldTickets(): TicketWithNotes[] {
   const { user } = useMe();
   const places = usePlaces();
   const snapshot = useAccountState((account) => account.snapshot);
-  const outbox = useOutbox((state) => state);
+  const outbox = useTicketEntries();
   return useMemo(
     () => heldTickets({ user, places, snapshot }, outbox),
     [user, places, snapshot, outbox],
@@ -36,7 +56,7 @@ function useHeldTickets(): TicketWithNotes[] {
 }
 
 function useShown<T extends Ticket>(copies: T[]): Shown<T>[] {
-  const outbox = useOutbox((state) => state);
+  const outbox = useTicketEntries();
   return withOwnMoves(latestCopies(copies), useMe().user, outbox);
 }
 

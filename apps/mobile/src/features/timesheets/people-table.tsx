@@ -9,6 +9,7 @@ import { Amount } from './weeks';
 
 /** Beyond these, the weeks show only on each person's own sheet. */
 const WEEK_COLUMNS = 3;
+const FIRST_ROWS = 50;
 
 interface Props {
   people: PersonTotals[];
@@ -69,6 +70,7 @@ export function PeopleTable({ people, onOpen }: Props): ReactNode {
   return (
     <DataTable
       inline
+      firstRows={FIRST_ROWS}
       label={t('timesheets.byPerson')}
       rows={people}
       rowKey={({ userId }) => userId}
