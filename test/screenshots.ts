@@ -1,6 +1,6 @@
 // Pictures of the demo company's screens: npm run screenshots -- [options] WHO:PATH…
 //
-// WHO is a first name from dev/demo-people.ts, "newcomer" for the empty company's admin, or
+// WHO is a first name from dev/server/demo-people.ts, "newcomer" for the empty company's admin, or
 // "nobody". Each ">Some text" after the path taps that text first: "helene:/employees>Invite".
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';

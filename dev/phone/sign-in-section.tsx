@@ -2,7 +2,7 @@ import { useClient } from '@ronde/mobile/src/runtime';
 import { ListRow, Section, useAttempt } from '@ronde/mobile/src/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { DEMO_PASSWORD, DEMO_SIGN_INS } from '../demo-people';
+import { DEMO_PASSWORD, DEMO_SIGN_INS } from '../server/demo-people';
 
 export function SignInSection(): ReactNode {
   const client = useClient();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { startExpo } from '@ronde/production/expo';
-import { DEMO_PASSWORD, DEMO_SIGN_INS } from '../demo-people';
+import { DEMO_PASSWORD, DEMO_SIGN_INS } from './demo-people';
 import { seedDemo } from './demo';
 import { startDevServer } from './dev-server';
 

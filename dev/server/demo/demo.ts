@@ -1,7 +1,7 @@
 import type { Api } from '@ronde/client';
 import type { Building, Room, Sticker, User } from '@ronde/contract';
 import type { Zone } from '@ronde/rules';
-import type { DEMO_PEOPLE } from '../../demo-people';
+import type { DEMO_PEOPLE } from '../demo-people';
 import type { DevServer } from '../dev-server';
 
 /** Someone signed in, with the API as they see it. */

@@ -1,6 +1,6 @@
 import { ApiError, createApi } from '@ronde/client';
 import { DAY } from '@ronde/rules';
-import { DEMO_PASSWORD, DEMO_PEOPLE, EMPTY_COMPANY } from '../../demo-people';
+import { DEMO_PASSWORD, DEMO_PEOPLE, EMPTY_COMPANY } from '../demo-people';
 import type { DevServer } from '../dev-server';
 import { recallAlerts } from './alerts';
 import { chatAmongStaff } from './chat';

@@ -8,10 +8,11 @@ import {
   localDate,
   localInstant,
   localTime,
+  SECOND,
   weekdayOf,
 } from '@ronde/rules';
 import type { Actor, Demo, DemoRoom, DemoStep } from './demo';
-import { expectedMinutesOf, POSTS, type Post } from './rota';
+import { expectedMinutesOf, POSTS, STORM_ROUND, type Post } from './rota';
 import { luckOf, workShift, type Mishap } from './worked-shift';
 
 const PAST_NIGHTS = 30;
@@ -143,7 +144,7 @@ async function uploadWork({ now, people, server }: Demo, nights: Night[]): Promi
 }
 
 export const workNights: DemoStep = async (demo) => {
-  const { now, people, server } = demo;
+  const { now, zone, people, server } = demo;
   const { api } = people.marcus;
   const assign = (night: Night): Promise<unknown> =>
     api.createAssignment({ body: { ...postingOf(demo, night), date: night.date } });
@@ -172,5 +173,14 @@ export const workNights: DemoStep = async (demo) => {
   await uploadWork(
     demo,
     tonight.filter(({ round }) => round.holder !== 'rosa'),
+  );
+  await createRound(demo, { ...STORM_ROUND, weekdays: [weekdayOf(localDate(zone, now))] });
+
+  // A month went up in a few requests, where a phone would have sent each scan as it was made.
+  await server.ctx.write((tx) =>
+    tx.db
+      .updateTable('scans')
+      .set((scan) => ({ syncedAt: scan('at', '+', 2 * SECOND) }))
+      .execute(),
   );
 };

@@ -7,7 +7,7 @@ import {
   DEMO_PEOPLE,
   EMPTY_COMPANY,
   type DemoPerson,
-} from '../../demo-people';
+} from '../demo-people';
 import type { DevServer } from '../dev-server';
 import type { Actor, Demo } from './demo';
 

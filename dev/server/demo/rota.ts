@@ -57,6 +57,15 @@ function post(
   return { name, building, covers, holder, ...usual, ...more };
 }
 
+/** Added for tonight's weather. Nobody has it yet, which leaves the supervisor something to assign. */
+export const STORM_ROUND = post(
+  'Viger, salt and mats',
+  'tower',
+  named(/lobby|entrance|dock/i),
+  'danilo',
+  {},
+);
+
 /** Selam and Danilo have no post: they cover for whoever is away. */
 export const POSTS: Post[] = [
   post('Viger, floors 2 and 3', 'tower', floors('2', '3'), 'rosa', {}),

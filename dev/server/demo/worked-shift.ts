@@ -24,6 +24,9 @@ interface Plan {
 /** Its sticker is dead, so it is always picked by hand. */
 const UNREADABLE_ROOM = 'Mail room';
 
+/** Room 304 of the tower, whose tenant often locks it. */
+const LOCKED_ROOM = 'Legal library';
+
 /** From 0 up to 1. */
 export function luckOf(seed: string): number {
   return hash('sha1', seed, 'buffer').readUInt32BE() / 2 ** 32;
@@ -64,8 +67,7 @@ export function workShift(
       });
   }
 
-  function miss({ id: roomId }: DemoRoom): void {
-    const reason = (['locked', 'locked', 'occupied'] as const)[Math.floor(between(0, 4))];
+  function miss({ id: roomId }: DemoRoom, reason?: SkipItem['reason']): void {
     if (reason && time <= now)
       outbox.skips.push({ ...common, id: randomUUID(), roomId, reason, at: onPhone() });
   }
@@ -81,7 +83,9 @@ export function workShift(
   rooms.forEach((room, index) => {
     if (index === Math.floor(rooms.length / 2)) rest(rooms.length > 18 ? 30 : 15);
     pass(between(0.5, 2));
-    if (between(0, 1) < habits.misses) return miss(room);
+    if (room.name === LOCKED_ROOM && luckOf(seed) < 0.25) return miss(room, 'locked');
+    if (between(0, 1) < habits.misses)
+      return miss(room, (['locked', 'locked', 'occupied'] as const)[Math.floor(between(0, 4))]);
     scan('arrive', room);
     pass(
       mishap === 'swept_route' ? 0.6 : expectedMinutesOf(room) * habits.pace * between(0.7, 1.3),
