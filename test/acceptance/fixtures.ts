@@ -9,7 +9,7 @@ export { expect };
 export { DESK, PHONE, setOnline } from '../support/browser';
 
 /** A Monday in Toronto. Every check must hold at any hour, and across midnight. */
-const START = Date.parse(`2026-02-02T${process.env.TEST_TIME_OF_DAY || '22:00'}:00-05:00`);
+export const START = Date.parse(`2026-02-02T${process.env.TEST_TIME_OF_DAY || '22:00'}:00-05:00`);
 
 /** Chromium itself logs each refusal and each lost connection, which the app is there to handle. */
 const NETWORK_NOISE = /^Failed to load resource: (net::|.* status of 4)|^WebSocket connection to/;
@@ -74,9 +74,16 @@ export const test = base.extend({
     }),
 });
 
+/** What axe finds against WCAG 2.1 AA, or against one rule. */
+export async function violationsOn(page, rule) {
+  // Otherwise each check opens a page of its own, which only frames from other origins need.
+  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const { violations } = await (
+    rule ? axe.withRules(rule) : axe.withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
+  ).analyze();
+  return violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)]);
+}
+
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
-    .analyze();
-  expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
 }

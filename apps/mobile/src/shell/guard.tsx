@@ -1,6 +1,6 @@
 import { Redirect, useIsFocused } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ScreenHidden } from '../ui';
 import { destinationOf, useEntries } from './entries';
@@ -21,9 +21,20 @@ export function guarded({ route, children }: Props): ReactElement {
   return <Guard route={route}>{children}</Guard>;
 }
 
+/** In a browser, the keyboard carries on from the top of the screen that has just opened. */
+function useKeyboardFocus(isInFront: boolean): RefObject<(View & HTMLElement) | null> {
+  const screen = useRef<View & HTMLElement>(null);
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isInFront || document.querySelector('[aria-modal]')) return;
+    if (!screen.current?.contains(document.activeElement)) screen.current?.focus();
+  }, [isInFront]);
+  return screen;
+}
+
 function Guard({ route, children }: Props): ReactNode {
   const entries = useEntries();
   const isFocused = useIsFocused();
+  const screen = useKeyboardFocus(isFocused);
   const isBuried = useNavigationState(
     ({ type, routes }) =>
       type === 'stack' &&
@@ -40,10 +51,13 @@ function Guard({ route, children }: Props): ReactNode {
   // A browser would let the keyboard reach a tab that is only covered.
   const isHidden = Platform.OS === 'web' && !isFocused;
   return (
-    <View style={[styles.screen, isHidden && styles.hidden]}>
+    <View ref={screen} tabIndex={-1} style={[styles.screen, isHidden && styles.hidden]}>
       <ScreenHidden value={isHidden}>{children}</ScreenHidden>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  screen: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  hidden: { display: 'none' },
+});

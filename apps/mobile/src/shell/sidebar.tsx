@@ -10,7 +10,19 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useMe } from '../runtime';
-import { Count, Icon, Logo, radius, Row, space, Stack, target, Text, useTheme } from '../ui';
+import {
+  Count,
+  Icon,
+  Logo,
+  radius,
+  Row,
+  space,
+  Stack,
+  target,
+  Text,
+  useGuardedOpening,
+  useTheme,
+} from '../ui';
 import { destinationOf, useEntries, useMenus, useEntryCount, type Entry } from './entries';
 
 export function Sidebar(): ReactNode {
@@ -54,7 +66,7 @@ function EntryLink({ entry, current }: { entry: Entry; current: boolean }): Reac
   if (entry.onlyWithCount && count === 0) return null;
   return (
     <Link href={entry.path} asChild>
-      <Sign current={current} shape={styles.entry}>
+      <Sign path={entry.path} current={current} shape={styles.entry}>
         <Icon name={entry.icon} size={18} color={current ? 'accent' : 'onSignMuted'} />
         <Text
           variant={current ? 'strong' : 'body'}
@@ -75,7 +87,7 @@ function AccountLink({ current }: { current: boolean }): ReactNode {
   const { user } = useMe();
   return (
     <Link href="/settings" asChild>
-      <Sign current={current} shape={styles.account}>
+      <Sign path="/settings" current={current} shape={styles.account}>
         <Icon name="settings" size={18} color={current ? 'accent' : 'onSignMuted'} />
         <Stack grow gap="none">
           <Text variant="label" color={current ? 'ink' : 'onSign'} numberOfLines={1}>
@@ -92,14 +104,21 @@ function AccountLink({ current }: { current: boolean }): ReactNode {
 
 /** The current entry takes the page's colour and runs into it. `Link` hands in the other props. */
 function Sign({
+  path,
   current,
   shape,
   ...link
-}: PressableProps & { current: boolean; shape: ViewStyle }): ReactNode {
+}: PressableProps & { path: string; current: boolean; shape: ViewStyle }): ReactNode {
   const { colors } = useTheme();
+  const askThenOpen = useGuardedOpening();
   return (
     <Pressable
       {...link}
+      onPress={(event) => {
+        if (!askThenOpen) return link.onPress?.(event);
+        event.preventDefault();
+        askThenOpen(path);
+      }}
       aria-current={current ? 'page' : undefined}
       style={({ hovered, pressed }) => [
         styles.sign,
@@ -114,9 +133,14 @@ function Sign({
 
 const styles = StyleSheet.create({
   sidebar: { width: 236 },
-  brand: { paddingHorizontal: space.lg + space.xs, paddingTop: space.lg },
+  brand: { paddingHorizontal: space.lg + space.xs, paddingTop: space.lg, paddingBottom: space.xs },
   entries: { flexGrow: 1 },
-  heading: { flexShrink: 0, marginTop: space.md, paddingHorizontal: space.lg + space.xs },
+  heading: {
+    flexShrink: 0,
+    marginTop: space.md,
+    marginBottom: space.xs,
+    paddingHorizontal: space.lg + space.xs,
+  },
   sign: {
     flexDirection: 'row',
     alignItems: 'center',

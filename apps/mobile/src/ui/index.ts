@@ -63,7 +63,7 @@ export { useAfterTyping } from './use-after-typing';
 export { useAttempt } from './use-attempt';
 export { useSearch } from './use-search';
 export { ViewSwitch } from './view-switch';
-export { useLeaveGuard } from './form/use-leave-guard';
+export { useGuardedOpening, useLeaveGuard } from './form/use-leave-guard';
 export { RowChart, type ChartRow } from './chart/row-chart';
 export type { ChartFrame, ChartOption } from './chart/types';
 export { useFirstRows } from './use-first-rows';

@@ -9,7 +9,7 @@ import { Menu } from './overlay/menu';
 import { ScreenSlots } from './screen-slots';
 import { Text, TextOrNode } from './text';
 import { useIsDesk, useIsWide } from './theme';
-import { space, topBarHeight } from './tokens';
+import { deskBarHeight, space, topBarHeight } from './tokens';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -87,6 +87,6 @@ function FoldedActions({ actions }: { actions: readonly Action[] }): ReactNode {
 
 const styles = StyleSheet.create({
   phone: { minHeight: topBarHeight, paddingHorizontal: space.lg, paddingVertical: space.xs },
-  desk: { minHeight: 88, paddingHorizontal: space.xxl, paddingVertical: space.md },
+  desk: { minHeight: deskBarHeight, paddingHorizontal: space.xxl, paddingVertical: space.md },
   back: { marginLeft: -space.md, marginRight: -space.xs },
 });

@@ -91,6 +91,7 @@ export const radius = 4;
 export const target = { regular: 44, large: 56 } as const;
 
 export const topBarHeight = 68;
+export const deskBarHeight = 88;
 
 export const deskWidth = 900;
 export const wideWidth = 1240;

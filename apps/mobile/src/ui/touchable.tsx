@@ -7,6 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { followArrowKey } from './arrow-keys';
 import { useTheme } from './theme';
 import type { ColorName } from './tokens';
 
@@ -23,9 +24,10 @@ interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
 export function Touchable({ fill, style, role = 'button', onPress, ...rest }: Props): ReactNode {
   const { colors } = useTheme();
 
-  // react-native-web lets the space bar press buttons only.
-  const onKeyDown = (event: KeyboardEvent): void => {
-    if (event.key !== ' ' || event.target !== event.currentTarget || rest.disabled) return;
+  const onKeyDown = (event: KeyboardEvent<HTMLElement>): void => {
+    if (event.target !== event.currentTarget || rest.disabled) return;
+    if (event.key !== ' ') return followArrowKey(event);
+    // react-native-web lets the space bar press buttons only.
     event.preventDefault();
     onPress?.();
   };

@@ -25,6 +25,8 @@ interface Notices {
   toast?: ToastMessage;
   /** The open sheets. The last is on top, and shows the notices. */
   layers: readonly string[];
+  /** Set while the screen in front has unsaved changes. */
+  askThenOpen?: (path: string) => void;
 }
 
 const NoticesContext = createContext<StoreApi<Notices> | null>(null);

@@ -8,8 +8,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenSlots } from '../screen-slots';
-import { useIsDesk, useTheme } from '../theme';
-import { radius, space, topBarHeight } from '../tokens';
+import { useIsDesk, useIsWide, useTheme } from '../theme';
+import { deskBarHeight, radius, space, topBarHeight } from '../tokens';
 import { Backdrop } from './backdrop';
 import { ModalLayer } from './modal-layer';
 
@@ -30,6 +30,13 @@ export function Panel({ label, onClose, style, covered, above, children }: Props
   const isDesk = useIsDesk();
   const insets = useSafeAreaInsets();
   const { topBar } = useContext(ScreenSlots);
+  const bar = {
+    top: insets.top,
+    right: insets.right + (isDesk ? space.xxl : space.lg),
+    height: isDesk ? deskBarHeight : topBarHeight,
+  };
+  // A wide screen has room for the bar beside the panel.
+  const belowBar = !useIsWide() && { paddingTop: bar.top + bar.height + (isDesk ? 0 : space.sm) };
   const surface = {
     backgroundColor: colors.ground,
     borderColor: colors.rule,
@@ -43,20 +50,11 @@ export function Panel({ label, onClose, style, covered, above, children }: Props
     <ModalLayer label={label} covered={covered} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
         <Backdrop onPress={onClose} />
-        <View
-          style={[
-            styles.stage,
-            isDesk ? styles.middle : { paddingTop: insets.top + topBarHeight + space.sm },
-          ]}
-        >
+        <View style={[styles.stage, isDesk && styles.middle, belowBar]}>
           <View style={[styles.panel, isDesk && styles.dialog, surface, style]}>{children}</View>
         </View>
       </KeyboardAvoidingView>
-      {!isDesk && (
-        <View style={[styles.topBar, { top: insets.top, right: insets.right + space.lg }]}>
-          {topBar}
-        </View>
-      )}
+      <View style={[styles.topBar, bar]}>{topBar}</View>
       {above}
     </ModalLayer>
   );
