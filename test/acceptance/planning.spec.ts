@@ -1,4 +1,4 @@
-import { createCrew, MONDAY } from '../support/night';
+import { createCrew, MONDAY, nightTime, shiftOf } from '../support/night';
 import { DESK, expect, expectAccessible, PHONE, test } from './fixtures';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -66,23 +66,22 @@ test('a sick call takes four taps, warns of a busy substitute, and can be undone
   expect((await supervisor.api.listReplacements({ query: { date: MONDAY } })).items).toEqual([]);
 });
 
-test('SOS stays in its place, one tap away, while a form is open on a phone', async ({
-  company,
-  open,
-}) => {
-  const page = await open(await company.addPerson('supervisor'), '/replacements', {
-    viewport: PHONE,
-  });
-  const place = await button(page, 'SOS').boundingBox();
-  await press(page, 'Record a replacement');
-  const overTheForm = button(page.getByRole('dialog'), 'SOS');
-  expect(await overTheForm.boundingBox()).toEqual(place);
+for (const viewport of [PHONE, DESK])
+  test(`SOS stays in its place, one tap away, over a form at ${viewport.width} px`, async ({
+    company,
+    open,
+  }) => {
+    const page = await open(await company.addPerson('supervisor'), '/replacements', { viewport });
+    const place = await button(page, 'SOS').boundingBox();
+    await press(page, 'Record a replacement');
+    const overTheForm = button(page.getByRole('dialog'), 'SOS');
+    expect(await overTheForm.boundingBox()).toEqual(place);
 
-  await overTheForm.click();
-  await expect
-    .poll(async () => (await company.admin.api.listAlerts({ query: {} })).items)
-    .toMatchObject([{ type: 'sos' }]);
-});
+    await overTheForm.click();
+    await expect
+      .poll(async () => (await company.admin.api.listAlerts({ query: {} })).items)
+      .toMatchObject([{ type: 'sos' }]);
+  });
 
 test('a supervisor makes a route and plans a week of it', async ({ company, open }) => {
   const [supervisor] = await Promise.all([
@@ -111,8 +110,6 @@ test('a supervisor makes a route and plans a week of it', async ({ company, open
     await expect(text(page, '1 h 15 min')).toBeVisible();
     await press(page.getByRole('group', { name: 'Stop 3, room B7' }), 'Move up');
     await expectAccessible(page);
-    await page.getByRole('link', { name: 'Schedule' }).click();
-    await press(page, 'Keep editing');
     await press(page, 'Back');
     await press(page, 'Keep editing');
     await press(page, 'Save');
@@ -167,4 +164,77 @@ test('a supervisor makes a route and plans a week of it', async ({ company, open
     await expect(page.getByRole('button', { name: 'Ben, Expected' })).toHaveCount(4);
     await expect(button(page, 'East wing, Tue, Feb 10, Ana, Expected')).toBeVisible();
   });
+});
+
+test('the sidebar asks before it leaves an unsaved route', async ({ server, open }) => {
+  const { supervisor, route } = await createCrew(server);
+  const page = await open(supervisor, `/routes/${route.id}`, { viewport: DESK });
+  await textbox(page, 'Name').fill('West wing');
+  await page.getByRole('link', { name: 'Dashboard' }).click();
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+  expect(page.url()).toContain(route.id);
+  await press(page, 'Keep editing');
+  await expect(textbox(page, 'Name')).toHaveValue('West wing');
+
+  await page.getByRole('link', { name: 'Dashboard' }).click();
+  await press(page, 'Discard');
+  await expect(page).toHaveURL(/dashboard$/);
+  await page.getByRole('link', { name: 'Routes' }).click();
+  await page.getByRole('row', { name: 'East wing' }).click();
+  await expect(textbox(page, 'Name')).toHaveValue('East wing');
+});
+
+test('a route is archived from the list, and restored from its editor', async ({
+  server,
+  open,
+}) => {
+  const { supervisor } = await createCrew(server);
+  const page = await open(supervisor, '/routes', { viewport: DESK });
+  const row = page.getByRole('row', { name: 'East wing' });
+  await row.getByRole('button').click();
+  await page.getByRole('menuitem', { name: 'Archive' }).click();
+  await press(page, 'Archive');
+  await expect(text(page, 'No routes yet')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Archived' }).click();
+  await row.click();
+  await press(page, 'Restore');
+  await expect(button(page, 'Archive')).toBeVisible();
+  await press(page, 'Back');
+  await expect(text(page, 'No archived routes')).toBeVisible();
+  await page.getByRole('radio', { name: 'In use' }).click();
+  await expect(row).toBeVisible();
+});
+
+test('the dashboard takes a sick call before the shift, and another in the middle of it', async ({
+  server,
+  open,
+}) => {
+  server.clock.set(nightTime('21:00'));
+  const { supervisor, ana, ben, rooms, assign } = await createCrew(server);
+  const night = await assign(ana);
+  const page = await open(supervisor, '/dashboard', { viewport: DESK });
+  async function handTo(userName) {
+    await pick(page, 'Substitute', userName);
+    await press(page, 'Save');
+    await expect
+      .poll(() => supervisor.api.getAssignment({ params: night }))
+      .toMatchObject({ userName });
+  }
+
+  await press(page, 'Replace Ana on East wing');
+  await handTo('Ben');
+
+  const shift = shiftOf(server, ben);
+  await shift.start('20:50');
+  await shift.sendScans(shift.arrive(rooms[0], '20:55'));
+  await page.getByRole('button', { name: /^101 Ben/ }).click();
+  await expect(page.getByRole('dialog', { name: 'Ben' })).toContainText('Arrived 20:55');
+  await press(page, 'Record a replacement');
+  await handTo('The supervisor');
+
+  await page.getByRole('link', { name: 'Schedule' }).click();
+  await page.getByRole('button', { name: 'East wing, Mon, Feb 2, The supervisor' }).click();
+  await press(page, 'See the stops');
+  await expect(page.getByRole('dialog')).toContainText(/101.*Ben.*Visited.*102.*Not visited yet/);
 });

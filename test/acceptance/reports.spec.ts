@@ -98,7 +98,7 @@ test('My figures follows the targets, and keeps compliance with no charts or min
 
   await admin.api.updateOrganisation({ body: { enabledModules: [] } });
   const page = await open(ana, `/figures?${JANUARY}`, { viewport: PHONE });
-  await expect(figure(page, 'Compliance 75% 3 / 4 Target met: 70%')).toBeVisible();
+  await expect(figure(page, 'Compliance 75% 3 / 4 70% target met')).toBeVisible();
   await expect(page.getByRole('main')).not.toContainText(/Movement timeline|\d\smin/);
   await expectAccessible(page);
   await figure(page, 'January 12, 2026').click();
@@ -116,9 +116,9 @@ test('a room dispute takes a search and two taps, and ends in a proof to send', 
   await page.getByRole('searchbox').fill('103');
   await expect(figure(page, /^101/)).toBeHidden();
   await figure(page, /^103/).click();
-  await shown(page, 'Not planned, and not scanned').first().hover();
-  await page.mouse.wheel(0, 1200);
-  await figure(page, /Jan 12.*Missed: locked/).click();
+  const the12th = figure(page, 'Monday, January 12, 2026, Missed: locked');
+  await expect(the12th).toBeInViewport({ ratio: 1 });
+  await the12th.click();
   await expect(sheet(page, 'Monday, January 12, 2026')).toContainText(
     /Missed: locked.*Noted at 00:30.*Ana.*East wing/,
   );

@@ -147,3 +147,29 @@ test('the hour that comes twice can be told apart, and a shift can be struck out
   await press(page, 'Save');
   await expect(text(page, 'After: 22:00 – 22:00 · 0 min paid')).toBeVisible();
 });
+
+test('of two stickers in doubt, one gets a repair ticket and the other is dismissed', async ({
+  server,
+  open,
+}) => {
+  const { supervisor, ana, rooms } = await createCrew(server);
+  for (const days of [0, 1, 2]) {
+    const shift = shiftOf(server, ana, addDays(LAST_MONDAY, days));
+    await shift.start('22:00');
+    await shift.sendScans(
+      shift.arrive(rooms[2], '22:10'),
+      shift.arrive(rooms[0], '23:00', { stickerId: null }),
+      shift.arrive(rooms[1], '23:30', { stickerId: null }),
+    );
+    await shift.end('00:30');
+  }
+
+  const page = await open(supervisor, '/review', { viewport: DESK });
+  await page.getByRole('button', { name: 'Open a ticket: 101' }).click();
+  await expect(text(page, 'Ticket opened')).toBeVisible();
+  await page.getByRole('button', { name: 'Dismiss: 102' }).click();
+  await expect(text(page, 'Nothing to review')).toBeVisible();
+  expect((await supervisor.api.listTickets({ query: {} })).items).toMatchObject([
+    { title: 'Replace the sticker', roomId: rooms[0].id },
+  ]);
+});

@@ -14,6 +14,8 @@ export function datesBetween(from: string, to: string): string[] {
   return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => addDays(from, days));
 }
 
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 /** Monday is 1 and Sunday 7. */
 export function weekdayOf(date: string): number {
   return new Date(date).getUTCDay() || 7;

@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
   // Keeps the plate from stretching across a column, without changing how it aligns in a row.
   hug: { flexDirection: 'row', maxWidth: '100%' },
   plate: { borderRadius: radius, justifyContent: 'center', flexShrink: 1 },
-  small: { minWidth: 56, maxWidth: 120, minHeight: 32, paddingHorizontal: space.sm },
+  // Holds “A-208” without growing, so that the titles beside a column of plates line up.
+  small: { minWidth: 60, maxWidth: 120, minHeight: 32, paddingHorizontal: 5 },
   medium: { minWidth: 88, maxWidth: 168, minHeight: 56, paddingHorizontal: space.md },
   large: { minWidth: 176, minHeight: 104, paddingHorizontal: space.xl },
 });

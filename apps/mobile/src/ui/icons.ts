@@ -11,8 +11,9 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
-import Battery from 'lucide-react-native/icons/battery';
+import BatteryFull from 'lucide-react-native/icons/battery-full';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -132,8 +133,9 @@ export const icons = {
   'badge-check': BadgeCheck,
   ban: Ban,
   banknote: Banknote,
-  battery: Battery,
+  'battery-full': BatteryFull,
   'battery-low': BatteryLow,
+  'battery-medium': BatteryMedium,
   bell: Bell,
   'bell-off': BellOff,
   'bell-ring': BellRing,

@@ -13,6 +13,8 @@ type Props<Values extends FieldValues> = FieldProps<Values, string, string | nul
   placeholder?: string;
   /** Who may be picked. By default, all who have not left. */
   filter?: (person: Person) => boolean;
+  /** Why someone is a poor choice, by user id. It shows under their name, and they go last. */
+  drawbacks?: ReadonlyMap<string, string>;
 };
 
 /** Picks a colleague, by user id. */
@@ -20,16 +22,23 @@ export function PersonField<Values extends FieldValues>(props: Props<Values>): R
   const { t } = useTranslation();
   const query = usePeople();
   const people = query.data ?? [];
-  const { filter = ({ active }: Person) => active } = props;
+  const { drawbacks, filter = ({ active }: Person) => active } = props;
   const value: unknown = props.form ? props.form.getValues(props.name) : props.value;
 
-  const toOption = (person: Person): Option => personOption(t, person);
+  function toOption(person: Person): Option {
+    const option = personOption(t, person);
+    return { ...option, detail: drawbacks?.get(person.id) ?? option.detail };
+  }
+  const rank = ({ id }: Person): number => (drawbacks?.has(id) ? 1 : 0);
   return (
     <PickerField
       {...props}
       {...usePickerStatus(query)}
       icon="user"
-      options={people.filter(filter).map(toOption)}
+      options={people
+        .filter(filter)
+        .sort((a, b) => rank(a) - rank(b))
+        .map(toOption)}
       initialOption={people.filter(({ id }) => id === value).map(toOption)[0]}
     />
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useShiftTrace } from '../features/reports/queries';
 import { useFormat } from '../i18n';
 import { useModule } from '../runtime';
-import { Band, Columns, QueryView, Sheet, Stack, Text } from '../ui';
+import { Band, Columns, QueryView, Sheet, Stack, Text, type Action } from '../ui';
 import { hoursOf, ShiftFlags } from './timeline/flags';
 import { ShiftLog } from './timeline/shift-log';
 import { TimelineChart, TimelineLegend } from './timeline/timeline-chart';
@@ -66,13 +66,13 @@ export function ShiftTimeline({ shiftId }: { shiftId: string }): ReactNode {
   );
 }
 
-export function ShiftSheet({
-  shiftId,
-  onClose,
-}: {
+interface SheetProps {
   shiftId: string;
+  action?: Action;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function ShiftSheet({ shiftId, action, onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { data: shift } = useShiftTrace(shiftId);
@@ -81,6 +81,7 @@ export function ShiftSheet({
       wide
       title={shift?.userName ?? t('reports.shift')}
       subtitle={shift && `${format.day(shift.workDate)} · ${hoursOf(shift, format)}`}
+      otherAction={action}
       onClose={onClose}
     >
       <ShiftTimeline shiftId={shiftId} />

@@ -7,6 +7,7 @@ import { Button, EmptyState, ListRow, QueryView, Section, Status } from '../ui';
 import { AssignSheet } from './planning/assign-sheet';
 import { NightStatus } from './planning/night-status';
 import { plannedTimesText } from './planning/planned-times';
+import { ReplaceButton } from './planning/replace-button';
 import { ReplacementSheet } from './planning/replacement-sheet';
 import type { HeldNight, RouteNight } from './planning/route-night';
 import { useReplacementUndo } from './planning/use-replacement-undo';
@@ -43,18 +44,7 @@ export function TonightCover({ withExpected }: Props): ReactNode {
         subtitle={[entry.userName, date !== today && format.day(date), plannedTimesText(entry)]
           .filter(Boolean)
           .join(' · ')}
-        control={
-          canReplace && (
-            <Button
-              label={t('replacements.replace')}
-              aria-label={t('replacements.replacePerson', {
-                name: entry.userName,
-                route: route.routeName,
-              })}
-              onPress={() => setReplacing(night)}
-            />
-          )
-        }
+        control={canReplace && <ReplaceButton night={night} onPress={setReplacing} />}
       >
         <NightStatus entry={entry} />
       </ListRow>

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useNow } from '../../i18n';
 import { useHasRole } from '../../runtime';
-import { Band, Button, QueryView, Row, Screen, Stack, Text, useIsDesk } from '../../ui';
+import { Band, Button, Columns, QueryView, Row, Screen, Stack, Text, useIsDesk } from '../../ui';
 import { AlertNews, AlertStatus } from '../../widgets/alerts/alert-status';
 import { alertHeadline } from '../../widgets/alerts/alert-words';
 import { ResolveSheet } from '../../widgets/alerts/resolve-sheet';
@@ -26,7 +26,6 @@ function AlertDetail({ alert }: { alert: Alert }): ReactNode {
   const worrying = isSafetyKind(alert.kind) && alert.state !== 'resolved';
   return (
     <Screen
-      narrow
       back="/alerts"
       title={alertHeadline(t, alert)}
       subtitle={format.dateTime(alert.raisedAt)}
@@ -34,21 +33,25 @@ function AlertDetail({ alert }: { alert: Alert }): ReactNode {
       footer={!isDesk && call && <Button large {...call} />}
       mainAction={supervises ? move : undefined}
     >
-      <Stack gap="xs">
-        <Band gap="lg" tone={worrying ? 'danger' : 'neutral'}>
-          <Row wrap justify="space-between">
-            <Text variant="heading">
-              {t('alerts.raisedAge', { age: format.age(alert.raisedAt, now) })}
-            </Text>
-            <AlertStatus alert={alert} />
-          </Row>
-          <LastRoom alert={alert} />
-          <AlertNews alert={alert} />
-        </Band>
-        <Directions alert={alert} />
-      </Stack>
-      <AlertHistory alert={alert} />
-      {supervises && <Recipients alertId={alert.id} />}
+      <Columns min={440} gap="xxl">
+        <Stack gap="xs">
+          <Band gap="lg" tone={worrying ? 'danger' : 'neutral'}>
+            <Row wrap justify="space-between">
+              <Text variant="heading">
+                {t('alerts.raisedAge', { age: format.age(alert.raisedAt, now) })}
+              </Text>
+              <AlertStatus alert={alert} />
+            </Row>
+            <LastRoom alert={alert} />
+            <AlertNews alert={alert} />
+          </Band>
+          <Directions alert={alert} />
+        </Stack>
+        <Stack gap="xl">
+          <AlertHistory alert={alert} />
+          {supervises && <Recipients alertId={alert.id} />}
+        </Stack>
+      </Columns>
       {resolving && <ResolveSheet alert={alert} onClose={() => setResolving(false)} />}
     </Screen>
   );
@@ -59,7 +62,7 @@ export function AlertScreen(): ReactNode {
   const query = useAlert(useLocalSearchParams<{ id: string }>().id);
   if (query.data) return <AlertDetail alert={query.data} />;
   return (
-    <Screen narrow back="/alerts" title={t('alerts.one')}>
+    <Screen back="/alerts" title={t('alerts.one')}>
       <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );

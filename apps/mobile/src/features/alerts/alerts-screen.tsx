@@ -65,6 +65,7 @@ export function AlertsScreen(): ReactNode {
     {
       title: t('alerts.where'),
       flex: 1.6,
+      wideOnly: true,
       cell: ({ lastRoom, routeName, drill }) =>
         lastRoom ? <RoomSign room={lastRoom} /> : !drill && (routeName ?? t('alerts.roomUnknown')),
     },

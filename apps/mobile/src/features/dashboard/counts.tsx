@@ -1,10 +1,11 @@
 import type { Dashboard } from '@ronde/contract';
 import { isSafetyKind, unique } from '@ronde/rules';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useModule } from '../../runtime';
 import {
-  Band,
   Icon,
   radius,
   Row,
@@ -12,7 +13,10 @@ import {
   Stack,
   Text,
   tones,
+  Touchable,
   useIsDesk,
+  useIsWide,
+  useTheme,
   type IconName,
   type Tone,
 } from '../../ui';
@@ -25,45 +29,56 @@ interface CountProps {
   value: number | null;
   detail: string;
   tone?: Tone;
+  onPress?: () => void;
 }
 
-function Count({ label, icon, value, detail, tone = 'neutral' }: CountProps): ReactNode {
+function Count({ label, icon, value, detail, tone = 'neutral', onPress }: CountProps): ReactNode {
+  const { colors } = useTheme();
   const isDesk = useIsDesk();
-  const color = tone === 'neutral' ? 'ink' : tones[tone].strong;
-  return (
-    <Band
-      tone={tone}
-      gap="none"
-      role="group"
-      aria-label={label}
-      style={[styles.count, isDesk ? styles.desk : styles.phone]}
-    >
+  const isWide = useIsWide();
+  const { soft, strong } = tones[tone];
+  const color = tone === 'neutral' ? 'ink' : strong;
+  const style = [styles.count, isDesk && styles.inOneRow, isWide && styles.wide];
+  const content = (
+    <>
       <Row>
-        <Text variant={isDesk ? 'figure' : 'title'} color={color} tabular style={styles.value}>
+        <Text variant={isWide ? 'figure' : 'title'} color={color} tabular style={styles.value}>
           {value ?? '—'}
         </Text>
         <Stack grow>
-          <Text variant={isDesk ? 'lead' : 'strong'} color={color}>
+          <Text variant={isWide ? 'lead' : 'strong'} color={color}>
             {label}
           </Text>
         </Stack>
-        {isDesk && <Icon name={icon} size={24} color={tones[tone].strong} />}
+        {isWide && <Icon name={icon} size={24} color={strong} />}
       </Row>
-      <Text variant="caption" color={tone === 'neutral' ? 'muted' : 'ink'} numberOfLines={2}>
-        {detail}
-      </Text>
-    </Band>
+      <Row gap="xs" justify="space-between">
+        <Text variant="caption" color={tone === 'neutral' ? 'muted' : 'ink'} numberOfLines={2}>
+          {detail}
+        </Text>
+        {onPress && <Icon name="arrow-right" size={16} color={strong} />}
+      </Row>
+    </>
+  );
+  return onPress ? (
+    <Touchable role="link" fill={soft} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View role="group" aria-label={label} style={[style, { backgroundColor: colors[soft] }]}>
+      {content}
+    </View>
   );
 }
 
-interface WorryProps extends Pick<CountProps, 'label' | 'icon' | 'tone'> {
+interface WorryProps extends Pick<CountProps, 'label' | 'icon' | 'tone' | 'onPress'> {
   names: string[];
   /** False when the names are not up to date. None is then unknown, and never zero. */
   known: boolean;
   allWell: string;
 }
 
-function Worry({ names, known, allWell, tone, ...count }: WorryProps): ReactNode {
+function Worry({ names, known, allWell, tone, onPress, ...count }: WorryProps): ReactNode {
   const { t } = useTranslation();
   const [name, ...others] = names;
   if (name === undefined)
@@ -72,7 +87,7 @@ function Worry({ names, known, allWell, tone, ...count }: WorryProps): ReactNode
     );
   const detail =
     others.length > 0 ? t('dashboard.andOthers', { name, count: others.length }) : name;
-  return <Count {...count} tone={tone} value={names.length} detail={detail} />;
+  return <Count {...count} tone={tone} value={names.length} detail={detail} onPress={onPress} />;
 }
 
 /** The night at a glance. */
@@ -80,6 +95,9 @@ export function Counts({ board, live }: { board: Dashboard; live: boolean }): Re
   const { t } = useTranslation();
   const { alerts, staff, expected } = board;
   const { schedule, missing, unassigned } = useTonight();
+  const remedy = useModule('replacements') ? '/replacements' : '/schedule';
+  // A wide screen has tonight's cover in sight already.
+  const goToRemedy = useIsWide() ? undefined : (): void => router.navigate(remedy);
   const dangers = alerts.filter(({ kind, drill }) => isSafetyKind(kind) && !drill);
   return (
     <Row wrap align="stretch" style={styles.strip}>
@@ -106,6 +124,7 @@ export function Counts({ board, live }: { board: Dashboard; live: boolean }): Re
         known={live && schedule.isSuccess}
         names={[...missing, ...unassigned].map(({ route }) => route.routeName)}
         allWell={t('dashboard.noGap')}
+        onPress={goToRemedy}
       />
       <Count
         label={t('dashboard.count.onShift')}
@@ -123,8 +142,14 @@ export function Counts({ board, live }: { board: Dashboard; live: boolean }): Re
 
 const styles = StyleSheet.create({
   strip: { gap: 2, borderRadius: radius, overflow: 'hidden' },
-  count: { flexGrow: 1, borderRadius: 0, paddingTop: space.sm },
-  desk: { flexBasis: '20%', paddingBottom: space.md },
-  phone: { flexBasis: '40%', paddingHorizontal: space.md, paddingBottom: space.sm },
+  count: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    outlineOffset: -2,
+  },
+  inOneRow: { flexBasis: '20%' },
+  wide: { paddingHorizontal: space.lg, paddingBottom: space.md },
   value: { flexShrink: 0 },
 });

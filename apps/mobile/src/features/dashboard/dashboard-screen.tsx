@@ -12,9 +12,9 @@ import { OpenTickets } from '../../widgets/open-tickets';
 import { TonightCover } from '../../widgets/tonight-cover';
 import { Counts } from './counts';
 import { LatenessList } from './lateness-list';
+import { People } from './people';
 import { useDashboard } from './queries';
 import { SafetyAlertBand } from './safety-alert-band';
-import { ExpectedList, StaffList } from './staff-list';
 
 /** Without a connection, bad news stands and good news lapses. */
 function outOfDate(member: StaffMember): StaffMember {
@@ -38,8 +38,10 @@ function Board({ board, live }: { board: Dashboard; live: boolean }): ReactNode 
       </Stack>
       <Row wrap gap="xxl" align="flex-start">
         <Stack gap="lg" style={styles.people}>
-          <StaffList staff={live ? board.staff : board.staff.map(outOfDate)} />
-          <ExpectedList expected={board.expected} />
+          <People
+            staff={live ? board.staff : board.staff.map(outOfDate)}
+            expected={board.expected}
+          />
         </Stack>
         <Stack gap="lg" style={styles.work}>
           <NotificationBanner />
@@ -68,6 +70,6 @@ export function DashboardScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  people: { flexGrow: 3, flexShrink: 1, flexBasis: 640 },
+  people: { flexGrow: 3, flexShrink: 1, flexBasis: 600 },
   work: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
 });

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat, useNow } from '../../i18n';
 import { Button, EmptyState, IconButton, ListRow, Section, Status } from '../../ui';
+import { ReplaceButton } from '../../widgets/planning/replace-button';
+import type { HeldNight } from '../../widgets/planning/route-night';
 import { useCall } from '../../widgets/use-call';
 import { StaffRow } from './staff-row';
 
@@ -23,8 +25,13 @@ function useFirstOf<Item>(items: Item[]): [shown: Item[], more: ReactNode] {
   return [items.slice(0, limit), more];
 }
 
+interface StaffProps {
+  staff: StaffMember[];
+  onOpen: (member: StaffMember) => void;
+}
+
 /** `staff` is worst first, and so the buildings are too. */
-export function StaffList({ staff }: { staff: StaffMember[] }): ReactNode {
+export function StaffList({ staff, onOpen }: StaffProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const [shown, more] = useFirstOf(staff);
@@ -51,7 +58,12 @@ export function StaffList({ staff }: { staff: StaffMember[] }): ReactNode {
         >
           <View role="list">
             {members.map((member) => (
-              <StaffRow key={member.shiftId} member={member} now={now} />
+              <StaffRow
+                key={member.shiftId}
+                member={member}
+                now={now}
+                onOpen={() => onOpen(member)}
+              />
             ))}
           </View>
         </Section>
@@ -61,7 +73,17 @@ export function StaffList({ staff }: { staff: StaffMember[] }): ReactNode {
   );
 }
 
-function ExpectedRow({ person, now }: { person: ExpectedPerson; now: number }): ReactNode {
+interface Replacing {
+  replaceable: HeldNight[];
+  onReplace: (night: HeldNight) => void;
+}
+
+function ExpectedRow({
+  person,
+  now,
+  replaceable,
+  onReplace,
+}: Replacing & { person: ExpectedPerson; now: number }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { name, phone, routeName, plannedStartAt, awaited } = person;
@@ -69,6 +91,10 @@ function ExpectedRow({ person, now }: { person: ExpectedPerson; now: number }): 
   const due = plannedStartAt
     ? t('dashboard.due', { time: format.time(plannedStartAt) })
     : t('dashboard.anyTime');
+  // Once they are late, tonight's cover has the button.
+  const night = replaceable.find(
+    ({ entry }) => entry.id === person.assignmentId && entry.state === 'upcoming',
+  );
   const minutesLate =
     awaited && plannedStartAt ? Math.floor((now - Date.parse(plannedStartAt)) / MINUTE) : 0;
   return (
@@ -85,12 +111,20 @@ function ExpectedRow({ person, now }: { person: ExpectedPerson; now: number }): 
           />
         )
       }
-      control={call && <IconButton {...call} color="accent" />}
+      control={
+        <>
+          {night && <ReplaceButton night={night} onPress={onReplace} />}
+          {call && <IconButton {...call} color="accent" />}
+        </>
+      }
     />
   );
 }
 
-export function ExpectedList({ expected }: { expected: ExpectedPerson[] }): ReactNode {
+export function ExpectedList({
+  expected,
+  ...replacing
+}: Replacing & { expected: ExpectedPerson[] }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const [shown, more] = useFirstOf(expected);
@@ -99,7 +133,7 @@ export function ExpectedList({ expected }: { expected: ExpectedPerson[] }): Reac
     <>
       <Section title={t('dashboard.expected')} aside={expected.length}>
         {shown.map((person) => (
-          <ExpectedRow key={person.assignmentId} person={person} now={now} />
+          <ExpectedRow key={person.assignmentId} person={person} now={now} {...replacing} />
         ))}
       </Section>
       {more}

@@ -17,6 +17,7 @@ import {
   Status,
   target,
   Text,
+  Touchable,
   useIsDesk,
   useTheme,
   type IconName,
@@ -25,6 +26,12 @@ import {
 import { useCall } from '../../widgets/use-call';
 
 const LOW_BATTERY = 20;
+const FULL_BATTERY = 70;
+
+function batteryLook(level: number): { tone: Tone; icon: IconName } {
+  if (level <= LOW_BATTERY) return { tone: 'wait', icon: 'battery-low' };
+  return { tone: 'neutral', icon: level < FULL_BATTERY ? 'battery-medium' : 'battery-full' };
+}
 
 const LOOKS: Record<Standing, { tone: Tone; icon: IconName; filled?: boolean }> = {
   alert: { tone: 'danger', icon: 'siren', filled: true },
@@ -67,7 +74,6 @@ function Protection({ member, now }: Props): ReactNode {
   const minutes = Math.floor((now - Date.parse(standingSince)) / MINUTE);
   const lasted = minutes < 1 ? t('format.justNow') : format.duration(minutes);
   const label = t(`dashboard.standing.${standing}`, { lasted, time: format.time(breakUntil) });
-  const isLow = battery !== null && battery <= LOW_BATTERY;
   return (
     <Stack gap="xs" style={styles.protection}>
       <Status {...LOOKS[standing]} {...(isExpected && { tone: 'neutral' })} label={label} />
@@ -84,11 +90,7 @@ function Protection({ member, now }: Props): ReactNode {
             role="img"
             aria-label={t('dashboard.battery', { level: format.percent(battery) })}
           >
-            <Status
-              tone={isLow ? 'wait' : 'neutral'}
-              icon={isLow ? 'battery-low' : 'battery'}
-              label={format.percent(battery)}
-            />
+            <Status {...batteryLook(battery)} label={format.percent(battery)} />
           </View>
         )}
         <Text variant="caption" color="muted">
@@ -140,16 +142,14 @@ function Progress({ member: { routes, name } }: Pick<Props, 'member'>): ReactNod
 function Person({ member, now }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <Row grow gap="md">
-      <View style={styles.plate}>
-        {member.lastScan ? (
-          <DoorPlate number={member.lastScan.room.roomNumber} />
-        ) : (
-          <View style={[styles.blankPlate, { borderColor: colors.outline }]}>
-            <Icon name="circle-question-mark" size={16} color="muted" />
-          </View>
-        )}
-      </View>
+    <Row gap="md" style={useIsDesk() ? styles.deskPerson : styles.phonePerson}>
+      {member.lastScan ? (
+        <DoorPlate number={member.lastScan.room.roomNumber} />
+      ) : (
+        <View style={[styles.blankPlate, { borderColor: colors.outline }]}>
+          <Icon name="circle-question-mark" size={16} color="muted" />
+        </View>
+      )}
       <Stack grow gap="none">
         <Text variant="strong">{member.name}</Text>
         <Whereabouts member={member} now={now} />
@@ -159,39 +159,47 @@ function Person({ member, now }: Props): ReactNode {
 }
 
 /** One line at a desk. On a phone, the state and the progress go under the name. */
-export function StaffRow({ member, now }: Props): ReactNode {
+export function StaffRow({ member, now, onOpen }: Props & { onOpen: () => void }): ReactNode {
   const { colors } = useTheme();
   const isDesk = useIsDesk();
   const call = useCall(member.name, member.phone);
-  const state = (
-    <Row gap="md" style={isDesk && styles.deskState}>
-      <Protection member={member} now={now} />
-      <Progress member={member} />
-    </Row>
-  );
   return (
-    <Stack gap="sm" role="listitem" style={[styles.row, { borderColor: colors.rule }]}>
-      <Row gap="md">
+    <Row gap="md" role="listitem" style={[styles.row, { borderColor: colors.rule }]}>
+      <Touchable onPress={onOpen} style={[styles.summary, isDesk && styles.deskSummary]}>
         <Person member={member} now={now} />
-        {isDesk && state}
-        <View style={styles.call}>{call && <IconButton {...call} color="accent" />}</View>
-      </Row>
-      {!isDesk && state}
-    </Stack>
+        <Row gap="md" style={isDesk && styles.deskState}>
+          <Protection member={member} now={now} />
+          <Progress member={member} />
+        </Row>
+      </Touchable>
+      <View style={[styles.call, !isDesk && styles.phoneCall]}>
+        {call && <IconButton {...call} color="accent" />}
+      </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: space.md, borderBottomWidth: 1 },
-  deskState: { width: '48%' },
+  row: { borderBottomWidth: 1 },
+  summary: {
+    flex: 1,
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingHorizontal: space.sm,
+    marginHorizontal: -space.sm,
+  },
+  deskSummary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  // Beside the name, so that the state under it has the whole width.
+  phoneCall: { position: 'absolute', top: space.sm, right: 0 },
+  phonePerson: { paddingRight: target.regular },
+  deskPerson: { flex: 1 },
+  deskState: { width: '52%', minWidth: 316 },
   protection: { flex: 5 },
   progress: { flex: 3 },
   contact: { rowGap: 0 },
   call: { width: target.regular },
-  // Wide enough for most numbers, so that the names line up.
-  plate: { minWidth: 68 },
   blankPlate: {
-    width: 56,
+    width: 60,
     height: 32,
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,6 +5,7 @@ import { useModule } from '../../runtime';
 import { Columns, EmptyState, QueryView, Stack } from '../../ui';
 import { NightUnderWay } from '../../widgets/night-under-way';
 import { ShiftSheet } from '../../widgets/shift-timeline';
+import { StopsSheet } from '../../widgets/stops-sheet';
 import type { Drill } from './drill';
 import { Headline } from './headline';
 import { Movements } from './movements';
@@ -12,7 +13,6 @@ import { NightStrip } from './night-strip';
 import { useReport } from './queries';
 import { ShiftsSheet } from './shifts-sheet';
 import { Standings } from './standings';
-import { StopsSheet } from './stops-sheet';
 import { TimeSplit } from './time-split';
 
 const NIGHTS_IN_HALF_A_PAGE = 7;

@@ -111,6 +111,7 @@ export function Standings({ of, rows, open }: Props): ReactNode {
             title: t('navigation.targets'),
             cell: (standing) => <Verdict standing={standing} />,
             sortBy: missedTargets,
+            wideOnly: true,
             flex: 1.3,
           },
         ]}

@@ -84,25 +84,19 @@ export function ReviewRow(props: Props): ReactNode {
   const subject = room
     ? [room.name, room.buildingName].filter(Boolean).join(' · ')
     : (name ?? t('common.unknown'));
+  const labelOf = ({ label }: Action): string =>
+    `${label}: ${room ? `${room.roomNumber} · ${subject}` : subject}`;
   const reason = detail.reason && problemText(t, detail.reason);
 
   const buttons = (
     <Row wrap style={isDesk ? { flexDirection: 'row-reverse' } : { marginTop: space.sm }}>
-      {next && (
-        <Button
-          {...next}
-          aria-label={`${next.label}: ${subject}`}
-          style={isDesk && { minWidth: 170 }}
-        />
-      )}
-      {dismiss && (
-        <Button variant="quiet" {...dismiss} aria-label={`${dismiss.label}: ${subject}`} />
-      )}
+      {next && <Button {...next} aria-label={labelOf(next)} style={isDesk && { minWidth: 170 }} />}
+      {dismiss && <Button variant="quiet" {...dismiss} aria-label={labelOf(dismiss)} />}
     </Row>
   );
   return (
     <ListRow icon={ICONS[kind]} title={t(`review.kind.${kind}`)} control={isDesk && buttons}>
-      <Row>
+      <Row style={room && { marginVertical: space.xs }}>
         {room && <DoorPlate number={room.roomNumber} />}
         <Text style={{ flexShrink: 1 }}>
           {room ? subject : `${subject} · ${format.day(workDate ?? raisedAt)}`}

@@ -10,6 +10,7 @@ import { StopOutcome } from '../../widgets/timeline/traces';
 import { useReportFilters } from '../../widgets/use-report-filters';
 import { useRoom } from '../places/queries';
 import { useRoomNights } from '../reports/queries';
+import { NightCalendar } from './night-calendar';
 import { NightSheet } from './night-sheet';
 
 function NightRow({
@@ -57,6 +58,7 @@ export function RoomHistory({ roomId }: { roomId: string }): ReactNode {
             keyExtractor={({ date }) => date}
             renderItem={({ item }) => <NightRow night={item} onOpen={() => open(item)} />}
             onEndReached={loadMore}
+            ListHeaderComponent={<NightCalendar nights={nights} onOpen={open} />}
             ListFooterComponent={query.isFetchingNextPage ? <Loading compact /> : null}
           />
         )}

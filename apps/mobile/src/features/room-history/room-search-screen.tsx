@@ -1,7 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
-import { DoorPlate, EmptyState, List, ListRow, QueryView, Screen, SearchField } from '../../ui';
+import {
+  DoorPlate,
+  EmptyState,
+  List,
+  ListRow,
+  QueryView,
+  Screen,
+  SearchField,
+  useIsDesk,
+} from '../../ui';
 import { ListAndDetail, useSelection } from '../../widgets/list-and-detail';
 import { describeRoom } from '../../widgets/room-sign';
 import { useRooms } from '../places/queries';
@@ -26,7 +35,12 @@ export function RoomSearchScreen(): ReactNode {
 
   const list = (
     <>
-      <SearchField label={t('roomHistory.search')} value={search} onChange={setSearch} />
+      <SearchField
+        label={t('roomHistory.search')}
+        value={search}
+        onChange={setSearch}
+        autoFocus={useIsDesk()}
+      />
       <QueryView query={query}>
         {(rooms) => (
           <List

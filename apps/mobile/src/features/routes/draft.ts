@@ -9,6 +9,7 @@ export interface DraftStop extends Omit<Route['stops'][number], 'order' | 'expec
 export type EditDraft = (edit: (stops: DraftStop[]) => DraftStop[]) => void;
 
 const FIRST_GUESS_MINUTES = 10;
+const CLOSE_ENOUGH = 0.15;
 
 export function toDraft(stops: Route['stops']): DraftStop[] {
   return stops.map((stop, key) => ({ ...stop, key }));
@@ -39,6 +40,17 @@ export function moved(draft: readonly DraftStop[], from: number, to: number): Dr
   const stops = [...draft];
   stops.splice(to, 0, ...stops.splice(from, 1));
   return stops;
+}
+
+/** The measured time, where it is far enough from the stop's own to be worth offering. */
+export function betterMinutes(
+  { expectedMinutes }: DraftStop,
+  measured: number | undefined,
+): number | undefined {
+  if (measured === undefined || !expectedMinutes) return measured;
+  return Math.abs(measured - expectedMinutes) > CLOSE_ENOUGH * expectedMinutes
+    ? measured
+    : undefined;
 }
 
 export function hasBadMinutes({ expectedMinutes }: DraftStop): boolean {

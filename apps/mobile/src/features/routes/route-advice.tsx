@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
 import { Banner } from '../../ui';
-import type { DraftStop } from './draft';
+import { betterMinutes, type DraftStop } from './draft';
 
 export function SilenceWarnings({ stops }: { stops: readonly DraftStop[] }): ReactNode {
   const { t } = useTranslation();
@@ -35,9 +35,9 @@ interface OfferProps {
 
 export function TypicalTimesOffer({ stops, typical, onChange }: OfferProps): ReactNode {
   const { t } = useTranslation();
-  const measured = (stop: DraftStop): number | null =>
-    typical.get(stop.roomId) ?? stop.expectedMinutes;
-  const count = stops.filter((stop) => !Object.is(measured(stop), stop.expectedMinutes)).length;
+  const better = (stop: DraftStop): number | undefined =>
+    betterMinutes(stop, typical.get(stop.roomId));
+  const count = stops.filter((stop) => better(stop) !== undefined).length;
   if (count === 0) return null;
   return (
     <Banner
@@ -47,7 +47,12 @@ export function TypicalTimesOffer({ stops, typical, onChange }: OfferProps): Rea
       action={{
         label: t('routes.useAllTypical'),
         onPress: () =>
-          onChange(stops.map((stop) => ({ ...stop, expectedMinutes: measured(stop) }))),
+          onChange(
+            stops.map((stop) => ({
+              ...stop,
+              expectedMinutes: better(stop) ?? stop.expectedMinutes,
+            })),
+          ),
       }}
     />
   );

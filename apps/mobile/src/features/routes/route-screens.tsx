@@ -1,16 +1,16 @@
+import { WEEKDAYS } from '@ronde/rules';
 import type { Route } from '@ronde/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '../../ui';
-import { EVERY_WEEKDAY } from '../../widgets/planning/weekdays';
 import { useRouteToEdit } from './queries';
 import { RouteEditor } from './route-editor';
 
 export function NewRouteScreen(): ReactNode {
   const { t } = useTranslation();
   const { copyOf } = useLocalSearchParams<{ copyOf?: string }>();
-  if (!copyOf) return <RouteEditor start={{ name: '', weekdays: EVERY_WEEKDAY, stops: [] }} />;
+  if (!copyOf) return <RouteEditor start={{ name: '', weekdays: WEEKDAYS, stops: [] }} />;
   return (
     <WithRoute key={copyOf} id={copyOf}>
       {(route) => (

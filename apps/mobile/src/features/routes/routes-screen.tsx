@@ -27,7 +27,7 @@ export function RoutesScreen(): ReactNode {
       cell: (route) => route.name,
       sortBy: (route) => route.name,
     },
-    { title: t('common.building'), flex: 2, cell: buildings, sortBy: buildings },
+    { title: t('common.building'), flex: 2, wideOnly: true, cell: buildings, sortBy: buildings },
     { title: t('routes.nights'), flex: 1.5, cell: (route) => weekdaysText(route.weekdays) },
     {
       title: t('routes.stops'),

@@ -17,7 +17,7 @@ import {
   type Action,
 } from '../../ui';
 import { describeRoom } from '../../widgets/room-sign';
-import { hasBadMinutes, moved, type DraftStop, type EditDraft } from './draft';
+import { betterMinutes, hasBadMinutes, moved, type DraftStop, type EditDraft } from './draft';
 
 interface Props {
   stop: DraftStop;
@@ -45,7 +45,7 @@ export const StopRow = memo(function StopRow({
   const { label, detail } = describeRoom(room, format);
   const position = index + 1;
   const name = t('routes.stop', { position, room: room.roomNumber });
-  const measured = typicalMinutes === expectedMinutes ? undefined : typicalMinutes;
+  const measured = betterMinutes(stop, typicalMinutes);
   const duration = format.duration(measured ?? null);
 
   const onStep = (step: number): void => onEdit((stops) => moved(stops, index, index + step));

@@ -8,6 +8,7 @@ import { NightStatus } from '../../widgets/planning/night-status';
 import { plannedTimesText } from '../../widgets/planning/planned-times';
 import { ReplacementSheet } from '../../widgets/planning/replacement-sheet';
 import type { HeldNight } from '../../widgets/planning/route-night';
+import { StopsSheet } from '../../widgets/stops-sheet';
 import { ChangeNightSheet } from './change-night-sheet';
 import { PatternSheet } from './pattern-sheet';
 import { useDeleteAssignment, usePatterns } from './queries';
@@ -26,12 +27,16 @@ export function NightSheet({
   const confirm = useConfirm();
   const canReplace = useModule('replacements');
   const deletion = useDeleteAssignment();
-  const [step, setStep] = useState<'replace' | 'change' | 'pattern' | 'add'>();
+  const [step, setStep] = useState<'stops' | 'replace' | 'change' | 'pattern' | 'add'>();
   const { route, date, entry } = night;
   const { id, state } = entry;
   const pattern = usePatterns().data?.find((other) => other.id === entry.patternId);
   const notBegun = state === 'upcoming' || state === 'awaited';
 
+  if (step === 'stops') {
+    const scope = { routeId: route.routeId, from: date, to: date };
+    return <StopsSheet title={route.routeName} scope={scope} onClose={onClose} />;
+  }
   if (step === 'replace') return <ReplacementSheet night={night} onClose={onClose} />;
   if (step === 'add') return <AssignSheet route={route} date={date} onClose={onClose} />;
   if (step === 'pattern' && pattern) return <PatternSheet pattern={pattern} onClose={onClose} />;
@@ -77,6 +82,13 @@ export function NightSheet({
       </Band>
       {!id && <Text color="muted">{t('schedule.farAhead')}</Text>}
       <Stack gap="none">
+        {!notBegun && (
+          <ListRow
+            icon="list-checks"
+            title={t('schedule.seeStops')}
+            onPress={() => setStep('stops')}
+          />
+        )}
         {canReplace && (
           <ListRow
             icon="arrow-left-right"

@@ -34,6 +34,7 @@ export function PatternTable(): ReactNode {
     { title: t('schedule.plannedTimes'), cell: times, sortBy: (row) => row.plannedStart },
     {
       title: t('schedule.endsOn'),
+      wideOnly: true,
       cell: (row) => (row.endsOn ? format.date(row.endsOn) : t('schedule.noEnd')),
       sortBy: (row) => row.endsOn,
     },

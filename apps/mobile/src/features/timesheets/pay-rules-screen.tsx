@@ -1,5 +1,5 @@
 import { payRules, type PayRuleDates } from '@ronde/contract';
-import { BREAK_MINUTES } from '@ronde/rules';
+import { BREAK_MINUTES, WEEKDAYS } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
@@ -19,8 +19,6 @@ import {
   useZodForm,
 } from '../../ui';
 import { useChangeHours, usePayRuleDates } from './queries';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 function PastRules({ past }: Pick<PayRuleDates, 'past'>): ReactNode {
   const { t } = useTranslation();

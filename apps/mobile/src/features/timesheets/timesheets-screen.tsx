@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
 import {
+  Band,
   Banner,
   Button,
   Columns,
@@ -15,6 +16,7 @@ import {
   Sheet,
   Stack,
   Status,
+  useIsDesk,
   type Action,
 } from '../../ui';
 import { CorrectionSheet } from '../../widgets/hours/correction-sheet';
@@ -29,8 +31,10 @@ function Figures({ totals }: { totals: HourTotals }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { approved, ready, needs_review: held } = totals.shifts;
+  // A phone has no width to spare for the band's padding.
+  const Ground = useIsDesk() ? Band : Stack;
   return (
-    <Stack gap="sm">
+    <Ground gap="sm">
       <Columns min={150} gap="lg">
         <Figure label={t('timesheets.paidHours')} value={format.decimal(totals.paidHours)} />
         <Figure label={t('timesheets.regular')} value={format.decimal(totals.regularHours)} />
@@ -45,7 +49,7 @@ function Figures({ totals }: { totals: HourTotals }): ReactNode {
       {totals.uncounted > 0 && (
         <Status label={t('timesheets.uncounted', { count: totals.uncounted })} />
       )}
-    </Stack>
+    </Ground>
   );
 }
 
@@ -64,6 +68,7 @@ function ExportButton({ range, format }: { range: DateRange; format: TableFormat
       label={t(`timesheets.export.${format}`)}
       loading={loading}
       onPress={save}
+      style={{ flexGrow: useIsDesk() ? 0 : 1 }}
     />
   );
 }

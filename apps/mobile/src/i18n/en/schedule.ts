@@ -13,6 +13,8 @@ export const schedule = {
   uncoveredCount_other: '{{count}} nights uncovered',
   allCovered: 'Every night is covered',
   nobody: 'Nobody assigned',
+  away: 'Away on this date',
+  busy: 'Already has {{route}}',
   emptyTitle: 'Nothing to schedule yet',
   emptyMessage: 'Make a route first, then choose who does it on which nights.',
   repeat: 'How often',
@@ -31,6 +33,7 @@ export const schedule = {
   timesHint:
     'Optional. With them, a late start is noticed, and a start after midnight counts for the right night.',
   anyTime: 'Any time',
+  seeStops: 'See the stops',
   changeNight: 'Change this night',
   changePattern: 'Change the weekly pattern',
   changePatternHint:

@@ -15,6 +15,8 @@ export const schedule: typeof english = {
   uncoveredCount_other: '{{count}} nuits à couvrir',
   allCovered: 'Toutes les nuits sont couvertes',
   nobody: 'Personne n’est affecté',
+  away: 'En absence à cette date',
+  busy: 'A déjà {{route}}',
   emptyTitle: 'Rien à planifier pour l’instant',
   emptyMessage: 'Créez d’abord une route, puis choisissez qui la fait et quelles nuits.',
   repeat: 'Fréquence',
@@ -33,6 +35,7 @@ export const schedule: typeof english = {
   timesHint:
     'Facultatif. Ces heures servent à signaler un retard et à rattacher à la bonne nuit un début après minuit.',
   anyTime: 'Heure libre',
+  seeStops: 'Voir les arrêts',
   changeNight: 'Modifier cette nuit',
   changePattern: 'Modifier la récurrence',
   changePatternHint:

@@ -1,5 +1,5 @@
 import type { DateRange } from '@ronde/contract';
-import { addDays, startOfWeek } from '@ronde/rules';
+import { addDays, startOfWeek, WEEKDAYS } from '@ronde/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +22,6 @@ interface Props extends DateLimits {
   onPick: (date: string) => void;
 }
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 /** Always six, so that the arrows stay under the finger from month to month. */
 const WEEKS = [0, 1, 2, 3, 4, 5];
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../icon';
 import { Row } from '../layout';
 import { Text } from '../text';
-import { useTheme } from '../theme';
+import { useIsWide, useTheme } from '../theme';
 import { space, target } from '../tokens';
 import { Touchable } from '../touchable';
 import { cellStyle } from './cell-style';
@@ -29,11 +29,13 @@ export function TableHead<Item>({
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isWide = useIsWide();
   const direction = sort?.descending ? 'descending' : 'ascending';
   return (
     <Row role="row" gap="none" style={{ minHeight: target.regular, backgroundColor: colors.band }}>
       {selector && <View role="columnheader">{selector}</View>}
       {columns.map((column, index) => {
+        if (column.wideOnly && !isWide) return null;
         const order = sort?.column === index ? direction : 'none';
         const title = (
           <Text variant="label" color={order === 'none' ? 'muted' : 'ink'} align={column.align}>

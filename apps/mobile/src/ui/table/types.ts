@@ -14,6 +14,8 @@ export interface Column<Item> {
   align?: 'right';
   /** Heavier text, for the column that names the row. */
   strong?: boolean;
+  /** Left out at a small desk, where it would squeeze the others. */
+  wideOnly?: boolean;
 }
 
 export interface Sort {

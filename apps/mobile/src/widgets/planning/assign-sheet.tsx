@@ -10,6 +10,7 @@ import { PersonField } from '../person-field';
 import { usePickerStatus } from '../use-picker-status';
 import { PatternDatesFields } from './pattern-dates';
 import { PlannedTimesFields, type PlannedTimes } from './planned-times';
+import { useUnavailable } from './use-unavailable';
 import { WeekdaysField } from './weekdays';
 
 // One night carries the weekly fields along unused, so that switching back loses nothing.
@@ -62,6 +63,7 @@ export function AssignSheet({ date: firstDate, route, weekly = false, onClose }:
       toast(t('schedule.wasAssigned'));
     },
   });
+  const unavailable = useUnavailable(form.watch('date'));
 
   return (
     <FormSheet
@@ -81,7 +83,12 @@ export function AssignSheet({ date: firstDate, route, weekly = false, onClose }:
           options={routes.data?.map(({ id, name }) => ({ value: id, label: name })) ?? []}
         />
       )}
-      <PersonField form={form} name="userId" label={t('common.employee')} />
+      <PersonField
+        form={form}
+        name="userId"
+        label={t('common.employee')}
+        drawbacks={form.watch('weekly') ? undefined : unavailable}
+      />
       <ChoiceField
         inline
         form={form}

@@ -20,6 +20,7 @@ import { PersonField } from '../person-field';
 import { usePickerStatus } from '../use-picker-status';
 import type { HeldNight } from './route-night';
 import { useReplacementUndo } from './use-replacement-undo';
+import { useUnavailable } from './use-unavailable';
 
 interface Props {
   /** Fills in all but the substitute. */
@@ -54,6 +55,7 @@ export function ReplacementSheet({ night, onClose }: Props): ReactNode {
   });
   const { reason, ...handover } = form.watch();
   const check = useReplacementWarnings(handover);
+  const unavailable = useUnavailable(handover.date);
   const busy = check.data?.warnings.includes('substitute_already_assigned');
 
   return (
@@ -65,7 +67,12 @@ export function ReplacementSheet({ night, onClose }: Props): ReactNode {
       onClose={onClose}
     >
       <PersonField form={form} name="absentUserId" label={t('replacements.absent')} />
-      <PersonField form={form} name="substituteUserId" label={t('replacements.substitute')} />
+      <PersonField
+        form={form}
+        name="substituteUserId"
+        label={t('replacements.substitute')}
+        drawbacks={unavailable}
+      />
       {busy && (
         <Banner
           tone="wait"

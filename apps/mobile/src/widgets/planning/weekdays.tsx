@@ -1,16 +1,15 @@
+import { WEEKDAYS } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
 import { MultiChoiceField, type FieldProps } from '../../ui';
 
-export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
-
 export function WeekdaysField<Values extends FieldValues>(
   props: FieldProps<Values, readonly number[], number[]>,
 ): ReactNode {
   const format = useFormat();
-  const options = EVERY_WEEKDAY.map((value) => ({ value, label: format.weekday(value) }));
+  const options = WEEKDAYS.map((value) => ({ value, label: format.weekday(value) }));
   return <MultiChoiceField {...props} inline="even" options={options} />;
 }
 
@@ -21,7 +20,7 @@ export function useWeekdaysText(): (weekdays: readonly number[]) => string {
   return (weekdays) => {
     const [first] = weekdays;
     if (first === undefined) return t('schedule.onDemand');
-    if (weekdays.length === EVERY_WEEKDAY.length) return t('schedule.everyNight');
+    if (weekdays.length === WEEKDAYS.length) return t('schedule.everyNight');
     const names = weekdays.map((weekday) => format.weekday(weekday));
     const unbroken = weekdays.every((weekday, index) => weekday === first + index);
     return unbroken && names.length > 2 ? [names[0], names.at(-1)].join(' – ') : names.join(', ');

@@ -6,7 +6,7 @@ import { useFormat } from '../../i18n';
 import { Status, Text, type IconName } from '../../ui';
 import { Flags } from './flags';
 
-const MISS_ICONS: Record<MissReason, IconName> = {
+export const MISS_ICONS: Record<MissReason, IconName> = {
   locked: 'lock',
   occupied: 'users',
   other: 'ban',

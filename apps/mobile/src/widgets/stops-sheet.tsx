@@ -1,8 +1,8 @@
 import { STOP_FILTERS, type AssignmentTrace, type StopTrace } from '@ronde/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n';
-import { useModule } from '../../runtime';
+import { useFormat } from '../i18n';
+import { useModule } from '../runtime';
 import {
   ChoiceField,
   DoorPlate,
@@ -16,11 +16,11 @@ import {
   space,
   Stack,
   Text,
-} from '../../ui';
-import { describeRoom } from '../../widgets/room-sign';
-import { ShiftSheet } from '../../widgets/shift-timeline';
-import { shiftIdOf, StopOutcome } from '../../widgets/timeline/traces';
-import { useReportStops, type StopScope } from './queries';
+} from '../ui';
+import { describeRoom } from './room-sign';
+import { ShiftSheet } from './shift-timeline';
+import { shiftIdOf, StopOutcome } from './timeline/traces';
+import { useReportStops, type StopScope } from '../features/reports/queries';
 
 function NightHeading({ night }: { night: AssignmentTrace }): ReactNode {
   const format = useFormat();
