@@ -1,23 +1,23 @@
+import { activationEndpoints } from './features/activations';
 import { alertEndpoints } from './features/alerts';
 import { assignmentEndpoints } from './features/assignments';
 import { auditEndpoints } from './features/audit';
-import { dashboardEndpoints } from './features/dashboard';
 import { chatEndpoints } from './features/chat';
+import { dashboardEndpoints } from './features/dashboard';
 import { healthEndpoints } from './features/health';
 import { heartbeatEndpoints } from './features/heartbeats';
-import { activationEndpoints } from './features/activations';
 import { importEndpoints } from './features/imports';
 import { inviteEndpoints } from './features/invites';
 import { notificationEndpoints } from './features/notifications';
 import { organisationEndpoints } from './features/organisations';
 import { passwordEndpoints } from './features/passwords';
 import { placeEndpoints } from './features/places';
-import { proofEndpoints } from './features/proof';
 import { privacyEndpoints } from './features/privacy';
+import { proofEndpoints } from './features/proof';
 import { replacementEndpoints } from './features/replacements';
 import { reportEndpoints } from './features/reports';
-import { reviewEndpoints } from './features/review';
 import { retentionEndpoints } from './features/retention';
+import { reviewEndpoints } from './features/review';
 import { routeEndpoints } from './features/routes';
 import { scanEndpoints } from './features/scans';
 import { scheduleEndpoints } from './features/schedule';
@@ -34,8 +34,8 @@ export const endpoints = {
   ...alertEndpoints,
   ...assignmentEndpoints,
   ...auditEndpoints,
-  ...dashboardEndpoints,
   ...chatEndpoints,
+  ...dashboardEndpoints,
   ...healthEndpoints,
   ...heartbeatEndpoints,
   ...importEndpoints,
@@ -44,12 +44,12 @@ export const endpoints = {
   ...organisationEndpoints,
   ...passwordEndpoints,
   ...placeEndpoints,
-  ...proofEndpoints,
   ...privacyEndpoints,
+  ...proofEndpoints,
   ...replacementEndpoints,
   ...reportEndpoints,
-  ...reviewEndpoints,
   ...retentionEndpoints,
+  ...reviewEndpoints,
   ...routeEndpoints,
   ...scanEndpoints,
   ...scheduleEndpoints,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { fileProblems } from './core/files';
-import { commonProblems, type ProblemDetails } from './core/problem';
+import { commonProblems, problemDetails, type ProblemDetails } from './core/problem';
+import { activationProblems } from './features/activations';
 import { alertProblems } from './features/alerts';
 import { assignmentProblems } from './features/assignments';
-import { activationProblems } from './features/activations';
 import { chatProblems } from './features/chat';
 import { importProblems } from './features/imports';
 import { inviteProblems } from './features/invites';
@@ -25,12 +25,12 @@ import { userProblems } from './features/users';
 
 /** Every `code` that an error or a refusal can carry. */
 export const problems = {
-  ...commonProblems,
   ...activationProblems,
-  ...fileProblems,
   ...alertProblems,
   ...assignmentProblems,
   ...chatProblems,
+  ...commonProblems,
+  ...fileProblems,
   ...importProblems,
   ...inviteProblems,
   ...organisationProblems,
@@ -60,6 +60,6 @@ export const errorBody = z.object({
   code: z.string(),
   message: z.string(),
   field: z.string().optional(),
-  details: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+  details: problemDetails.optional(),
 });
 export type ErrorBody = z.output<typeof errorBody>;

@@ -18,7 +18,7 @@ export const SAFETY_KINDS: readonly AlertKind[] = ['sos', 'inactivity', 'no_cont
 const REPEAT_EVERY = MINUTE;
 
 /** Unacknowledged for this long, an alert goes to the admins too. */
-export const ESCALATE_AFTER = 3 * MINUTE;
+const ESCALATE_AFTER = 3 * MINUTE;
 
 export function isSafetyKind(kind: AlertKind): boolean {
   return SAFETY_KINDS.includes(kind);

@@ -2,7 +2,7 @@ import { groupBy, sumBy } from './collections';
 import type { NightOutcome, StopOutcome } from './night-outcome';
 import { percentOf } from './statistics';
 
-export interface StopCounts {
+interface StopCounts {
   planned: number;
   /** Late visits included. */
   visited: number;

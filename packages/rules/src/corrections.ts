@@ -4,7 +4,7 @@ import { HOUR } from './units';
 
 export const LONGEST_SHIFT_HOURS = 18;
 
-export type CorrectionFault =
+type CorrectionFault =
   | 'ends_before_start'
   | 'shift_too_long'
   | 'ends_in_future'

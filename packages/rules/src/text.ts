@@ -1,3 +1,5 @@
+import { compareIds } from './facts';
+
 /** Equal for names that differ only in letter case, stray spaces or the shape of an apostrophe. */
 export function matchKey(text: string): string {
   return text
@@ -15,6 +17,12 @@ export function searchKey(text: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/œ/g, 'oe');
+}
+
+/** For a slug or a file name: "Entretien Boréal" gives "entretien-boreal". Null if no letter is left. */
+export function slugOf(text: string, mostWords = Infinity): string | null {
+  const words = searchKey(text).match(/[a-z\d]+/g);
+  return words && words.slice(0, mostWords).join('-');
 }
 
 /** True when the text holds every word of the search. */
@@ -46,14 +54,10 @@ export function floorKey(floor: string): string {
   return `${GROUND.test(name) ? 1 : 2}${naturalKey(floor)}`;
 }
 
-function compareKeys(a: string, b: string): number {
-  return Number(a > b) - Number(a < b);
-}
-
 export function compareNaturally(a: string, b: string): number {
-  return compareKeys(naturalKey(a), naturalKey(b));
+  return compareIds(naturalKey(a), naturalKey(b));
 }
 
 export function compareFloors(a: string, b: string): number {
-  return compareKeys(floorKey(a), floorKey(b));
+  return compareIds(floorKey(a), floorKey(b));
 }

@@ -12,6 +12,10 @@ export type Module = (typeof MODULES)[number];
 export const LANGUAGES = ['en', 'fr'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+export function localeOf(language: Language): string {
+  return `${language}-CA`;
+}
+
 export const FLOOR_COVERINGS = [
   'carpet',
   'tile',

@@ -29,6 +29,14 @@ export function localTime(zone: Zone, at: number): string {
   return wallClock(zone, at).toISOString().slice(11, 16);
 }
 
+/** As `YYYY-MM-DD HH:MM`, for files. */
+export function localDateTime(zone: Zone, at: number, { seconds = false } = {}): string {
+  return wallClock(zone, at)
+    .toISOString()
+    .slice(0, seconds ? 19 : 16)
+    .replace('T', ' ');
+}
+
 /** A time that the clocks skip moves forward, and one that they repeat is the first. */
 export function localInstant(zone: Zone, date: string, time: string): number {
   const wall = Date.parse(`${date}T${time}:00Z`);

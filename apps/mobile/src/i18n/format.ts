@@ -4,6 +4,7 @@ import {
   HOUR,
   isFloorCode,
   localDate,
+  localeOf,
   localTime,
   MINUTE,
   SECOND,
@@ -73,7 +74,7 @@ const dateFormats: Record<string, Intl.DateTimeFormat> = {};
 const numberFormats: Record<string, Intl.NumberFormat> = {};
 
 export function createFormat(t: TFunction, language: string, { zone, now }: Time): Format {
-  const locale = `${language}-CA`;
+  const locale = localeOf(language);
   const ms = (at: Instant): number => new Date(at).getTime();
 
   // The date is worked out from the zone's table first, so that Intl only ever sees UTC.

@@ -1,12 +1,12 @@
 import type { Handler } from '../http/handlers';
 import type { JobHandler } from '../jobs/job';
+import { activationHandlers } from './activations/handlers';
 import { alertHandlers } from './alerts/handlers';
 import { alertJobs } from './alerts/jobs';
-import { auditHandlers } from './audit/handlers';
-import { dashboardHandlers } from './dashboard/handlers';
-import { activationHandlers } from './activations/handlers';
 import { assignmentHandlers } from './assignments/handlers';
+import { auditHandlers } from './audit/handlers';
 import { chatHandlers } from './chat/handlers';
+import { dashboardHandlers } from './dashboard/handlers';
 import { deliveryJobs } from './deliveries/jobs';
 import { healthHandlers } from './health/handlers';
 import { importHandlers } from './imports/handlers';
@@ -18,13 +18,13 @@ import { passwordHandlers } from './passwords/handlers';
 import { passwordJobs } from './passwords/jobs';
 import { placeHandlers } from './places/handlers';
 import { placeJobs } from './places/jobs';
-import { proofHandlers } from './proof/handlers';
 import { privacyHandlers } from './privacy/handlers';
+import { proofHandlers } from './proof/handlers';
 import { replacementHandlers } from './replacements/handlers';
 import { reportHandlers } from './reports/handlers';
-import { reviewHandlers } from './review/handlers';
 import { retentionHandlers } from './retention/handlers';
 import { retentionJobs } from './retention/jobs';
+import { reviewHandlers } from './review/handlers';
 import { routeHandlers } from './routes/handlers';
 import { scanHandlers } from './scans/handlers';
 import { scheduleHandlers } from './schedule/handlers';
@@ -41,12 +41,12 @@ import { watchHandlers } from './watch/handlers';
 import { watchJobs } from './watch/jobs';
 
 export const handlers: Handler[] = [
-  ...alertHandlers,
-  ...auditHandlers,
-  ...dashboardHandlers,
   ...activationHandlers,
+  ...alertHandlers,
   ...assignmentHandlers,
+  ...auditHandlers,
   ...chatHandlers,
+  ...dashboardHandlers,
   ...healthHandlers,
   ...importHandlers,
   ...inviteHandlers,
@@ -54,12 +54,12 @@ export const handlers: Handler[] = [
   ...organisationHandlers,
   ...passwordHandlers,
   ...placeHandlers,
-  ...proofHandlers,
   ...privacyHandlers,
+  ...proofHandlers,
   ...replacementHandlers,
   ...reportHandlers,
-  ...reviewHandlers,
   ...retentionHandlers,
+  ...reviewHandlers,
   ...routeHandlers,
   ...scanHandlers,
   ...scheduleHandlers,
@@ -73,8 +73,8 @@ export const handlers: Handler[] = [
   ...watchHandlers,
 ];
 
+/** A kind with no handler here stays due, which /health reports. */
 export const jobHandlers: JobHandler[] = [
-  // A kind with no handler here stays due, which /health reports.
   ...alertJobs,
   ...deliveryJobs,
   ...notificationJobs,

@@ -2,15 +2,15 @@ import type { Task } from '../tasks/task';
 import { slipsTask } from './activations/tasks';
 import { dashboardJsonTask } from './dashboard/tasks';
 import { importTasks } from './imports/tasks';
-import { proofTask } from './proof/tasks';
-import { ownDataTask } from './privacy/tasks';
-import { retentionPreviewTask } from './retention/tasks';
-import { reportTask } from './reports/tasks';
 import { placesJsonTask } from './places/tasks';
+import { ownDataTask } from './privacy/tasks';
+import { proofTask } from './proof/tasks';
+import { reportTask } from './reports/tasks';
+import { retentionPreviewTask } from './retention/tasks';
 import { timesheetTasks } from './timesheets/tasks';
 
+/** Apart from the handlers' list, so that a thread loads only what its tasks need. */
 export const tasks: Task<never, unknown>[] = [
-  // Apart from the handlers' list, so that a thread loads only what its tasks need.
   ...Object.values(importTasks),
   proofTask,
   reportTask,

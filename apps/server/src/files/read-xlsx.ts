@@ -1,5 +1,7 @@
+import { MEGABYTE } from '@ronde/contract';
 import { unzipSync, zipSync, type Unzipped } from 'fflate';
 import { Problem } from '../problem';
+import { asBuffer } from './as-buffer';
 import { MAX_ROWS, MAX_TITLE_ROWS, type Sheet } from './grid';
 import { fillMergedCells, sheetPaths, withPaddedNumbers } from './xlsx-display';
 
@@ -8,10 +10,6 @@ const ZIP = '504b0304';
 /** The container of .xls files, and of workbooks that have a password. */
 const COMPOUND_FILE = 'd0cf11e0';
 const END_OF_FILLED_ROW = /<\/(?:v|is)><\/c>(?:<c [^>]*\/>)*<\/row>/g;
-
-function asBuffer(bytes: Uint8Array): Buffer {
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}
 
 function signatureOf(bytes: Uint8Array): string {
   return asBuffer(bytes).toString('hex', 0, 4);
@@ -30,7 +28,7 @@ function unpack(bytes: Uint8Array): Unzipped {
       return false;
     },
   });
-  if (unpackedBytes > MAX_UNPACKED_MB * 1024 * 1024) {
+  if (unpackedBytes > MAX_UNPACKED_MB * MEGABYTE) {
     throw new Problem('file_unpacks_too_large', { max: MAX_UNPACKED_MB });
   }
   return unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });

@@ -1,6 +1,7 @@
 import type { TableFormat } from '@ronde/contract';
-import { searchKey } from '@ronde/rules';
+import { slugOf } from '@ronde/rules';
 import type { FastifyReply } from 'fastify';
+import { asBuffer } from './as-buffer';
 
 interface Download {
   /** Any words; the extension is added. */
@@ -17,9 +18,8 @@ const CONTENT_TYPES: Record<Download['format'], string> = {
 
 /** What a handler returns to answer with a file, under a name that is safe in a header and on any disk. */
 export function sendFile(reply: FastifyReply, { name, format, bytes }: Download): Buffer {
-  const words = searchKey(name).match(/[a-z\d]+/g) ?? ['ronde'];
   reply
     .type(CONTENT_TYPES[format])
-    .header('content-disposition', `attachment; filename="${words.join('-')}.${format}"`);
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+    .header('content-disposition', `attachment; filename="${slugOf(name) ?? 'ronde'}.${format}"`);
+  return asBuffer(bytes);
 }

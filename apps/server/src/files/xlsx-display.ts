@@ -1,6 +1,7 @@
 // The parser gives the value that each cell stores. People go by what the sheet shows: 007 for a 7
 // with a format of three digits, and one floor beside all the rooms that its merged cell spans.
 import { strFromU8, strToU8, type Unzipped } from 'fflate';
+import { asBuffer } from './as-buffer';
 import type { Line } from './grid';
 
 type Attributes = Partial<Record<string, string>>;
@@ -21,7 +22,7 @@ function elementsOf(xml: string, tag: string): Attributes[] {
 
 /** A part's text from one element onwards, since a sheet can be too large to decode for nothing. */
 function xmlFrom(tag: string, part: Uint8Array = new Uint8Array()): string {
-  const start = Buffer.from(part.buffer, part.byteOffset, part.byteLength).indexOf(`<${tag}`);
+  const start = asBuffer(part).indexOf(`<${tag}`);
   return start < 0 ? '' : strFromU8(part.subarray(start));
 }
 

@@ -34,3 +34,8 @@ export function implement<Es extends Endpoints>(
     handle: handlers[name] as Handler['handle'],
   }));
 }
+
+/** For an answer that is JSON already, and so skips the endpoint's response schema. */
+export function sendJson(reply: FastifyReply, json: string | Uint8Array): FastifyReply {
+  return reply.type('application/json').send(json);
+}

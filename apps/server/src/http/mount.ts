@@ -1,6 +1,7 @@
 import { errorBody, type Endpoint } from '@ronde/contract';
 import { hasRole } from '@ronde/rules';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { hasModule } from '../access';
 import type { Caller, Context } from '../context';
 import { Problem } from '../problem';
 import type { Handler } from './handlers';
@@ -27,8 +28,7 @@ async function admit(
   );
   request.caller = caller;
   if (!hasRole(caller.role, access)) throw new Problem('forbidden');
-  if (module && !caller.organisation.settings.enabledModules.includes(module))
-    throw new Problem('module_off');
+  if (module && !hasModule(caller.organisation, module)) throw new Problem('module_off');
 }
 
 export function mountHandlers(

@@ -1,10 +1,11 @@
 // Guarantees: a due job runs on one server at a time, and at least once, whatever restarts. Each
 // kind has its own lanes, so a channel that hangs holds up no other.
 import { setMaxListeners } from 'node:events';
-import { SECOND } from '@ronde/rules';
+import { idsOf, SECOND } from '@ronde/rules';
 import type { Context } from '../context';
 import type { JobRow } from '../db/tables/jobs';
 import { newId } from '../ids';
+import { oneAtATime } from '../one-at-a-time';
 import { attemptJob, JOB_TIMEOUT } from './attempt';
 import type { JobHandler } from './job';
 import { claimJobs, findDueLanes, type Lane } from './queries';
@@ -27,8 +28,6 @@ export function createJobRunner(ctx: Context, handlers: JobHandler[]): JobRunner
   const running = new Map<JobRow, Promise<void>>();
   const abandon = new AbortController();
   setMaxListeners(0, abandon.signal);
-  let latestRound = Promise.resolve();
-  let roundIsWaiting = false;
   let stopped = false;
   let stopWatching: (() => void) | undefined;
 
@@ -40,7 +39,7 @@ export function createJobRunner(ctx: Context, handlers: JobHandler[]): JobRunner
       ({ kind, urgent }) => kind === lane.kind && urgent === lane.urgent,
     );
     if (!handler || busy.length === LANE_WIDTH) return;
-    const claim = { lane, limit: LANE_WIDTH - busy.length, except: busy.map(({ id }) => id) };
+    const claim = { lane, limit: LANE_WIDTH - busy.length, except: idsOf(busy) };
     const jobs = await ctx.write(({ db, now }) =>
       claimJobs(db, { ...claim, now }, { leaseId: newId(), leasedUntil: now + LEASE }),
     );
@@ -50,51 +49,46 @@ export function createJobRunner(ctx: Context, handlers: JobHandler[]): JobRunner
         job,
         attempt.then(() => {
           running.delete(job);
-          void claimDue();
+          claimDue();
         }),
       );
     }
   }
 
-  /** Rounds run one after another, and callers share the one that has yet to begin. */
-  function claimDue(): Promise<void> {
-    if (stopped || roundIsWaiting) return latestRound;
-    roundIsWaiting = true;
-    latestRound = latestRound
-      .then(async () => {
-        roundIsWaiting = false;
-        for (const lane of await findDueLanes(ctx.db, ctx.clock.now())) await fill(lane);
-        ctx.uptime.confirm();
-      })
-      .catch(report);
-    return latestRound;
+  const rounds = oneAtATime(async () => {
+    for (const lane of await findDueLanes(ctx.db, ctx.clock.now())) await fill(lane);
+    ctx.uptime.confirm();
+  }, report);
+
+  function claimDue(): void {
+    if (!stopped) rounds.run();
   }
 
   return {
     start() {
-      const look = (): void => void claimDue();
-      const timer = setInterval(look, SECOND);
-      const stopListening = ctx.listen(JOBS_TOPIC, look);
+      const timer = setInterval(claimDue, SECOND);
+      const stopListening = ctx.listen(JOBS_TOPIC, claimDue);
       stopWatching = () => {
         clearInterval(timer);
         stopListening();
       };
-      look();
+      claimDue();
     },
     async settle() {
       let round;
       do {
-        round = claimDue();
+        claimDue();
+        round = rounds.latest();
         await round;
         await Promise.all(running.values());
         // Each job that ends asks for another round.
-      } while (round !== latestRound);
+      } while (round !== rounds.latest());
     },
     async stop() {
       stopped = true;
       stopWatching?.();
       const timer = setTimeout(() => abandon.abort(), TIME_TO_FINISH);
-      await latestRound;
+      await rounds.latest();
       await Promise.all(running.values());
       clearTimeout(timer);
     },

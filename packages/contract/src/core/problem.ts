@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export interface ProblemDefinition {
   status: 400 | 401 | 403 | 404 | 409 | 413 | 429 | 500 | 503;
   /** English, fit to show to the user. `{{name}}` is filled from the problem's details. */
@@ -6,7 +8,8 @@ export interface ProblemDefinition {
   field?: string;
 }
 
-export type ProblemDetails = Record<string, string | number>;
+export const problemDetails = z.record(z.string(), z.union([z.string(), z.number()]));
+export type ProblemDetails = z.output<typeof problemDetails>;
 
 export function defineProblems<const T extends Record<string, ProblemDefinition>>(problems: T): T {
   return problems;

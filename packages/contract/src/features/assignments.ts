@@ -52,7 +52,7 @@ export const progress = z.object({
   percent: z.int().nullable(),
 });
 
-export const assignmentStop = z.object({
+const assignmentStop = z.object({
   /** Its place in this night's list, from 1. */
   order: z.int(),
   roomId: id,

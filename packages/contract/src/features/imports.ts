@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
 import { clearable, text } from '../core/fields';
 import { fileAnswer, tableFormat, uploadedFile } from '../core/files';
-import { defineProblems, failsAs } from '../core/problem';
+import { defineProblems, failsAs, problemDetails } from '../core/problem';
 import { buildingInput, roomInput } from './places';
 import { routeStop } from './routes';
 
@@ -166,7 +166,7 @@ const importResult = z.object({
     importRow.extend({
       reason: z.string(),
       code: z.string(),
-      details: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+      details: problemDetails.optional(),
     }),
   ),
   /** In a dry run: what would become of each row that is not skipped. */

@@ -1,4 +1,4 @@
-import { MODULES, ROLES, RULE_TYPES, type RuleType } from '@ronde/rules';
+import { BREAK_MINUTES, MODULES, ROLES, RULE_TYPES, type RuleType } from '@ronde/rules';
 import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
 import { id, text } from '../core/fields';
@@ -53,7 +53,7 @@ export const payRules = z.object({
   /** Monday is 1. */
   firstWeekday: z.int().min(1).max(7),
   /** The chosen lengths at which a break is paid. */
-  paidBreakMinutes: z.array(z.literal([15, 30, 60])).max(3),
+  paidBreakMinutes: z.array(z.literal(BREAK_MINUTES)).max(BREAK_MINUTES.length),
 });
 
 const settings = z.object({

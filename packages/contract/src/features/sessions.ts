@@ -1,4 +1,4 @@
-import { searchKey } from '@ronde/rules';
+import { slugOf } from '@ronde/rules';
 import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
 import { done, instant, text } from '../core/fields';
@@ -30,12 +30,7 @@ export type SignedIn = z.output<typeof signedIn>;
 const byEmail = z.object({ email: text(1, 254).toLowerCase() });
 const byEmployeeCode = z.object({
   // "Entretien Boréal" will do for "entretien-boreal".
-  organisation: text(1, 200).overwrite(
-    (typed) =>
-      searchKey(typed)
-        .match(/[a-z\d]+/g)
-        ?.join('-') ?? typed,
-  ),
+  organisation: text(1, 200).overwrite((typed) => slugOf(typed) ?? typed),
   employeeCode,
 });
 

@@ -1,3 +1,4 @@
+import { localeOf } from '@ronde/rules';
 import { encode } from 'uqr';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import { writePdf, type Pdf } from '../../files/write-pdf';
@@ -53,7 +54,7 @@ function drawSlip(
   }
 
   drawQrCode(pdf, url, top + 20);
-  const lastDay = new Date(expiresAt).toLocaleDateString(`${user.language}-CA`, {
+  const lastDay = new Date(expiresAt).toLocaleDateString(localeOf(user.language), {
     dateStyle: 'long',
     timeZone: organisation.timezone,
   });

@@ -20,10 +20,10 @@ import {
 } from '../notifications/service';
 import { zoneOf } from '../organisations/service';
 import { findActiveUsers, toUser } from '../users/service';
-import { describeAlert } from './describe';
 import { findRecipients, insertRecipient } from './queries';
 import { causeOf, reachOf } from './reach';
 import { alertText, type AlertText } from './text';
+import { describeAlert } from './views';
 
 async function whoShouldKnow(
   tx: Tx,

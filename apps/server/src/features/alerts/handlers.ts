@@ -1,19 +1,19 @@
 import { alertEndpoints } from '@ronde/contract';
-import { hasRole } from '@ronde/rules';
+import { seesWorkOf } from '../../access';
 import type { Caller } from '../../context';
 import type { Db } from '../../db/database';
 import type { AlertRow } from '../../db/tables/safety';
 import { implement } from '../../http/handlers';
 import { found, Problem } from '../../problem';
-import { describeAlert, describeAlerts } from './describe';
 import { acknowledgeAlert, resolveAlert } from './moves';
 import { findAlert, findRecipients, pageOfAlerts } from './queries';
 import { raiseAlert, receiveAlert } from './raise';
 import { readReadiness, readRecipients } from './reach';
+import { describeAlert, describeAlerts } from './views';
 
 async function readableAlert(db: Db, caller: Caller, id: string): Promise<AlertRow> {
   const alert = found(await findAlert(db, caller.orgId, id));
-  if (hasRole(caller.role, 'supervisor') || alert.userId === caller.userId) return alert;
+  if (seesWorkOf(caller, alert.userId)) return alert;
   const told = await findRecipients(db, id);
   if (!told.some(({ userId }) => userId === caller.userId)) throw new Problem('not_found');
   // A colleague was told so that they could help. What came of it may be medical.

@@ -3,7 +3,8 @@ import type { Caller, Context, Tx } from '../../context';
 import type { AlertRow } from '../../db/tables/safety';
 import { found, Problem } from '../../problem';
 import { stopRetrying } from '../deliveries/service';
-import { changeAlert, findAlert, findBrokenSilences, findPeople } from './queries';
+import { findNames } from '../users/service';
+import { changeAlert, findAlert, findBrokenSilences } from './queries';
 import { causeOf } from './reach';
 
 export async function lockAlert(tx: Tx, orgId: string, id: string): Promise<AlertRow | undefined> {
@@ -14,9 +15,9 @@ export async function lockAlert(tx: Tx, orgId: string, id: string): Promise<Aler
 export async function acknowledgeAlert(tx: Tx, caller: Caller, id: string): Promise<AlertRow> {
   const { state, handledBy } = found(await lockAlert(tx, caller.orgId, id));
   if (state === 'resolved') throw new Problem('alert_resolved');
-  if (state === 'acknowledged') {
-    const people = await findPeople(tx.db, [handledBy]);
-    throw new Problem('alert_acknowledged', { name: found(people.get(handledBy)).displayName });
+  if (handledBy) {
+    const names = await findNames(tx.db, caller.orgId, [handledBy]);
+    throw new Problem('alert_acknowledged', { name: found(names.get(handledBy)) });
   }
   return changeAlert(tx.db, id, {
     state: 'acknowledged',

@@ -1,9 +1,10 @@
-import type { AlertQuery, AlertRoom, Page } from '@ronde/contract';
+import type { AlertQuery, Page } from '@ronde/contract';
 import { AUTO_CLOSE_AFTER, SAFETY_KINDS, type ShiftSpan } from '@ronde/rules';
 import type { NotNull, SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { json } from '../../db/json';
 import { readPage } from '../../db/page';
+import { insertIfNew } from '../../db/rows';
 import type { Tables } from '../../db/tables';
 import type { UserRow } from '../../db/tables/accounts';
 import type { ShiftRow } from '../../db/tables/figures';
@@ -17,13 +18,7 @@ function alertsOf(db: Db, orgId: string): SelectQueryBuilder<Tables, 'alerts', A
 
 /** False when this alert, or one for the same silence or lateness, already exists. */
 export async function insertAlert(db: Db, row: AlertRow): Promise<boolean> {
-  const inserted = await db
-    .insertInto('alerts')
-    .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return inserted !== undefined;
+  return insertIfNew(db.insertInto('alerts').values(row));
 }
 
 export function changeAlert(db: Db, id: string, changes: Partial<AlertRow>): Promise<AlertRow> {
@@ -93,59 +88,6 @@ export function findRecipients(
     .orderBy('toldAt')
     .orderBy('sortKey')
     .execute();
-}
-
-export async function findAlertRooms(
-  db: Db,
-  orgId: string,
-  ids: (string | null)[],
-): Promise<Map<string | null, AlertRoom>> {
-  const rooms = await db
-    .selectFrom('rooms')
-    .innerJoin('buildings', 'buildings.id', 'rooms.buildingId')
-    .select(['rooms.id', 'buildingId', 'floor', 'roomNumber', 'rooms.name'])
-    .select(['buildings.name as buildingName', 'address'])
-    .where('buildings.orgId', '=', orgId)
-    .where(
-      'rooms.id',
-      'in',
-      ids.filter((id) => id !== null),
-    )
-    .execute();
-  return new Map(rooms.map((room) => [room.id, room]));
-}
-
-export async function findPeople(
-  db: Db,
-  ids: (string | null)[],
-): Promise<Map<string | null, Pick<UserRow, 'displayName' | 'phone'>>> {
-  const people = await db
-    .selectFrom('users')
-    .select(['id', 'displayName', 'phone'])
-    .where(
-      'id',
-      'in',
-      ids.filter((id) => id !== null),
-    )
-    .execute();
-  return new Map(people.map((person) => [person.id, person]));
-}
-
-export async function findRouteNames(
-  db: Db,
-  assignmentIds: (string | null)[],
-): Promise<Map<string | null, string>> {
-  const routes = await db
-    .selectFrom('assignments')
-    .innerJoin('routes', 'routes.id', 'assignments.routeId')
-    .select(['assignments.id', 'name'])
-    .where(
-      'assignments.id',
-      'in',
-      assignmentIds.filter((id) => id !== null),
-    )
-    .execute();
-  return new Map(routes.map(({ id, name }) => [id, name]));
 }
 
 /** The shift that holds `at` or, since a phone's clock may be wrong, the active one. */

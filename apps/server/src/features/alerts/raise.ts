@@ -7,10 +7,11 @@ import { newId } from '../../ids';
 import type { JobKind } from '../../jobs/job';
 import { schedule } from '../../jobs/schedule';
 import { Problem } from '../../problem';
+import { findRoomLabels } from '../places/service';
 import { noteContact } from '../watch/service';
 import { announce } from './announce';
 import { readStopsOf } from './nights';
-import { changeAlert, findAlert, findAlertRooms, findShiftAt, insertAlert } from './queries';
+import { changeAlert, findAlert, findShiftAt, insertAlert } from './queries';
 
 export const alertRepeat: JobKind<{ orgId: string; alertId: string }> = { name: 'alert-repeat' };
 
@@ -74,7 +75,7 @@ async function locate(
   sent: Pick<AlertRow, 'raisedAt' | 'lastRoomId' | 'lastRoomAt'>,
 ): Promise<Pick<AlertRow, 'shiftId' | 'lastRoomId' | 'lastRoomAt' | 'nextRoomId'>> {
   const shift = await findShiftAt(ctx.db, caller, sent.raisedAt);
-  const isOurRoom = (await findAlertRooms(ctx.db, caller.orgId, [sent.lastRoomId])).size > 0;
+  const isOurRoom = (await findRoomLabels(ctx.db, caller.orgId, [sent.lastRoomId ?? ''])).size > 0;
   const lastRoomId = isOurRoom ? sent.lastRoomId : (shift?.lastRoomId ?? null);
   const scannedAt = shift?.lastRoomId === lastRoomId ? shift.lastScanAt : null;
   return {

@@ -16,8 +16,8 @@ import type { AlertRow } from '../../db/tables/safety';
 import { findDeliveries } from '../deliveries/service';
 import { findReachableByPush } from '../notifications/service';
 import { findActiveUsers, toUser } from '../users/service';
-import { describeAlert } from './describe';
 import { findDrills, findRecipients } from './queries';
+import { describeAlert } from './views';
 
 export function causeOf({ id }: AlertRow): string {
   return `alert:${id}`;

@@ -1,4 +1,4 @@
-export { describeAlerts } from './describe';
+export { describeAlerts } from './views';
 export { noteRenewedContact } from './moves';
 export { readNightsOf, readStopsOf } from './nights';
 export { findCurrentAlerts } from './queries';

@@ -1,10 +1,10 @@
 import { assignmentEndpoints, type Assignment } from '@ronde/contract';
 import { localDate } from '@ronde/rules';
+import { visibleUserId } from '../../access';
 import type { Caller, Context } from '../../context';
 import { implement } from '../../http/handlers';
 import { found } from '../../problem';
 import { zoneOf } from '../organisations/service';
-import { visibleUserId } from '../shifts/service';
 import { createAssignment, deleteAssignment, updateAssignment } from './editing';
 import { findNights, pageOfNights, type NightKey } from './queries';
 import { viewAssignments } from './views';

@@ -1,5 +1,5 @@
 import type { AssignmentQuery, Page } from '@ronde/contract';
-import type { CurrentStop } from '@ronde/rules';
+import { idsOf, type CurrentStop } from '@ronde/rules';
 import { incoming, writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { json } from '../../db/json';
@@ -67,8 +67,7 @@ export function saveNights(db: Db, nights: AssignmentRow[]): Promise<void> {
 }
 
 export async function deleteNights(db: Db, nights: NightKey[]): Promise<void> {
-  const ids = nights.map(({ id }) => id);
-  await db.deleteFrom('assignments').where('id', 'in', ids).execute();
+  await db.deleteFrom('assignments').where('id', 'in', idsOf(nights)).execute();
 }
 
 export function pageOfNights(
@@ -111,7 +110,7 @@ export async function findCurrentStops(
   }));
 }
 
-export interface NightNames {
+interface NightNames {
   routeName: string;
   userName: string;
   /** The name of the person whom the holder replaces. */

@@ -1,5 +1,6 @@
 import { toInstant, type Assignment, type AssignmentStop, type RoomLabel } from '@ronde/contract';
-import { hasRole, MINUTE, nightState, progressOf, unique, type StopOutcome } from '@ronde/rules';
+import { idsOf, MINUTE, nightState, progressOf, unique, type StopOutcome } from '@ronde/rules';
+import { hasModule, seesWorkOf } from '../../access';
 import type { Caller } from '../../context';
 import type { Db } from '../../db/database';
 import { found } from '../../problem';
@@ -9,8 +10,8 @@ import { findNightNames, type NightKey } from './queries';
 
 function toStop(stop: StopOutcome, room: RoomLabel, caller: Caller): AssignmentStop {
   const { visit, skip } = stop;
-  const isTheirsToSee = hasRole(caller.role, 'supervisor') || visit?.userId === caller.userId;
-  const showsTime = isTheirsToSee && caller.organisation.settings.enabledModules.includes('time');
+  const isTheirsToSee = visit !== null && seesWorkOf(caller, visit.userId);
+  const showsTime = isTheirsToSee && hasModule(caller.organisation, 'time');
   return {
     room,
     ...stop,
@@ -32,10 +33,7 @@ export async function viewAssignments(
   now: number,
 ): Promise<Assignment[]> {
   const outcomes = await readOutcomes(db, caller.orgId, nights, now);
-  const names = await findNightNames(
-    db,
-    nights.map(({ id }) => id),
-  );
+  const names = await findNightNames(db, idsOf(nights));
   const roomIds = unique(outcomes.flatMap(({ stops }) => stops.map(({ roomId }) => roomId)));
   const rooms = await findRoomLabels(db, caller.orgId, roomIds);
   return outcomes.map(({ assignment, stops }) => ({

@@ -1,6 +1,7 @@
 import type { UserRow } from '../../db/tables/accounts';
 import { getOrganisation, retentionOf } from '../organisations/service';
 import { findNames, findUser } from '../users/service';
+import { findBuilding } from './place-queries';
 import { nameFrom, type ReadState, type State } from './state';
 
 export function accountState(user: UserRow): State {
@@ -69,13 +70,9 @@ export const organisationStates = {
     return { name: null, facts: { rule: type }, fields: { enabled, threshold, notifyRoles } };
   },
 
-  async file(db, { orgId, userId, buildingId = '', kind, from, to, format }) {
+  async file(db, { orgId, userId, buildingId, kind, from, to, format }) {
     const people = await findNames(db, orgId, userId ? [userId] : []);
-    const building = await db
-      .selectFrom('buildings')
-      .select('name')
-      .where((eb) => eb.and({ orgId, id: buildingId }))
-      .executeTakeFirst();
+    const building = await findBuilding(db, orgId, buildingId);
     return {
       name: nameFrom(building?.name, ...people.values()),
       userIds: [...people.keys()],

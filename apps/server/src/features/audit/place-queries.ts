@@ -1,7 +1,7 @@
 import type { Db } from '../../db/database';
 import { nameFrom, type ReadState } from './state';
 
-function findBuilding(
+export function findBuilding(
   db: Db,
   orgId: string,
   id = '',

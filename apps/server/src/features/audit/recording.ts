@@ -2,11 +2,11 @@
 // server only once its entry is on disk.
 import { auditedCalls, isAudited, type AuditedCall, type AuditSubject } from '@ronde/contract';
 import { unique } from '@ronde/rules';
+import { visibleUserId } from '../../access';
 import type { Caller, Context, Tx } from '../../context';
 import type { UserRow } from '../../db/tables/accounts';
 import type { Handler } from '../../http/handlers';
 import { newId } from '../../ids';
-import { visibleUserId } from '../shifts/service';
 import { accountState, organisationStates } from './organisation-queries';
 import { placeStates } from './place-queries';
 import { saveEntry } from './queries';

@@ -1,5 +1,5 @@
 import type { Channel, ChannelChanges, ChannelInput, ChannelQuery } from '@ronde/contract';
-import { groupBy, unique } from '@ronde/rules';
+import { groupBy, idsOf, unique } from '@ronde/rules';
 import { clamp } from 'es-toolkit';
 import type { Caller, Tx } from '../../context';
 import type { Db } from '../../db/database';
@@ -83,7 +83,7 @@ export async function toChannels(
   rows: ChannelRow[],
   listed: ChannelQuery['members'],
 ): Promise<Channel[]> {
-  const ids = rows.map(({ id }) => id);
+  const ids = idsOf(rows);
   const withNamedMembers = rows.filter(({ everyone }) => !everyone).map(({ id }) => id);
   const members = groupBy(await findMembers(db, withNamedMembers), ({ channelId }) => channelId);
   const lastMessages = groupBy(await findLastMessages(db, ids), ({ channelId }) => channelId);

@@ -3,6 +3,7 @@
 import type { ServerFrame } from '@ronde/contract';
 import type { Context } from '../../context';
 import type { ChannelRow } from '../../db/tables/chat';
+import { oneAtATime } from '../../one-at-a-time';
 import { findMessagesAfter } from './message-queries';
 import { messagesTopic, toMessage } from './messages';
 
@@ -21,23 +22,6 @@ interface Feed {
   stopListening: () => void;
 }
 
-/** Runs never overlap, and callers share the one that has yet to begin. */
-export function oneAtATime(
-  work: () => Promise<void>,
-  onError: (error: unknown) => void,
-): () => void {
-  let latest = Promise.resolve();
-  let waiting = false;
-  function run(): Promise<void> {
-    waiting = false;
-    return work();
-  }
-  return () => {
-    if (!waiting) latest = latest.then(run).catch(onError);
-    waiting = true;
-  };
-}
-
 function openFeed(ctx: Context, { id, name, lastNumber }: ChannelRow): Feed {
   const followers = new Set<Follower>();
   let passedOn = lastNumber;
@@ -52,7 +36,7 @@ function openFeed(ctx: Context, { id, name, lastNumber }: ChannelRow): Feed {
   }
 
   const look = oneAtATime(passOn, (error) => followers.forEach(({ fail }) => fail(error)));
-  return { followers, stopListening: ctx.listen(messagesTopic(id), look) };
+  return { followers, stopListening: ctx.listen(messagesTopic(id), look.run) };
 }
 
 export function createHub(ctx: Context): Hub {

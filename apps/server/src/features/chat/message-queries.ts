@@ -3,6 +3,7 @@ import type { MessageQuery, Page } from '@ronde/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { readPage } from '../../db/page';
+import { insertIfNew } from '../../db/rows';
 import type { Tables } from '../../db/tables';
 import type { MessageRow } from '../../db/tables/chat';
 
@@ -78,13 +79,7 @@ export function findMessage(
 
 /** False when the id is taken. */
 export async function appendMessage(db: Db, row: MessageRow): Promise<boolean> {
-  const inserted = await db
-    .insertInto('messages')
-    .values(row)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (!inserted) return false;
+  if (!(await insertIfNew(db.insertInto('messages').values(row)))) return false;
   await db
     .updateTable('channels')
     .set({ lastNumber: row.number })

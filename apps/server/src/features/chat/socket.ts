@@ -2,6 +2,7 @@ import websocket, { type WebSocket } from '@fastify/websocket';
 import {
   CHAT_SOCKET_PATH,
   helloFrame,
+  MEGABYTE,
   parseFrame,
   pingFrame,
   problems,
@@ -17,7 +18,7 @@ import { createHub, type Follower, type Hub } from './hub';
 import { subscribe } from './subscription';
 
 const MAX_FRAME_BYTES = 4096;
-const MAX_UNSENT_BYTES = 1024 * 1024;
+const MAX_UNSENT_BYTES = MEGABYTE;
 const HELLO_TIMEOUT = 5 * SECOND;
 const BEAT = 30 * SECOND;
 const MAX_FRAMES_PER_BEAT = 60;

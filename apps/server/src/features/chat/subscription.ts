@@ -1,11 +1,13 @@
 import type { ServerFrame } from '@ronde/contract';
 import { HOUR } from '@ronde/rules';
+import { hasModule } from '../../access';
 import type { Caller, Context } from '../../context';
+import { oneAtATime } from '../../one-at-a-time';
 import { Problem } from '../../problem';
 import { modulesTopic } from '../organisations/service';
 import { accessTopic, authenticateSession } from '../sessions/service';
 import { channelsTopic } from './channels';
-import { oneAtATime, type Follower, type Hub } from './hub';
+import type { Follower, Hub } from './hub';
 import { findChannels } from './queries';
 
 const READY = JSON.stringify({ type: 'ready' } satisfies ServerFrame);
@@ -15,9 +17,9 @@ export function subscribe(ctx: Context, hub: Hub, caller: Caller, follower: Foll
   const following = new Map<string, () => void>();
   let stopped = false;
 
-  const review = oneAtATime(async () => {
+  const { run: review } = oneAtATime(async () => {
     const { organisation } = await authenticateSession(ctx, caller.session.id);
-    if (!organisation.settings.enabledModules.includes('chat')) throw new Problem('module_off');
+    if (!hasModule(organisation, 'chat')) throw new Problem('module_off');
     const channels = await findChannels(ctx.db, caller);
     if (stopped) return;
     for (const [followed, stop] of following) {

@@ -1,5 +1,5 @@
 import { dashboardEndpoints } from '@ronde/contract';
-import { implement } from '../../http/handlers';
+import { implement, sendJson } from '../../http/handlers';
 import { hasMoreOnShiftThan } from './queries';
 import { readDashboard } from './service';
 import { dashboardJsonTask } from './tasks';
@@ -14,6 +14,6 @@ export const dashboardHandlers = implement(dashboardEndpoints, {
       return readDashboard(db, organisation, now);
     }
     const json = await tasks.run(dashboardJsonTask, { organisation, now });
-    return reply.type('application/json').send(json);
+    return sendJson(reply, json);
   },
 });

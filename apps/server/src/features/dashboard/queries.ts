@@ -1,4 +1,5 @@
 import type { Db } from '../../db/database';
+import { findsMoreThan } from '../../db/rows';
 import type { UserRow } from '../../db/tables/accounts';
 import type { ComplianceRow, ShiftRow } from '../../db/tables/figures';
 import type { AssignmentRow } from '../../db/tables/planning';
@@ -12,15 +13,12 @@ export type ActiveShift = ShiftRow &
     noSignal: boolean | null;
   };
 
-export async function hasMoreOnShiftThan(db: Db, orgId: string, count: number): Promise<boolean> {
-  const beyond = await db
+export function hasMoreOnShiftThan(db: Db, orgId: string, count: number): Promise<boolean> {
+  const active = db
     .selectFrom('shifts')
     .select('userId')
-    .where((eb) => eb.and({ state: 'active', orgId }))
-    .limit(1)
-    .offset(count)
-    .executeTakeFirst();
-  return beyond !== undefined;
+    .where((eb) => eb.and({ state: 'active', orgId }));
+  return findsMoreThan(count, active);
 }
 
 /** By name. */

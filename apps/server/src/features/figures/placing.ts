@@ -1,7 +1,9 @@
 import {
   DAY,
   groupBy,
+  idsOf,
   localInstant,
+  indexById,
   resolveShifts,
   unique,
   withWorkDates,
@@ -56,7 +58,7 @@ export async function placeShifts({ db, now }: Tx, crew: Crew, zone: Zone): Prom
     ({ userId, startAt }) => startAt >= from && crew.userIds.includes(userId),
   );
 
-  const stored = new Map(own.map((shift) => [shift.id, shift]));
+  const stored = indexById(own);
   const events = groupBy(await findEvents(db, [...stored.keys()]), ({ shiftId }) => shiftId);
   const sources = own.map((shift) => ({ ...shift, events: events.get(shift.id) ?? [] }));
   const resolved = resolveEach(sources, now).filter(({ startAt }) => startAt <= until);
@@ -82,8 +84,7 @@ export async function findRecordedSpans(
     from: Math.min(...starts) - DAY,
     until: Math.max(...starts) + DAY,
   });
-  const ids = nearby.map(({ id }) => id);
-  const events = groupBy(await findEvents(db, ids), ({ shiftId }) => shiftId);
+  const events = groupBy(await findEvents(db, idsOf(nearby)), ({ shiftId }) => shiftId);
   const sources = nearby.map(({ id, userId }) => ({ id, userId, events: events.get(id) ?? [] }));
   return new Map(resolveEach(sources, now).map((span) => [span.id, span]));
 }

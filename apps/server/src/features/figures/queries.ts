@@ -57,11 +57,6 @@ export function findShifts(db: Db, orgId: string, { userIds, dates }: Scope): Pr
     .execute();
 }
 
-/** Phones choose these ids, so a clash may be with anyone's shift: check whose each one is. */
-export function findShiftsById(db: Db, ids: string[]): Promise<ShiftRow[]> {
-  return db.selectFrom('shifts').selectAll().where('id', 'in', ids).execute();
-}
-
 export function findShiftsBegun(
   db: Db,
   orgId: string,

@@ -1,6 +1,7 @@
 import {
   asItEnded,
   groupBy,
+  idsOf,
   judgeNights,
   timelineOf,
   type Holders,
@@ -41,7 +42,7 @@ export interface CrewWork {
 /** In the order of `shifts`, by three queries however many there are. */
 export async function readTimelines(db: Db, shifts: ShiftRow[]): Promise<ShiftTimeline[]> {
   if (shifts.length === 0) return [];
-  const ids = shifts.map(({ id }) => id);
+  const ids = idsOf(shifts);
   const events = groupBy(await findEvents(db, ids), ({ shiftId }) => shiftId);
   const scans = groupBy(await findScans(db, ids), ({ shiftId }) => shiftId);
   const skips = groupBy(await findSkips(db, ids), ({ shiftId }) => shiftId);

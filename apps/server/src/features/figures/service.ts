@@ -5,13 +5,14 @@ import type { Context, Tx } from '../../context';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import type { ShiftRow } from '../../db/tables/figures';
 import { getOrganisation, zoneOf } from '../organisations/service';
+import { findShiftsById } from '../shifts/service';
 import { findCrew, lockCrew, rangeAround, scopeOf } from './crews';
 import { placeShifts } from './placing';
-import { findShiftsById, findWorkedDates, type Scope } from './queries';
+import { findWorkedDates, type Scope } from './queries';
 import { blankSummary, summarise } from './summaries';
 import { saveShifts } from './summary-queries';
 
-export { findCrew, findShiftsById, lockCrew, rangeAround, scopeOf };
+export { findCrew, lockCrew, rangeAround, scopeOf };
 export { wholeCrew } from './crews';
 export { findRecordedSpans } from './placing';
 export { readCrewWork, readNights, readOutcomes, readTimelines } from './reading';

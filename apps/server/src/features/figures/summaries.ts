@@ -1,4 +1,4 @@
-import { countsFrom, groupBy, sharesOf, sumBy } from '@ronde/rules';
+import { countsFrom, groupBy, idsOf, sharesOf, sumBy } from '@ronde/rules';
 import { isEqual, zipWith } from 'es-toolkit';
 import type { Tx } from '../../context';
 import type {
@@ -91,10 +91,9 @@ export async function summarise(tx: Tx, crew: Crew): Promise<void> {
   const changed = zipWith(before, shifts, shiftRowOf).filter(
     (row, index) => !isEqual(row, before[index]),
   );
-  const shiftIds = shifts.map(({ id }) => id);
   const assignmentIds = outcomes.map(({ assignment }) => assignment.id);
   await saveShifts(db, changed);
-  await replaceShiftTimes(db, shiftIds, shifts.flatMap(timeRowsOf));
+  await replaceShiftTimes(db, idsOf(shifts), shifts.flatMap(timeRowsOf));
   await replaceCompliance(db, assignmentIds, outcomes.flatMap(complianceRowsOf));
 
   for (const { assignment, started, onShift } of outcomes) {

@@ -1,5 +1,5 @@
 import type { ImportKind } from '@ronde/contract';
-import { groupBy } from '@ronde/rules';
+import { groupBy, indexById } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import type { Cell, Table } from '../../files/table';
 import { found } from '../../problem';
@@ -63,7 +63,7 @@ export const exportsByKind: Record<ImportKind, Export> = {
   },
 
   async routes(db, orgId, text) {
-    const rooms = new Map((await findPlacedRooms(db, orgId)).map((room) => [room.id, room]));
+    const rooms = indexById(await findPlacedRooms(db, orgId));
     const items = (await readStoredRoutes(db, orgId)).flatMap((route) =>
       route.stops.map((stop, index) => ({
         route,

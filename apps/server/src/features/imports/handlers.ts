@@ -1,14 +1,9 @@
 import { importEndpoints } from '@ronde/contract';
-import type { FastifyReply } from 'fastify';
 import { sendFile } from '../../files/send-file';
-import { implement } from '../../http/handlers';
+import { implement, sendJson } from '../../http/handlers';
 import { countStagedRooms } from '../places/service';
 import { importRooms, importRoutes, importStaff } from './saving';
 import { importTasks } from './tasks';
-
-function sendJson(reply: FastifyReply, json: string): FastifyReply {
-  return reply.type('application/json').send(json);
-}
 
 export const importHandlers = implement(importEndpoints, {
   importRooms: async (ctx, { caller, body, reply }) =>

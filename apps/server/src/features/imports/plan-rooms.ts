@@ -21,7 +21,7 @@ import { isSamePlace, type StickerPlace } from './sticker-place';
 
 const USUAL_PLACE: StickerPlace = { mountedOn: 'door', label: '' };
 
-export interface RoomsPlan extends PlacesPlan {
+interface RoomsPlan extends PlacesPlan {
   /** Rooms whose rollout status changes, which tonight's routes must follow. */
   rolledRoomIds: string[];
 }

@@ -22,7 +22,7 @@ import { minutesOf, weekdaysOf, wholeNumberOf } from './values';
 const MOST = { routes: 500, stops: 10_000 };
 
 /** Without an id, the route is new. */
-export type RouteChange = RouteInput & { id?: string };
+type RouteChange = RouteInput & { id?: string };
 
 interface StopInFile extends RouteStop {
   entry: Entry<'routes'>;

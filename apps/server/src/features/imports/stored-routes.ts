@@ -1,5 +1,5 @@
 import type { RouteStop } from '@ronde/contract';
-import { groupBy } from '@ronde/rules';
+import { groupBy, idsOf } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import { numberRepeats } from './number-repeats';
 import { findRoutes, findStops } from './queries';
@@ -15,13 +15,7 @@ export interface StoredRoute {
 export async function readStoredRoutes(db: Db, orgId: string): Promise<StoredRoute[]> {
   const routes = await findRoutes(db, orgId);
   const names = numberRepeats(routes.map(({ name }) => name));
-  const stops = groupBy(
-    await findStops(
-      db,
-      routes.map(({ id }) => id),
-    ),
-    ({ routeId }) => routeId,
-  );
+  const stops = groupBy(await findStops(db, idsOf(routes)), ({ routeId }) => routeId);
   return routes.map(({ id, name, weekdays }, index) => ({
     id,
     name: names[index] ?? name,

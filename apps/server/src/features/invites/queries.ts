@@ -1,3 +1,4 @@
+import { idsOf } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import type { AccountTokenRow, UserRow } from '../../db/tables/accounts';
 
@@ -40,5 +41,5 @@ export async function deleteTokens(
     .where((eb) => eb.and(match))
     .returning('id')
     .execute();
-  return deleted.map(({ id }) => id);
+  return idsOf(deleted);
 }

@@ -1,5 +1,7 @@
+import { idsOf } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import { json } from '../../db/json';
+import { findsAny } from '../../db/rows';
 import type { DeviceRow, EventRow } from '../../db/tables/notifications';
 
 const BATCH_SIZE = 1000;
@@ -104,10 +106,9 @@ export async function findReachableByPush(
     .where('users.orgId', '=', orgId)
     .where('sessions.expiresAt', '>', now)
     .execute();
-  return new Set(users.map(({ id }) => id));
+  return new Set(idsOf(users));
 }
 
-export async function sessionExists(db: Db, id: string): Promise<boolean> {
-  const session = db.selectFrom('sessions').select('id').where('id', '=', id);
-  return (await session.executeTakeFirst()) !== undefined;
+export function sessionExists(db: Db, id: string): Promise<boolean> {
+  return findsAny(db.selectFrom('sessions').select('id').where('id', '=', id));
 }

@@ -1,5 +1,5 @@
 import type { EventSubject, Volume } from '@ronde/contract';
-import { groupBy, HOUR, type Language } from '@ronde/rules';
+import { groupBy, HOUR, idsOf, type Language } from '@ronde/rules';
 import type { Tx } from '../../context';
 import type { UserRow } from '../../db/tables/accounts';
 import { newId } from '../../ids';
@@ -56,8 +56,10 @@ export async function repeatPush(
   recipients: Recipient[],
   { event, text, volume = 'normal', urgent, cause, giveUpAt = tx.now + HOUR }: Notification,
 ): Promise<void> {
-  const userIds = recipients.map(({ id }) => id);
-  const devices = groupBy(await findDevices(tx.db, userIds, tx.now), ({ userId }) => userId);
+  const devices = groupBy(
+    await findDevices(tx.db, idsOf(recipients), tx.now),
+    ({ userId }) => userId,
+  );
   for (const { id: userId, language } of recipients) {
     for (const { token } of devices.get(userId) ?? []) {
       const key = newId();

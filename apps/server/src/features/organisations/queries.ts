@@ -1,16 +1,13 @@
 import type { Db } from '../../db/database';
 import { json } from '../../db/json';
+import { insertIfNew } from '../../db/rows';
 import type { OrganisationRow } from '../../db/tables/accounts';
 
 /** False when the slug is taken. */
 export async function insertOrganisation(db: Db, row: OrganisationRow): Promise<boolean> {
-  const inserted = await db
-    .insertInto('organisations')
-    .values({ ...row, settings: json(row.settings) })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return inserted !== undefined;
+  return insertIfNew(
+    db.insertInto('organisations').values({ ...row, settings: json(row.settings) }),
+  );
 }
 
 export function getOrganisation(db: Db, id: string): Promise<OrganisationRow> {

@@ -5,7 +5,8 @@ import {
   type OrganisationChanges,
   type Retention,
 } from '@ronde/contract';
-import { MODULES, searchKey, type RuleType } from '@ronde/rules';
+import { MODULES, slugOf, unique, type RuleType } from '@ronde/rules';
+import { hasModule } from '../../access';
 import type { Tx } from '../../context';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import { newId } from '../../ids';
@@ -45,11 +46,7 @@ export async function createOrganisation(
   name: string,
   timezone: string,
 ): Promise<OrganisationRow> {
-  const stem =
-    searchKey(name)
-      .match(/[a-z\d]+/g)
-      ?.slice(0, 3)
-      .join('-') ?? 'team';
+  const stem = slugOf(name, 3) ?? 'team';
   const row = {
     id: newId(),
     slug: stem,
@@ -82,7 +79,7 @@ export async function updateOrganisation(
   const row = await lockOrganisation(tx, orgId);
   const { name = row.name, timezone = row.timezone, inactivityMinutes, ...rest } = changes;
   const settings = { ...row.settings, ...rest };
-  settings.enabledModules = [...new Set(settings.enabledModules)];
+  settings.enabledModules = unique(settings.enabledModules);
   if (inactivityMinutes) settings.alertRules.inactivity.threshold = inactivityMinutes;
   const updated = { ...row, name, timezone: canonicalTimezone(timezone), settings };
   await saveOrganisation(tx.db, updated);
@@ -134,7 +131,6 @@ export function toOrganisation(row: OrganisationRow, now: number): Organisation 
     ...settings,
     retention: retentionOf(row),
     inactivityMinutes: alertRules.inactivity.threshold,
-    watchesInactivity:
-      settings.enabledModules.includes('inactivity') && alertRules.inactivity.enabled,
+    watchesInactivity: hasModule(row, 'inactivity') && alertRules.inactivity.enabled,
   };
 }

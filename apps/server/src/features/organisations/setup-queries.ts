@@ -1,19 +1,14 @@
 import type { Setup } from '@ronde/contract';
 import type { Db } from '../../db/database';
-
-interface Query {
-  limit(rows: number): { execute(): Promise<unknown[]> };
-}
-
-async function findsAny(query: Query): Promise<boolean> {
-  return (await query.limit(1).execute()).length > 0;
-}
+import { findsAny } from '../../db/rows';
 
 export async function readSetup(db: Db, orgId: string): Promise<Setup> {
-  const live = (table: 'buildings' | 'rooms' | 'stickers'): Query =>
-    db.selectFrom(table).select('id').where('orgId', '=', orgId).where('deletedAt', 'is', null);
-  const made = (table: 'routes' | 'assignments' | 'patterns'): Query =>
-    db.selectFrom(table).select('id').where('orgId', '=', orgId);
+  const hasLive = (table: 'buildings' | 'rooms' | 'stickers'): Promise<boolean> =>
+    findsAny(
+      db.selectFrom(table).select('id').where('orgId', '=', orgId).where('deletedAt', 'is', null),
+    );
+  const has = (table: 'routes' | 'assignments' | 'patterns'): Promise<boolean> =>
+    findsAny(db.selectFrom(table).select('id').where('orgId', '=', orgId));
   const cleaners = db
     .selectFrom('users')
     .select('id')
@@ -25,12 +20,12 @@ export async function readSetup(db: Db, orgId: string): Promise<Setup> {
     .where('acknowledgedAt', 'is not', null);
 
   return {
-    building: await findsAny(live('buildings')),
-    rooms: await findsAny(live('rooms')),
-    stickers: await findsAny(live('stickers')),
+    building: await hasLive('buildings'),
+    rooms: await hasLive('rooms'),
+    stickers: await hasLive('stickers'),
     employees: await findsAny(cleaners),
-    route: await findsAny(made('routes')),
-    night: (await findsAny(made('assignments'))) || (await findsAny(made('patterns'))),
+    route: await has('routes'),
+    night: (await has('assignments')) || (await has('patterns')),
     drill: await findsAny(answeredDrills),
   };
 }

@@ -1,4 +1,5 @@
 import { DAY, type Zone } from '@ronde/rules';
+import { memoize } from 'es-toolkit';
 import { Temporal } from 'temporal-polyfill';
 import { Problem } from '../../problem';
 
@@ -6,9 +7,7 @@ const FIRST_INSTANT = '2000-01-01T00:00Z';
 const LAST_YEAR = 2060;
 const NANOSECONDS_PER_MINUTE = 60e9;
 
-const zones = new Map<string, Zone>();
-
-function tabulate(timezone: string): Zone {
+const tabulate = memoize((timezone: string): Zone => {
   const changes: [number, number][] = [];
   let at: Temporal.ZonedDateTime | null =
     Temporal.Instant.from(FIRST_INSTANT).toZonedDateTimeISO(timezone);
@@ -16,12 +15,10 @@ function tabulate(timezone: string): Zone {
     changes.push([at.epochMilliseconds, at.offsetNanoseconds / NANOSECONDS_PER_MINUTE]);
   }
   return changes;
-}
+});
 
 export function zoneOf({ timezone }: { timezone: string }): Zone {
-  const zone = zones.get(timezone) ?? tabulate(timezone);
-  zones.set(timezone, zone);
-  return zone;
+  return tabulate(timezone);
 }
 
 /** The part of a zone that a phone has use for. */

@@ -1,6 +1,7 @@
 import type { Coverage, FloorCoverage } from '@ronde/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/database';
+import { findsMoreThan } from '../../db/rows';
 import type { Tables } from '../../db/tables';
 
 function countRooms(
@@ -40,7 +41,6 @@ export function countByFloor(db: Db, orgId: string, buildingId: string): Promise
     .execute();
 }
 
-export async function hasMoreRoomsThan(db: Db, orgId: string, count: number): Promise<boolean> {
-  const rooms = db.selectFrom('rooms').select('orgId').where('orgId', '=', orgId);
-  return (await rooms.limit(1).offset(count).executeTakeFirst()) !== undefined;
+export function hasMoreRoomsThan(db: Db, orgId: string, count: number): Promise<boolean> {
+  return findsMoreThan(count, db.selectFrom('rooms').select('orgId').where('orgId', '=', orgId));
 }

@@ -1,3 +1,4 @@
+import { MEGABYTE } from '@ronde/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import type { OrganisationRow } from '../../db/tables/accounts';
@@ -8,7 +9,7 @@ import { placesJsonTask } from './tasks';
 const FEW_ROOMS = 2000;
 
 const byVersion = new LRUCache<string, Uint8Array, { ctx: Context; orgId: string }>({
-  maxSize: 48 * 1024 * 1024,
+  maxSize: 48 * MEGABYTE,
   sizeCalculation: (json) => json.length,
   ignoreFetchAbort: true,
   fetchMethod: async (_version, _stale, { context: { ctx, orgId } }) =>

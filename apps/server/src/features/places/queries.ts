@@ -7,6 +7,7 @@ import type {
   RoomQuery,
   RoomScope,
 } from '@ronde/contract';
+import { indexById } from '@ronde/rules';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { incoming, writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
@@ -17,7 +18,7 @@ import type { BuildingRow, RoomRow, StickerRow } from '../../db/tables/places';
 import { roomKey } from './rows';
 
 type InOrganisation<Key> = { orgId: string } & ({ id: string } | Key);
-export type RoomInBuilding = RoomRow & { buildingName: string };
+type RoomInBuilding = RoomRow & { buildingName: string };
 
 export async function setPlacesVersion(
   db: Db,
@@ -215,22 +216,16 @@ export async function findRoomLabels(
   db: Db,
   orgId: string,
   roomIds: string[],
-): Promise<Map<string, RoomLabel>> {
+): Promise<Map<string, RoomLabel & Pick<Building, 'address'>>> {
   const labels = await db
     .selectFrom('rooms')
     .innerJoin('buildings', 'buildings.id', 'rooms.buildingId')
-    .select([
-      'rooms.id',
-      'buildingId',
-      'floor',
-      'roomNumber',
-      'rooms.name',
-      'buildings.name as buildingName',
-    ])
+    .select(['rooms.id', 'buildingId', 'floor', 'roomNumber', 'rooms.name'])
+    .select(['buildings.name as buildingName', 'address'])
     .where('buildings.orgId', '=', orgId)
     .where('rooms.id', 'in', roomIds)
     .execute();
-  return new Map(labels.map((label) => [label.id, label]));
+  return indexById(labels);
 }
 
 export function findStickersIn(db: Db, orgId: string, roomIds: string[]): Promise<StickerRow[]> {

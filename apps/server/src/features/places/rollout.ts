@@ -1,5 +1,5 @@
 import type { RoomScope } from '@ronde/contract';
-import { groupBy, unique, type RolloutStatus } from '@ronde/rules';
+import { groupBy, idsOf, unique, type RolloutStatus } from '@ronde/rules';
 import type { Tx } from '../../context';
 import { found, Problem } from '../../problem';
 import { followRoomChanges } from '../routes/service';
@@ -32,13 +32,9 @@ async function changeStatus(
   // Rooms that were imported together share a history, so thousands take a few statements.
   for (const alike of groupBy(rooms, (room) => JSON.stringify(room.statusHistory)).values()) {
     const statusHistory = withStatus(alike[0].statusHistory, rolloutStatus, tx.now);
-    await setStatuses(
-      tx.db,
-      alike.map(({ id }) => id),
-      { rolloutStatus, statusHistory, deletedAt },
-    );
+    await setStatuses(tx.db, idsOf(alike), { rolloutStatus, statusHistory, deletedAt });
   }
-  const ids = rooms.map(({ id }) => id);
+  const ids = idsOf(rooms);
   await followRoomChanges(tx, orgId, ids);
   return ids;
 }

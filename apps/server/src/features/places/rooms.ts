@@ -1,4 +1,5 @@
 import type { Page, Removal, RoomDetail, RoomInput, RoomQuery } from '@ronde/contract';
+import { idsOf } from '@ronde/rules';
 import type { Tx } from '../../context';
 import type { Db } from '../../db/database';
 import { mapPage } from '../../db/page';
@@ -52,7 +53,7 @@ export async function deleteRoom(tx: Tx, orgId: string, id: string): Promise<Rem
 export async function getRoom(db: Db, orgId: string, id: string): Promise<RoomDetail> {
   const room = found(await findRoomInBuilding(db, orgId, id), 'room_not_found');
   const stickers = await stickersByRoom(db, orgId, [id]);
-  return { ...room, stickers: stickers[id] ?? [] };
+  return { ...room, stickers: stickers.get(id) ?? [] };
 }
 
 export async function listRooms(
@@ -61,10 +62,6 @@ export async function listRooms(
   query: RoomQuery,
 ): Promise<Page<RoomDetail>> {
   const page = await pageOfRooms(db, orgId, query);
-  const stickers = await stickersByRoom(
-    db,
-    orgId,
-    page.items.map(({ id }) => id),
-  );
-  return mapPage(page, (room) => ({ ...room, stickers: stickers[room.id] ?? [] }));
+  const stickers = await stickersByRoom(db, orgId, idsOf(page.items));
+  return mapPage(page, (room) => ({ ...room, stickers: stickers.get(room.id) ?? [] }));
 }

@@ -1,5 +1,5 @@
 import { toInstant, type Sticker, type StickerInput } from '@ronde/contract';
-import { groupBy } from 'es-toolkit';
+import { groupBy } from '@ronde/rules';
 import type { Tx } from '../../context';
 import type { Db } from '../../db/database';
 import type { StickerRow } from '../../db/tables/places';
@@ -49,7 +49,7 @@ export async function stickersByRoom(
   db: Db,
   orgId: string,
   roomIds: string[],
-): Promise<Record<string, Sticker[]>> {
+): Promise<Map<string, Sticker[]>> {
   const stickers = await findStickersIn(db, orgId, roomIds);
   return groupBy(stickers.map(toSticker), ({ roomId }) => roomId);
 }

@@ -1,4 +1,4 @@
-import { localDate, MINUTE, wallClock, type Language, type Zone } from '@ronde/rules';
+import { localDateTime, MINUTE, type Language, type Zone } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import type { Cell, Table } from '../../files/table';
 import { codeWords, headings, sheetNames } from './text';
@@ -34,7 +34,7 @@ function toCell(column: Column, value: Value, reader: Reader): Cell {
   if (typeof value === 'string') return value;
   if (column.endsWith('Ms')) return value / MINUTE;
   if (column !== 'at' && !column.endsWith('At')) return value;
-  return `${localDate(reader.zone, value)} ${wallClock(reader.zone, value).toISOString().slice(11, 19)}`;
+  return localDateTime(reader.zone, value, { seconds: true });
 }
 
 export function toSheet(name: keyof typeof sheetNames, rows: Row[], reader: Reader): Table {

@@ -1,4 +1,4 @@
-import { isFloorCode, type Language, type MissReason } from '@ronde/rules';
+import { isFloorCode, localeOf, type Language, type MissReason } from '@ronde/rules';
 import type { Grade } from './proof';
 
 // A scan shows that someone was there, so these words never claim more than that.
@@ -135,7 +135,7 @@ export type Wording = typeof english & {
 
 export function wordingOf(language: Language): Wording {
   const words = { en: english, fr: french }[language];
-  const locale = `${language}-CA`;
+  const locale = localeOf(language);
   const numbers = new Intl.NumberFormat(locale);
   const percents = new Intl.NumberFormat(locale, { style: 'percent' });
   const dates = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>

@@ -1,4 +1,4 @@
-import { groupBy, localDate, localTime } from '@ronde/rules';
+import { groupBy, localDateTime } from '@ronde/rules';
 import type { Cell, Table } from '../../files/table';
 import { GRADES, nightByNight, tallyOf, type Proof, type ProofStop } from './proof';
 import type { Wording } from './text';
@@ -19,7 +19,6 @@ function roomCells({ room }: ProofStop): Cell[] {
 export function proofTables(proof: Proof, words: Wording): [Table, ...Table[]] {
   const { stops, zone } = proof;
   const inOrder = nightByNight(stops);
-  const clock = (at: number): string => `${localDate(zone, at)} ${localTime(zone, at)}`;
   const roomTitles = [words.floor, words.room, words.name];
   const tallyTitles = [
     ...[words.planned, words.scanned, words.compliancePercent],
@@ -37,7 +36,7 @@ export function proofTables(proof: Proof, words: Wording): [Table, ...Table[]] {
         [words.from, proof.from],
         [words.to, proof.to],
         ...tallyTitles.map((title, index) => [title, totals[index] ?? null]),
-        [words.issued, clock(proof.madeAt)],
+        [words.issued, localDateTime(zone, proof.madeAt)],
         [words.timezone, proof.timezone],
         [words.howToRead, words.reading],
       ],
@@ -69,7 +68,7 @@ export function proofTables(proof: Proof, words: Wording): [Table, ...Table[]] {
         stop.date,
         ...roomCells(stop),
         words.grade[stop.grade],
-        stop.scannedAt === null ? null : clock(stop.scannedAt),
+        stop.scannedAt === null ? null : localDateTime(zone, stop.scannedAt),
       ]),
     ),
   ];

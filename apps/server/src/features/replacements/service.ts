@@ -7,7 +7,7 @@ import {
   type ReplacementQuery,
   type ReplacementWarnings,
 } from '@ronde/contract';
-import { hasRole } from '@ronde/rules';
+import { supervises, visibleUserId } from '../../access';
 import type { Caller, Tx } from '../../context';
 import type { Db } from '../../db/database';
 import { mapPage } from '../../db/page';
@@ -18,7 +18,6 @@ import { assertCanWork, changeNight, findRoute, lockNights } from '../assignment
 import { notify } from '../notifications/service';
 import { lockOrganisation } from '../organisations/service';
 import { fillPattern, findPatterns, readSchedule } from '../schedule/service';
-import { visibleUserId } from '../shifts/service';
 import { findUser } from '../users/service';
 import {
   insertReplacement,
@@ -34,7 +33,7 @@ function toReplacement(
 ): Replacement {
   return {
     ...row,
-    reason: hasRole(caller.role, 'supervisor') ? row.reason : undefined,
+    reason: supervises(caller) ? row.reason : undefined,
     createdAt: toInstant(row.createdAt),
     undoneAt: toInstant(row.undoneAt),
     canUndo: lastId === row.id,

@@ -1,9 +1,9 @@
-import type { Language } from '@ronde/rules';
+import { localeOf, type Language } from '@ronde/rules';
 import type { NotificationText } from '../notifications/service';
 
 function dayName(date: string, language: Language): string {
   const options = { weekday: 'long', month: 'long', day: 'numeric', timeZone: 'UTC' } as const;
-  return new Date(date).toLocaleDateString(`${language}-CA`, options);
+  return new Date(date).toLocaleDateString(localeOf(language), options);
 }
 
 /** It names neither the absent person nor the reason. */

@@ -1,9 +1,8 @@
 import { reportEndpoints, type ReportQuery } from '@ronde/contract';
+import { hasModule, visibleUserId } from '../../access';
 import type { Caller, Context } from '../../context';
 import { implement } from '../../http/handlers';
-import { found } from '../../problem';
-import { findShiftsById } from '../figures/service';
-import { visibleUserId } from '../shifts/service';
+import { getShift } from '../shifts/service';
 import { listMovements, listShiftShares, traceShift } from './movements';
 import { spansMoreThan } from './queries';
 import { traceRoom, traceStops } from './stops';
@@ -14,7 +13,7 @@ import { readReport, type ReportRequest } from './totals';
 const ROWS_ON_THIS_THREAD = 30_000;
 
 function showsTime({ organisation }: Caller): boolean {
-  return organisation.settings.enabledModules.includes('time');
+  return hasModule(organisation, 'time');
 }
 
 function requestOf<Query extends ReportQuery>(
@@ -45,12 +44,8 @@ export const reportHandlers = implement(reportEndpoints, {
 
   listMovements: (ctx, call) => listMovements(ctx.db, requestOf(ctx, call)),
 
-  async getShiftTrace({ db }, { caller, params }) {
-    const shift = (await findShiftsById(db, [params.id])).find(
-      ({ orgId, userId }) => orgId === caller.orgId && visibleUserId(caller, userId) === userId,
-    );
-    return traceShift(db, found(shift), showsTime(caller));
-  },
+  getShiftTrace: async ({ db }, { caller, params }) =>
+    traceShift(db, await getShift(db, caller, params.id), showsTime(caller)),
 
   listRoomNights: (ctx, call) => traceRoom(ctx.db, requestOf(ctx, call), call.params.id),
 });

@@ -3,6 +3,7 @@ import type { ReportQuery, Standing } from '@ronde/contract';
 import { unique, type Activity, type StopTotals } from '@ronde/rules';
 import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/database';
+import { findsMoreThan } from '../../db/rows';
 import type { Tables } from '../../db/tables';
 
 export interface ReportScope extends ReportQuery {
@@ -57,14 +58,14 @@ export function workedShifts(db: Db, { orgId, userId, from, to }: ReportScope): 
 export async function spansMoreThan(db: Db, scope: ReportScope, rows: number): Promise<boolean> {
   const beyond = await Promise.all(
     (['compliance', 'shiftTimes'] as const).map((table) =>
-      db
-        .selectFrom(table)
-        .select('workDate')
-        .where('orgId', '=', scope.orgId)
-        .where((eb) => eb.between('workDate', scope.from, scope.to))
-        .limit(1)
-        .offset(rows)
-        .executeTakeFirst(),
+      findsMoreThan(
+        rows,
+        db
+          .selectFrom(table)
+          .select('workDate')
+          .where('orgId', '=', scope.orgId)
+          .where((eb) => eb.between('workDate', scope.from, scope.to)),
+      ),
     ),
   );
   return beyond.some(Boolean);

@@ -16,6 +16,7 @@ import {
   datesBetween,
   groupBy,
   isPlanned,
+  indexById,
   missReasonOf,
   unique,
   type StopOutcome,
@@ -64,7 +65,7 @@ async function tracerOf(
     ...(await findPeople(db, unique([...assignments, ...shifts].map(({ userId }) => userId)))),
   ];
   const names = new Map(named.map(({ id, name }) => [id, name]));
-  const shiftsById = new Map(shifts.map((shift) => [shift.id, shift]));
+  const shiftsById = indexById(shifts);
   const nameOf = (id: string): string => found(names.get(id));
 
   return {

@@ -9,6 +9,7 @@ import {
   reviewKindsShown,
   type PayRuleHistory,
 } from '@ronde/rules';
+import { hasModule } from '../../access';
 import type { Tx } from '../../context';
 import type { Db } from '../../db/database';
 import type { OrganisationRow } from '../../db/tables/accounts';
@@ -34,11 +35,11 @@ function weekAround(rules: PayRuleHistory, date: string): DateRange {
 /** The eve counts too: a shift that was never ended gets its end from the next one's start. */
 async function findHeld(
   db: Db,
-  { id, settings }: OrganisationRow,
+  organisation: OrganisationRow,
   { from, to }: DateRange,
 ): Promise<Set<string>> {
-  const inInbox = reviewKindsShown(settings.enabledModules.includes('time'));
-  const open = await findOpenNights(db, id, { from: addDays(from, -1), to }, [
+  const inInbox = reviewKindsShown(hasModule(organisation, 'time'));
+  const open = await findOpenNights(db, organisation.id, { from: addDays(from, -1), to }, [
     ...inInbox,
     'dispute',
   ]);

@@ -4,6 +4,7 @@ import {
   DAY,
   DEAD_STICKER_SHIFTS,
   groupBy,
+  idsOf,
   roomsPickedByHand,
   shiftsPickingByHand,
   sweepsOf,
@@ -69,10 +70,7 @@ async function reconcile(db: Db, known: ReviewItemRow[], findings: Finding[]): P
     (finding) =>
       !open.some((item) => isSame(item, finding) && isEqual(item.detail, finding.detail)),
   );
-  await deleteItems(
-    db,
-    gone.map(({ id }) => id),
-  );
+  await deleteItems(db, idsOf(gone));
   await openItems(db, news);
 }
 
@@ -135,10 +133,7 @@ export async function flagShifts(
 /** One item for each person, call and reason. A refusal that was not stored is a repeat, and adds nothing. */
 export async function flagRefusals({ db, now }: Tx, refusals: { id: string }[]): Promise<void> {
   if (refusals.length === 0) return;
-  const stored = await findRefusals(
-    db,
-    refusals.map(({ id }) => id),
-  );
+  const stored = await findRefusals(db, idsOf(refusals));
   const groups = groupBy(stored, ({ userId, call, reason }) => `${userId} ${call} ${reason}`);
   const known = await findItemsAbout(db, [...groups.keys()]);
 

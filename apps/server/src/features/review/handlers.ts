@@ -1,5 +1,6 @@
 import { reviewEndpoints, toInstant } from '@ronde/contract';
 import { isDismissible, reviewKindsShown, sumBy, unique, type ReviewKind } from '@ronde/rules';
+import { hasModule } from '../../access';
 import type { Caller } from '../../context';
 import { mapPage } from '../../db/page';
 import { implement } from '../../http/handlers';
@@ -8,7 +9,7 @@ import { findRoomLabels } from '../places/service';
 import { countOpenItems, findItems, pageOfOpenItems, settleItems } from './queries';
 
 function kindsShownTo({ organisation }: Caller): ReviewKind[] {
-  return reviewKindsShown(organisation.settings.enabledModules.includes('time'));
+  return reviewKindsShown(hasModule(organisation, 'time'));
 }
 
 export const reviewHandlers = implement(reviewEndpoints, {

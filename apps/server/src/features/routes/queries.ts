@@ -1,4 +1,5 @@
 import type { Page, RouteQuery, RouteStop } from '@ronde/contract';
+import { unique } from '@ronde/rules';
 import { writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { json } from '../../db/json';
@@ -73,7 +74,7 @@ export async function findRoutesThrough(db: Db, roomIds: string[]): Promise<stri
     .select('routeId')
     .where('roomId', 'in', roomIds)
     .execute();
-  return [...new Set(stops.map(({ routeId }) => routeId))];
+  return unique(stops.map(({ routeId }) => routeId));
 }
 
 export async function deleteStopsInDeletedRooms(db: Db, roomIds: string[]): Promise<void> {

@@ -1,12 +1,13 @@
 import type { Page, Route, RouteQuery, RouteSummary, TypicalTime } from '@ronde/contract';
-import { DAY, groupBy, sumBy, typicalMinutes } from '@ronde/rules';
+import { DAY, groupBy, idsOf, sumBy, typicalMinutes } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import { mapPage } from '../../db/page';
 import type { RouteRow } from '../../db/tables/planning';
 import { found } from '../../problem';
 import { findCurrentStops, findRoute } from '../assignments/service';
-import { findShiftsById, readTimelines } from '../figures/service';
+import { readTimelines } from '../figures/service';
 import { findRoomLabels } from '../places/service';
+import { findShiftsById } from '../shifts/service';
 import {
   findBuildingTotals,
   findLiveRoomIds,
@@ -33,8 +34,7 @@ export async function listRoutes(
   query: RouteQuery,
 ): Promise<Page<RouteSummary>> {
   const page = await pageOfRoutes(db, orgId, query);
-  const ids = page.items.map(({ id }) => id);
-  const totals = groupBy(await findBuildingTotals(db, ids), ({ routeId }) => routeId);
+  const totals = groupBy(await findBuildingTotals(db, idsOf(page.items)), ({ routeId }) => routeId);
   return mapPage(page, (route) => toSummary(route, totals.get(route.id)));
 }
 

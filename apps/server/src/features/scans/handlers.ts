@@ -1,11 +1,12 @@
 import { scanEndpoints } from '@ronde/contract';
+import { visibleUserId } from '../../access';
 import { mapPage } from '../../db/page';
 import { implement } from '../../http/handlers';
-import { datesOfPage, visibleUserId } from '../shifts/service';
+import { datesOfPage } from '../shifts/service';
 import { pooled, receiveUpload } from '../uploads/service';
 import { pageOfScans } from './queries';
 import { scanQueue, skipQueue } from './queues';
-import { toScan } from './service';
+import { toScan } from './views';
 
 const receiveScans = pooled(scanQueue);
 

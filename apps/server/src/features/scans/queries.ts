@@ -1,5 +1,5 @@
 import type { Page, WorkQuery } from '@ronde/contract';
-import { DAY, unique } from '@ronde/rules';
+import { DAY, indexById, unique } from '@ronde/rules';
 import { writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { decodeCursor, readPage } from '../../db/page';
@@ -7,7 +7,7 @@ import type { ScanRow, SkipRow } from '../../db/tables/facts';
 import type { RoomRow } from '../../db/tables/places';
 
 const ROOM = ['id', 'orgId', 'buildingId', 'floor', 'statusHistory', 'deletedAt'] as const;
-export type ScannedRoom = Pick<RoomRow, (typeof ROOM)[number]>;
+type ScannedRoom = Pick<RoomRow, (typeof ROOM)[number]>;
 
 export function findScansById(db: Db, ids: string[]): Promise<ScanRow[]> {
   return db.selectFrom('scans').selectAll().where('id', 'in', ids).execute();
@@ -26,7 +26,7 @@ export async function findRooms(
 ): Promise<Map<string, ScannedRoom>> {
   const ids = unique(named.map(({ roomId }) => roomId));
   const rooms = await db.selectFrom('rooms').select(ROOM).where('id', 'in', ids).execute();
-  return new Map(rooms.filter((room) => room.orgId === orgId).map((room) => [room.id, room]));
+  return indexById(rooms.filter((room) => room.orgId === orgId));
 }
 
 export async function findStickerIds(

@@ -4,7 +4,9 @@ import {
   datesBetween,
   DUPLICATE_WINDOW,
   groupBy,
+  idsOf,
   isDuplicateRead,
+  indexById,
   placeInShift,
   unique,
   wasInService,
@@ -16,8 +18,9 @@ import type { Db } from '../../db/database';
 import type { ScanRow } from '../../db/tables/facts';
 import type { ShiftRow } from '../../db/tables/figures';
 import { found } from '../../problem';
-import { findRecordedSpans, findShiftsById, refreshSummaries } from '../figures/service';
+import { findRecordedSpans, refreshSummaries } from '../figures/service';
 import { archiveDeletedRooms } from '../places/service';
+import { findShiftsById } from '../shifts/service';
 import type { Queue, Senders } from '../uploads/service';
 import {
   findNeighbours,
@@ -35,7 +38,7 @@ type Shifts = Map<string, ShiftRow>;
 
 async function shiftsNamedBy(db: Db, items: InShift[]): Promise<Shifts> {
   const shifts = await findShiftsById(db, unique(items.map(({ shiftId }) => shiftId)));
-  return new Map(shifts.map((shift) => [shift.id, shift]));
+  return indexById(shifts);
 }
 
 /**
@@ -100,7 +103,6 @@ export const scanQueue: Queue<z.output<typeof scanItem>, Senders> = {
   endpoint: scanEndpoints.uploadScans,
 
   async open(tx, { organisation: { id: orgId }, users }, items) {
-    const ids = items.map(({ id }) => id);
     const codes = new Map(users.map(({ id, employeeCode }) => [id, employeeCode]));
     const shifts = await shiftsNamedBy(tx.db, items);
     const misplacement = await misplacementTest(tx, orgId, items, shifts);
@@ -110,7 +112,7 @@ export const scanQueue: Queue<z.output<typeof scanItem>, Senders> = {
     const accepted: ScanRow[] = [];
 
     return {
-      known: await findScansById(tx.db, ids),
+      known: await findScansById(tx.db, idsOf(items)),
 
       judge(scan) {
         const misplaced = misplacement(scan);
@@ -153,12 +155,11 @@ export const skipQueue: Queue<z.output<typeof skipItem>> = {
 
   async open(tx, { orgId }, items) {
     const { db } = tx;
-    const ids = items.map(({ id }) => id);
     const shifts = await shiftsNamedBy(db, items);
     const misplacement = await misplacementTest(tx, orgId, items, shifts);
     const rooms = await findRooms(db, orgId, items);
     return {
-      known: await findSkipsById(db, ids),
+      known: await findSkipsById(db, idsOf(items)),
       judge: (skip) => misplacement(skip) ?? (rooms.has(skip.roomId) ? 'stored' : 'room_not_found'),
       save: (skips) => insertSkips(db, skips),
     };

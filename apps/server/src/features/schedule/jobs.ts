@@ -7,7 +7,7 @@ import { schedule } from '../../jobs/schedule';
 import { lockOrganisation, zoneOf } from '../organisations/service';
 import { fillPattern, findPatterns } from './service';
 
-const EXTEND_PATTERN: JobKind<Pick<PatternRow, 'id' | 'orgId'>> = { name: 'extend-pattern' };
+const extendPattern: JobKind<Pick<PatternRow, 'id' | 'orgId'>> = { name: 'extend-pattern' };
 
 /** Fills the pattern now, and again each midnight as the horizon moves, until it has ended. */
 export async function keepFilled(
@@ -21,11 +21,11 @@ export async function keepFilled(
   const tomorrow = addDays(localDate(zone, tx.now), 1);
   if (endsOn !== null && endsOn < tomorrow) return;
   const dueAt = localInstant(zone, tomorrow, '00:00');
-  await schedule(tx, EXTEND_PATTERN, { id, orgId }, { dueAt, key: id });
+  await schedule(tx, extendPattern, { id, orgId }, { dueAt, key: id });
 }
 
 export const scheduleJobs = [
-  onJob(EXTEND_PATTERN, (ctx, { id, orgId }) =>
+  onJob(extendPattern, (ctx, { id, orgId }) =>
     ctx.write(async (tx) => {
       const organisation = await lockOrganisation(tx, orgId);
       const [pattern] = await findPatterns(tx.db, orgId, { id });

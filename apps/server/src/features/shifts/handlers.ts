@@ -1,10 +1,11 @@
 import { shiftEndpoints } from '@ronde/contract';
+import { visibleUserId } from '../../access';
 import { mapPage } from '../../db/page';
 import { implement } from '../../http/handlers';
 import { receiveUpload } from '../uploads/service';
-import { shiftEventQueue } from './event-queue';
 import { pageOfShifts } from './queries';
-import { toShift, visibleUserId } from './service';
+import { shiftEventQueue } from './queues';
+import { toShift } from './service';
 
 export const shiftHandlers = implement(shiftEndpoints, {
   uploadShiftEvents: (ctx, { caller, body }) =>

@@ -3,19 +3,20 @@ import type { Tx } from '../../context';
 import type { ShiftRow } from '../../db/tables/figures';
 import { onJob, type JobKind } from '../../jobs/job';
 import { schedule } from '../../jobs/schedule';
-import { findShiftsById, refreshShifts } from '../figures/service';
+import { refreshShifts } from '../figures/service';
 import { getOrganisation } from '../organisations/service';
+import { findShiftsById } from './queries';
 
-const AUTO_CLOSE: JobKind<{ shiftId: string }> = { name: 'auto-close' };
+const autoClose: JobKind<{ shiftId: string }> = { name: 'auto-close' };
 
 export async function scheduleAutoClose(tx: Tx, { id, startAt }: ShiftRow): Promise<void> {
   const dueAt = startAt + AUTO_CLOSE_AFTER;
   // An older shift is closed by the upload that brings it.
-  if (dueAt > tx.now) await schedule(tx, AUTO_CLOSE, { shiftId: id }, { dueAt, key: id });
+  if (dueAt > tx.now) await schedule(tx, autoClose, { shiftId: id }, { dueAt, key: id });
 }
 
 export const shiftJobs = [
-  onJob(AUTO_CLOSE, async (ctx, { shiftId }) => {
+  onJob(autoClose, async (ctx, { shiftId }) => {
     const [shift] = await findShiftsById(ctx.db, [shiftId]);
     if (shift?.state !== 'active') return;
     const organisation = await getOrganisation(ctx.db, shift.orgId);

@@ -4,8 +4,14 @@ import { clamp } from 'es-toolkit';
 import { writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { decodeCursor, readPage } from '../../db/page';
+import { findsAny } from '../../db/rows';
 import type { ShiftEventRow } from '../../db/tables/facts';
 import type { ShiftRow } from '../../db/tables/figures';
+
+/** Phones choose these ids, so a clash may be with anyone's shift: check whose each one is. */
+export function findShiftsById(db: Db, ids: string[]): Promise<ShiftRow[]> {
+  return db.selectFrom('shifts').selectAll().where('id', 'in', ids).execute();
+}
 
 export function findEventsById(db: Db, ids: string[]): Promise<ShiftEventRow[]> {
   return db.selectFrom('shiftEvents').selectAll().where('id', 'in', ids).execute();
@@ -15,17 +21,13 @@ export function insertEvents(db: Db, events: ShiftEventRow[]): Promise<void> {
   return writeAll(events, (part) => db.insertInto('shiftEvents').values(part));
 }
 
-/** A person has one at most. */
-export function findActiveShifts(
-  db: Db,
-  of: { orgId: string; userId?: string },
-): Promise<ShiftRow[]> {
-  const { orgId, userId } = of;
-  return db
-    .selectFrom('shifts')
-    .selectAll()
-    .where((eb) => eb.and({ state: 'active', orgId, userId }))
-    .execute();
+export function isOnShift(db: Db, person: { orgId: string; userId: string }): Promise<boolean> {
+  return findsAny(
+    db
+      .selectFrom('shifts')
+      .select('userId')
+      .where((eb) => eb.and({ state: 'active', ...person })),
+  );
 }
 
 /** Two shifts whose work dates are further apart than this have no moment in common. */

@@ -1,23 +1,18 @@
 import { toInstant, type Shift } from '@ronde/contract';
-import { hasRole } from '@ronde/rules';
+import { seesWorkOf } from '../../access';
 import type { Caller } from '../../context';
 import type { Db } from '../../db/database';
 import type { ShiftRow } from '../../db/tables/figures';
-import { findActiveShifts } from './queries';
+import { found } from '../../problem';
+import { findShiftsById } from './queries';
 
-export { findActiveShifts };
-export { datesOfPage, pageOfShifts } from './queries';
+export { datesOfPage, findShiftsById, isOnShift, pageOfShifts } from './queries';
 
-export async function isOnShift(
-  db: Db,
-  person: { orgId: string; userId: string },
-): Promise<boolean> {
-  return (await findActiveShifts(db, person)).length > 0;
-}
-
-/** Whose work a list shows: an employee's own, or whoever a supervisor asks for, if anyone. */
-export function visibleUserId(caller: Caller, asked?: string): string | undefined {
-  return hasRole(caller.role, 'supervisor') ? asked : caller.userId;
+export async function getShift(db: Db, caller: Caller, id: string): Promise<ShiftRow> {
+  const shift = (await findShiftsById(db, [id])).find(
+    ({ orgId, userId }) => orgId === caller.orgId && seesWorkOf(caller, userId),
+  );
+  return found(shift);
 }
 
 export function toShift(row: ShiftRow): Shift {

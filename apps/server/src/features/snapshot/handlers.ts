@@ -1,6 +1,6 @@
 import { snapshotEndpoints } from '@ronde/contract';
 import { toJson } from '../../compiled';
-import { implement } from '../../http/handlers';
+import { implement, sendJson } from '../../http/handlers';
 import { fingerprint } from '../../ids';
 import { placesAsJson } from '../places/service';
 import { toMe } from '../sessions/service';
@@ -26,8 +26,6 @@ export const snapshotHandlers = implement(snapshotEndpoints, {
     // Places can run to megabytes, and come as JSON already.
     const opening = `${toJson(allButPlaces, snapshot).slice(0, -1)},"places":`;
     const places = await placesAsJson(ctx, caller.organisation);
-    return reply
-      .type('application/json')
-      .send(Buffer.concat([Buffer.from(opening), places, Buffer.from('}')]));
+    return sendJson(reply, Buffer.concat([Buffer.from(opening), places, Buffer.from('}')]));
   },
 });

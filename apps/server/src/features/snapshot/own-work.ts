@@ -4,6 +4,7 @@ import {
   compareIds,
   datesBetween,
   holdsAt,
+  idsOf,
   inTimeOrder,
   localDate,
   WORK_DATE_REACH,
@@ -55,7 +56,6 @@ export async function readOwnWork(
     sortBy(shifts, ['startAt', 'id']),
     (shift) => shift.userId === userId,
   );
-  const ownShiftIds = own.map(({ id }) => id);
   const held = outcomes
     .filter(({ assignment }) =>
       [assignment, ...assignment.formerHolders].some((holder) => holder.userId === userId),
@@ -79,7 +79,7 @@ export async function readOwnWork(
       ...outcome.assignment,
       ...found(names.get(outcome.assignment.id)),
       formerHolders: sortBy(outcome.assignment.formerHolders, ['until', 'userId']),
-      stops: withColleaguesWork(outcome, ownShiftIds),
+      stops: withColleaguesWork(outcome, idsOf(own)),
     })),
     colleagueShifts: others
       .filter((shift) =>

@@ -1,6 +1,7 @@
 // The steps that the direct and the queued calls share, so that both leave the same history and
 // send the same notifications.
 import { ticketTitle, type TicketStatus } from '@ronde/rules';
+import { hasModule } from '../../access';
 import type { Caller, Tx } from '../../context';
 import type { TicketChangeRow, TicketRow } from '../../db/tables/tickets';
 import { newId } from '../../ids';
@@ -88,7 +89,7 @@ export async function tellAssignee(
 ): Promise<void> {
   const { id: ticketId, orgId, roomId, assigneeId: userId } = ticket;
   if (!userId || userId === caller.userId) return;
-  if (!caller.organisation.settings.enabledModules.includes('tickets')) return;
+  if (!hasModule(caller.organisation, 'tickets')) return;
   if (!(await isOnShift(tx.db, { orgId, userId }))) return;
 
   const room = found((await findRoomLabels(tx.db, orgId, [roomId])).get(roomId));

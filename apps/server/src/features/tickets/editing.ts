@@ -1,6 +1,7 @@
 import type { NoteInput, TicketChanges, TicketInput } from '@ronde/contract';
-import { hasRole, statusOnAssigning, whyNotMove } from '@ronde/rules';
+import { statusOnAssigning, whyNotMove } from '@ronde/rules';
 import { isEqual } from 'es-toolkit';
+import { supervises } from '../../access';
 import type { TicketNoteRow, TicketRow } from '../../db/tables/tickets';
 import { newId } from '../../ids';
 import { found, Problem } from '../../problem';
@@ -31,8 +32,7 @@ async function edit(
   value = ticket[detail],
 ): Promise<TicketRow> {
   if (value === ticket[detail]) return ticket;
-  const { role, userId } = act.caller;
-  if (!hasRole(role, 'supervisor') && ticket.createdBy !== userId)
+  if (!supervises(act.caller) && ticket.createdBy !== act.caller.userId)
     throw new Problem('ticket_not_raised');
   if (ticket.status === 'cancelled') throw new Problem('ticket_cancelled');
   if (detail === 'roomId') await assertRoomExists(act, value);
@@ -41,7 +41,7 @@ async function edit(
 
 async function assign(act: Act, from: TicketRow, assigneeId = from.assigneeId): Promise<TicketRow> {
   if (assigneeId === from.assigneeId) return from;
-  if (!hasRole(act.caller.role, 'supervisor')) throw new Problem('ticket_not_assignable');
+  if (!supervises(act.caller)) throw new Problem('ticket_not_assignable');
   if (from.status === 'cancelled') throw new Problem('ticket_cancelled');
   if (assigneeId) await assertCanWork(act.tx.db, from.orgId, assigneeId);
   const status = statusOnAssigning(assigneeId);

@@ -1,9 +1,11 @@
 import type { Page, TicketQuery } from '@ronde/contract';
-import { hasRole, LIVE_STATUSES } from '@ronde/rules';
+import { LIVE_STATUSES } from '@ronde/rules';
 import { expressionBuilder, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { supervises } from '../../access';
 import type { Caller } from '../../context';
 import type { Db } from '../../db/database';
 import { readPage } from '../../db/page';
+import { findsAny, insertIfNew } from '../../db/rows';
 import type { Tables } from '../../db/tables';
 import type { TicketRow } from '../../db/tables/tickets';
 
@@ -19,7 +21,7 @@ function heldOrRaisedBy(userId: string): Expression<SqlBool> {
 /** The one rule of who sees a ticket. */
 function visibleTo(db: Db, caller: Caller): SelectQueryBuilder<Tables, 'tickets', object> {
   const tickets = db.selectFrom('tickets');
-  return hasRole(caller.role, 'supervisor')
+  return supervises(caller)
     ? tickets.where('orgId', '=', caller.orgId)
     : tickets.where(heldOrRaisedBy(caller.userId));
 }
@@ -74,24 +76,18 @@ export function findTicketsMovedBy(db: Db, caller: Caller, since: number): Promi
   return db.selectFrom('tickets').selectAll().where('id', 'in', moved).orderBy('id').execute();
 }
 
-export async function hasLiveStickerTicket(db: Db, roomId: string): Promise<boolean> {
+export function hasLiveStickerTicket(db: Db, roomId: string): Promise<boolean> {
   const tickets = db
     .selectFrom('tickets')
     .select('id')
     .where(eb.and({ roomId, problem: 'sticker_missing' }))
     .where(isLive);
-  return (await tickets.executeTakeFirst()) !== undefined;
+  return findsAny(tickets);
 }
 
 /** False when the id is taken. */
 export async function insertTicket(db: Db, row: TicketRow): Promise<boolean> {
-  const inserted = await db
-    .insertInto('tickets')
-    .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return inserted !== undefined;
+  return insertIfNew(db.insertInto('tickets').values(row));
 }
 
 export async function saveTicket(db: Db, { id, orgId, ...values }: TicketRow): Promise<void> {

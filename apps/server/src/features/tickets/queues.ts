@@ -1,12 +1,10 @@
 import { ticketEndpoints, type TicketMoveItem, type TicketReportItem } from '@ronde/contract';
-import { PROBLEM_TITLES, whyNotMove } from '@ronde/rules';
+import { idsOf, PROBLEM_TITLES, whyNotMove } from '@ronde/rules';
 import { findRoomLabels } from '../places/service';
 import type { Queue } from '../uploads/service';
 import { applyMove, lockTicket, openTicket } from './changes';
 import { hasLiveStickerTicket } from './queries';
 import { findMovesById, findReportsById, insertMoves, insertReports } from './queue-queries';
-
-const idsOf = (items: { id: string }[]): string[] => items.map(({ id }) => id);
 
 export const moveQueue: Queue<TicketMoveItem> = {
   endpoint: ticketEndpoints.uploadTicketMoves,

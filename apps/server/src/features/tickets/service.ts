@@ -1,6 +1,7 @@
 import type { TicketWithNotes } from '@ronde/contract';
-import { DAY, hasRole } from '@ronde/rules';
+import { DAY } from '@ronde/rules';
 import { uniqBy } from 'es-toolkit';
+import { hasModule, supervises } from '../../access';
 import type { Caller } from '../../context';
 import type { Db } from '../../db/database';
 import { findOwnTickets, findTicketsMovedBy } from './queries';
@@ -12,12 +13,10 @@ export async function readOwnTickets(
   caller: Caller,
   now: number,
 ): Promise<TicketWithNotes[]> {
-  if (!caller.organisation.settings.enabledModules.includes('tickets')) return [];
+  if (!hasModule(caller.organisation, 'tickets')) return [];
   const since = now - DAY;
   const own = await findOwnTickets(db, caller, since);
-  const moved = hasRole(caller.role, 'supervisor')
-    ? await findTicketsMovedBy(db, caller, since)
-    : [];
+  const moved = supervises(caller) ? await findTicketsMovedBy(db, caller, since) : [];
   const tickets = uniqBy([...own, ...moved], ({ id }) => id);
   return withNotes(db, caller.orgId, tickets);
 }

@@ -1,5 +1,6 @@
 // What hangs from a ticket. Callers have found the ticket first, and so have the right to it.
 import type { Db } from '../../db/database';
+import { insertIfNew } from '../../db/rows';
 import type { TicketChangeRow, TicketNoteRow } from '../../db/tables/tickets';
 
 export function findNotes(db: Db, ticketIds: string[]): Promise<TicketNoteRow[]> {
@@ -17,13 +18,7 @@ export function findNote(db: Db, id: string): Promise<TicketNoteRow> {
 
 /** False when the id is taken. */
 export async function insertNote(db: Db, row: TicketNoteRow): Promise<boolean> {
-  const inserted = await db
-    .insertInto('ticketNotes')
-    .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return inserted !== undefined;
+  return insertIfNew(db.insertInto('ticketNotes').values(row));
 }
 
 export function findHistory(db: Db, ticketId: string): Promise<TicketChangeRow[]> {

@@ -5,7 +5,7 @@ import {
   type TicketNote,
   type TicketWithNotes,
 } from '@ronde/contract';
-import { groupBy } from '@ronde/rules';
+import { groupBy, idsOf } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import type { TicketNoteRow, TicketRow } from '../../db/tables/tickets';
 import { found } from '../../problem';
@@ -38,8 +38,7 @@ export async function withNotes(
   rows: TicketRow[],
 ): Promise<TicketWithNotes[]> {
   if (rows.length === 0) return [];
-  const ticketIds = rows.map(({ id }) => id);
-  const notes = await findNotes(db, ticketIds);
+  const notes = await findNotes(db, idsOf(rows));
   const authorIds = notes.map(({ authorId }) => authorId);
   const names = await findNames(db, orgId, authorIds);
   const threads = groupBy(

@@ -5,7 +5,7 @@ import type { Caller, Context, Tx } from '../../context';
 import { Problem } from '../../problem';
 import { findDoubts, settleDoubts } from '../review/service';
 import { findNames } from '../users/service';
-import { lockShift } from './access';
+import { lockShift } from './lock-shift';
 import { readPaidShifts } from './paid-shifts';
 import { addHistory, findApprovals, saveApprovals, type Period } from './queries';
 import { readRows } from './rows';

@@ -16,8 +16,9 @@ import { correctShift, lockWithCrews, rangeAround } from '../figures/service';
 import { notify } from '../notifications/service';
 import { zoneOf } from '../organisations/service';
 import { findDoubts, raiseDoubt, settleDoubts } from '../review/service';
+import { getShift } from '../shifts/service';
 import { findUser } from '../users/service';
-import { getShift, lockShift } from './access';
+import { lockShift } from './lock-shift';
 import { addHistory, findShiftsOf } from './queries';
 import { newsText, type News } from './text';
 import { workedHoursOf } from './versions';
@@ -67,7 +68,7 @@ async function tellOwner(tx: Tx, caller: Caller, shiftId: string, news: News): P
     text: (language) => newsText(news, workDate, language),
     // Supervisors do this by day, when cleaners sleep.
     volume: 'quiet',
-    cause: shiftId,
+    cause: `shift:${shiftId}`,
   });
 }
 

@@ -1,5 +1,5 @@
 import type { TableFormat, TimesheetRow } from '@ronde/contract';
-import { localDate, localTime, sumHundredths, type Language, type Zone } from '@ronde/rules';
+import { localDateTime, sumHundredths, type Language, type Zone } from '@ronde/rules';
 import { round } from 'es-toolkit';
 import type { Db } from '../../db/database';
 import type { Table } from '../../files/table';
@@ -29,8 +29,7 @@ type Column = keyof TimesheetText['columns'];
 type Line = Partial<Record<Column, string | number | null>>;
 
 function shiftLine(row: TimesheetRow, zone: Zone, text: TimesheetText): Line {
-  const local = (at: string): string =>
-    `${localDate(zone, Date.parse(at))} ${localTime(zone, Date.parse(at))}`;
+  const local = (at: string): string => localDateTime(zone, Date.parse(at));
   const line: Line = {
     week: row.weekStart,
     date: row.workDate,

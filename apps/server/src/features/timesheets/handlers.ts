@@ -1,12 +1,12 @@
 import { timesheetEndpoints, type DateRange, type ShiftHours } from '@ronde/contract';
 import { addDays } from '@ronde/rules';
+import { visibleUserId } from '../../access';
 import type { Caller, Context, Tx } from '../../context';
 import { sendFile } from '../../files/send-file';
 import { implement } from '../../http/handlers';
 import { newId } from '../../ids';
 import { zoneOf } from '../organisations/service';
-import { visibleUserId } from '../shifts/service';
-import { getShift } from './access';
+import { getShift } from '../shifts/service';
 import { approveShift, approveTimesheets } from './approvals';
 import { addShift, answerDispute, correctHours, disputeHours } from './corrections';
 import { findRulesFixedUntil } from './pay-rules';

@@ -4,8 +4,8 @@ import type { Tx } from '../../context';
 import { incoming, writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { json } from '../../db/json';
+import { findsMoreThan } from '../../db/rows';
 import type { Tables } from '../../db/tables';
-import type { UserRow } from '../../db/tables/accounts';
 import type { ShiftRow } from '../../db/tables/figures';
 import type { ApprovalRow, PastPayRulesRow, ShiftHistoryRow } from '../../db/tables/timesheets';
 import { newId } from '../../ids';
@@ -31,9 +31,8 @@ export function findShiftsOf(db: Db, period: Period): Promise<ShiftRow[]> {
   return shiftsOf(db, period).selectAll().execute();
 }
 
-export async function hasMoreShiftsThan(db: Db, period: Period, count: number): Promise<boolean> {
-  const beyond = await shiftsOf(db, period).select('workDate').limit(1).offset(count).execute();
-  return beyond.length > 0;
+export function hasMoreShiftsThan(db: Db, period: Period, count: number): Promise<boolean> {
+  return findsMoreThan(count, shiftsOf(db, period).select('workDate'));
 }
 
 /** How many shifts are over and not approved, and the first of their dates. */
@@ -50,19 +49,6 @@ export function countUnapproved(
     .where('shifts.state', '!=', 'active')
     .where('approvals.seal', 'is', null)
     .executeTakeFirstOrThrow();
-}
-
-export type Payee = Pick<UserRow, 'id' | 'displayName' | 'employeeCode'>;
-
-/** By name, those who have left included. */
-export function findPayees(db: Db, userIds: string[]): Promise<Payee[]> {
-  return db
-    .selectFrom('users')
-    .select(['id', 'displayName', 'employeeCode'])
-    .where('id', 'in', userIds)
-    .orderBy('sortKey')
-    .orderBy('id')
-    .execute();
 }
 
 export async function findEndPressedAt(db: Db, shiftId: string): Promise<number | null> {

@@ -9,6 +9,7 @@ import {
   type WorkQuery,
 } from '@ronde/contract';
 import {
+  idsOf,
   MINUTE,
   paidTimeOf,
   payRulesOn,
@@ -64,10 +65,7 @@ function statusOf(shift: ShiftRow, inDoubt: boolean, approved: boolean): Timeshe
 /** Person by person, oldest first. */
 export async function readRows(db: Db, period: Period): Promise<TimesheetRow[]> {
   const shifts = await readPaidShifts(db, period);
-  const doubtsById = await findDoubts(
-    db,
-    shifts.map(({ id }) => id),
-  );
+  const doubtsById = await findDoubts(db, idsOf(shifts));
   const approved = await findApprovals(db, period);
 
   return shifts.map((shift) => {

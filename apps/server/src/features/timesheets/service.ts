@@ -1,4 +1,4 @@
-import { addDays } from '@ronde/rules';
+import { addDays, idsOf } from '@ronde/rules';
 import type { Tx } from '../../context';
 import { raiseDoubt } from '../review/service';
 import { readPaidShifts } from './paid-shifts';
@@ -18,10 +18,7 @@ export async function sendBackChanged(tx: Tx, touched: Period): Promise<void> {
   const changed = (await readPaidShifts(tx.db, period)).filter(
     (shift) => seals.has(shift.id) && seals.get(shift.id) !== sealOf(shift),
   );
-  await withdrawApprovals(
-    tx.db,
-    changed.map(({ id }) => id),
-  );
+  await withdrawApprovals(tx.db, idsOf(changed));
   await addHistory(
     tx,
     changed.map(({ id, orgId }) => ({ orgId, shiftId: id, kind: 'sent_back' })),

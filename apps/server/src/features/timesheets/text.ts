@@ -1,4 +1,4 @@
-import type { Language } from '@ronde/rules';
+import { localeOf, type Language } from '@ronde/rules';
 import type { NotificationText } from '../notifications/service';
 
 const english = {
@@ -87,6 +87,6 @@ export function newsText(news: News, workDate: string, language: Language): Noti
   const options = { dateStyle: 'full', timeZone: 'UTC' } as const;
   return {
     title: timesheetText[language].news[news],
-    body: new Date(workDate).toLocaleDateString(`${language}-CA`, options),
+    body: new Date(workDate).toLocaleDateString(localeOf(language), options),
   };
 }

@@ -1,7 +1,8 @@
 import type { HourTotals, TimesheetRow, TimesheetTotals } from '@ronde/contract';
 import { addDays, groupBy, sumBy, sumHundredths } from '@ronde/rules';
 import type { Db } from '../../db/database';
-import { countUnapproved, findPayees, type Payee, type Period } from './queries';
+import { findPeople, type Person } from '../users/service';
+import { countUnapproved, type Period } from './queries';
 import { readRows } from './rows';
 import { versionOfReady } from './versions';
 
@@ -9,7 +10,7 @@ import { versionOfReady } from './versions';
 const LOOK_BACK_DAYS = 62;
 
 export interface Timesheet {
-  payee: Payee;
+  payee: Person;
   rows: TimesheetRow[];
   weeks: [weekStart: string, rows: TimesheetRow[]][];
 }
@@ -17,7 +18,7 @@ export interface Timesheet {
 /** One for each person who worked in the period, by name. */
 export async function readTimesheets(db: Db, period: Period): Promise<Timesheet[]> {
   const byPerson = groupBy(await readRows(db, period), ({ userId }) => userId);
-  return (await findPayees(db, [...byPerson.keys()])).map((payee) => {
+  return (await findPeople(db, period.orgId, [...byPerson.keys()])).map((payee) => {
     const rows = byPerson.get(payee.id) ?? [];
     return { payee, rows, weeks: [...groupBy(rows, ({ weekStart }) => weekStart)] };
   });

@@ -1,11 +1,11 @@
-import { hash } from 'node:crypto';
 import type { TimesheetRow } from '@ronde/contract';
 import type { WorkedHours } from '@ronde/rules';
 import type { ShiftRow } from '../../db/tables/figures';
+import { fingerprint } from '../../ids';
 import type { PaidShift } from './paid-shifts';
 
 function digest(value: unknown): string {
-  return hash('sha256', JSON.stringify(value), 'base64url').slice(0, 22);
+  return fingerprint(JSON.stringify(value)).slice(0, 22);
 }
 
 /** The hours alone, with their fields in a fixed order. */

@@ -1,4 +1,5 @@
 import { userEndpoints } from '@ronde/contract';
+import { idsOf } from '@ronde/rules';
 import { mapPage } from '../../db/page';
 import { implement } from '../../http/handlers';
 import { found } from '../../problem';
@@ -20,8 +21,7 @@ export const userHandlers = implement(userEndpoints, {
 
   async listUsers(ctx, { caller: { orgId }, query }) {
     const page = await pageOfUsers(ctx.db, orgId, query);
-    const userIds = page.items.map(({ id }) => id);
-    const invitations = await readInvitations(ctx, orgId, userIds);
+    const invitations = await readInvitations(ctx, orgId, idsOf(page.items));
     return mapPage(page, (user) => ({
       ...toUser(user),
       invitation: invitations.get(user.id) ?? null,

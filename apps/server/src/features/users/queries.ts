@@ -68,18 +68,28 @@ export function changeUser(
     .executeTakeFirstOrThrow();
 }
 
+export type Person = Pick<UserRow, 'id' | 'displayName' | 'employeeCode' | 'phone' | 'active'>;
+
+/** By name, those who have left included. */
+export async function findPeople(db: Db, orgId: string, ids: string[]): Promise<Person[]> {
+  const users = await db
+    .selectFrom('users')
+    .select(['id', 'orgId', 'displayName', 'employeeCode', 'phone', 'active'])
+    .where('id', 'in', ids)
+    .orderBy('sortKey')
+    .orderBy('id')
+    .execute();
+  // Given the organisation as a condition, SQLite would read all of its users.
+  return users.filter((user) => user.orgId === orgId);
+}
+
 /** By id. */
 export async function findNames(
   db: Db,
   orgId: string,
   ids: string[],
 ): Promise<Map<string, string>> {
-  const users = await db
-    .selectFrom('users')
-    .select(['id', 'orgId', 'displayName'])
-    .where('id', 'in', ids)
-    .execute();
-  // Given the organisation as a condition, SQLite would read all of its users.
-  const own = users.filter((user) => user.orgId === orgId);
-  return new Map(own.map(({ id, displayName }) => [id, displayName]));
+  return new Map(
+    (await findPeople(db, orgId, ids)).map(({ id, displayName }) => [id, displayName]),
+  );
 }

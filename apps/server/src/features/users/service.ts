@@ -5,16 +5,17 @@ import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import { newId, newReadableCode } from '../../ids';
 import { found, Problem } from '../../problem';
-import {
+import { changeUser, findActiveUsers, findUser, insertUser } from './queries';
+
+export {
   changeUser,
   findAccount,
   findActiveUsers,
   findNames,
+  findPeople,
   findUser,
-  insertUser,
+  type Person,
 } from './queries';
-
-export { changeUser, findAccount, findActiveUsers, findNames, findUser };
 
 /** The account as it is now, which then stays so until the transaction ends. */
 export async function lockUser(tx: Tx, { orgId, id }: UserRow): Promise<UserRow> {

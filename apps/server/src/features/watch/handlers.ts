@@ -1,11 +1,11 @@
 import { heartbeatEndpoints, toInstant } from '@ronde/contract';
 import { implement } from '../../http/handlers';
-import { isOnShift, saveHeartbeat } from './queries';
+import { isActiveShiftOf, saveHeartbeat } from './queries';
 import { watchesSilence } from './silence';
 
 export const watchHandlers = implement(heartbeatEndpoints, {
   async sendHeartbeat(ctx, { caller, body }) {
-    const known = await isOnShift(ctx.db, caller.userId, body.shiftId);
+    const known = await isActiveShiftOf(ctx.db, caller.userId, body.shiftId);
     if (!known) return { known, watched: false };
     const { movedAt } = await ctx.write(({ db, now }) => saveHeartbeat(db, body, now));
     return { known, watched: watchesSilence(caller.organisation), movedAt: toInstant(movedAt) };

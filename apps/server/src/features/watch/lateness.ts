@@ -14,7 +14,7 @@ import {
   markJudged,
   markReminded,
   type CaughtUpShift,
-} from './queries';
+} from './lateness-queries';
 import { endShiftReminder } from './text';
 
 /** Judging reads a night's scans. With more phones than this allows for, each waits its turn. */

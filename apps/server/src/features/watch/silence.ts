@@ -7,6 +7,7 @@ import {
   noContactDeadline,
   type Uptime,
 } from '@ronde/rules';
+import { hasModule } from '../../access';
 import type { Context } from '../../context';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import { raiseAlert, readStopsOf } from '../alerts/service';
@@ -14,8 +15,10 @@ import { checkEach } from './check-each';
 import { findNoSignalRooms, findSilentShifts, type SilentShift } from './queries';
 import { recordUptime } from './uptime';
 
-export function watchesSilence({ settings }: OrganisationRow): boolean {
-  return settings.enabledModules.includes('inactivity') && settings.alertRules.no_contact.enabled;
+export function watchesSilence(organisation: OrganisationRow): boolean {
+  return (
+    hasModule(organisation, 'inactivity') && organisation.settings.alertRules.no_contact.enabled
+  );
 }
 
 /** Raises the alert if it is due. Otherwise answers with the earliest that it can be. */

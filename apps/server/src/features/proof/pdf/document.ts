@@ -1,4 +1,4 @@
-import { localDate, localTime } from '@ronde/rules';
+import { localDate, localeOf, localTime } from '@ronde/rules';
 import { writePdf } from '../../../files/write-pdf';
 import { tallyOf, type Proof } from '../proof';
 import type { Wording } from '../text';
@@ -32,7 +32,7 @@ export function writeProofPdf(proof: Proof, words: Wording): Promise<Uint8Array>
     CreationDate: new Date(madeAt),
   };
 
-  return writePdf({ margin: 0, bufferPages: true, lang: `${words.language}-CA`, info }, (pdf) => {
+  return writePdf({ margin: 0, bufferPages: true, lang: localeOf(words.language), info }, (pdf) => {
     const pen = createPen(pdf);
     drawBody(pen, proof, words);
 

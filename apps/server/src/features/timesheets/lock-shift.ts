@@ -1,17 +1,9 @@
 import type { Caller, Tx } from '../../context';
-import type { Db } from '../../db/database';
 import type { ShiftRow } from '../../db/tables/figures';
-import { found, Problem } from '../../problem';
-import { findShiftsById, lockWithCrews } from '../figures/service';
-import { visibleUserId } from '../shifts/service';
+import { Problem } from '../../problem';
+import { lockWithCrews } from '../figures/service';
+import { getShift } from '../shifts/service';
 import { versionOf } from './versions';
-
-export async function getShift(db: Db, caller: Caller, id: string): Promise<ShiftRow> {
-  const shift = (await findShiftsById(db, [id])).find(
-    ({ orgId, userId }) => orgId === caller.orgId && visibleUserId(caller, userId) === userId,
-  );
-  return found(shift);
-}
 
 /** Holds off uploads and other supervisors. With `seenVersion`, refuses a shift that has changed. */
 export async function lockShift(

@@ -1,10 +1,11 @@
 import { shiftEndpoints, type shiftEventItem } from '@ronde/contract';
+import { idsOf } from '@ronde/rules';
 import type { z } from 'zod';
 import type { ShiftRow } from '../../db/tables/figures';
-import { findShiftsById, openShifts, refreshShifts } from '../figures/service';
+import { openShifts, refreshShifts } from '../figures/service';
 import type { Queue } from '../uploads/service';
 import { scheduleAutoClose } from './jobs';
-import { findEventsById, insertEvents } from './queries';
+import { findEventsById, findShiftsById, insertEvents } from './queries';
 
 export const shiftEventQueue: Queue<z.output<typeof shiftEventItem>> = {
   endpoint: shiftEndpoints.uploadShiftEvents,
@@ -19,10 +20,7 @@ export const shiftEventQueue: Queue<z.output<typeof shiftEventItem>> = {
     );
 
     return {
-      known: await findEventsById(
-        tx.db,
-        items.map(({ id }) => id),
-      ),
+      known: await findEventsById(tx.db, idsOf(items)),
 
       // Whatever follows the start is kept, even past the end: the rules decide what counts.
       judge({ shiftId, kind, at }) {

@@ -1,9 +1,15 @@
 import { toInstant, type Alert } from '@ronde/contract';
+import { indexById } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import type { AlertRow } from '../../db/tables/safety';
 import { found } from '../../problem';
-import { findAlertRooms, findPeople, findRouteNames } from './queries';
+import { findNightNames } from '../assignments/service';
+import { findRoomLabels } from '../places/service';
+import { findPeople } from '../users/service';
+
+type Reference =
+  'userId' | 'handledBy' | 'resolvedBy' | 'lastRoomId' | 'nextRoomId' | 'assignmentId';
 
 /** Alerts as people read them, with names and places. */
 export async function describeAlerts(
@@ -12,19 +18,11 @@ export async function describeAlerts(
   rows: AlertRow[],
 ): Promise<Alert[]> {
   if (rows.length === 0) return [];
-  const people = await findPeople(
-    db,
-    rows.flatMap((row) => [row.userId, row.handledBy, row.resolvedBy]),
-  );
-  const rooms = await findAlertRooms(
-    db,
-    orgId,
-    rows.flatMap((row) => [row.lastRoomId, row.nextRoomId]),
-  );
-  const routeNames = await findRouteNames(
-    db,
-    rows.map((row) => row.assignmentId),
-  );
+  const named = (...columns: Reference[]): string[] =>
+    rows.flatMap((row) => columns.flatMap((column) => row[column] ?? []));
+  const people = indexById(await findPeople(db, orgId, named('userId', 'handledBy', 'resolvedBy')));
+  const rooms = await findRoomLabels(db, orgId, named('lastRoomId', 'nextRoomId'));
+  const nights = await findNightNames(db, named('assignmentId'));
 
   return rows.map(({ kind, ...row }) => ({
     ...row,
@@ -35,11 +33,11 @@ export async function describeAlerts(
     ruleId: kind === 'sos' ? null : settings.alertRules[kind].id,
     userName: found(people.get(row.userId)).displayName,
     userPhone: found(people.get(row.userId)).phone,
-    lastRoom: rooms.get(row.lastRoomId) ?? null,
-    nextRoom: rooms.get(row.nextRoomId) ?? null,
-    routeName: routeNames.get(row.assignmentId) ?? null,
-    handledByName: people.get(row.handledBy)?.displayName ?? null,
-    resolvedByName: people.get(row.resolvedBy)?.displayName ?? null,
+    lastRoom: rooms.get(row.lastRoomId ?? '') ?? null,
+    nextRoom: rooms.get(row.nextRoomId ?? '') ?? null,
+    routeName: nights.get(row.assignmentId ?? '')?.routeName ?? null,
+    handledByName: people.get(row.handledBy ?? '')?.displayName ?? null,
+    resolvedByName: people.get(row.resolvedBy ?? '')?.displayName ?? null,
     raisedAt: toInstant(row.raisedAt),
     receivedAt: toInstant(row.receivedAt),
     lastRoomAt: toInstant(row.lastRoomAt),
