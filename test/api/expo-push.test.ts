@@ -62,7 +62,7 @@ async function pushAnAlert({ tickets = [], token } = {}) {
     registerAgain: () => registerPhone(admin, phone),
     delivery: async () => (await findDeliveries(server.ctx.db, orgId, ['sos']))[0],
     isRegistered: async () =>
-      (await findReachableByPush(server.ctx.db, orgId, server.clock.now())).has(admin.id),
+      (await findReachableByPush(server.ctx.db, [admin], server.clock.now())).has(admin.id),
   };
 }
 

@@ -13,7 +13,7 @@ export async function openSqlite(file: string): Promise<Database> {
   // Otherwise each unit of work copies the pages that it changes to a temporary file.
   writer.connection.pragma('temp_store = MEMORY');
   // A page that many commits change is then moved from the log to the database only once.
-  writer.connection.pragma('wal_autocheckpoint = 8000');
+  writer.connection.pragma('wal_autocheckpoint = 4000');
   const commits = createGroupCommit(writer.connection);
   await commits
     .run(() => migrate(writer.db, sql`text`))

@@ -20,7 +20,7 @@ import {
 } from '../notifications/service';
 import { zoneOf } from '../organisations/service';
 import { findActiveUsers, toUser } from '../users/service';
-import { findRecipients, insertRecipient } from './queries';
+import { findRecipients, insertRecipients } from './queries';
 import { causeOf, reachOf } from './reach';
 import { alertText, type AlertText } from './text';
 import { describeAlert } from './views';
@@ -76,16 +76,19 @@ export async function announce(
     { ...notification, giveUpAt: nextRepeatAt(row.receivedAt, tx.now) },
   );
 
-  const withPhones = await findReachableByPush(tx.db, organisation.id, tx.now);
-  for (const person of newcomers) {
+  const withPhones = await findReachableByPush(tx.db, newcomers, tx.now);
+  const recipients = newcomers.map((person) => {
     const reach = reachOf(ctx, person, withPhones);
-    await insertRecipient(tx.db, {
+    return {
       alertId: alert.id,
       userId: person.id,
       toldAt: tx.now,
       reach: rings ? reach : { push: reach.push },
-    });
-    if (!rings) continue;
+    };
+  });
+  await insertRecipients(tx.db, recipients);
+  if (!rings) return;
+  for (const person of newcomers) {
     const { title, full } = text(person.language);
     const envelope = { ...timing, recipientId: person.id };
     if (ctx.mailer && person.email)

@@ -1,6 +1,7 @@
 import type { AlertQuery, Page } from '@ronde/contract';
 import { AUTO_CLOSE_AFTER, SAFETY_KINDS, type ShiftSpan } from '@ronde/rules';
 import type { NotNull, SelectQueryBuilder } from 'kysely';
+import { writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { json } from '../../db/json';
 import { readPage } from '../../db/page';
@@ -68,11 +69,9 @@ export function findDrills(db: Db, orgId: string): Promise<AlertRow[]> {
     .execute();
 }
 
-export async function insertRecipient(db: Db, row: AlertRecipientRow): Promise<void> {
-  await db
-    .insertInto('alertRecipients')
-    .values({ ...row, reach: json(row.reach) })
-    .execute();
+export function insertRecipients(db: Db, recipients: AlertRecipientRow[]): Promise<void> {
+  const rows = recipients.map((row) => ({ ...row, reach: json(row.reach) }));
+  return writeAll(rows, (part) => db.insertInto('alertRecipients').values(part));
 }
 
 export function findRecipients(

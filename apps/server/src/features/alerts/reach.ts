@@ -70,7 +70,7 @@ export async function readReadiness(
 ): Promise<AlertReadiness> {
   const { db, clock } = ctx;
   const users = await findActiveUsers(db, organisation.id, ['supervisor', 'admin']);
-  const withPhones = await findReachableByPush(db, organisation.id, clock.now());
+  const withPhones = await findReachableByPush(db, users, clock.now());
   const drills = await findDrills(db, organisation.id);
   return {
     responders: users

@@ -25,8 +25,8 @@ export async function describeAlerts(
   const nights = await findNightNames(db, named('assignmentId'));
 
   return rows.map(({ kind, ...row }) => ({
-    ...row,
     kind,
+    ...row,
     ...(kind === 'sos' || kind === 'inactivity'
       ? { type: kind, ruleType: null }
       : { type: 'rule', ruleType: kind }),

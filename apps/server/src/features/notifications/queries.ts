@@ -3,6 +3,7 @@ import type { Db } from '../../db/database';
 import { json } from '../../db/json';
 import { findsAny } from '../../db/rows';
 import type { DeviceRow, EventRow } from '../../db/tables/notifications';
+import { found } from '../../problem';
 
 const BATCH_SIZE = 1000;
 
@@ -11,10 +12,10 @@ const BATCH_SIZE = 1000;
  * of their positions and a reader misses none. It never lags the clock, so after a restore new
  * events still come after every cursor that was handed out before it.
  */
-export async function appendEvent(db: Db, event: Omit<EventRow, 'position'>): Promise<void> {
-  const { position } = await db
+export async function appendEvents(db: Db, events: Omit<EventRow, 'position'>[]): Promise<void> {
+  const counters = await db
     .insertInto('eventCounters')
-    .values({ userId: event.userId, position: event.sentAt })
+    .values(events.map(({ userId, sentAt }) => ({ userId, position: sentAt })))
     .onConflict((conflict) =>
       conflict.column('userId').doUpdateSet((eb) => ({
         position: eb
@@ -25,12 +26,15 @@ export async function appendEvent(db: Db, event: Omit<EventRow, 'position'>): Pr
           .end(),
       })),
     )
-    .returning('position')
-    .executeTakeFirstOrThrow();
-  await db
-    .insertInto('events')
-    .values({ ...event, position, subject: json(event.subject) })
+    .returningAll()
     .execute();
+  const positions = new Map(counters.map(({ userId, position }) => [userId, position]));
+  const rows = events.map((event) => ({
+    position: found(positions.get(event.userId)),
+    ...event,
+    subject: json(event.subject),
+  }));
+  await db.insertInto('events').values(rows).execute();
 }
 
 export async function findLatestPosition(db: Db, userId: string): Promise<number> {
@@ -95,18 +99,10 @@ export function findDevices(
 
 export async function findReachableByPush(
   db: Db,
-  orgId: string,
+  people: { id: string }[],
   now: number,
 ): Promise<Set<string>> {
-  const users = await db
-    .selectFrom('users')
-    .innerJoin('sessions', 'sessions.userId', 'users.id')
-    .innerJoin('devices', 'devices.sessionId', 'sessions.id')
-    .select('users.id')
-    .where('users.orgId', '=', orgId)
-    .where('sessions.expiresAt', '>', now)
-    .execute();
-  return new Set(idsOf(users));
+  return new Set((await findDevices(db, idsOf(people), now)).map(({ userId }) => userId));
 }
 
 export function sessionExists(db: Db, id: string): Promise<boolean> {

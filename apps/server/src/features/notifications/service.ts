@@ -1,12 +1,14 @@
 import type { EventSubject, Volume } from '@ronde/contract';
 import { groupBy, HOUR, idsOf, type Language } from '@ronde/rules';
+import { uniqBy } from 'es-toolkit';
 import type { Tx } from '../../context';
+import { writeAll } from '../../db/bulk';
 import type { UserRow } from '../../db/tables/accounts';
 import { newId } from '../../ids';
 import type { JobKind } from '../../jobs/job';
 import type { Push } from '../../ports/push-channel';
 import { deliver } from '../deliveries/service';
-import { appendEvent, findDevices } from './queries';
+import { appendEvents, findDevices } from './queries';
 
 export { deleteDevicesOf, findReachableByPush } from './queries';
 
@@ -40,13 +42,18 @@ export async function notify(
 ): Promise<void> {
   const { event: subject, text, volume = 'normal' } = notification;
   // Counters are locked in one order, so that two notifications don't wait for each other.
-  const present = recipients
+  const present = uniqBy(recipients, ({ id }) => id)
     .filter(({ active }) => active)
     .sort((a, b) => a.id.localeCompare(b.id));
-  for (const { id: userId, language } of present) {
-    await appendEvent(tx.db, { userId, subject, ...text(language), volume, sentAt: tx.now });
-    tx.signal(eventsTopic(userId));
-  }
+  const events = present.map(({ id: userId, language }) => ({
+    userId,
+    subject,
+    ...text(language),
+    volume,
+    sentAt: tx.now,
+  }));
+  await writeAll(events, (part) => ({ execute: () => appendEvents(tx.db, part) }));
+  for (const { id } of present) tx.signal(eventsTopic(id));
   await repeatPush(tx, present, notification);
 }
 
