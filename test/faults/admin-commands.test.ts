@@ -25,6 +25,18 @@ async function operating(options) {
   return { server, settings, admin };
 }
 
+/** Answers with the way to restore that backup and start the server, once it is shut down. */
+async function backUp(server) {
+  const live = server.database.address.sqliteFile;
+  const file = join(await folderForTest(), 'backup');
+  await backUpSqlite(live, file);
+  return async () => {
+    await rm(dirname(live), { recursive: true });
+    await restoreSqlite(file, live);
+    await server.boot();
+  };
+}
+
 test('create-org lets the first admin in, and password-link lets them back in', async () => {
   const { server, settings, admin } = await operating({ now: Date.now() });
   const created = await admin(
@@ -119,13 +131,11 @@ describe.skipIf(onPostgres)('on SQLite', () => {
     const { supervisor, ana, rooms } = await createCrew(server);
     const phone = await phoneOf(server, ana);
     onTestFinished(() => phone.kill());
-    const live = server.database.address.sqliteFile;
-    const file = join(await folderForTest(), 'backup');
     const scans = async () =>
       (await ana.api.listScans({ query: { from: MONDAY, to: MONDAY } })).items.map(
         ({ syncedAt, ...scan }) => scan,
       );
-    await backUpSqlite(live, file);
+    const restore = await backUp(server);
 
     phone.clock.setError(-10 * MINUTE);
     await phone.night.startShift();
@@ -139,9 +149,7 @@ describe.skipIf(onPostgres)('on SQLite', () => {
 
     await server.shutDown();
     await phone.tap(rooms[2]);
-    await rm(dirname(live), { recursive: true });
-    await restoreSqlite(file, live);
-    await server.boot();
+    await restore();
     await phone.advance(2 * MINUTE);
 
     expect([...shiftIds]).toEqual([acknowledged.shiftId]);
@@ -157,6 +165,28 @@ describe.skipIf(onPostgres)('on SQLite', () => {
     expect(await alertsSeenBy(supervisor)).toMatchObject([
       { kind: 'no_contact', userId: ana.id, lastRoomId: rooms[2].id },
     ]);
+  });
+
+  test('a phone whose session was lost too gives back its shift and its SOS at the next sign-in', async () => {
+    const server = await serverForTest();
+    const { supervisor, ana } = await createCrew(server);
+    const restore = await backUp(server);
+    const phone = await phoneOf(server, ana);
+    onTestFinished(() => phone.kill());
+    await phone.night.startShift();
+    phone.account.safety.raiseSos();
+    await phone.settle();
+    const shiftId = phone.night.activeShift.id;
+
+    await server.shutDown();
+    await restore();
+    await phone.advance(MINUTE);
+    expect(phone.account.state.getState().expired).toBe(true);
+    await phone.signIn(ana);
+    expect(await supervisor.api.getDashboard()).toMatchObject({
+      staff: [{ shiftId }],
+      alerts: [{ kind: 'sos', userId: ana.id }],
+    });
   });
 
   test('neither command overwrites, and restore takes only a sound file of this release or an earlier one', async () => {
