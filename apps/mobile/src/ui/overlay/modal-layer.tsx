@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
+import { ScreenHidden } from '../screen-slots';
 import type { ModalLayerProps } from './types';
 
 /** Over all that is already open. It traps the keyboard's focus, and closes on Escape and Back. */
@@ -14,7 +15,8 @@ export function ModalLayer({ label, covered, onClose, children }: ModalLayerProp
       aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={() => onClose?.()}
     >
-      {children}
+      {/* It stays in view when the screen that opened it is covered. */}
+      <ScreenHidden value={false}>{children}</ScreenHidden>
     </Modal>
   );
 }
