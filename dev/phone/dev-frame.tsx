@@ -1,5 +1,6 @@
 import { useClient, useServices } from '@ronde/mobile/src/runtime';
 import { Icon, space, target, Text, Touchable, useIsDesk, useTheme } from '@ronde/mobile/src/ui';
+import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dock } from './dock';
@@ -17,7 +18,7 @@ export function DevFrame({ children }: { children: ReactNode }): ReactNode {
   const beside = useIsDesk();
   const [state, setState] = useState(storage.get(STATE_KEY) ?? (beside ? 'open' : 'folded'));
   const client = useClient();
-  useEffect(() => void Object.assign(globalThis, { client }), [client]);
+  useEffect(() => void Object.assign(globalThis, { client, router }), [client]);
   if (state === 'hidden') return children;
 
   const isOpen = state === 'open';
