@@ -52,7 +52,7 @@ async function addressesIn({ server, people: { helene }, buildings: { tower } })
 }
 
 async function check(page, address) {
-  // Loading the page afresh for each screen would take most of the test's time.
+  // Loading the page afresh for each screen would nearly double the test's time.
   await page.evaluate((address) => globalThis.router.replace(address), address);
   await page.waitForURL(({ pathname }) => pathname === `/app${address.split('?')[0]}`);
   const main = page.getByRole('main');

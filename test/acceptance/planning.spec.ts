@@ -33,7 +33,7 @@ test('acceptance check 11: the substitute’s Route shows the absent person’s 
   await textbox(desk, 'Reason').fill('Migraine');
   await press(desk, 'Save');
   await desk.getByRole('radio', { name: 'By date' }).click();
-  await expect(desk.getByRole('row', { name: 'East wing Ana Ben Migraine' })).toBeVisible();
+  await expect(desk.getByRole('row', { name: 'East wing Ana Migraine Ben' })).toBeVisible();
   await expectAccessible(desk);
 
   const phone = await open(ben, '/route', { viewport: PHONE });
@@ -54,7 +54,7 @@ test('a sick call takes four taps, warns of a busy substitute, and can be undone
 
   const page = await open(supervisor, '/replacements', { viewport: PHONE });
   await press(page, 'Replace Ana on East wing');
-  await pick(page, 'Substitute', 'Ben');
+  await pick(page, 'Substitute', 'Ben Already has Lobby');
   await expect(text(page, 'Ben already has a route on this date')).toBeVisible();
   await expectAccessible(page);
   expect(await holder()).toBe('Ana');

@@ -35,7 +35,8 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
-  const Actions = useIsWide() ? SpreadActions : FoldedActions;
+  const isWide = useIsWide();
+  const Actions = isWide ? SpreadActions : FoldedActions;
   const { topBar } = useContext(ScreenSlots);
   return (
     <Row style={isDesk ? styles.desk : styles.phone}>
@@ -50,10 +51,10 @@ export function ScreenHeader({
         </View>
       )}
       <Stack grow gap="none">
-        <Text level={1} variant={isDesk ? 'title' : 'heading'} numberOfLines={2}>
+        <Text level={1} variant={isWide ? 'title' : 'heading'} numberOfLines={2}>
           {title}
         </Text>
-        <TextOrNode variant={isDesk ? 'body' : 'caption'} color="muted" numberOfLines={1}>
+        <TextOrNode variant={isWide ? 'body' : 'caption'} color="muted" numberOfLines={1}>
           {subtitle}
         </TextOrNode>
       </Stack>
@@ -87,6 +88,6 @@ function FoldedActions({ actions }: { actions: readonly Action[] }): ReactNode {
 
 const styles = StyleSheet.create({
   phone: { minHeight: topBarHeight, paddingHorizontal: space.lg, paddingVertical: space.xs },
-  desk: { minHeight: deskBarHeight, paddingHorizontal: space.xxl, paddingVertical: space.md },
+  desk: { minHeight: deskBarHeight, paddingHorizontal: space.xxl, paddingVertical: space.sm },
   back: { marginLeft: -space.md, marginRight: -space.xs },
 });

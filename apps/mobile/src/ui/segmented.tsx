@@ -4,7 +4,7 @@ import { Icon } from './icon';
 import { Row } from './layout';
 import type { Option } from './option';
 import { Text } from './text';
-import { useTheme } from './theme';
+import { useIsDesk, useTheme } from './theme';
 import { radius, space, target } from './tokens';
 import { Touchable } from './touchable';
 
@@ -31,8 +31,15 @@ export function Segmented<Value>({ label, ...choice }: Props<Value>): ReactNode 
   );
 }
 
-/** A filter with any number of choices, which scrolls sideways where they don't fit. */
+/** A filter with any number of choices, which wrap at a desk and scroll sideways on a phone. */
 export function Chips<Value>({ label, ...choice }: Props<Value>): ReactNode {
+  const isDesk = useIsDesk();
+  const chips = (
+    <Row wrap={isDesk} role="radiogroup" aria-label={label}>
+      <Segments {...choice} />
+    </Row>
+  );
+  if (isDesk) return chips;
   return (
     <ScrollView
       horizontal
@@ -40,9 +47,7 @@ export function Chips<Value>({ label, ...choice }: Props<Value>): ReactNode {
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
     >
-      <Row role="radiogroup" aria-label={label}>
-        <Segments {...choice} />
-      </Row>
+      {chips}
     </ScrollView>
   );
 }

@@ -1,21 +1,21 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row, space, Stack, useIsDesk, useTheme } from '../ui';
+import { Row, space, Stack, useIsWide, useTheme } from '../ui';
 
-/** At a desk the chosen item shows beside the list. On a phone it opens as `listPath/ID`. */
+/** On a wide screen the chosen item shows beside the list. Otherwise it opens as `listPath/ID`. */
 export function useSelection(
   listPath: string,
 ): [id: string | undefined, open: (id: string) => void] {
   const params = useLocalSearchParams<{ id?: string }>();
-  return useIsDesk()
+  return useIsWide()
     ? [params.id, (id) => router.setParams({ id })]
     : [undefined, (id) => router.navigate(`${listPath}/${id}`)];
 }
 
 export function ListAndDetail({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactNode {
   const { colors } = useTheme();
-  if (!useIsDesk()) return <Stack grow>{list}</Stack>;
+  if (!useIsWide()) return <Stack grow>{list}</Stack>;
   return (
     <Row grow gap="xl" align="stretch">
       <Stack style={[styles.list, { borderColor: colors.rule }]}>{list}</Stack>

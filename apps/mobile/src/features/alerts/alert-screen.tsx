@@ -5,7 +5,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useNow } from '../../i18n';
 import { useHasRole } from '../../runtime';
-import { Band, Button, Columns, QueryView, Row, Screen, Stack, Text, useIsDesk } from '../../ui';
+import {
+  Band,
+  Button,
+  Columns,
+  QueryView,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  useIsDesk,
+  useIsWide,
+} from '../../ui';
 import { AlertNews, AlertStatus } from '../../widgets/alerts/alert-status';
 import { alertHeadline } from '../../widgets/alerts/alert-words';
 import { ResolveSheet } from '../../widgets/alerts/resolve-sheet';
@@ -20,6 +31,8 @@ function AlertDetail({ alert }: { alert: Alert }): ReactNode {
   const format = useFormat();
   const now = useNow();
   const isDesk = useIsDesk();
+  // A narrower title bar would cut the headline short.
+  const isWide = useIsWide();
   const supervises = useHasRole('supervisor');
   const [resolving, setResolving] = useState(false);
   const { move, call } = useAlertActions(alert, () => setResolving(true));
@@ -27,7 +40,7 @@ function AlertDetail({ alert }: { alert: Alert }): ReactNode {
   return (
     <Screen
       back="/alerts"
-      title={alertHeadline(t, alert)}
+      title={isWide ? alertHeadline(t, alert) : t('alerts.one')}
       subtitle={format.dateTime(alert.raisedAt)}
       actions={isDesk && call ? [call] : []}
       footer={!isDesk && call && <Button large {...call} />}
@@ -36,12 +49,19 @@ function AlertDetail({ alert }: { alert: Alert }): ReactNode {
       <Columns min={440} gap="xxl">
         <Stack gap="xs">
           <Band gap="lg" tone={worrying ? 'danger' : 'neutral'}>
-            <Row wrap justify="space-between">
-              <Text variant="heading">
-                {t('alerts.raisedAge', { age: format.age(alert.raisedAt, now) })}
-              </Text>
-              <AlertStatus alert={alert} />
-            </Row>
+            <Stack gap="xs">
+              {!isWide && (
+                <Text level={2} variant="heading">
+                  {alertHeadline(t, alert)}
+                </Text>
+              )}
+              <Row wrap justify="space-between">
+                <Text variant={isWide ? 'heading' : 'strong'}>
+                  {t('alerts.raisedAge', { age: format.age(alert.raisedAt, now) })}
+                </Text>
+                <AlertStatus alert={alert} />
+              </Row>
+            </Stack>
             <LastRoom alert={alert} />
             <AlertNews alert={alert} />
           </Band>

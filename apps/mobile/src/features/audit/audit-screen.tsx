@@ -43,7 +43,7 @@ export function AuditScreen(): ReactNode {
       flex: 4,
       cell: (entry) => <Text numberOfLines={2}>{entry.subject ?? '—'}</Text>,
     },
-    { title: t('audit.details'), flex: 5, cell: gist },
+    { title: t('audit.details'), wideOnly: true, flex: 5, cell: gist },
   ];
 
   return (

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, useIsDesk } from '../../ui';
+import { Screen, useIsWide } from '../../ui';
 import { channelAudience, channelName } from './channel-name';
 import { Reconnecting } from './chat-connection';
 import { ChatScreen } from './chat-screen';
@@ -14,7 +14,7 @@ export function ChannelScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const channel = useChannel(id);
   const { edit, sheet } = useTeamEditor(channel);
-  if (useIsDesk()) return <ChatScreen />;
+  if (useIsWide()) return <ChatScreen />;
   return (
     <Screen
       fill

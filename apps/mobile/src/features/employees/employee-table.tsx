@@ -37,7 +37,7 @@ export function EmployeeTable({ users, open }: Props): ReactNode {
     },
     {
       title: t('employees.role'),
-      flex: 3,
+      width: 140,
       cell: roleOf,
       sortBy: (user) => ROLES.indexOf(user.role),
     },
@@ -49,12 +49,14 @@ export function EmployeeTable({ users, open }: Props): ReactNode {
     },
     {
       title: t('employees.contact'),
+      wideOnly: true,
       flex: 5,
       cell: (user) => user.email ?? format.phone(user.phone ?? '—'),
       sortBy: (user) => user.email,
     },
     {
       title: t('privacy.column'),
+      wideOnly: true,
       width: 128,
       cell: ({ noticeSeenAt }) => (noticeSeenAt ? format.date(noticeSeenAt) : t('privacy.notYet')),
       sortBy: (user) => user.noticeSeenAt,

@@ -114,7 +114,12 @@ export function BuildingsScreen(): ReactNode {
                 cell: ({ name }) => name,
                 sortBy: ({ name }) => name,
               },
-              { title: t('places.address'), flex: 1.5, cell: ({ address }) => address },
+              {
+                title: t('places.address'),
+                wideOnly: true,
+                flex: 1.5,
+                cell: ({ address }) => address,
+              },
               {
                 title: t('places.rooms'),
                 width: 100,

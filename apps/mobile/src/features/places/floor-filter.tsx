@@ -2,7 +2,7 @@ import type { FloorCoverage } from '@ronde/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
-import { Chips, ChoiceField, PickerField, useIsDesk } from '../../ui';
+import { Chips, PickerField } from '../../ui';
 
 const MOST_IN_VIEW = 30;
 
@@ -16,7 +16,6 @@ interface Props {
 export function FloorFilter({ floors, value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const isDesk = useIsDesk();
   const choice = {
     label: t('common.floor'),
     value: value ?? '',
@@ -27,6 +26,5 @@ export function FloorFilter({ floors, value, onChange }: Props): ReactNode {
     ],
   };
   if (floors.length > MOST_IN_VIEW) return <PickerField {...choice} hideLabel icon="layers" />;
-  // A mouse can't scroll sideways, so at a desk they wrap.
-  return isDesk ? <ChoiceField {...choice} hideLabel inline /> : <Chips {...choice} />;
+  return <Chips {...choice} />;
 }

@@ -17,6 +17,7 @@ import {
   Status,
   Text,
   useIsDesk,
+  useIsWide,
 } from '../../ui';
 import { useRooms } from './queries';
 import { Rollout } from './rollout';
@@ -33,6 +34,7 @@ export function RoomTable({ buildingId, floor, summary }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const isDesk = useIsDesk();
+  const isWide = useIsWide();
   const [search, setSearch] = useState('');
   const [selected, setSelected] = useState<ReadonlySet<string>>(new Set());
   const { query, loadMore } = useRooms({ buildingId, floor, search });
@@ -64,18 +66,23 @@ export function RoomTable({ buildingId, floor, summary }: Props): ReactNode {
             columns={[
               {
                 title: t('common.room'),
-                width: 144,
+                width: isWide ? 144 : 112,
                 cell: (room) => <DoorPlate number={room.roomNumber} />,
               },
               { title: t('common.name'), strong: true, flex: 2, cell: (room) => room.name },
-              { title: t('common.floor'), cell: (room) => format.floor(room.floor) },
+              {
+                title: t('common.floor'),
+                wideOnly: true,
+                cell: (room) => format.floor(room.floor),
+              },
               {
                 title: t('places.covering'),
+                wideOnly: true,
                 cell: (room) => t(`vocabulary.covering.${room.floorCovering}`),
               },
               {
                 title: t('places.stickers'),
-                flex: 1.2,
+                flex: 1.4,
                 cell: (room) => (
                   <Status
                     label={stickersOf(room)}
@@ -85,6 +92,7 @@ export function RoomTable({ buildingId, floor, summary }: Props): ReactNode {
               },
               {
                 title: t('places.rollout'),
+                flex: 1.2,
                 cell: (room) => <Rollout status={room.rolloutStatus} />,
               },
             ]}

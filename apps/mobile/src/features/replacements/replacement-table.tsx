@@ -3,7 +3,7 @@ import { addDays } from '@ronde/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useToday } from '../../i18n';
-import { DataTable, DateRangeField, EmptyState, QueryView, type Column } from '../../ui';
+import { DataTable, DateRangeField, EmptyState, QueryView, Text, type Column } from '../../ui';
 import { useReplacementUndo } from '../../widgets/planning/use-replacement-undo';
 import { useReplacements } from './queries';
 
@@ -24,7 +24,7 @@ export function ReplacementTable(): ReactNode {
   const columns: Column<Replacement>[] = [
     {
       title: t('common.date'),
-      width: 150,
+      width: 130,
       strong: true,
       cell: (row) => format.day(row.date),
       sortBy: (row) => row.date,
@@ -32,7 +32,17 @@ export function ReplacementTable(): ReactNode {
     { title: t('common.route'), cell: (row) => row.routeName, sortBy: (row) => row.routeName },
     {
       title: t('replacements.absent'),
-      cell: (row) => row.absentName,
+      flex: 1.2,
+      cell: (row) => (
+        <>
+          <Text>{row.absentName}</Text>
+          {row.reason ? (
+            <Text variant="caption" color="muted" numberOfLines={3}>
+              {row.reason}
+            </Text>
+          ) : null}
+        </>
+      ),
       sortBy: (row) => row.absentName,
     },
     {
@@ -40,7 +50,6 @@ export function ReplacementTable(): ReactNode {
       cell: (row) => row.substituteName,
       sortBy: (row) => row.substituteName,
     },
-    { title: t('common.reason'), cell: (row) => row.reason },
   ];
 
   return (

@@ -38,7 +38,7 @@ export function Headline({ report, open }: { report: Report; open: Open }): Reac
 
   return (
     <Band>
-      <Columns min={130}>
+      <Columns min={125} gap="lg">
         {listScores(scores).map((score) => {
           const { criterion, percent, met } = score;
           const title = t(`reports.criterion.${criterion}`);

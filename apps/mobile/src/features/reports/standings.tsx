@@ -83,7 +83,7 @@ export function Standings({ of, rows, open }: Props): ReactNode {
   const scoreColumn = ({ criterion }: { criterion: Criterion }): Column<Standing> => ({
     title: t(`reports.criterion.${criterion}`),
     align: 'right',
-    flex: criterion === 'time' ? 1.3 : 1,
+    flex: criterion === 'time' ? 1.5 : 1,
     sortBy: ({ scores }) => scores[criterion]?.percent ?? null,
     cell: ({ scores: { [criterion]: score } }) =>
       score && (

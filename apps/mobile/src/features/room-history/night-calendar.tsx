@@ -1,5 +1,5 @@
 import type { RoomNight } from '@ronde/contract';
-import { addDays, groupBy, startOfWeek, WEEKDAYS } from '@ronde/rules';
+import { addDays, groupBy, startOfWeek, unique, WEEKDAYS } from '@ronde/rules';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,17 +37,16 @@ function verdictOf(
 
 interface DayProps {
   night: RoomNight;
-  namesMonth: boolean;
   onOpen: (night: RoomNight) => void;
 }
 
-function Day({ night, namesMonth, onOpen }: DayProps): ReactNode {
+function Day({ night, onOpen }: DayProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { date, stops } = night;
   const number = (
     <Text variant="label" color={stops.length > 0 ? 'ink' : 'muted'} align="center" tabular>
-      {namesMonth ? format.shortDate(date) : Number(date.slice(-2))}
+      {Number(date.slice(-2))}
     </Text>
   );
   if (stops.length === 0)
@@ -82,6 +81,9 @@ export function NightCalendar({ nights, onOpen }: Props): ReactNode {
   const shown = nights.slice(0, NIGHTS_SHOWN).reverse();
   return (
     <Stack gap="xs" style={styles.calendar}>
+      <Text variant="strong">
+        {unique(shown.map(({ date }) => format.month(date))).join(' – ')}
+      </Text>
       <Row aria-hidden gap="xs">
         {WEEKDAYS.map((weekday) => (
           <Text key={weekday} variant="label" color="muted" align="center" style={styles.column}>
@@ -94,8 +96,7 @@ export function NightCalendar({ nights, onOpen }: Props): ReactNode {
           {WEEKDAYS.map((weekday) => {
             const night = week.find(({ date }) => date === addDays(monday, weekday - 1));
             if (!night) return <View key={weekday} style={styles.column} />;
-            const namesMonth = night === shown[0] || night.date.endsWith('-01');
-            return <Day key={weekday} night={night} namesMonth={namesMonth} onOpen={onOpen} />;
+            return <Day key={weekday} night={night} onOpen={onOpen} />;
           })}
         </Row>
       ))}

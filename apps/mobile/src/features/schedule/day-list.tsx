@@ -9,9 +9,17 @@ import { NightStatus } from '../../widgets/planning/night-status';
 import { plannedTimesText } from '../../widgets/planning/planned-times';
 import { countUncovered, type WeekProps } from './week';
 
+/** What nobody has comes first, and a route that does not run that night comes last. */
+function rankOf({ nights }: ScheduleRow, date: string): number {
+  const night = nights.find((other) => other.date === date);
+  if (night?.uncovered) return 0;
+  return night?.assignments.length ? 1 : 2;
+}
+
 /** The week on a phone: a strip of days, each with its uncovered count, over one day's routes. */
 export function DayList(props: WeekProps): ReactNode {
   const { t } = useTranslation();
+  const { routes, date } = props;
   return (
     <Stack grow gap="xs">
       <Row role="radiogroup" aria-label={t('common.date')} gap="none" style={styles.strip}>
@@ -20,7 +28,7 @@ export function DayList(props: WeekProps): ReactNode {
         ))}
       </Row>
       <List
-        data={props.routes}
+        data={[...routes].sort((a, b) => rankOf(a, date) - rankOf(b, date))}
         keyExtractor={({ routeId }) => routeId}
         renderItem={({ item }) => <RouteRows route={item} {...props} />}
       />

@@ -31,7 +31,12 @@ export function PatternTable(): ReactNode {
       sortBy: (row) => row.userName,
     },
     { title: t('schedule.nights'), flex: 1.5, cell: (row) => weekdaysText(row.weekdays) },
-    { title: t('schedule.plannedTimes'), cell: times, sortBy: (row) => row.plannedStart },
+    {
+      title: t('schedule.plannedTimes'),
+      width: 150,
+      cell: times,
+      sortBy: (row) => row.plannedStart,
+    },
     {
       title: t('schedule.endsOn'),
       wideOnly: true,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
-import { Band, Facts, Row, Stack, Text, useIsDesk } from '../../ui';
+import { Band, Facts, Row, Stack, Text, useIsWide } from '../../ui';
 import { RoomSign } from '../../widgets/room-sign';
 import { TicketState } from '../../widgets/ticket-row';
 import { useTicketTitle, type ShownDetail } from './queries';
@@ -17,7 +17,7 @@ interface Props {
 export function TicketBody({ ticket, buttons }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const isDesk = useIsDesk();
+  const isWide = useIsWide();
   return (
     <Stack gap="xl" role="region" aria-label={t('tickets.ticket')}>
       <Stack>
@@ -25,7 +25,7 @@ export function TicketBody({ ticket, buttons }: Props): ReactNode {
           <Row wrap aria-live="polite">
             <TicketState ticket={ticket} />
           </Row>
-          <Text level={2} variant={isDesk ? 'title' : 'heading'}>
+          <Text level={2} variant={isWide ? 'title' : 'heading'}>
             {useTicketTitle(ticket)}
           </Text>
           {ticket.description !== '' && <Text selectable>{ticket.description}</Text>}

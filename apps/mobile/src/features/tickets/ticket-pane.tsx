@@ -23,7 +23,7 @@ function Buttons({ ticket }: { ticket: ShownDetail }): ReactNode {
   );
 }
 
-/** A ticket beside the list, at a desk. */
+/** A ticket beside the list, on a wide screen. */
 export function TicketPane({ id }: { id: string }): ReactNode {
   return (
     <ScrollView

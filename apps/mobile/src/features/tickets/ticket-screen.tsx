@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goBack, QueryView, Screen, useIsDesk } from '../../ui';
+import { goBack, QueryView, Screen, useIsWide } from '../../ui';
 import { useTicket, type ShownDetail } from './queries';
 import { TicketBody } from './ticket-body';
 import { TicketsScreen } from './tickets-screen';
@@ -20,7 +20,7 @@ function LoadedTicket({ ticket }: { ticket: ShownDetail }): ReactNode {
   );
 }
 
-function PhoneTicket({ id }: { id: string }): ReactNode {
+function TicketPage({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const query = useTicket(id);
   if (query.data) return <LoadedTicket ticket={query.data} />;
@@ -33,5 +33,5 @@ function PhoneTicket({ id }: { id: string }): ReactNode {
 
 export function TicketScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return useIsDesk() ? <TicketsScreen /> : <PhoneTicket key={id} id={id} />;
+  return useIsWide() ? <TicketsScreen /> : <TicketPage key={id} id={id} />;
 }

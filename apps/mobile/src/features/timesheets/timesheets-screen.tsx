@@ -35,16 +35,21 @@ function Figures({ totals }: { totals: HourTotals }): ReactNode {
   const Ground = useIsDesk() ? Band : Stack;
   return (
     <Ground gap="sm">
-      <Columns min={150} gap="lg">
-        <Figure label={t('timesheets.paidHours')} value={format.decimal(totals.paidHours)} />
-        <Figure label={t('timesheets.regular')} value={format.decimal(totals.regularHours)} />
-        <Figure label={t('hours.overtime')} value={format.decimal(totals.overtimeHours)} />
-        <Figure
-          label={t('timesheets.shiftsApproved')}
-          value={format.number(approved)}
-          fraction={`/ ${format.number(approved + ready + held)}`}
-          tone={approved > 0 && ready + held === 0 ? 'good' : 'neutral'}
-        />
+      <Columns min={400} gap="lg">
+        <Columns min={150} gap="lg">
+          <Figure label={t('timesheets.paidHours')} value={format.decimal(totals.paidHours)} />
+          <Figure label={t('timesheets.regular')} value={format.decimal(totals.regularHours)} />
+        </Columns>
+        <Columns min={150} gap="lg">
+          {' '}
+          <Figure label={t('hours.overtime')} value={format.decimal(totals.overtimeHours)} />
+          <Figure
+            label={t('timesheets.shiftsApproved')}
+            value={format.number(approved)}
+            fraction={`/ ${format.number(approved + ready + held)}`}
+            tone={approved > 0 && ready + held === 0 ? 'good' : 'neutral'}
+          />
+        </Columns>
       </Columns>
       {totals.uncounted > 0 && (
         <Status label={t('timesheets.uncounted', { count: totals.uncounted })} />
@@ -68,7 +73,7 @@ function ExportButton({ range, format }: { range: DateRange; format: TableFormat
       label={t(`timesheets.export.${format}`)}
       loading={loading}
       onPress={save}
-      style={{ flexGrow: useIsDesk() ? 0 : 1 }}
+      style={{ flexGrow: 1 }}
     />
   );
 }
@@ -115,11 +120,13 @@ export function TimesheetsScreen(): ReactNode {
       mainAction={useApproveAll(range, people)}
     >
       <Row wrap>
-        <Stack style={{ flexGrow: 1, minWidth: 300 }}>
+        <Stack style={{ flexGrow: 1000, minWidth: 300 }}>
           <PeriodBar {...period} />
         </Stack>
-        <ExportButton range={range} format="xlsx" />
-        <ExportButton range={range} format="csv" />
+        <Row wrap style={{ flexGrow: 1, flexShrink: 1 }}>
+          <ExportButton range={range} format="xlsx" />
+          <ExportButton range={range} format="csv" />
+        </Row>
       </Row>
       {leftBehind && (
         <Banner

@@ -1,5 +1,5 @@
 export const review = {
-  subtitle: 'Flags never change pay or compliance',
+  subtitle: 'What needs your judgement',
   filter: 'Kind of item',
   empty: 'Nothing to review',
   emptyHint: 'Whatever needs your judgement comes here by itself.',

@@ -1,7 +1,7 @@
 import type { review as english } from '../en/review';
 
 export const review: typeof english = {
-  subtitle: 'Un point à vérifier ne change jamais la paie ni la conformité',
+  subtitle: 'Ce qui demande votre jugement',
   filter: 'Type d’élément',
   empty: 'Rien à vérifier',
   emptyHint: 'Tout ce qui demande votre jugement arrive ici automatiquement.',
