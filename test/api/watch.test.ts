@@ -1,4 +1,5 @@
 import { MODULES } from '@ronde/rules';
+import { openDatabase } from '@ronde/server';
 import { v7 } from 'uuid';
 import { describe, expect, test } from 'vitest';
 import { createCrew, nightTime, shiftOf } from '../support/night';
@@ -104,6 +105,27 @@ describe('a silent phone', () => {
     await shift.end('22:10');
     expect(await safetyAt('22:29')).toEqual([]);
     expect(await safetyAt('22:30')).toMatchObject([{ userId: ben.id }]);
+  });
+
+  test('a phone that leaves the basement just as the patrol looks at it raises nothing', async () => {
+    const { server, shift, rooms, markNoSignal, at, safetyAt } = await night({
+      minutes: [30, 10, 10, 10],
+    });
+    await markNoSignal(rooms[0]);
+    await at('22:30');
+    const { db } = server.ctx;
+    const slowed = await openDatabase(server.database.address, server.log);
+    server.ctx.db = slowed.reader.withPlugin({
+      transformQuery: ({ node }) => node,
+      async transformResult({ result }) {
+        if (!result.rows.some((row) => row.id === shift.id && 'contactAt' in row)) return result;
+        server.ctx.db = db;
+        await shift.sendScans(shift.arrive(rooms[0], '22:01'), shift.arrive(rooms[1], '22:30'));
+        return result;
+      },
+    });
+    expect(await safetyAt('22:31').finally(slowed.close)).toEqual([]);
+    expect(server.ctx.db, 'the scans came in mid-patrol').toBe(db);
   });
 
   test('last contact at 01:50 with 30 minutes of basement ahead: alert at 02:30', async () => {

@@ -62,14 +62,14 @@ export async function noteContact(
 export type SilentShift = ShiftRow & Pick<WatchRow, 'contactAt'>;
 
 /** Active shifts with no contact after `since`, and no alert yet for that silence. */
-export function findSilentShifts(db: Db, since: number): Promise<SilentShift[]> {
+export function findSilentShifts(db: Db, since: number, id?: string): Promise<SilentShift[]> {
   const contactAt = sql<number>`coalesce(watches."contactAt", 0)`;
   return db
     .selectFrom('shifts')
     .leftJoin('watches', 'watches.shiftId', 'shifts.id')
     .selectAll('shifts')
     .select('contactAt')
-    .where('state', '=', 'active')
+    .where((eb) => eb.and({ state: 'active', id }))
     .where('lastSyncAt', '<=', since)
     .where(contactAt, '<=', since)
     .where((eb) =>

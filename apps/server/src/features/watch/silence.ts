@@ -47,8 +47,10 @@ async function checkSilence(
   const deadline = noContactDeadline({ ...silence, noSignalMinutes });
   if (deadline > ctx.clock.now()) return deadline;
 
-  await ctx.write((tx) =>
-    raiseAlert(ctx, tx, organisation, {
+  await ctx.write(async (tx) => {
+    // An upload since the shift was read ends the silence, and may be what shortened the deadline.
+    if ((await findSilentShifts(tx.db, silence.since, shift.id)).length === 0) return;
+    await raiseAlert(ctx, tx, organisation, {
       kind: 'no_contact',
       userId: shift.userId,
       shiftId: shift.id,
@@ -56,8 +58,8 @@ async function checkSilence(
       lastRoomId: shift.lastRoomId,
       lastRoomAt: shift.lastScanAt,
       nextRoomId: nextStop(stops)?.roomId ?? null,
-    }),
-  );
+    });
+  });
   return Infinity;
 }
 
