@@ -15,6 +15,7 @@ if (!process.env.TEST_DATABASE_URL) {
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
       {
         test: {
@@ -25,6 +26,8 @@ export default defineConfig({
       },
       { test: { name: 'devices', include: ['test/devices/*.test.ts'], testTimeout: 30_000 } },
       { test: { ...onRealServer, name: 'sqlite', env: { TEST_DIALECT: 'sqlite' } } },
+      // The client's own logic, to which the server's kind of database makes no difference.
+      { test: { ...onRealServer, name: 'phone', include: ['test/phone/*.test.ts'] } },
       ...(process.env.TEST_DATABASE_URL ? [postgres] : []),
     ],
   },
