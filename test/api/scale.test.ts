@@ -1,0 +1,85 @@
+// What the server does differently with many rows must not show in its answers.
+import { allPages } from '@ronde/client';
+import { addDays } from '@ronde/rules';
+import { v7 } from 'uuid';
+import { expect, test, vi } from 'vitest';
+import { openShifts } from '../../apps/server/src/features/figures/service';
+import { onPostgres } from '../support/database';
+import { createCrew, MONDAY, shiftOf } from '../support/night';
+import { serverForFile } from '../support/vitest-server';
+
+const server = await serverForFile();
+
+test('short pages over months of scattered work miss no shift and no scan', async () => {
+  const { supervisor, ana, ben, rooms } = await createCrew(server);
+  const expected = { listShifts: [], listScans: [] };
+  for (const [index, daysAgo] of [120, 119, 118, 90, 70, 69, 40, 25, 24, 23, 12, 2].entries()) {
+    const shift = shiftOf(server, index % 2 ? ana : ben, addDays(MONDAY, -daysAgo));
+    const scans = index % 5 ? [shift.arrive(rooms[0], '23:00'), shift.done(rooms[0], '01:00')] : [];
+    await shift.sendEvents(shift.event('start', '22:00'), shift.event('end', '06:00'));
+    await shift.sendScans(...scans);
+    expected.listShifts.push(shift.id);
+    expected.listScans.push(...scans.map(({ id }) => id));
+  }
+  for (const [list, ids] of Object.entries(expected)) {
+    for (const limit of [1, 3]) {
+      const query = { from: '2025-01-01', to: MONDAY, limit };
+      const items = await allPages(({ cursor }) =>
+        supervisor.api[list]({ query: { ...query, cursor } }),
+      );
+      expect(items.map(({ id }) => id)).toEqual(ids);
+    }
+  }
+});
+
+test('a new threshold reaches nights weeks ahead, and no night that is over', async () => {
+  const { admin, ana, assign, orgId } = await createCrew(server);
+  for (const days of [-2, 0, 1, 2, 20]) await assign(ana, { date: addDays(MONDAY, days) });
+  await admin.api.setAlertRule({
+    params: { type: 'missed_stop' },
+    body: { threshold: 40, notifyRoles: ['supervisor'], enabled: true },
+  });
+  const nights = await server.ctx.db
+    .selectFrom('assignments')
+    .select('lateAfterMinutes')
+    .where('orgId', '=', orgId)
+    .orderBy('date')
+    .execute();
+  expect(nights.map((night) => night.lateAfterMinutes)).toEqual([15, 40, 40, 40, 40]);
+});
+
+test('a dashboard of over 1,000 people comes whole from another thread', async () => {
+  const { supervisor, ana, orgId } = await createCrew(server);
+  const shifts = Array.from({ length: 1001 }, () => ({
+    id: v7(),
+    userId: ana.id,
+    startAt: server.clock.now(),
+  }));
+  const organisation = { id: orgId, timezone: 'America/Toronto' };
+  await server.ctx.write(async (tx) => {
+    await openShifts(tx, organisation, shifts);
+    await tx.db
+      .updateTable('shifts')
+      .set({ lastSyncAt: tx.now })
+      .where('orgId', '=', orgId)
+      .execute();
+  });
+  const run = vi.spyOn(server.ctx.tasks, 'run');
+  const { staff } = await supervisor.api.getDashboard(undefined, { timeoutMs: 60_000 });
+  expect(run).toHaveBeenCalledOnce();
+  expect(new Set(staff.map(({ shiftId }) => shiftId))).toEqual(new Set(shifts.map(({ id }) => id)));
+}, 60_000);
+
+test.runIf(onPostgres)(
+  'prepared statements recover once a newer server adds a column',
+  async () => {
+    const { ana } = await createCrew(server);
+    await ana.api.getMe();
+    await server.ctx.write(({ db }) =>
+      db.schema.alterTable('users').addColumn('later', 'text').execute(),
+    );
+    await ana.api.getMe().catch(() => undefined);
+    const answers = await Promise.all([ana.api.getMe(), ana.api.getMe()]);
+    expect(answers.map(({ user }) => user.id)).toEqual([ana.id, ana.id]);
+  },
+);
