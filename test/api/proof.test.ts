@@ -117,7 +117,7 @@ test.each([
 test('a proof spells the names people type, and keeps to its own building', async () => {
   const crew = await createCrew(server, [10, 10, 10]);
   const { admin, ana, rooms, route, addRoom, assign } = crew;
-  const names = ['Phòng họp Łódź', 'Αίθουσα Їдальня', '=SUM(A1)'];
+  const names = ['Phòng họp Łódź', 'Αίθουσα Їдальня', '=SUM(A1) 会議室'];
   for (const [index, name] of names.entries()) {
     await admin.api.updateRoom({ params: rooms[index], body: { name } });
   }

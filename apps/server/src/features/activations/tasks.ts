@@ -1,6 +1,7 @@
 import { localeOf } from '@ronde/rules';
 import { encode } from 'uqr';
 import type { OrganisationRow } from '../../db/tables/accounts';
+import { fontFor } from '../../files/pdf-fonts';
 import { writePdf, type Pdf } from '../../files/write-pdf';
 import { defineTask } from '../../tasks/task';
 import type { IssuedCode } from './service';
@@ -40,14 +41,14 @@ function drawSlip(
 
   /** What must be typed is shrunk to fit, and never cut. */
   function line(text: string, x: number, y: number, size: number, width: number): void {
-    const natural = pdf.font('bold').fontSize(size).widthOfString(text);
+    const natural = pdf.font(fontFor(text, 'heavy')).fontSize(size).widthOfString(text);
     pdf.fontSize(size * Math.min(1, width / natural));
     pdf.text(text, WORDS_LEFT + x, top + y, { lineBreak: false });
   }
   function fact(label: string, value: string, column: number, y: number, size: number): void {
     const x = (column * WORDS_WIDTH) / 2;
     pdf
-      .font('regular')
+      .font(fontFor(label))
       .fontSize(8)
       .text(label, WORDS_LEFT + x, top + y, { lineBreak: false });
     line(value, x, y + 11, size, WORDS_WIDTH / 2 - 8);
@@ -58,12 +59,13 @@ function drawSlip(
     dateStyle: 'long',
     timeZone: organisation.timezone,
   });
-  pdf.font('regular').fontSize(8);
-  pdf.text(words.until(lastDay), MARGIN, top + 152, { width: QR_SIDE, align: 'center' });
+  const until = words.until(lastDay);
+  pdf.font(fontFor(until)).fontSize(8);
+  pdf.text(until, MARGIN, top + 152, { width: QR_SIDE, align: 'center' });
 
   line(user.displayName, 0, 18, 17, WORDS_WIDTH);
   pdf
-    .font('regular')
+    .font(fontFor(words.howTo))
     .fontSize(9.5)
     .text(words.howTo, WORDS_LEFT, top + 44, { width: WORDS_WIDTH, lineGap: 2 });
   fact(words.employeeCode, user.employeeCode, 0, 88, 19);

@@ -1,4 +1,4 @@
-import { createRequire } from 'node:module';
+import { fontFor } from '../../../files/pdf-fonts';
 import type { Pdf } from '../../../files/write-pdf';
 
 /** The light values of LOOK.md. */
@@ -20,9 +20,6 @@ type Colour = keyof typeof COLOURS;
 // In points, on a Letter page.
 export const PAGE = { width: 612, left: 48, right: 564, top: 48, bottom: 736, footer: 764 };
 export const TEXT_WIDTH = PAGE.right - PAGE.left;
-
-/** Latin, Vietnamese and Cyrillic. The middle dot is left out, since Overpass gives it no width. */
-const OVERPASS_SPELLS = /^[ -~\u00a0-\u00b6\u00b8-\u017fƠơƯư\u0400-\u045f\u1ea0-\u1ef9–—‘’“”…]*$/;
 
 interface Lettering {
   size?: number;
@@ -61,16 +58,9 @@ const SHIFT_BY_ALIGNMENT = { left: 0, center: 0.5, right: 1 };
 const SMALLEST_SCALE = 0.7;
 
 export function createPen(pdf: Pdf): Pen {
-  const { resolve } = createRequire(import.meta.url);
-  const overpass = (weight: string): string =>
-    resolve(`@expo-google-fonts/overpass/${weight}/Overpass_${weight}.ttf`);
-  pdf.registerFont('sign regular', overpass('400Regular'));
-  pdf.registerFont('sign bold', overpass('800ExtraBold'));
-
-  /** Also leaves that font chosen. What Overpass can't spell is set in the plainer, wider font. */
+  /** Also leaves that font chosen. */
   function widthOf(text: string, { size = 9, heavy }: Lettering = {}): number {
-    const font = heavy ? 'bold' : 'regular';
-    pdf.font(OVERPASS_SPELLS.test(text) ? `sign ${font}` : font).fontSize(size);
+    pdf.font(fontFor(text, heavy ? 'heavy' : 'regular')).fontSize(size);
     return pdf.widthOfString(text);
   }
 
