@@ -41,7 +41,6 @@ function Figures({ totals }: { totals: HourTotals }): ReactNode {
           <Figure label={t('timesheets.regular')} value={format.decimal(totals.regularHours)} />
         </Columns>
         <Columns min={150} gap="lg">
-          {' '}
           <Figure label={t('hours.overtime')} value={format.decimal(totals.overtimeHours)} />
           <Figure
             label={t('timesheets.shiftsApproved')}
