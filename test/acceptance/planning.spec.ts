@@ -1,8 +1,7 @@
+import { button, press } from '../support/gestures';
 import { createCrew, MONDAY, nightTime, shiftOf } from '../support/night';
 import { DESK, expect, expectAccessible, PHONE, test } from './fixtures';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const press = (page, name) => button(page, name).click();
 const textbox = (page, name) => page.getByRole('textbox', { name, exact: true });
 const text = (page, words) => page.getByText(words).filter({ visible: true });
 

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { addDays } from '@ronde/rules';
+import { fill } from '../support/gestures';
 import { hoursDesk, linesOf, workFullNight } from '../support/hours';
 import { createCrew, nightTime, shiftOf } from '../support/night';
 import { button } from './cleaner';
@@ -8,7 +9,6 @@ import { DESK, expect, expectAccessible, PHONE, test } from './fixtures';
 const LAST_MONDAY = '2026-01-26';
 
 const press = (page, name) => button(page, name).last().click();
-const fill = (page, name, value) => page.getByRole('textbox', { name, exact: true }).fill(value);
 const text = (page, words) => page.getByText(words).filter({ visible: true }).last();
 
 test('a supervisor corrects a forgotten End, approves the week and exports what the screen shows', async ({

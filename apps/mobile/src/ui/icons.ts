@@ -62,7 +62,6 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -184,7 +183,6 @@ export const icons = {
   languages: Languages,
   layers: Layers,
   'layout-dashboard': LayoutDashboard,
-  link: Link,
   'list-checks': ListChecks,
   lock: Lock,
   'log-out': LogOut,

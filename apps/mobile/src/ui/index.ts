@@ -34,7 +34,7 @@ export { useConfirm, useToast } from './overlay/notices';
 export { Sheet } from './overlay/sheet';
 export { Takeover } from './overlay/takeover';
 export { ProgressBar } from './progress-bar';
-export { QueryView } from './query-view';
+export { QueryView, type QueryState } from './query-view';
 export { Screen } from './screen';
 export { goBack } from './screen-header';
 export { ScreenHidden, ScreenSlots } from './screen-slots';

@@ -17,7 +17,6 @@ export function List<Item>(
   return (
     <View style={styles.frame}>
       <Activity mode={mode}>
-        {' '}
         <FlashList
           tabIndex={0}
           keyboardShouldPersistTaps="handled"

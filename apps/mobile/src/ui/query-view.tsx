@@ -8,11 +8,17 @@ import { EmptyState } from './empty-state';
 import { Loading } from './loading';
 import { Status } from './status';
 
+/** As much of a react-query result as it takes to draw one. */
+export interface QueryState<Data> extends Pick<
+  UseQueryResult,
+  'error' | 'fetchStatus' | 'dataUpdatedAt'
+> {
+  data: Data | undefined;
+  refetch: () => unknown;
+}
+
 interface Props<Data> {
-  query: Pick<UseQueryResult, 'error' | 'fetchStatus' | 'dataUpdatedAt'> & {
-    data: Data | undefined;
-    refetch: () => unknown;
-  };
+  query: QueryState<Data>;
   /** For a section among others. */
   compact?: boolean;
   children: (data: Data) => ReactNode;

@@ -9,10 +9,9 @@ interface Props {
   /** What can be searched: "Search rooms". */
   label?: string;
   autoFocus?: boolean;
-  onSubmit?: () => void;
 }
 
-export function SearchField({ value, onChange, label, autoFocus, onSubmit }: Props): ReactNode {
+export function SearchField({ value, onChange, label, autoFocus }: Props): ReactNode {
   const { t } = useTranslation();
   const name = label ?? t('common.search');
   return (
@@ -23,7 +22,6 @@ export function SearchField({ value, onChange, label, autoFocus, onSubmit }: Pro
       icon="search"
       value={value}
       onChangeText={onChange}
-      onSubmitEditing={onSubmit}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,28 +1,23 @@
 import type { ExpectedPerson, StaffMember } from '@ronde/contract';
 import { groupBy, MINUTE } from '@ronde/rules';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat, useNow } from '../../i18n';
-import { Button, EmptyState, IconButton, ListRow, Section, Status } from '../../ui';
+import { Button, EmptyState, IconButton, ListRow, Section, Status, useFirstRows } from '../../ui';
 import { ReplaceButton } from '../../widgets/planning/replace-button';
 import type { HeldNight } from '../../widgets/planning/route-night';
 import { useCall } from '../../widgets/use-call';
 import { StaffRow } from './staff-row';
 
-const PAGE_SIZE = 50;
+const FIRST_ROWS = 50;
 
 /** The first of a long list, and a button for more. Those who matter most come first. */
 function useFirstOf<Item>(items: Item[]): [shown: Item[], more: ReactNode] {
   const { t } = useTranslation();
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const more = items.length > limit && (
-    <Button
-      label={t('dashboard.more', { count: items.length - limit })}
-      onPress={() => setLimit(limit + PAGE_SIZE)}
-    />
-  );
-  return [items.slice(0, limit), more];
+  const [shown, showMore] = useFirstRows(items, FIRST_ROWS);
+  const label = t('dashboard.more', { count: items.length - shown.length });
+  return [shown, showMore && <Button label={label} onPress={showMore.onPress} />];
 }
 
 interface StaffProps {

@@ -1,10 +1,11 @@
 import { userInput, type User, type UserInput } from '@ronde/contract';
-import { LANGUAGES, ROLES } from '@ronde/rules';
+import { ROLES } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
 import { useApi, useLanguage, useMe, useWrite } from '../../runtime';
 import { ChoiceField, Columns, Facts, FormSheet, TextField, useToast, useZodForm } from '../../ui';
+import { languageOptions } from '../../widgets/language-options';
 import type { OpenSheet } from './use-user-actions';
 import { ACCOUNT_QUERIES } from './use-users';
 
@@ -101,7 +102,7 @@ export function EmployeeSheet({ user, onClose }: Props): ReactNode {
         name="language"
         inline
         label={t('settings.language')}
-        options={LANGUAGES.map((value) => ({ value, label: t(`vocabulary.language.${value}`) }))}
+        options={languageOptions(t)}
       />
       {user && (
         <Facts

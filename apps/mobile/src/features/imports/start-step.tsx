@@ -1,9 +1,10 @@
 import { IMPORT_KINDS, MAX_UPLOAD_MB, type ImportKind, type TableFormat } from '@ronde/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../runtime';
 import { Button, Row, Screen, Section, Text, useAttempt, useToast } from '../../ui';
+import { ExportButton } from '../../widgets/export-button';
 import { useDownload } from '../../widgets/use-download';
 import type { Draft } from './draft';
 
@@ -15,6 +16,7 @@ export function StartStep({ onPicked }: { onPicked: (draft: Draft) => void }): R
   const { files, newId } = useServices();
   const attempt = useAttempt();
   const toast = useToast();
+  const download = useDownload();
 
   async function pick(kind: ImportKind): Promise<void> {
     const file = await files.pick();
@@ -51,36 +53,21 @@ export function StartStep({ onPicked }: { onPicked: (draft: Draft) => void }): R
             />
             <Row>
               {FORMATS.map((format) => (
-                <ExportButton key={format} kind={kind} format={format} />
+                <ExportButton
+                  key={format}
+                  variant="quiet"
+                  label={t(`imports.export.${format}`)}
+                  aria-label={t('ui.labelled', {
+                    label: t(`imports.export.${format}`),
+                    value: t(`imports.kind.${kind}`),
+                  })}
+                  onPress={() => download('exportTable', { params: { kind }, query: { format } })}
+                />
               ))}
             </Row>
           </Row>
         </Section>
       ))}
     </Screen>
-  );
-}
-
-function ExportButton({ kind, format }: { kind: ImportKind; format: TableFormat }): ReactNode {
-  const { t } = useTranslation();
-  const download = useDownload();
-  const [loading, setLoading] = useState(false);
-  const label = t(`imports.export.${format}`);
-
-  async function save(): Promise<void> {
-    setLoading(true);
-    await download('exportTable', { params: { kind }, query: { format } });
-    setLoading(false);
-  }
-
-  return (
-    <Button
-      variant="quiet"
-      icon="download"
-      label={label}
-      aria-label={t('ui.labelled', { label, value: t(`imports.kind.${kind}`) })}
-      loading={loading}
-      onPress={save}
-    />
   );
 }

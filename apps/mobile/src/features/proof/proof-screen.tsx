@@ -1,12 +1,11 @@
 import type { DateRange, ProofQuery } from '@ronde/contract';
-import { addDays, LANGUAGES } from '@ronde/rules';
+import { addDays } from '@ronde/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useToday } from '../../i18n';
 import { useLanguage } from '../../runtime';
 import {
   Band,
-  Button,
   ChoiceField,
   Columns,
   DateRangeField,
@@ -19,6 +18,8 @@ import {
   Stack,
 } from '../../ui';
 import { BuildingField } from '../../widgets/building-field';
+import { ExportButton } from '../../widgets/export-button';
+import { languageOptions } from '../../widgets/language-options';
 import { NightUnderWay } from '../../widgets/night-under-way';
 import { useDownload } from '../../widgets/use-download';
 import { useReportFilters } from '../../widgets/use-report-filters';
@@ -65,14 +66,14 @@ function Preview({ query, onChangeRange }: PreviewProps): ReactNode {
             </Band>
             <NightUnderWay report={report} range={scope} onChange={onChangeRange} />
             <Columns min={220} gap="sm">
-              <Button
+              <ExportButton
                 variant="primary"
                 large
                 icon="file-text"
                 label={t('proof.pdf')}
                 onPress={() => download('getProof', { query: { ...query, format: 'pdf' } })}
               />
-              <Button
+              <ExportButton
                 large
                 icon="file-spreadsheet"
                 label={t('proof.xlsx')}
@@ -105,7 +106,7 @@ function ProofForm({ usualBuildingId }: { usualBuildingId: string }): ReactNode 
       <ChoiceField
         inline
         label={t('proof.language')}
-        options={LANGUAGES.map((value) => ({ value, label: t(`vocabulary.language.${value}`) }))}
+        options={languageOptions(t)}
         value={language}
         onChange={setLanguage}
       />

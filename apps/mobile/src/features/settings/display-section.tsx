@@ -1,10 +1,11 @@
 import { UnreachableError } from '@ronde/client';
-import { LANGUAGES, type Language } from '@ronde/rules';
+import type { Language } from '@ronde/rules';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi, useLanguage, useThemeChoice } from '../../runtime';
 import { Section, Segmented, type ThemeChoice } from '../../ui';
+import { languageOptions } from '../../widgets/language-options';
 
 const THEMES: ThemeChoice[] = ['system', 'light', 'dark'];
 
@@ -27,7 +28,7 @@ export function DisplaySection(): ReactNode {
         <Segmented
           large
           label={t('settings.language')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`vocabulary.language.${value}`) }))}
+          options={languageOptions(t)}
           value={language}
           onChange={(chosen) => {
             chooseLanguage(chosen);

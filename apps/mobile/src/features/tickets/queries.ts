@@ -9,11 +9,20 @@ import {
 } from '@ronde/client';
 import type { Ticket, TicketChange, TicketQuery, TicketWithNotes } from '@ronde/contract';
 import { LIVE_STATUSES, SECOND, ticketTitle, type RoomProblem } from '@ronde/rules';
-import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useAccount, useApi, useHasRole, useLanguage, useMe, useModule } from '../../runtime';
+import {
+  useAccount,
+  useApi,
+  useHasRole,
+  useLanguage,
+  useMe,
+  useModule,
+  usePages,
+} from '../../runtime';
+import type { QueryState } from '../../ui';
 import { useAccountState, useOutbox, usePlaces } from '../shifts/queries';
 
 /** Only an assignee on shift is told of a change, so others look again. */
@@ -23,11 +32,6 @@ export type TicketFilter = TicketQuery['status'];
 
 /** A phone holds no history offline. */
 export type ShownDetail = Shown<TicketWithNotes> & { history?: TicketChange[] };
-
-type Reading<Data> = Pick<UseQueryResult, 'error' | 'fetchStatus' | 'dataUpdatedAt'> & {
-  data: Data | undefined;
-  refetch: () => unknown;
-};
 
 function matches({ status }: Ticket, filter: TicketFilter = status): boolean {
   return filter === 'live' ? LIVE_STATUSES.includes(status) : status === filter;
@@ -63,16 +67,14 @@ function useShown<T extends Ticket>(copies: T[]): Shown<T>[] {
 /** The server's list, with what this phone holds and has done laid over it. */
 export function useTickets(
   status: TicketFilter,
-): Reading<Shown<Ticket>[]> & { loadMore: () => void } {
+): QueryState<Shown<Ticket>[]> & { loadMore: () => void } {
   const api = useApi();
-  const query = useInfiniteQuery({
+  const { query, loadMore } = usePages({
     queryKey: ['tickets', 'list', status],
     queryFn: ({ pageParam: cursor }) => api.listTickets({ query: { status, cursor, limit: 50 } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
     refetchInterval: useIsFocused() && LOOK_AGAIN,
   });
-  const listed = query.data?.pages.flatMap(({ items }) => items);
+  const listed = query.data;
   const shown = useShown([...(listed ?? []), ...useHeldTickets()]);
   const tickets = shown.filter((ticket) => matches(ticket, status));
   const holdsThemAll = useAccountState(
@@ -81,11 +83,11 @@ export function useTickets(
   return {
     ...query,
     data: listed || holdsThemAll || (query.error && tickets.length > 0) ? tickets : undefined,
-    loadMore: () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()),
+    loadMore,
   };
 }
 
-export function useTicket(id: string): Reading<ShownDetail> {
+export function useTicket(id: string): QueryState<ShownDetail> {
   const api = useApi();
   const query = useQuery({
     queryKey: ['tickets', 'detail', id],

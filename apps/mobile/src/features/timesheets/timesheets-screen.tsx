@@ -1,4 +1,4 @@
-import type { DateRange, HourTotals, PersonTotals, TableFormat } from '@ronde/contract';
+import type { HourTotals } from '@ronde/contract';
 import { addDays } from '@ronde/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,26 +6,25 @@ import { useFormat } from '../../i18n';
 import {
   Band,
   Banner,
-  Button,
   Columns,
   EmptyState,
   Figure,
   QueryView,
   Row,
   Screen,
-  Sheet,
   Stack,
   Status,
   useIsDesk,
   type Action,
 } from '../../ui';
+import { ExportButton } from '../../widgets/export-button';
 import { CorrectionSheet } from '../../widgets/hours/correction-sheet';
 import { useDownload } from '../../widgets/use-download';
 import { PeopleTable } from './people-table';
 import { PeriodBar, usePayPeriod } from './period-bar';
+import { PersonTimesheet } from './person-timesheet';
 import { useTimesheetTotals } from './queries';
 import { useApproveAll } from './use-approve-all';
-import { Weeks } from './weeks';
 
 function Figures({ totals }: { totals: HourTotals }): ReactNode {
   const { t } = useTranslation();
@@ -57,52 +56,9 @@ function Figures({ totals }: { totals: HourTotals }): ReactNode {
   );
 }
 
-function ExportButton({ range, format }: { range: DateRange; format: TableFormat }): ReactNode {
-  const { t } = useTranslation();
-  const download = useDownload();
-  const [loading, setLoading] = useState(false);
-  async function save(): Promise<void> {
-    setLoading(true);
-    await download('listTimesheets', { query: { ...range, format } });
-    setLoading(false);
-  }
-  return (
-    <Button
-      icon="download"
-      label={t(`timesheets.export.${format}`)}
-      loading={loading}
-      onPress={save}
-      style={{ flexGrow: 1 }}
-    />
-  );
-}
-
-interface PersonProps {
-  person: PersonTotals;
-  range: DateRange;
-  onClose: () => void;
-}
-
-function PersonTimesheet({ person, range, onClose }: PersonProps): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [adding, setAdding] = useState(false);
-  return (
-    <Sheet
-      title={person.name}
-      subtitle={`${person.employeeCode} · ${format.dateRange(range)}`}
-      mainAction={useApproveAll(range, [person])}
-      otherAction={{ label: t('hours.add'), icon: 'plus', onPress: () => setAdding(true) }}
-      onClose={onClose}
-    >
-      <Weeks person={person} range={range} reader="payroll" />
-      {adding && <CorrectionSheet userId={person.userId} onClose={() => setAdding(false)} />}
-    </Sheet>
-  );
-}
-
 export function TimesheetsScreen(): ReactNode {
   const { t } = useTranslation();
+  const download = useDownload();
   const period = usePayPeriod();
   const { range, setRange } = period;
   const query = useTimesheetTotals(range);
@@ -123,8 +79,14 @@ export function TimesheetsScreen(): ReactNode {
           <PeriodBar {...period} />
         </Stack>
         <Row wrap style={{ flexGrow: 1, flexShrink: 1 }}>
-          <ExportButton range={range} format="xlsx" />
-          <ExportButton range={range} format="csv" />
+          {(['xlsx', 'csv'] as const).map((format) => (
+            <ExportButton
+              key={format}
+              label={t(`timesheets.export.${format}`)}
+              onPress={() => download('listTimesheets', { query: { ...range, format } })}
+              style={{ flexGrow: 1 }}
+            />
+          ))}
         </Row>
       </Row>
       {leftBehind && (

@@ -25,7 +25,6 @@ const KINDS = {
 type Props<Values extends FieldValues> = FieldProps<Values, string> & {
   kind?: keyof typeof KINDS;
   placeholder?: string;
-  autoFocus?: boolean;
 };
 
 export function TextField<Values extends FieldValues>(props: Props<Values>): ReactNode {
@@ -41,7 +40,6 @@ export function TextField<Values extends FieldValues>(props: Props<Values>): Rea
           ref={focusRef}
           aria-label={props.label}
           placeholder={props.placeholder}
-          autoFocus={props.autoFocus}
           readOnly={props.disabled}
           invalid={Boolean(error)}
           value={value ?? ''}

@@ -63,7 +63,7 @@ export function Panel({ label, onClose, style, covered, above, children }: Props
 const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   // What the shell keeps on every screen stays in its place, one tap away, over the backdrop.
-  topBar: { position: 'absolute', height: topBarHeight, justifyContent: 'center' },
+  topBar: { position: 'absolute', justifyContent: 'center' },
   middle: { justifyContent: 'center', alignItems: 'center', padding: space.xl },
   panel: {
     flexShrink: 1,
