@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { afterEach, beforeEach, jest } from '@jest/globals';
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import { createClient } from '@ronde/client';
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
@@ -21,9 +21,18 @@ afterEach(() => {
   for (const client of clients.splice(0)) client.close();
 });
 
+/** The strings outside any Text. A phone can't draw them, but the test renderer doesn't mind. */
+function bareStrings(nodes) {
+  return [nodes ?? []].flat().flatMap((node) => {
+    if (typeof node === 'string') return node;
+    return node.type.includes('Text') ? [] : bareStrings(node.children);
+  });
+}
+
 /** Lets this much of Jest's time pass, and the screen catch up. */
-export function pass(ms = 50) {
-  return act(() => jest.advanceTimersByTimeAsync(ms));
+export async function pass(ms = 50) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  expect(bareStrings(screen.toJSON())).toEqual([]);
 }
 
 export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
