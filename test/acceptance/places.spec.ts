@@ -128,7 +128,7 @@ test('a file from Excel is put right, previewed, imported and exported', async (
   await button(page, 'Export CSV: Rooms').click();
   expect((await download).suggestedFilename()).toBe('rooms.csv');
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
-    'Musée,1,007,Café,Other,,Planned',
+    'Musée,1,007,Café,Other,,,Planned',
   );
 });
 

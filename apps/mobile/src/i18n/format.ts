@@ -8,6 +8,7 @@ import {
   localTime,
   MINUTE,
   SECOND,
+  type Language,
 } from '@ronde/rules';
 import type { TFunction } from 'i18next';
 import { useContext, useMemo } from 'react';
@@ -73,7 +74,7 @@ const DATE_STYLES = {
 const dateFormats: Record<string, Intl.DateTimeFormat> = {};
 const numberFormats: Record<string, Intl.NumberFormat> = {};
 
-export function createFormat(t: TFunction, language: string, { zone, now }: Time): Format {
+export function createFormat(t: TFunction, language: Language, { zone, now }: Time): Format {
   const locale = localeOf(language);
   const ms = (at: Instant): number => new Date(at).getTime();
 
@@ -144,5 +145,5 @@ export function createFormat(t: TFunction, language: string, { zone, now }: Time
 export function useFormat(): Format {
   const { t, i18n } = useTranslation();
   const time = useContext(TimeContext);
-  return useMemo(() => createFormat(t, i18n.language, time), [t, i18n.language, time]);
+  return useMemo(() => createFormat(t, i18n.language as Language, time), [t, i18n.language, time]);
 }
