@@ -69,13 +69,6 @@ export async function announce(
   const people = await whoShouldKnow(tx, organisation, row);
   const told = new Set((await findRecipients(tx.db, alert.id)).map(({ userId }) => userId));
   const newcomers = people.filter(({ id }) => !told.has(id));
-  await notify(tx, newcomers, notification);
-  await repeatPush(
-    tx,
-    people.filter(({ id }) => told.has(id)),
-    { ...notification, giveUpAt: nextRepeatAt(row.receivedAt, tx.now) },
-  );
-
   const withPhones = await findReachableByPush(tx.db, newcomers, tx.now);
   const recipients = newcomers.map((person) => {
     const reach = reachOf(ctx, person, withPhones);
@@ -87,6 +80,14 @@ export async function announce(
     };
   });
   await insertRecipients(tx.db, recipients);
+
+  // Late, since it locks the recipients' feeds against other alerts until the commit.
+  await notify(tx, newcomers, notification);
+  await repeatPush(
+    tx,
+    people.filter(({ id }) => told.has(id)),
+    { ...notification, giveUpAt: nextRepeatAt(row.receivedAt, tx.now) },
+  );
   if (!rings) return;
   for (const person of newcomers) {
     const { title, full } = text(person.language);

@@ -63,6 +63,7 @@ export async function repeatPush(
   recipients: Recipient[],
   { event, text, volume = 'normal', urgent, cause, giveUpAt = tx.now + HOUR }: Notification,
 ): Promise<void> {
+  if (recipients.length === 0) return;
   const devices = groupBy(
     await findDevices(tx.db, idsOf(recipients), tx.now),
     ({ userId }) => userId,

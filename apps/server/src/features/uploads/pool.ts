@@ -1,12 +1,13 @@
 // An upload costs nearly the same few queries whatever its size. So while its transactions run,
 // an organisation's further uploads gather, and share the next. A lone upload never waits.
 import { setImmediate } from 'node:timers/promises';
-import { MAX_UPLOAD_ITEMS, type Upload, type Verdict } from '@ronde/contract';
+import type { Upload, Verdict } from '@ronde/contract';
 import type { Caller, Context } from '../../context';
 import { receiveTogether, type Arrival, type Item, type Queue, type Senders } from './pipeline';
 
-/** With the limit on items, it keeps a transaction short: an SOS may be next in line. */
-const MAX_UPLOADS = 50;
+/** These keep a shared transaction short: an SOS may be next in line. */
+const MAX_UPLOADS = 40;
+const MAX_ITEMS = 250;
 
 /** Transactions at once, so that this process works on one while PostgreSQL works on another. */
 const LANES = 3;
@@ -28,7 +29,7 @@ function takeGroup(line: Waiting[]): Group {
   let items = 0;
   const firstLeft = line.findIndex(({ upload }, index) => {
     items += upload.items.length;
-    return index === MAX_UPLOADS || (index > 0 && items > MAX_UPLOAD_ITEMS);
+    return index === MAX_UPLOADS || (index > 0 && items > MAX_ITEMS);
   });
   return line.splice(0, firstLeft === -1 ? line.length : firstLeft) as Group;
 }
@@ -64,6 +65,6 @@ export function pooled<I extends Item>(queue: Queue<I, Senders>): Receive {
       const line = lines.get(caller.orgId) ?? { waiting: [], lanes: 0 };
       linesByServer.set(ctx, lines.set(caller.orgId, line));
       line.waiting.push({ caller, upload, resolve, reject });
-      if (line.lanes < LANES) void serve(ctx, line);
+      if (line.lanes < (ctx.queriesBlock ? 1 : LANES)) void serve(ctx, line);
     });
 }
