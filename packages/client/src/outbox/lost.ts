@@ -16,23 +16,23 @@ interface Memory {
   refused: readonly Entry[];
 }
 
+/** As the phone first sent it: its own clock's time, with that clock's error. */
+function asSent<Fact extends { at: number; reportedAt: number }>({
+  at,
+  reportedAt,
+  ...rest
+}: Fact): Omit<Fact, 'at' | 'reportedAt'> & { at: string; clockOffsetMs: number } {
+  return { ...rest, at: toInstant(reportedAt), clockOffsetMs: at - reportedAt };
+}
+
 function actionsIn({ events, scans, skips }: Facts): Action[] {
-  const timed = <Fact extends { at: number; reportedAt: number }>({
-    at,
-    reportedAt,
-    ...rest
-  }: Fact) => ({
-    ...rest,
-    at: toInstant(reportedAt),
-    clockOffsetMs: at - reportedAt,
-  });
   return [
-    ...events.map(timed).map((item): Action => ({ call: 'uploadShiftEvents', item })),
-    ...scans.map(timed).map(({ at, ...item }): Action => ({
+    ...events.map(asSent).map((item): Action => ({ call: 'uploadShiftEvents', item })),
+    ...scans.map(asSent).map(({ at, ...item }): Action => ({
       call: 'uploadScans',
       item: { ...item, scannedAt: at },
     })),
-    ...skips.map(timed).map((item): Action => ({ call: 'uploadSkips', item })),
+    ...skips.map(asSent).map((item): Action => ({ call: 'uploadSkips', item })),
   ];
 }
 
