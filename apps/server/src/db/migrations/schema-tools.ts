@@ -1,5 +1,4 @@
 import type {
-  AlterTableBuilder,
   ColumnDefinitionBuilder,
   CreateIndexBuilder,
   CreateTableBuilder,
@@ -25,9 +24,7 @@ interface SchemaTools {
   /** For text, ids and dates. Instants and durations are `bigint` ms; `boolean` and `json` work on both databases. */
   text: Expression<unknown>;
   table: (name: string) => CreateTableBuilder<string>;
-  alter: (table: string) => AlterTableBuilder;
   index: (table: string, ...columns: string[]) => CreateIndexBuilder<string>;
-  dropIndex: (name: string) => Promise<void>;
 }
 
 export type Migration = (tools: SchemaTools) => Promise<void>;
@@ -39,12 +36,10 @@ export function schemaTools(
   return {
     text,
     table: (name) => schema.createTable(name),
-    alter: (table) => schema.alterTable(table),
     index: (table, ...columns) =>
       schema
         .createIndex([table, ...columns].join('_'))
         .on(table)
         .columns(columns),
-    dropIndex: (name) => schema.dropIndex(name).execute(),
   };
 }

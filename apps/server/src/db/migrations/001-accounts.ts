@@ -28,10 +28,12 @@ export const accounts: Migration = async ({ table, index, text }) => {
     .addColumn('language', text, required)
     .addColumn('active', 'boolean', required)
     .addColumn('passwordHash', text)
+    .addColumn('noticeSeenAt', 'bigint')
     .addColumn('createdAt', 'bigint', required)
     .execute();
   await index('users', 'email').unique().execute();
   await index('users', 'orgId', 'employeeCode').unique().execute();
+  await index('users', 'orgId', 'role').execute();
 
   await table('sessions')
     .addColumn('id', text, primary)

@@ -1,8 +1,6 @@
 import { belongsTo, ownedBy, primary, required, type Migration } from './schema-tools';
 
-export const privacy: Migration = async ({ table, alter, index, text }) => {
-  await alter('users').addColumn('noticeSeenAt', 'bigint').execute();
-
+export const privacy: Migration = async ({ table, index, text }) => {
   await table('auditEntries')
     .addColumn('id', text, primary)
     .addColumn('orgId', text, belongsTo('organisations'))

@@ -27,6 +27,7 @@ export const safety: Migration = async ({ table, index, text }) => {
     .execute();
   await index('alerts', 'orgId', 'receivedAt').execute();
   await index('alerts', 'state', 'orgId').execute();
+  await index('alerts', 'orgId', 'state').execute();
   await index('alerts', 'assignmentId', 'kind').unique().execute();
   await index('alerts', 'shiftId', 'silentSince').unique().execute();
 
@@ -40,6 +41,7 @@ export const safety: Migration = async ({ table, index, text }) => {
 
   await table('watches')
     .addColumn('shiftId', text, (column) => ownedBy('shifts')(column).primaryKey())
+    .addColumn('contactAt', 'bigint')
     .addColumn('heartbeatAt', 'bigint')
     .addColumn('motion', text)
     .addColumn('motionSince', 'bigint')
@@ -49,5 +51,11 @@ export const safety: Migration = async ({ table, index, text }) => {
     .addColumn('judgedUpTo', 'bigint')
     .addColumn('remindedAt', 'bigint')
     .execute();
-  await index('assignments', 'closesAt').execute();
+  // The patrols then pass over a running night without reading its long row.
+  await index('assignments', 'closesAt', 'started', 'orgId', 'userId', 'date').execute();
+
+  await table('uptimes')
+    .addColumn('startAt', 'bigint', primary)
+    .addColumn('endAt', 'bigint', required)
+    .execute();
 };

@@ -50,8 +50,9 @@ export const planning: Migration = async ({ table, index, text }) => {
     .addColumn('replacementId', text)
     .addColumn('started', 'boolean', required)
     .addColumn('onShift', 'boolean', required)
-    // Last, so that SQLite reads the other columns without walking through it.
+    // Last, so that SQLite reads the other columns without walking through them.
     .addColumn('stops', 'json', required)
+    .addColumn('earlierCopies', 'json')
     .execute();
   await index('assignments', 'orgId', 'date').execute();
   await index('assignments', 'orgId', 'userId', 'date').execute();
