@@ -43,7 +43,6 @@ test('an admin invites from the checklist, and the cleaner joins by the mailed l
   await expect(desk.getByText('0 / 7')).toBeVisible();
   await expectAccessible(desk);
   await desk.getByRole('button', { name: /Invite employees/ }).click();
-  await press(desk, 'Invite');
   await fill(desk, 'Name', 'Rosa Quispe');
   await fill(desk, 'E-mail', company.admin.email);
   await press(desk, 'Send invitation');

@@ -12,20 +12,19 @@ test('from an empty organisation to a cleaner on the dashboard, by the screens a
   const rooms = ['301', '302', '303'].map((number) => ({ number, tagUid: uniqueTagUid() }));
 
   await test.step('the admin adds a building, tags its rooms and invites a cleaner', async () => {
-    const page = await open(company.admin, '/buildings', { viewport: PHONE });
+    const page = await open(company.admin, '/setup', { viewport: PHONE });
     await button(page, 'Add a building').click();
     await fill(page, 'Name', 'City Hall');
     await button(page, 'Save').click();
-    for (const { number, tagUid } of rooms) {
-      await button(page, 'Add a room').click();
+    await button(page, 'Add a room').click();
+    await fill(page, 'Floor', '3');
+    await page.getByRole('radio', { name: 'Carpet' }).click();
+    for (const [index, { number, tagUid }] of rooms.entries()) {
+      if (index > 0) await button(page, 'Add another room').click();
       await fill(page, 'Room number', number);
-      await fill(page, 'Floor', '3');
-      await page.getByRole('radio', { name: 'Carpet' }).click();
       await button(page, 'Save').click();
-      await button(page, 'Scan a sticker').click();
       await tapTag(page, tagUid);
       await expect(shown(page, tagUid)).toBeVisible();
-      await button(page, 'Back').click();
     }
     await page.goto('./employees');
     await button(page, 'Invite').click();

@@ -65,6 +65,29 @@ test('two taps say that the next room can’t be cleaned, and the route moves on
   expect(screen.getByText('0 / 3')).toBeVisible();
 });
 
+test('the card shows that its room could not be cleaned, until the task is done after all', async () => {
+  const { tap } = await renderNight('/scan');
+  await tap(101);
+  await press("Can't clean");
+  await press('Occupied');
+  expect(screen.getByText('Not cleaned: occupied')).toBeVisible();
+  await pass(1000);
+  await press('Task done', 'radio');
+  expect(screen.queryByText('Not cleaned: occupied')).toBeNull();
+});
+
+test('a problem can be reported in a room that was not scanned', async () => {
+  const { rooms, account, network } = await renderNight('/scan');
+  act(() => network.setConnected(false));
+  await press('Report a problem');
+  await press(/^102/, 'radio');
+  await press('Leak', 'radio');
+  await press('Send report');
+  expect(account.outbox.state.getState().pending).toMatchObject([
+    { item: { roomId: rooms[102].id, problem: 'leak' } },
+  ]);
+});
+
 test('a scan that could not be saved is never shown as saved', async () => {
   const { tap, storage, haptics, uploaded } = await renderNight('/scan');
   storage.capacity = 0;

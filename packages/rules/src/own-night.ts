@@ -20,7 +20,9 @@ export interface OwnWork<P extends NightPlan = NightPlan> {
   colleagueShifts: readonly DatedShift[];
 }
 
-export type OwnShift = { id: string } & DatedShift & ShiftFacts & Timeline;
+export type OwnShift = { id: string; skips: readonly SkipFact[] } & DatedShift &
+  ShiftFacts &
+  Timeline;
 
 export interface OwnNight<P extends NightPlan = NightPlan> {
   /** Oldest first. */

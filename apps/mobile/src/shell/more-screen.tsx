@@ -35,6 +35,11 @@ export function MoreScreen(): ReactNode {
           icon="settings"
           onPress={() => router.navigate('/settings')}
         />
+        <ListRow
+          title={t('navigation.privacy')}
+          icon="shield"
+          onPress={() => router.navigate('/privacy')}
+        />
       </View>
     </Screen>
   );

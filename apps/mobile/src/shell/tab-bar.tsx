@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Count, Icon, space, Text, Touchable, useTheme } from '../ui';
+import { boxedTextScale, Count, Icon, space, Text, Touchable, useTheme } from '../ui';
 import { destinationOf, useMenus, useEntryCount, type Entry } from './entries';
 
 export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
@@ -43,7 +43,7 @@ function Tab({ entry, current }: { entry: Entry; current: boolean }): ReactNode 
       style={[styles.tab, current && { borderColor: colors.accent }]}
     >
       <Icon name={entry.icon} size={24} color={color} />
-      <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={boxedTextScale}>
         {entry.name === 'dashboard' ? t('shell.dashboardTab') : entry.label}
       </Text>
       <View style={styles.count}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { radius, tones, type Tone } from './tokens';
+import { boxedTextScale, radius, tones, type Tone } from './tokens';
 
 const MOST_SHOWN = 99;
 
@@ -12,7 +12,14 @@ export function Count({ value, tone = 'accent' }: { value: number; tone?: Tone }
   if (value <= 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colors[tones[tone].strong] }]}>
-      <Text variant="label" weight="heavy" color="ground" align="center" tabular>
+      <Text
+        variant="label"
+        weight="heavy"
+        color="ground"
+        align="center"
+        tabular
+        maxFontSizeMultiplier={boxedTextScale}
+      >
         {value > MOST_SHOWN ? `${MOST_SHOWN}+` : value}
       </Text>
     </View>

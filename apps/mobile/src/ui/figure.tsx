@@ -12,6 +12,8 @@ interface Props {
   /** The counts behind a percentage, or a unit. */
   fraction?: string;
   tone?: Tone;
+  /** On one line, with the value at the right and no fraction. */
+  compact?: boolean;
   /** Opens what is behind the figure. */
   onPress?: () => void;
   /** Under the figure: a status or a progress bar. */
@@ -23,9 +25,11 @@ export function Figure({
   value,
   fraction,
   tone = 'neutral',
+  compact,
   onPress,
   children,
 }: Props): ReactNode {
+  const color = tone === 'neutral' ? 'ink' : tones[tone].strong;
   const content = (
     <>
       <Row gap="xs">
@@ -33,15 +37,22 @@ export function Figure({
           {label}
         </Text>
         {onPress && <Icon name="arrow-right" size={16} color="accent" />}
+        {compact && (
+          <Text variant="title" color={color} tabular style={styles.atRight}>
+            {value}
+          </Text>
+        )}
       </Row>
-      <Row wrap align="flex-end" style={styles.numbers}>
-        <Text variant="figure" color={tone === 'neutral' ? 'ink' : tones[tone].strong} tabular>
-          {value}
-        </Text>
-        <TextOrNode color="muted" tabular style={styles.fraction}>
-          {fraction}
-        </TextOrNode>
-      </Row>
+      {!compact && (
+        <Row wrap align="flex-end" style={styles.numbers}>
+          <Text variant="figure" color={color} tabular>
+            {value}
+          </Text>
+          <TextOrNode color="muted" tabular style={styles.fraction}>
+            {fraction}
+          </TextOrNode>
+        </Row>
+      )}
       {children}
     </>
   );
@@ -57,6 +68,7 @@ export function Figure({
 const styles = StyleSheet.create({
   figure: { gap: space.xs },
   pressable: { padding: space.sm, margin: -space.sm, borderRadius: radius },
+  atRight: { flexShrink: 0, marginLeft: 'auto', paddingLeft: space.sm },
   numbers: { rowGap: 0 },
   fraction: { marginBottom: 5 },
 });

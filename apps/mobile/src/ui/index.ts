@@ -9,6 +9,7 @@ export { ChoiceField, MultiChoiceField } from './form/choice-fields';
 export { DateField } from './form/date-field';
 export { DateRangeField } from './form/date-range-field';
 export type { FieldProps } from './form/field';
+export { FormScreen } from './form/form-screen';
 export { FormSheet } from './form/form-sheet';
 export { monthOf } from './form/months';
 export { NumberField, TimeField } from './form/parsed-fields';
@@ -45,10 +46,11 @@ export { Status } from './status';
 export { DataTable } from './table/data-table';
 export type { Column } from './table/types';
 export { Text } from './text';
-export { useIsDesk, useIsWide, useTheme } from './theme';
+export { useIsDesk, useIsShort, useIsWide, useTheme } from './theme';
 export { ThemeProvider, type ThemeChoice } from './theme-provider';
 export { Tile } from './tile';
 export {
+  boxedTextScale,
   fonts,
   radius,
   space,

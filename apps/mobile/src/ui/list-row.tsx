@@ -6,7 +6,7 @@ import type { IconName } from './icons';
 import { Row } from './layout';
 import { Menu } from './overlay/menu';
 import { Text, TextOrNode } from './text';
-import { useTheme } from './theme';
+import { useHasLargeText, useTheme } from './theme';
 import { space, target } from './tokens';
 import { Touchable } from './touchable';
 
@@ -47,6 +47,7 @@ export function ListRow({
   current,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const stacked = useHasLargeText();
   const content = (
     <>
       {icon && <Icon name={icon} size={24} />}
@@ -57,8 +58,13 @@ export function ListRow({
           {subtitle}
         </TextOrNode>
         {children}
+        {stacked && trailing != null && (
+          <Row>
+            <TextOrNode tabular>{trailing}</TextOrNode>
+          </Row>
+        )}
       </View>
-      {trailing != null && (
+      {!stacked && trailing != null && (
         <View style={styles.trailing}>
           <TextOrNode align="right" tabular>
             {trailing}

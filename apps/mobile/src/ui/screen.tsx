@@ -5,7 +5,7 @@ import { Button } from './button';
 import { Stack } from './layout';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { ScreenSlots } from './screen-slots';
-import { useIsDesk, useTheme } from './theme';
+import { useIsDesk, useIsShort, useTheme } from './theme';
 import { space } from './tokens';
 import { useSystemBack } from './use-system-back';
 
@@ -22,6 +22,7 @@ interface Props extends ScreenHeaderProps {
 export function Screen({ fill, narrow, footer, children, ...header }: Props): ReactNode {
   const { colors } = useTheme();
   const isDesk = useIsDesk();
+  const isShort = useIsShort();
   const insets = useSafeAreaInsets();
   const { banner, aboveTabs, back } = useContext(ScreenSlots);
   useSystemBack(typeof header.back === 'function' ? header.back : undefined);
@@ -52,16 +53,18 @@ export function Screen({ fill, narrow, footer, children, ...header }: Props): Re
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[body, styles.scrolling]}
+            contentContainerStyle={[body, styles.scrolling, isShort && styles.tight]}
           >
             {children}
           </ScrollView>
         )}
         {(footer || bottomAction) && (
-          <Stack gap="sm" style={[body, styles.footer, { borderColor: colors.rule }]}>
-            {footer}
-            {bottomAction && <Button variant="primary" large {...bottomAction} />}
-          </Stack>
+          <View style={{ borderTopWidth: 1, borderColor: colors.rule }}>
+            <Stack gap="sm" style={[body, styles.footer]}>
+              {footer}
+              {bottomAction && <Button variant="primary" large {...bottomAction} />}
+            </Stack>
+          </View>
         )}
       </View>
     </KeyboardAvoidingView>
@@ -74,5 +77,6 @@ const styles = StyleSheet.create({
   deskBody: { paddingHorizontal: space.xxl, paddingTop: space.xl },
   narrow: { maxWidth: 760 },
   scrolling: { flexGrow: 1, gap: space.xl, paddingBottom: space.xl },
-  footer: { borderTopWidth: 1, paddingTop: space.md, paddingBottom: space.md },
+  tight: { gap: space.lg, paddingBottom: space.lg },
+  footer: { paddingTop: space.md, paddingBottom: space.md },
 });

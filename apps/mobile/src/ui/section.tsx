@@ -32,7 +32,7 @@ export function Section({ title, aside, hint, action, gap = 'none', children }: 
           </TextOrNode>
           {action && <Button variant="quiet" {...action} style={styles.action} />}
         </Row>
-        <TextOrNode color="muted" style={styles.hint}>
+        <TextOrNode color="muted" style={[styles.hint, gap === 'none' && styles.aboveRows]}>
           {hint}
         </TextOrNode>
       </View>
@@ -46,4 +46,5 @@ const styles = StyleSheet.create({
   title: { flexGrow: 1 },
   action: { marginRight: -space.sm, maxWidth: '55%' },
   hint: { paddingTop: space.md },
+  aboveRows: { paddingBottom: space.sm },
 });

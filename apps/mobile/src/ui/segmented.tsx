@@ -5,7 +5,7 @@ import { Row } from './layout';
 import type { Option } from './option';
 import { Text } from './text';
 import { useIsDesk, useTheme } from './theme';
-import { radius, space, target } from './tokens';
+import { boxedTextScale, largeTextScale, radius, space, target } from './tokens';
 import { Touchable } from './touchable';
 
 interface Props<Value> {
@@ -103,7 +103,12 @@ export function Segment({
       style={[styles.segment, large && styles.large, even && styles.even, style]}
     >
       {option.icon && <Icon name={option.icon} color={ink} />}
-      <Text variant={even ? 'label' : lettering} color={ink} align="center">
+      <Text
+        variant={even ? 'label' : lettering}
+        color={ink}
+        align="center"
+        maxFontSizeMultiplier={even ? boxedTextScale : largeTextScale}
+      >
         {option.label}
       </Text>
     </Touchable>

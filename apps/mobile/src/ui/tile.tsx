@@ -4,24 +4,35 @@ import type { Action } from './button';
 import { Icon } from './icon';
 import { Text, TextOrNode } from './text';
 import { useTheme } from './theme';
-import { radius, space, target } from './tokens';
+import { boxedTextScale, radius, space, target } from './tokens';
 import { Touchable } from './touchable';
 
-interface Props extends Pick<Action, 'label' | 'icon' | 'onPress' | 'disabled'> {
+interface Props extends Pick<Action, 'label' | 'icon' | 'onPress'> {
   /** A count or a state, under the label. */
-  detail?: ReactNode;
+  detail?: string;
+  /** The detail tells of something that waits for the person. */
+  waiting?: boolean;
 }
 
 /** A button with its pictogram on top. Three share a stretched `Row` on the narrowest phone. */
-export function Tile({ label, icon, detail, ...control }: Props): ReactNode {
+export function Tile({ label, icon, detail, waiting, ...control }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable {...control} style={[styles.tile, { borderColor: colors.outline }]}>
       {icon && <Icon name={icon} size={22} />}
-      <Text variant="strong" align="center" maxFontSizeMultiplier={1.15} style={styles.label}>
+      <Text
+        variant="strong"
+        align="center"
+        maxFontSizeMultiplier={boxedTextScale}
+        style={styles.label}
+      >
         {label}
       </Text>
-      <TextOrNode variant="caption" color="muted">
+      <TextOrNode
+        variant={waiting ? 'label' : 'caption'}
+        color={waiting ? 'accent' : 'muted'}
+        maxFontSizeMultiplier={boxedTextScale}
+      >
         {detail}
       </TextOrNode>
     </Touchable>
@@ -33,10 +44,9 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     minHeight: target.large,
-    paddingHorizontal: space.xs,
     paddingVertical: space.sm,
     borderWidth: 1,
     borderRadius: radius,
   },
-  label: { marginVertical: 'auto', paddingTop: 2 },
+  label: { paddingTop: 2 },
 });

@@ -95,3 +95,8 @@ export const deskBarHeight = 88;
 
 export const deskWidth = 900;
 export const wideWidth = 1240;
+export const tallHeight = 820;
+
+export const largeTextScale = 1.25;
+/** How far the system may enlarge a word whose box can't widen, as in a tab or a tile. */
+export const boxedTextScale = 1.15;

@@ -11,7 +11,8 @@ type Shown = ProtectionState | 'paused';
 
 const LOOKS: Record<Shown, { tone: Tone; icon: IconName }> = {
   moving: { tone: 'good', icon: 'shield-check' },
-  still: { tone: 'wait', icon: 'shield' },
+  // Whoever reads this is holding the phone still, so it is no cause for a warning.
+  still: { tone: 'neutral', icon: 'shield' },
   not_monitored: { tone: 'wait', icon: 'shield-off' },
   paused: { tone: 'neutral', icon: 'circle-pause' },
 };
@@ -46,7 +47,7 @@ export function OwnProtection(): ReactNode {
   const { tone, icon } = LOOKS[shown];
   const color = tones[isOn ? tone : 'neutral'].strong;
   return (
-    <Stack gap="sm">
+    <Stack gap="xs">
       {isOn && unheardOf && (
         <Banner tone="wait" icon="signal" title={t('safety.protection.unheardOf')} />
       )}

@@ -4,15 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useInbox, useUnreadCount } from '../features/chat/queries';
 import { useOpenTicketCount } from '../features/tickets/queries';
 import { useModule } from '../runtime';
-import { Text, Tile } from '../ui';
-
-function Tally({ count, children }: { count: number; children: string }): ReactNode {
-  return (
-    <Text variant={count > 0 ? 'label' : 'caption'} color={count > 0 ? 'accent' : 'muted'}>
-      {children}
-    </Text>
-  );
-}
+import { Tile } from '../ui';
 
 /** Tiles for open tickets and unread messages, as far as their modules are on. */
 export function TeamLinks(): ReactNode {
@@ -28,7 +20,8 @@ export function TeamLinks(): ReactNode {
         <Tile
           icon="ticket"
           label={t('navigation.tickets')}
-          detail={<Tally count={open}>{t('tickets.openCount', { count: open })}</Tally>}
+          detail={t('tickets.openCount', { count: open })}
+          waiting={open > 0}
           onPress={() => router.navigate('/tickets')}
         />
       )}
@@ -36,11 +29,8 @@ export function TeamLinks(): ReactNode {
         <Tile
           icon="message-square"
           label={t('navigation.chat')}
-          detail={
-            <Tally count={unread}>
-              {hasHeard ? t('chat.unreadCount', { count: unread }) : '—'}
-            </Tally>
-          }
+          detail={hasHeard ? t('chat.unreadCount', { count: unread }) : '—'}
+          waiting={unread > 0}
           onPress={() => router.navigate('/chat')}
         />
       )}

@@ -18,7 +18,7 @@ export function FilterBar({ filters, onChange }: Props): ReactNode {
   const areas = AUDIT_AREAS.map((value) => ({ value, label: t(`audit.areas.${value}`) }));
   return (
     <Stack gap="sm">
-      <Columns min={300} gap="sm">
+      <Columns min={300} gap="sm" weights={[1, 3]}>
         <SearchField
           label={t('audit.search')}
           value={filters.search ?? ''}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, QueryView, Screen } from '../../ui';
+import { useAskedToAdd } from '../../widgets/use-asked-to-add';
 import { ActivationSheet } from './activation-sheet';
 import { EmployeeSheet } from './employee-sheet';
 import { EmployeeTable } from './employee-table';
@@ -15,7 +16,9 @@ import { isUndelivered } from './user-status';
 export function EmployeesScreen(): ReactNode {
   const { t } = useTranslation();
   const users = useUsers();
-  const [sheet, setSheet] = useState<OpenSheet>();
+  const [sheet, setSheet] = useState<OpenSheet | undefined>(
+    useAskedToAdd() ? { kind: 'form' } : undefined,
+  );
   const close = (): void => setSheet(undefined);
   return (
     <Screen

@@ -14,10 +14,9 @@ import type { z } from 'zod';
 import {
   ChoiceField,
   Columns,
-  FormProblem,
+  FormScreen,
   NumberField,
   PickerField,
-  Screen,
   Section,
   Stack,
   TextField,
@@ -72,17 +71,7 @@ export function ColumnsForm({
   });
 
   return (
-    <Screen
-      narrow
-      {...header}
-      footer={form.problem !== undefined && <FormProblem form={form} />}
-      mainAction={{
-        label: t('imports.preview'),
-        icon: 'eye',
-        loading: form.submitting,
-        onPress: form.submit,
-      }}
-    >
+    <FormScreen {...header} form={form} submitLabel={t('imports.preview')}>
       {children}
       {kind === 'rooms' && (
         <ChoiceField
@@ -120,7 +109,7 @@ export function ColumnsForm({
           {fields.length % 2 === 1 && <Stack />}
         </Columns>
       </Section>
-    </Screen>
+    </FormScreen>
   );
 }
 

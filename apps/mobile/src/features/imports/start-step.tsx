@@ -51,7 +51,7 @@ export function StartStep({ onPicked }: { onPicked: (draft: Draft) => void }): R
               onPress={() => attempt(pick(kind))}
               style={{ minWidth: 220, flexGrow: 1 }}
             />
-            <Row>
+            <Row wrap style={{ flexShrink: 1 }}>
               {FORMATS.map((format) => (
                 <ExportButton
                   key={format}

@@ -7,6 +7,7 @@ import { useFormat } from '../../i18n';
 import { useMe } from '../../runtime';
 import {
   Band,
+  Columns,
   DoorPlate,
   ListRow,
   ProgressBar,
@@ -17,53 +18,61 @@ import {
   Status,
   Text,
 } from '../../ui';
+import { useOnlyBuildingId } from '../places/queries';
 import { useSetup } from './queries';
 
 type Step = keyof Setup;
 
-const PATHS: Record<Step, string> = {
-  building: '/buildings',
-  rooms: '/buildings',
-  stickers: '/walk-and-tag',
-  employees: '/employees',
-  route: '/routes',
-  night: '/schedule',
-  drill: '/alert-rules',
-};
+/** Goes as far into a step as it can: to its form, where it has one. */
+function useOpenStep(): (step: Step) => void {
+  const buildingId = useOnlyBuildingId();
+  const paths: Record<Step, string> = {
+    building: '/buildings?add=1',
+    rooms: buildingId ? `/buildings/${buildingId}` : '/buildings',
+    stickers: '/walk-and-tag',
+    employees: '/employees?add=1',
+    route: '/routes/new',
+    night: '/schedule',
+    drill: '/alert-rules',
+  };
+  return (step) => router.push(paths[step]);
+}
 
 export function SetupScreen(): ReactNode {
   const { t } = useTranslation();
   const setup = useSetup();
+  const openStep = useOpenStep();
   const { name } = useMe().organisation;
   const next = SETUP_STEPS.find((step) => setup.data?.[step] === false);
   return (
     <Screen
-      narrow
       title={t('organisation.checklist')}
       subtitle={name}
       mainAction={
         next && {
           label: t(`organisation.step.${next}`),
           icon: 'arrow-right',
-          onPress: () => router.push(PATHS[next]),
+          onPress: () => openStep(next),
         }
       }
     >
-      <QueryView query={setup}>{(done) => <Checklist done={done} next={next} />}</QueryView>
-      <Section title={t('organisation.shortcuts')}>
-        <ListRow
-          icon="file-spreadsheet"
-          title={t('organisation.importInstead')}
-          subtitle={t('organisation.importInsteadHint')}
-          onPress={() => router.push('/import')}
-        />
-        <ListRow
-          icon="toggle-right"
-          title={t('navigation.modules')}
-          subtitle={t('organisation.hub.modules')}
-          onPress={() => router.push('/modules')}
-        />
-      </Section>
+      <Columns gap="xxl" weights={[5, 1]}>
+        <QueryView query={setup}>{(done) => <Checklist done={done} next={next} />}</QueryView>
+        <Section title={t('organisation.shortcuts')}>
+          <ListRow
+            icon="file-spreadsheet"
+            title={t('organisation.importInstead')}
+            subtitle={t('organisation.importInsteadHint')}
+            onPress={() => router.push('/import')}
+          />
+          <ListRow
+            icon="toggle-right"
+            title={t('navigation.modules')}
+            subtitle={t('organisation.hub.modules')}
+            onPress={() => router.push('/modules')}
+          />
+        </Section>
+      </Columns>
     </Screen>
   );
 }
@@ -71,6 +80,7 @@ export function SetupScreen(): ReactNode {
 function Checklist({ done, next }: { done: Setup; next?: Step }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const openStep = useOpenStep();
   const count = SETUP_STEPS.filter((step) => done[step]).length;
   return (
     <View>
@@ -95,7 +105,7 @@ function Checklist({ done, next }: { done: Setup; next?: Step }): ReactNode {
           title={t(`organisation.step.${step}`)}
           subtitle={done[step] ? undefined : t(`organisation.stepHint.${step}`)}
           trailing={done[step] ? <Status tone="good" label={t('common.done')} /> : undefined}
-          onPress={() => router.push(PATHS[step])}
+          onPress={() => openStep(step)}
         />
       ))}
     </View>

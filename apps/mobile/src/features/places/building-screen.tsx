@@ -82,7 +82,13 @@ export function BuildingScreen(): ReactNode {
         }
       </QueryView>
       {sheet === 'building' && <BuildingSheet building={query.data} onClose={close} />}
-      {sheet === 'room' && <RoomSheet room={{ buildingId: id, floor }} onClose={close} />}
+      {sheet === 'room' && (
+        <RoomSheet
+          room={{ buildingId: id, floor }}
+          onAdded={(room) => router.push(`/rooms/${room.id}`)}
+          onClose={close}
+        />
+      )}
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import {
   type Action,
   type Column,
 } from '../../ui';
+import { useAskedToAdd } from '../../widgets/use-asked-to-add';
 import { BuildingSheet } from './building-sheet';
 import { Share, Shares } from './coverage';
 import { useRoomActions } from './use-room-actions';
@@ -29,7 +30,9 @@ export function BuildingsScreen(): ReactNode {
   const attempt = useAttempt();
   const confirm = useConfirm();
   const rooms = useRoomActions();
-  const [editing, setEditing] = useState<{ building?: BuildingCoverage }>();
+  const [editing, setEditing] = useState<{ building?: BuildingCoverage } | undefined>(
+    useAskedToAdd() ? {} : undefined,
+  );
   const buildings = useQuery({
     queryKey: ['places', 'coverage'],
     queryFn: () => allPages((query) => api.listCoverage({ query })),

@@ -47,3 +47,9 @@ export function useRooms({
     placeholderData: (data, previous) => (previous?.queryKey[2] === place ? data : undefined),
   });
 }
+
+/** With one building, nobody needs to be asked which. */
+export function useOnlyBuildingId(): string | undefined {
+  const [first, second] = useBuildings().data ?? [];
+  return second ? undefined : first?.id;
+}

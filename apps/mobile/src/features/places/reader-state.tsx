@@ -4,7 +4,11 @@ import { Banner, Button, Stack } from '../../ui';
 import type { Registration } from './use-registration';
 
 /** Says whether a tag would be read now, and why the last one was not registered. */
-export function ReaderState({ reader, problem }: Registration): ReactNode {
+export function ReaderState({
+  reader,
+  problem,
+  secondary,
+}: Registration & { secondary?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { status, listening, listen, openSettings } = reader;
   return (
@@ -21,7 +25,7 @@ export function ReaderState({ reader, problem }: Registration): ReactNode {
       {status === 'ready' && !listening && (
         <Button
           large
-          variant="primary"
+          variant={secondary ? 'secondary' : 'primary'}
           icon="nfc"
           label={t('places.scanSticker')}
           onPress={listen}

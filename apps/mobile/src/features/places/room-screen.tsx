@@ -1,6 +1,6 @@
 import type { RoomDetail } from '@ronde/contract';
 import type { RolloutStatus } from '@ronde/rules';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../runtime';
@@ -28,10 +28,12 @@ export function RoomScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useRoom(useLocalSearchParams<{ id: string }>().id);
   const { remove } = useRoomActions();
-  const [editing, setEditing] = useState(false);
+  const [sheet, setSheet] = useState<'edit' | 'add'>();
+  const close = (): void => setSheet(undefined);
+  const live = query.data?.archived ? undefined : query.data;
 
   const actionsOf = ({ id, buildingId }: RoomDetail): Action[] => [
-    { label: t('places.editRoom'), icon: 'pencil', onPress: () => setEditing(true) },
+    { label: t('places.editRoom'), icon: 'pencil', onPress: () => setSheet('edit') },
     {
       label: t('places.deleteRoom'),
       icon: 'trash',
@@ -47,7 +49,10 @@ export function RoomScreen(): ReactNode {
       narrow
       back={query.data ? `/buildings/${query.data.buildingId}` : '/buildings'}
       title={query.data ? t('places.room', { number: query.data.roomNumber }) : t('common.room')}
-      actions={query.data && !query.data.archived ? actionsOf(query.data) : []}
+      actions={live && actionsOf(live)}
+      mainAction={
+        live && { label: t('places.addAnotherRoom'), icon: 'plus', onPress: () => setSheet('add') }
+      }
     >
       <QueryView query={query}>
         {(room) => (
@@ -61,7 +66,7 @@ export function RoomScreen(): ReactNode {
               />
             ) : (
               <>
-                <RoomStickers room={room} />
+                <RoomStickers room={room} covered={sheet !== undefined} />
                 <RolloutSection room={room} />
               </>
             )}
@@ -81,7 +86,18 @@ export function RoomScreen(): ReactNode {
                 ]}
               />
             </Section>
-            {editing && <RoomSheet room={room} onClose={() => setEditing(false)} />}
+            {sheet === 'edit' && <RoomSheet room={room} onClose={close} />}
+            {sheet === 'add' && (
+              <RoomSheet
+                room={{
+                  buildingId: room.buildingId,
+                  floor: room.floor,
+                  floorCovering: room.floorCovering,
+                }}
+                onAdded={({ id }) => router.replace(`/rooms/${id}`)}
+                onClose={close}
+              />
+            )}
           </>
         )}
       </QueryView>

@@ -1,6 +1,5 @@
 import { roomInput, type Room, type RoomInput } from '@ronde/contract';
 import { FLOOR_COVERINGS } from '@ronde/rules';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../runtime';
@@ -10,12 +9,13 @@ import { useRolloutOptions } from './rollout';
 import { usePlacesWrite } from './writing';
 
 interface Props {
-  /** Without an id, it adds the room and opens it. */
+  /** Without an id, it adds the room. */
   room: Partial<Room> & Pick<Room, 'buildingId'>;
+  onAdded?: (room: Room) => void;
   onClose: () => void;
 }
 
-export function RoomSheet({ room, onClose }: Props): ReactNode {
+export function RoomSheet({ room, onAdded, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
   const statuses = useRolloutOptions();
@@ -39,7 +39,7 @@ export function RoomSheet({ room, onClose }: Props): ReactNode {
     async submit(values) {
       const saved = await save.mutateAsync(values);
       onClose();
-      if (!id) router.push(`/rooms/${saved.id}`);
+      if (!id) onAdded?.(saved);
     },
   });
   return (

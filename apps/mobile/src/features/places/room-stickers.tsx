@@ -1,14 +1,20 @@
 import type { RoomDetail, Sticker } from '@ronde/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../runtime';
+import { useApi, useServices } from '../../runtime';
 import { EmptyState, ListRow, Section, Stack, useAttempt, useConfirm, useToast } from '../../ui';
 import { ReaderState } from './reader-state';
 import { StickerSheet } from './sticker-sheet';
 import { usePlacesWrite, useRefreshPlaces } from './writing';
 import { useRegistration } from './use-registration';
 
-export function RoomStickers({ room }: { room: RoomDetail }): ReactNode {
+interface Props {
+  room: RoomDetail;
+  /** A form lies over the room, so a tag may be meant for another. */
+  covered: boolean;
+}
+
+export function RoomStickers({ room, covered }: Props): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
   const attempt = useAttempt();
@@ -16,23 +22,24 @@ export function RoomStickers({ room }: { room: RoomDetail }): ReactNode {
   const toast = useToast();
   const refresh = useRefreshPlaces();
   const [editing, setEditing] = useState<{ sticker?: Sticker }>();
-  // Only when asked, or an iPhone would raise its reading sheet over every room that is opened.
-  const [scanning, setScanning] = useState(false);
+  const [asked, setAsked] = useState(false);
+  // An iPhone waits to be asked, or it would raise its reading sheet over every untagged room.
+  const awaitsFirst = useServices().nfc.staysArmed && room.stickers.length === 0;
   const deletion = usePlacesWrite((params: Sticker) => api.deleteSticker({ params }));
   const remove = (sticker: Sticker): Promise<boolean> =>
     attempt(deletion.mutateAsync(sticker), t('places.stickerDeleted'));
   const { reader, problem } = useRegistration({
-    room: scanning ? room : undefined,
+    room: (asked || awaitsFirst) && !covered ? room : undefined,
     onFailed: refresh,
     async onRegistered(sticker) {
-      setScanning(false);
+      setAsked(false);
       await refresh();
       toast(t('places.stickerRegistered'), { undo: () => remove(sticker) });
     },
   });
 
   function listen(): void {
-    setScanning(true);
+    setAsked(true);
     reader.listen();
   }
 
@@ -80,7 +87,7 @@ export function RoomStickers({ room }: { room: RoomDetail }): ReactNode {
           />
         ))}
       </Section>
-      <ReaderState reader={{ ...reader, listen }} problem={problem} />
+      <ReaderState secondary reader={{ ...reader, listen }} problem={problem} />
       {editing && (
         <StickerSheet {...editing} roomId={room.id} onClose={() => setEditing(undefined)} />
       )}

@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
 import { EmptyState, ListRow, QueryView, Screen, Section, Status, Text } from '../../ui';
 import { BuildingField } from '../../widgets/building-field';
-import { useBuilding } from './queries';
+import { useBuilding, useOnlyBuildingId } from './queries';
 import { Walk } from './walk';
 
 export function WalkAndTagScreen(): ReactNode {
   const { t } = useTranslation();
-  const { buildingId, floor } = useLocalSearchParams<{ buildingId?: string; floor?: string }>();
+  const onlyBuildingId = useOnlyBuildingId();
+  const { buildingId = onlyBuildingId, floor } = useLocalSearchParams<{
+    buildingId?: string;
+    floor?: string;
+  }>();
   if (buildingId && floor) return <Walk key={floor} buildingId={buildingId} floor={floor} />;
   return (
     <Screen narrow back="/buildings" title={t('places.walk.title')}>

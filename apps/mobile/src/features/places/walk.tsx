@@ -18,12 +18,14 @@ import {
 import { Share } from './coverage';
 import { ReaderState } from './reader-state';
 import { StickerSheet } from './sticker-sheet';
+import { useRoomActions } from './use-room-actions';
 import { useWalk, type Walking } from './use-walk';
 
 export function Walk({ buildingId, floor }: { buildingId: string; floor: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const walk = useWalk(buildingId, floor);
+  const { activate, busy } = useRoomActions();
   const [typingFor, setTypingFor] = useState<string>();
   const [room, following] = walk.ahead;
   const anotherFloor: Action = {
@@ -31,6 +33,17 @@ export function Walk({ buildingId, floor }: { buildingId: string; floor: string 
     icon: 'layers',
     onPress: () => router.setParams({ floor: '' }),
   };
+  // Imported rooms start as planned, and would count for nothing however well they are tagged.
+  const roomIds = (walk.query.data ?? [])
+    .filter(({ rolloutStatus, stickers }) => rolloutStatus === 'planned' && stickers.length > 0)
+    .map(({ id }) => id);
+  const activation: Action = {
+    label: t('places.walk.activate', { count: roomIds.length }),
+    icon: 'play',
+    loading: busy,
+    onPress: () => activate({ buildingId, roomIds }),
+  };
+  const atTheEnd = roomIds.length > 0 ? activation : anotherFloor;
 
   function body(rooms: RoomDetail[]): ReactNode {
     const tagged = rooms.filter(({ stickers }) => stickers.length > 0).length;
@@ -43,7 +56,11 @@ export function Walk({ buildingId, floor }: { buildingId: string; floor: string 
             <ReaderState {...walk.registration} />
           </>
         ) : (
-          <End skipped={rooms.length - tagged} onRevisit={walk.revisitSkipped} />
+          <End
+            skipped={rooms.length - tagged}
+            planned={roomIds.length > 0}
+            onRevisit={walk.revisitSkipped}
+          />
         )}
       </>
     );
@@ -69,7 +86,10 @@ export function Walk({ buildingId, floor }: { buildingId: string; floor: string 
           {room ? (
             <Button large icon="skip-forward" label={t('places.walk.skip')} onPress={walk.skip} />
           ) : (
-            <Button large variant="primary" {...anotherFloor} />
+            <>
+              {atTheEnd !== anotherFloor && <Button large {...anotherFloor} />}
+              <Button large variant="primary" {...atTheEnd} />
+            </>
           )}
         </>
       }
@@ -131,14 +151,21 @@ function LastStep({ walk: { lastStep, undo, undoing } }: { walk: Walking }): Rea
   );
 }
 
-function End({ skipped, onRevisit }: { skipped: number; onRevisit: () => void }): ReactNode {
+interface EndProps {
+  skipped: number;
+  /** Some tagged rooms are not in service yet. */
+  planned: boolean;
+  onRevisit: () => void;
+}
+
+function End({ skipped, planned, onRevisit }: EndProps): ReactNode {
   const { t } = useTranslation();
   return skipped === 0 ? (
     <EmptyState
       tone="good"
       icon="circle-check"
       title={t('places.walk.done')}
-      message={t('places.walk.doneHint')}
+      message={t(planned ? 'places.walk.plannedHint' : 'places.walk.doneHint')}
     />
   ) : (
     <EmptyState

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../runtime';
 import {
+  Columns,
+  FormScreen,
   NumberField,
-  Screen,
-  SubmitButton,
   Text,
   useLeaveGuard,
   useToast,
@@ -29,19 +29,20 @@ export function TargetsScreen(): ReactNode {
   useLeaveGuard(form.dirty);
 
   return (
-    <Screen narrow title={t('navigation.targets')} back="/organisation">
+    <FormScreen form={form} title={t('navigation.targets')} back="/organisation">
       <Text color="muted">{t('reports.targets.intro')}</Text>
-      {targets.keyof().options.map((name) => (
-        <NumberField
-          key={name}
-          form={form}
-          name={name}
-          unit="%"
-          label={t(`reports.targets.${name}.label`)}
-          hint={t(`reports.targets.${name}.hint`)}
-        />
-      ))}
-      <SubmitButton form={form} />
-    </Screen>
+      <Columns min={280}>
+        {targets.keyof().options.map((name) => (
+          <NumberField
+            key={name}
+            form={form}
+            name={name}
+            unit="%"
+            label={t(`reports.targets.${name}.label`)}
+            hint={t(`reports.targets.${name}.hint`)}
+          />
+        ))}
+      </Columns>
+    </FormScreen>
   );
 }

@@ -4,9 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi, useMe, useWrite } from '../../runtime';
 import {
+  FormScreen,
   PickerField,
-  Screen,
-  SubmitButton,
   Text,
   useLeaveGuard,
   useToast,
@@ -50,7 +49,7 @@ export function RetentionScreen(): ReactNode {
       .map((months) => ({ value: String(months), label: periodText(months) }));
 
   return (
-    <Screen narrow title={t('navigation.retention')} back="/organisation">
+    <FormScreen form={form} title={t('navigation.retention')} back="/organisation">
       <Text color="muted">{t('retention.intro')}</Text>
       {RETENTION_KINDS.map((kind) => (
         <PickerField
@@ -63,7 +62,6 @@ export function RetentionScreen(): ReactNode {
           onChange={(months) => form.setValue(kind, months ? Number(months) : null)}
         />
       ))}
-      <SubmitButton form={form} />
       {preview && (
         <ConfirmSheet
           preview={preview}
@@ -71,6 +69,6 @@ export function RetentionScreen(): ReactNode {
           onClose={() => setPreview(undefined)}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

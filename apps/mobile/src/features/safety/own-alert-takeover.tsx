@@ -4,7 +4,19 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useFormat } from '../../i18n';
 import { useAccount, useMe, useServices } from '../../runtime';
-import { Band, Button, DoorPlate, Icon, Row, space, Stack, Takeover, Text, tones } from '../../ui';
+import {
+  Band,
+  Button,
+  DoorPlate,
+  Icon,
+  Row,
+  space,
+  Stack,
+  Takeover,
+  Text,
+  tones,
+  useIsShort,
+} from '../../ui';
 import { HoldButton } from './hold-button';
 import { SosButton } from './sos-button';
 import type { ShownAlert } from './use-own-alert';
@@ -19,6 +31,7 @@ export function OwnAlertTakeover({
 }: ShownAlert): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isShort = useIsShort();
   const { safety, state } = useAccount();
   const expired = useStore(state, (account) => account.expired);
   const title = t(`safety.alert.type.${alert.body.type}`);
@@ -27,7 +40,7 @@ export function OwnAlertTakeover({
   return (
     <Takeover label={title}>
       <Stack grow style={styles.page}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.news}>
+        <ScrollView tabIndex={0} contentContainerStyle={{ gap: isShort ? space.lg : space.xl }}>
           <Row>
             <Stack grow gap="none">
               <Text level={1} variant="title">
@@ -39,8 +52,8 @@ export function OwnAlertTakeover({
             </Stack>
             {alert.body.type !== 'sos' && <SosButton />}
           </Row>
-          <Band tone={tone} role="alert" aria-live="assertive" style={styles.stage}>
-            <Icon name={icon} color={tones[tone].strong} size={48} />
+          <Band tone={tone} role="alert" aria-live="assertive" style={!isShort && styles.stage}>
+            <Icon name={icon} color={tones[tone].strong} size={isShort ? 36 : 48} />
             <Text variant="title" color={tones[tone].strong}>
               {t(`safety.alert.stage.${stage}`, { name })}
             </Text>
@@ -113,7 +126,6 @@ function EmergencyCall(): ReactNode {
 
 const styles = StyleSheet.create({
   page: { width: '100%', maxWidth: 560, alignSelf: 'center', padding: space.lg },
-  news: { gap: space.xl },
   stage: { padding: space.xl },
   call: { minHeight: 84 },
 });

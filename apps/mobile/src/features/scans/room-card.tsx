@@ -23,6 +23,9 @@ export function RoomCard({ room, read }: Props): ReactNode {
     ({ activeShift }) =>
       activeShift?.visits.findLast(({ scanIds }) => scanIds.includes(scan.id))?.durationMs,
   );
+  const skip = useNight(({ activeShift }) =>
+    activeShift?.skips.findLast(({ roomId, at }) => roomId === room.id && at >= scan.at),
+  );
   const done = scan.kind === 'done';
   const tone = done ? 'good' : 'accent';
   const where = [
@@ -54,6 +57,9 @@ export function RoomCard({ room, read }: Props): ReactNode {
         </Stack>
         {read.outcome === 'duplicate' && scan === read.scan && (
           <Status filled tone="wait" icon="repeat" label={t('scans.duplicate')} />
+        )}
+        {skip && (
+          <Status filled tone="wait" icon="ban" label={t(`myRoute.skipped.${skip.reason}`)} />
         )}
         {!scan.inService && (
           <Status filled tone="wait" icon="circle-pause" label={t('scans.notInService')} />

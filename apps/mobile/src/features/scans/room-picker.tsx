@@ -7,7 +7,7 @@ import { useAccount } from '../../runtime';
 import { PickerSheet } from '../../ui';
 import { usePlaces } from '../shifts/queries';
 
-export type PickReason = 'noNfc' | 'stickerMissing' | 'cantClean';
+export type PickReason = 'noNfc' | 'stickerMissing' | 'cantClean' | 'problem';
 
 interface Props {
   reason: PickReason;

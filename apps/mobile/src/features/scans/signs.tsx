@@ -1,9 +1,8 @@
 import { ActionError } from '@ronde/client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useErrorText } from '../../i18n';
-import { Band, Icon, space, Stack, Text, tones, type IconName, type Tone } from '../../ui';
+import { Band, Icon, Stack, Text, tones, useIsShort, type IconName, type Tone } from '../../ui';
 import { useAccountState } from '../shifts/queries';
 
 interface Props {
@@ -15,6 +14,7 @@ interface Props {
 
 /** Stands where the room card would, and reads at arm's length. */
 export function Sign({ tone, icon, title, message }: Props): ReactNode {
+  const isShort = useIsShort();
   return (
     <Band
       tone={tone}
@@ -22,9 +22,9 @@ export function Sign({ tone, icon, title, message }: Props): ReactNode {
       align="center"
       justify="center"
       aria-live="polite"
-      style={styles.sign}
+      style={{ flexGrow: 1 }}
     >
-      <Icon name={icon} size={80} color={tones[tone].strong} />
+      <Icon name={icon} size={isShort ? 56 : 80} color={tones[tone].strong} />
       <Stack gap="sm">
         <Text level={2} variant="title" align="center">
           {title}
@@ -49,7 +49,3 @@ export function FailureSign({ error }: { error: unknown }): ReactNode {
     return <Sign tone="wait" icon="refresh-cw" title={text} message={t('scans.unreadableHint')} />;
   return <Sign tone="danger" icon="triangle-alert" title={t('scans.notSaved')} message={text} />;
 }
-
-const styles = StyleSheet.create({
-  sign: { flexGrow: 1, paddingVertical: space.xl },
-});

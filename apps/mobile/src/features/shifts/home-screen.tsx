@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useMe, useRefreshOnFocus } from '../../runtime';
-import { Row, Screen, Tile, type Action } from '../../ui';
+import { Columns, Row, Screen, Stack, Tile, useIsDesk, type Action } from '../../ui';
 import { NotificationBanner } from '../../widgets/notification-banner';
 import { OwnProtection } from '../../widgets/own-protection';
 import { TeamLinks } from '../../widgets/team-links';
@@ -16,6 +16,7 @@ import { Whereabouts } from './whereabouts';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const isDesk = useIsDesk();
   const { user } = useMe();
   const { night } = useAccount();
   const onShift = useNight(({ activeShift }) => activeShift !== null);
@@ -43,25 +44,48 @@ export function HomeScreen(): ReactNode {
   const atWork = onBreak ? { main: backToWork, other: scan } : { main: scan, other: takeBreak };
   const { main, other } = onShift ? atWork : { main: startShift, other: scan };
 
+  const tiles = (
+    <Row align="stretch">
+      <Tile {...other} />
+      <TeamLinks />
+    </Row>
+  );
+  const shift = (
+    <Stack gap="sm">
+      <ShiftState />
+      {onShift && <OwnProtection />}
+    </Stack>
+  );
+  const route = (
+    <>
+      <RouteSummary />
+      <Whereabouts />
+    </>
+  );
+
   return (
     <Screen
-      narrow
       title={t('shifts.home')}
       subtitle={`${user.displayName} · ${user.employeeCode}`}
       mainAction={main}
-      footer={
-        <Row align="stretch">
-          <Tile {...other} />
-          <TeamLinks />
-        </Row>
-      }
+      footer={!isDesk && tiles}
     >
       <ShiftNotices />
       <NotificationBanner />
-      <ShiftState />
-      {onShift && <OwnProtection />}
-      <RouteSummary />
-      <Whereabouts />
+      {isDesk ? (
+        <Columns gap="xxxl">
+          <Stack gap="xl">
+            {shift}
+            {tiles}
+          </Stack>
+          <Stack gap="xl">{route}</Stack>
+        </Columns>
+      ) : (
+        <>
+          {shift}
+          {route}
+        </>
+      )}
       {choosingBreak && <BreakSheet onClose={() => setChoosingBreak(false)} />}
     </Screen>
   );

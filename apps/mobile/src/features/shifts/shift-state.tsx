@@ -1,9 +1,10 @@
 import { HOUR, MINUTE } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat, useNow } from '../../i18n';
 import { useAccount, useModule } from '../../runtime';
-import { Button, Icon, Row, Stack, Text, useConfirm } from '../../ui';
+import { Button, Icon, Row, space, Stack, target, Text, useConfirm } from '../../ui';
 import { useNight, useRecord } from './queries';
 
 const RECENT = 12 * HOUR;
@@ -63,5 +64,14 @@ function EndShiftButton(): ReactNode {
     if (sure) await record(night.endShift);
   }
 
-  return <Button large label={t('shifts.end')} onPress={end} style={{ maxWidth: '42%' }} />;
+  return <Button label={t('shifts.end')} onPress={end} style={styles.end} />;
 }
+
+const styles = StyleSheet.create({
+  end: {
+    maxWidth: '36%',
+    minHeight: target.large,
+    paddingVertical: 0,
+    paddingHorizontal: space.md,
+  },
+});

@@ -2,7 +2,7 @@ import { MINUTE, openingScan, SECOND, type Break } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useNow } from '../../i18n';
-import { Band, Stack, Status, Text } from '../../ui';
+import { Band, Stack, Status, Text, useIsShort } from '../../ui';
 import { RoomSign } from '../../widgets/room-sign';
 import { useNight, usePlaces } from './queries';
 
@@ -10,6 +10,7 @@ import { useNight, usePlaces } from './queries';
 export function Whereabouts(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isShort = useIsShort();
   const places = usePlaces();
   const { activeShift, currentBreak, nextStop } = useNight((night) => night);
   if (currentBreak) return <BreakClock taken={currentBreak} />;
@@ -22,16 +23,16 @@ export function Whereabouts(): ReactNode {
   if (next) {
     const tone = activeShift ? 'accent' : 'neutral';
     return (
-      <Band tone={tone}>
+      <Band tone={tone} gap="sm">
         <Status tone={tone} icon="arrow-right" label={t('myRoute.next')} />
-        <RoomSign room={next} size="medium" current={activeShift !== null} />
+        <RoomSign room={next} size={isShort ? 'small' : 'medium'} current={activeShift !== null} />
         {inRoom && <Status icon="door-open" label={inRoom} />}
       </Band>
     );
   }
   return (
     inRoom && (
-      <Band>
+      <Band gap="sm">
         <Status icon="door-open" label={inRoom} />
         <RoomSign room={here} size="medium" />
       </Band>
@@ -44,7 +45,7 @@ function BreakClock({ taken }: { taken: Break }): ReactNode {
   const format = useFormat();
   const left = Math.ceil((taken.endAt - useNow(5 * SECOND)) / MINUTE);
   return (
-    <Band tone="wait">
+    <Band tone="wait" gap="xs">
       <Status tone="wait" icon="coffee" label={t('shifts.onBreak')} />
       <Stack gap="none">
         <Text variant="figure" tabular>

@@ -7,13 +7,12 @@ import { useMe } from '../../runtime';
 import {
   Banner,
   ChoiceField,
+  FormScreen,
   ListRow,
   MultiChoiceField,
   NumberField,
   QueryView,
-  Screen,
   Section,
-  SubmitButton,
   useLeaveGuard,
   useToast,
   useZodForm,
@@ -62,7 +61,7 @@ export function PayRulesScreen(): ReactNode {
   useLeaveGuard(form.dirty);
 
   return (
-    <Screen narrow title={t('navigation.pay-rules')} back="/organisation">
+    <FormScreen form={form} title={t('navigation.pay-rules')} back="/organisation">
       <NumberField
         decimal
         form={form}
@@ -102,8 +101,7 @@ export function PayRulesScreen(): ReactNode {
           )
         }
       </QueryView>
-      <SubmitButton form={form} />
       <PastRules past={dates.data?.past ?? []} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -36,6 +36,7 @@ export const scans = {
     noNfc: 'It is saved as a manual scan.',
     stickerMissing: 'The room with no sticker is saved as a manual scan.',
     cantClean: 'The one that you can’t clean.',
+    problem: 'The one with the problem.',
   },
   noRooms: 'This phone has no rooms yet. Find signal, or ask your supervisor.',
 };

@@ -38,6 +38,7 @@ export const scans: typeof english = {
     noNfc: 'Votre passage sera noté comme scan manuel.',
     stickerMissing: 'Sans autocollant, votre passage sera noté comme scan manuel.',
     cantClean: 'Celui que vous ne pouvez pas nettoyer.',
+    problem: 'Celui où se trouve le problème.',
   },
   noRooms: 'Ce téléphone n’a encore aucun local. Trouvez du réseau, ou parlez à votre superviseur.',
 };

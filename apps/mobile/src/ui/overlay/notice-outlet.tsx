@@ -26,7 +26,9 @@ export function useLayer(): { layer: string; covered: boolean } {
  */
 export function ToastOutlet({ layer }: { layer?: string }): ReactNode {
   const { layers, toast } = useStore(useNotices());
-  return layers.at(-1) === layer && toast && <Toast toast={toast} />;
+  return (
+    layers.at(-1) === layer && toast && <Toast toast={toast} overSheet={layer !== undefined} />
+  );
 }
 
 /** The same for the question. The page's goes inside `ScreenSlots`, so that the dialog has them. */

@@ -11,13 +11,24 @@ import { radius, space, target } from '../tokens';
 import { Touchable } from '../touchable';
 import { useNotices, type ToastMessage } from './notices';
 
-const ABOVE_TABS_AND_MAIN_ACTION = 156;
+const ABOVE_THE_CONTROLS = 184;
 
-export function Toast({ toast }: { toast: ToastMessage }): ReactNode {
+export function Toast({
+  toast,
+  overSheet,
+}: {
+  toast: ToastMessage;
+  overSheet: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const bottom = insets.bottom + (useIsDesk() ? space.xl : ABOVE_TABS_AND_MAIN_ACTION);
+  const isDesk = useIsDesk();
+  // A phone's sheet leaves only the top bar free, up to SOS.
+  const place =
+    overSheet && !isDesk
+      ? { top: insets.top + space.sm, right: target.large + space.xxl }
+      : { bottom: insets.bottom + (isDesk ? space.xl : ABOVE_THE_CONTROLS) };
   const store = useNotices();
   const { text, undo, danger } = toast;
   const ink = danger ? 'onDanger' : 'ground';
@@ -30,7 +41,7 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactNode {
   }, [store, toast]);
 
   return (
-    <View style={[styles.stage, { bottom }]}>
+    <View style={[styles.stage, place]}>
       <Row
         role={danger ? 'alert' : 'status'}
         gap="none"

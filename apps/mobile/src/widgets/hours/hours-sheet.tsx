@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeHours, useShiftHours } from '../../features/timesheets/queries';
 import { useFormat } from '../../i18n';
-import { useHasRole } from '../../runtime';
+import { useHasRole, useMe } from '../../runtime';
 import { QueryView, Sheet, useAttempt, ViewSwitch, type Action } from '../../ui';
 import { ShiftTimeline } from '../shift-timeline';
 import { CorrectionSheet } from './correction-sheet';
@@ -67,6 +67,7 @@ interface Props {
 export function HoursSheet({ shiftId, correcting, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const { user } = useMe();
   const query = useShiftHours(shiftId);
   const shift = query.data;
   const [showsScans, setShowsScans] = useState(false);
@@ -77,7 +78,7 @@ export function HoursSheet({ shiftId, correcting, onClose }: Props): ReactNode {
   return (
     <Sheet
       wide={showsScans}
-      title={shift?.name ?? t('reports.shift')}
+      title={shift && shift.userId !== user.id ? shift.name : t('reports.shift')}
       subtitle={shift && format.longDate(shift.workDate)}
       mainAction={mainAction}
       otherAction={otherAction}

@@ -68,7 +68,7 @@ export const headings = {
   roomNumber: { en: 'Room', fr: 'Local' },
   tagUid: { en: 'Sticker (empty if picked by hand)', fr: 'Autocollant (vide si choisi à la main)' },
   inService: { en: 'In service', fr: 'En service' },
-  reason: { en: 'Reason', fr: 'Raison' },
+  reason: { en: 'Reason', fr: 'Motif' },
   note: { en: 'Note', fr: 'Note' },
   detail: { en: 'Details', fr: 'Détails' },
   contactAt: { en: 'Last contact', fr: 'Dernier contact' },

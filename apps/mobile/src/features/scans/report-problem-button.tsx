@@ -3,10 +3,11 @@ import { reportItem } from '@ronde/contract';
 import { PROBLEM_TITLES, type RoomProblem } from '@ronde/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord } from '../features/shifts/queries';
-import { useReportProblem } from '../features/tickets/queries';
-import { useLanguage } from '../runtime';
-import { ChoiceField, FormSheet, TextField, Tile, useZodForm, type IconName } from '../ui';
+import { useLanguage } from '../../runtime';
+import { ChoiceField, FormSheet, TextField, Tile, useZodForm, type IconName } from '../../ui';
+import { usePlaces, useRecord } from '../shifts/queries';
+import { useReportProblem } from '../tickets/queries';
+import { RoomPicker } from './room-picker';
 
 const CHOICES: { value: RoomProblem; icon: IconName }[] = [
   { value: 'leak', icon: 'droplet' },
@@ -53,19 +54,28 @@ function ReportSheet({ room, onClose }: { room: PlacedRoom; onClose: () => void 
   );
 }
 
+/** For the room on the card; with none, it asks which. */
 export function ReportProblemButton({ room }: { room?: PlacedRoom }): ReactNode {
   const { t } = useTranslation();
+  const places = usePlaces();
   // The reader stays armed under the sheet, and another scan must not move the report.
-  const [reported, setReported] = useState<PlacedRoom | null>(null);
+  const [reported, setReported] = useState<PlacedRoom | 'unchosen'>();
+  const close = (): void => setReported(undefined);
   return (
     <>
       <Tile
         icon="wrench"
-        disabled={!room}
         label={t('tickets.reportProblem')}
-        onPress={() => setReported(room ?? null)}
+        onPress={() => setReported(room ?? 'unchosen')}
       />
-      {reported && <ReportSheet room={reported} onClose={() => setReported(null)} />}
+      {reported === 'unchosen' && (
+        <RoomPicker
+          reason="problem"
+          onPick={(id) => setReported(places.room(id))}
+          onClose={close}
+        />
+      )}
+      {typeof reported === 'object' && <ReportSheet room={reported} onClose={close} />}
     </>
   );
 }
