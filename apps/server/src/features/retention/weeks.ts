@@ -62,14 +62,17 @@ export async function* crewWeeksBefore(
     const work = groupBy(await findWork(db, orgId, week), ({ userId }) => userId);
     const people = new Set(work.keys());
     const { replacements } = await findCrew(db, orgId, { userIds: [...people], dates });
+    const tied = new Set(
+      replacements.flatMap((link) => [link.absentUserId, link.substituteUserId]),
+    );
     for (const userId of people) {
-      const userIds = wholeCrew([userId], replacements);
+      const userIds = wholeCrew([userId], tied.has(userId) ? replacements : []);
       userIds.forEach((id) => people.delete(id));
       yield {
-        ...week,
         userIds,
         work: userIds.flatMap((id) => work.get(id) ?? []),
         held: userIds.some((id) => held.has(id)),
+        ...week,
       };
     }
     date = await findNextDate(db, orgId, addDays(week.to, 1));
