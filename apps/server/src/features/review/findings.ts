@@ -50,7 +50,7 @@ export function aboutShift({
   id,
   orgId,
   userId,
-}: ShiftRow): Omit<Finding, 'kind' | 'detail' | 'raisedAt'> {
+}: Pick<ShiftRow, 'id' | 'orgId' | 'userId'>): Omit<Finding, 'kind' | 'detail' | 'raisedAt'> {
   return { orgId, userId, shiftId: id, subject: id };
 }
 

@@ -31,7 +31,7 @@ export async function findDoubts(db: Db, shiftIds: string[]): Promise<Map<string
 
 export function raiseDoubt(
   { db, now }: Tx,
-  shifts: ShiftRow[],
+  shifts: Pick<ShiftRow, 'id' | 'orgId' | 'userId'>[],
   kind: 'dispute' | 'after_approval',
   detail: ReviewDetail = {},
 ): Promise<void> {

@@ -1,10 +1,9 @@
 import { payDependsFrom, payRulesOn, payShifts, type Pay, type PayRules } from '@ronde/rules';
 import type { Db } from '../../db/database';
-import type { ShiftRow } from '../../db/tables/figures';
 import { readPayRules } from './pay-rules';
-import { findShiftsOf, type Period } from './queries';
+import { findShiftsOf, type Period, type ShiftToPay } from './queries';
 
-export type PaidShift = ShiftRow & Pay & { rules: PayRules };
+export type PaidShift = ShiftToPay & Pay & { rules: PayRules };
 
 /** A period's shifts with their pay, for which the rest of its first week is read as well. */
 export async function readPaidShifts(db: Db, period: Period): Promise<PaidShift[]> {

@@ -27,8 +27,14 @@ function shiftsOf(
   return userIds ? shifts.where('shifts.userId', 'in', userIds) : shifts;
 }
 
-export function findShiftsOf(db: Db, period: Period): Promise<ShiftRow[]> {
-  return shiftsOf(db, period).selectAll().execute();
+const WHOSE = ['id', 'orgId', 'userId', 'workDate'] as const;
+const HOURS = ['startAt', 'endAt', 'state', 'breaks', 'breakMs'] as const;
+const PAY_COLUMNS = [...WHOSE, ...HOURS, 'factCount', 'correction'] as const;
+
+export type ShiftToPay = Pick<ShiftRow, (typeof PAY_COLUMNS)[number]>;
+
+export function findShiftsOf(db: Db, period: Period): Promise<ShiftToPay[]> {
+  return shiftsOf(db, period).select(PAY_COLUMNS).execute();
 }
 
 export function hasMoreShiftsThan(db: Db, period: Period, count: number): Promise<boolean> {

@@ -56,7 +56,7 @@ function splitOf({ paidMs, overtimeMs, regularHours, overtimeHours }: Pay): Spli
   return paidMs === null ? mapValues(split, () => null) : split;
 }
 
-function statusOf(shift: ShiftRow, inDoubt: boolean, approved: boolean): TimesheetStatus {
+function statusOf(shift: WorkedHours, inDoubt: boolean, approved: boolean): TimesheetStatus {
   if (inDoubt) return 'needs_review';
   if (shift.state === 'active') return 'active';
   return approved ? 'approved' : 'ready';
@@ -76,14 +76,14 @@ export async function readRows(db: Db, period: Period): Promise<TimesheetRow[]> 
       userId: shift.userId,
       workDate: shift.workDate,
       weekStart: shift.weekStart,
-      ...toHours(shift, shift.rules),
       breakMinutes: shift.breakMs / MINUTE,
-      ...splitOf(shift),
       needsReview,
       doubts,
       status: statusOf(shift, needsReview, approved.has(shift.id)),
       corrected: shift.correction !== null,
       version: versionOf(shift),
+      ...toHours(shift, shift.rules),
+      ...splitOf(shift),
     };
   });
 }

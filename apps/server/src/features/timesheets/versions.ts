@@ -1,8 +1,8 @@
 import type { TimesheetRow } from '@ronde/contract';
 import type { WorkedHours } from '@ronde/rules';
-import type { ShiftRow } from '../../db/tables/figures';
 import { fingerprint } from '../../ids';
 import type { PaidShift } from './paid-shifts';
+import type { ShiftToPay } from './queries';
 
 function digest(value: unknown): string {
   return fingerprint(JSON.stringify(value)).slice(0, 22);
@@ -23,7 +23,7 @@ export function workedHoursOf({ startAt, endAt, state, breaks }: WorkedHours): W
 }
 
 /** Changes with the shift's hours or date, and whenever data for it arrives. */
-export function versionOf(shift: ShiftRow): string {
+export function versionOf(shift: ShiftToPay): string {
   const { id, workDate, factCount, correction } = shift;
   return digest([id, workDate, workedHoursOf(shift), factCount, correction !== null]);
 }
