@@ -66,9 +66,11 @@ test('a database error is logged with its cause, and without the row or value th
   const { server, ana, logged, leaked } = await logging('error');
   const { ctx } = server;
   const team = await teamChannelOf(ana);
-  await say(ana, team, PRIVATE);
   await ctx.write(({ db }) =>
-    db.schema.createIndex('no_repeats').unique().on('messages').column('body').execute(),
+    db.schema
+      .alterTable('messages')
+      .addColumn('unknown', 'text', (column) => column.notNull())
+      .execute(),
   );
   await expect(say(ana, team, PRIVATE)).rejects.toMatchObject({ status: 500 });
   // PostgreSQL refuses this text as JSON, and SQLite's driver fails to read it back.
@@ -85,7 +87,7 @@ test('a database error is logged with its cause, and without the row or value th
   expect(logged('a request failed')).toMatchObject([
     {
       path: '/channels/:id/messages',
-      err: { message: expect.stringMatching(/unique/i), stack: expect.any(Array) },
+      err: { message: expect.stringMatching(/not.null/i), stack: expect.any(Array) },
     },
   ]);
   expect(logged('bad JSON')).toHaveLength(1);

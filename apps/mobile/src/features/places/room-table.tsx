@@ -102,7 +102,7 @@ export function RoomTable({ buildingId, floor, summary }: Props): ReactNode {
               subtitle: floor
                 ? stickersOf(room)
                 : `${format.floor(room.floor)} · ${stickersOf(room)}`,
-              trailing: <Rollout status={room.rolloutStatus} />,
+              children: <Rollout status={room.rolloutStatus} />,
             })}
             selection={{ keys: selected, onChange: setSelected }}
             onOpen={({ id }) => router.push(`/rooms/${id}`)}

@@ -58,7 +58,8 @@ export const alertRules = {
     hint: 'Sends a marked test alert the way that an SOS goes, to prove that someone is woken.',
     send: 'Send a drill',
     confirm: 'Send a drill now?',
-    warning: 'Every supervisor’s phone will ring until one of them acknowledges it.',
+    warning:
+      'Every supervisor’s phone will ring until one of them acknowledges it. This screen stays quiet: follow the drill under Alerts.',
     waiting: 'Waiting for someone to acknowledge it',
     answered: '{{name}} acknowledged it in {{duration}}',
     last: 'Last drill: {{time}}',

@@ -62,7 +62,7 @@ export const alertRules: typeof english = {
     send: 'Lancer un exercice',
     confirm: 'Lancer un exercice maintenant?',
     warning:
-      'Le téléphone de chaque superviseur sonnera jusqu’à ce que l’un d’eux le prenne en charge.',
+      'Le téléphone de chaque superviseur sonnera jusqu’à ce que l’un d’eux le prenne en charge. Cet écran reste silencieux : suivez l’exercice dans Alertes.',
     waiting: 'En attente d’une prise en charge',
     answered: '{{name}} l’a pris en charge en {{duration}}',
     last: 'Dernier exercice : {{time}}',

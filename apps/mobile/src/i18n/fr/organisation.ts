@@ -62,6 +62,6 @@ export const organisation: typeof english = {
     drill: 'Terminé quand une personne a reçu l’exercice et l’a pris en charge.',
   },
   shortcuts: 'Raccourcis',
-  importInstead: 'Importer un tableur',
+  importInstead: 'Importer un fichier Excel ou CSV',
   importInsteadHint: 'Ajoutez locaux, personnel et routes sans les saisir',
 };

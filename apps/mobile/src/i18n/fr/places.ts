@@ -33,7 +33,7 @@ export const places: typeof english = {
   roomsArchived_other: '{{number}} locaux archivés',
   archivedHint: 'Ce local a été supprimé. Il est conservé pour les rapports où il figure.',
   noRooms: 'Aucun local',
-  noRoomsHint: 'Ajoutez-les un à un, ou importez un tableur.',
+  noRoomsHint: 'Ajoutez-les un à un, ou importez un fichier Excel ou CSV.',
   searchRooms: 'Rechercher un numéro ou un nom',
   selected_one: '{{count}} local sélectionné',
   selected_other: '{{count}} locaux sélectionnés',
