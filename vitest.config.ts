@@ -15,7 +15,8 @@ if (!process.env.TEST_DATABASE_URL) {
 
 export default defineConfig({
   test: {
-    maxWorkers: '100%',
+    // Also on two cores, since these tests spend much of their time waiting for a disk or a socket.
+    maxWorkers: 4,
     projects: [
       {
         test: {
