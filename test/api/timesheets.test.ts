@@ -172,7 +172,11 @@ describe('the files', () => {
     await admin.api.updateUser({ params: { id: odd.id }, body: { active: false } });
     await supervisor.api.updateMe({ body: { language: 'fr' } });
     const [line] = linesOf(await hoursDesk(supervisor).file('csv'), ';');
-    expect(line).toMatchObject({ Employé: "'=1+1", 'Heures payées': '7,50', État: 'À approuver' });
+    expect(line).toMatchObject({
+      Employé: "'=1+1",
+      'Heures payées': '7,50',
+      État: 'Pas encore approuvé',
+    });
   });
 });
 

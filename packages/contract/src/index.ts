@@ -38,3 +38,4 @@ export * from './features/timesheets';
 export * from './features/uploads';
 export * from './features/users';
 export * from './problems';
+export * from './terms';

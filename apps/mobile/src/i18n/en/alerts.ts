@@ -1,3 +1,5 @@
+import { TERMS } from '@ronde/contract';
+
 export const alerts = {
   title: 'Alerts',
   one: 'Alert',
@@ -6,15 +8,7 @@ export const alerts = {
   none: 'No alerts',
   noneUnresolved: 'Every alert is resolved',
   noneHint: 'An SOS, a cleaner who stops moving, a silent phone or a late route shows here.',
-  kind: {
-    sos: 'SOS',
-    inactivity: 'Inactivity',
-    no_contact: 'No contact',
-    late_start: 'Late start',
-    missed_stop: 'Missed stop',
-    route_overrun: 'Route overrun',
-    drill: 'Drill',
-  },
+  kind: { ...TERMS.en.alertKind, drill: 'Drill' },
   headline: {
     sos: 'SOS from {{name}}',
     inactivity: '{{name}} is not responding',

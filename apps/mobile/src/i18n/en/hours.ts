@@ -1,3 +1,5 @@
+import { TERMS } from '@ronde/contract';
+
 export const hours = {
   hoursTab: 'Hours',
   scansTab: 'Scans',
@@ -14,12 +16,7 @@ export const hours = {
   deducted: '{{duration}} unpaid',
   corrected: 'Corrected',
   beingChecked: 'Your supervisor will check this shift.',
-  status: {
-    active: 'On shift',
-    needs_review: 'Needs review',
-    ready: 'Not approved yet',
-    approved: 'Approved',
-  },
+  status: TERMS.en.hoursStatus,
   counted: { needs_review: '{{number}} to review', ready: '{{number}} to approve' },
 
   history: {

@@ -1,8 +1,10 @@
+import { TERMS } from '@ronde/contract';
+
 export const imports = {
   title: 'Import and export',
   intro:
     'Bring in an Excel or CSV file as it is: you see every change before it is saved. An export can be edited and imported back, or serve as a template.',
-  kind: { rooms: 'Rooms', staff: 'Staff', routes: 'Routes' },
+  kind: TERMS.en.importKind,
   subject: { rooms: 'Room', staff: 'Person', routes: 'Route' },
   about: {
     rooms:
@@ -35,29 +37,10 @@ export const imports = {
     'Which column of your file holds what. Whatever is not in the file is left as it is.',
   notInFile: 'Not in this file',
   field: {
-    building: 'Building',
-    floor: 'Floor',
-    roomNumber: 'Room number',
-    name: 'Room name',
-    floorCovering: 'Floor covering',
-    tagUid: 'Tag UID',
-    stickerPlace: 'Sticker’s place',
-    rolloutStatus: 'Rollout',
-    indoor: 'Indoors',
-    noSignal: 'No signal',
-    instructions: 'Instructions',
+    ...TERMS.en.column,
     address: 'Building’s address',
     displayName: 'Full or first name',
     lastName: 'Last name',
-    email: 'E-mail',
-    phone: 'Phone',
-    role: 'Role',
-    employeeCode: 'Employee code',
-    language: 'Language',
-    route: 'Route',
-    order: 'Order',
-    expectedMinutes: 'Expected minutes',
-    weekdays: 'Nights',
   },
   shared: {
     building: 'Building for every row',

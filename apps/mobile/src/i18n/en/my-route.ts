@@ -1,3 +1,5 @@
+import { TERMS } from '@ronde/contract';
+
 export const myRoute = {
   progress: 'Route progress',
   stopsVisited: 'stops visited',
@@ -15,11 +17,7 @@ export const myRoute = {
   overdue: 'Overdue',
   dueBy: 'Due by {{time}}',
   cantClean: "Can't clean",
-  reason: {
-    locked: 'Locked',
-    occupied: 'Occupied',
-    other: 'Other',
-  },
+  reason: TERMS.en.skipReason,
   skipped: {
     locked: 'Not cleaned: locked',
     occupied: 'Not cleaned: occupied',

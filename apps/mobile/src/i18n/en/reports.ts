@@ -1,3 +1,5 @@
+import { TERMS } from '@ronde/contract';
+
 export const reports = {
   everyone: 'Everyone',
   allBuildings: 'All buildings',
@@ -79,14 +81,7 @@ export const reports = {
     unexplained: 'Missed: no reason given',
     pending: 'Not visited yet',
   },
-  flag: {
-    estimated: 'Estimated',
-    capped: 'Capped at 4 h',
-    clock_skew: 'Phone clock corrected',
-    overlong_break: 'Break ran over',
-    scans_outside: 'Scanned outside the shift',
-    corrected: 'Corrected by a supervisor',
-  },
+  flag: TERMS.en.flag,
   targets: {
     intro:
       'Reports mark each night, route and person against these targets, in past periods too. They change no figure and no pay.',

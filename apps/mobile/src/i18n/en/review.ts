@@ -1,18 +1,11 @@
+import { TERMS } from '@ronde/contract';
+
 export const review = {
   subtitle: 'What needs your judgement',
   filter: 'Kind of item',
   empty: 'Nothing to review',
   emptyHint: 'Whatever needs your judgement comes here by itself.',
-  kind: {
-    dispute: 'Hours disputed',
-    auto_closed: 'Shift never ended',
-    after_approval: 'Changed after approval',
-    overlong_break: 'Long break',
-    clock_skew: 'Wrong phone clock',
-    swept_route: 'Route done very fast',
-    refused_upload: 'Upload refused',
-    dead_sticker: 'Sticker may be dead',
-  },
+  kind: TERMS.en.reviewKind,
   group: {
     dispute: 'Disputes',
     auto_closed: 'No end',

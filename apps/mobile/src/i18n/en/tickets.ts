@@ -1,3 +1,5 @@
+import { TERMS } from '@ronde/contract';
+
 export const tickets = {
   ticket: 'Ticket',
   openTickets: 'Open tickets',
@@ -5,13 +7,7 @@ export const tickets = {
   openCount_other: '{{count}} open',
   seeAll: 'See all {{total}}',
   toDo: 'To do',
-  status: {
-    open: 'Open',
-    assigned: 'Assigned',
-    in_progress: 'In progress',
-    done: 'Done',
-    cancelled: 'Cancelled',
-  },
+  status: TERMS.en.ticketStatus,
   pending: 'Pending',
   empty: {
     live: 'No open tickets',

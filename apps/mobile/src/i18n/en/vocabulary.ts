@@ -1,9 +1,7 @@
+import { TERMS } from '@ronde/contract';
+
 export const vocabulary = {
-  role: {
-    employee: 'Employee',
-    supervisor: 'Supervisor',
-    admin: 'Administrator',
-  },
+  role: TERMS.en.role,
   deactivated: 'Deactivated',
   module: {
     time: 'Time',
@@ -13,27 +11,9 @@ export const vocabulary = {
     inactivity: 'Inactivity',
     replacements: 'Replacements',
   },
-  covering: {
-    carpet: 'Carpet',
-    tile: 'Tile',
-    vinyl: 'Vinyl',
-    concrete: 'Concrete',
-    wood: 'Wood',
-    outdoor: 'Outdoor',
-    other: 'Other',
-  },
-  mount: {
-    door: 'Door',
-    equipment: 'Equipment',
-    tool: 'Tool',
-    wall: 'Wall',
-    other: 'Other',
-  },
-  rollout: {
-    planned: 'Planned',
-    active: 'Active',
-    paused: 'Paused',
-  },
+  covering: TERMS.en.covering,
+  mount: TERMS.en.mount,
+  rollout: TERMS.en.rollout,
   language: {
     en: 'English',
     fr: 'Français',

@@ -1,3 +1,4 @@
+import { TERMS } from '@ronde/contract';
 import type { alerts as english } from '../en/alerts';
 
 export const alerts: typeof english = {
@@ -9,15 +10,7 @@ export const alerts: typeof english = {
   noneUnresolved: 'Toutes les alertes sont résolues',
   noneHint:
     'Un SOS, une personne immobile, un téléphone muet ou une route en retard s’affichent ici.',
-  kind: {
-    sos: 'SOS',
-    inactivity: 'Inactivité',
-    no_contact: 'Perte de contact',
-    late_start: 'Début en retard',
-    missed_stop: 'Arrêt manqué',
-    route_overrun: 'Durée dépassée',
-    drill: 'Exercice',
-  },
+  kind: { ...TERMS.fr.alertKind, drill: 'Exercice' },
   headline: {
     sos: 'SOS : {{name}}',
     inactivity: '{{name}} ne répond pas',

@@ -1,3 +1,4 @@
+import { TERMS } from '@ronde/contract';
 import type { hours as english } from '../en/hours';
 
 export const hours: typeof english = {
@@ -16,12 +17,7 @@ export const hours: typeof english = {
   deducted: '{{duration}} (non payé)',
   corrected: 'Corrigé',
   beingChecked: 'Votre superviseur va vérifier ce quart.',
-  status: {
-    active: 'En cours',
-    needs_review: 'À vérifier',
-    ready: 'Pas encore approuvé',
-    approved: 'Approuvé',
-  },
+  status: TERMS.fr.hoursStatus,
   counted: { needs_review: '{{number}} à vérifier', ready: '{{number}} à approuver' },
 
   history: {

@@ -1,10 +1,11 @@
+import { TERMS } from '@ronde/contract';
 import type { imports as english } from '../en/imports';
 
 export const imports: typeof english = {
   title: 'Importer, exporter',
   intro:
     'Importez un fichier Excel ou CSV tel quel : vous verrez chaque changement avant de l’enregistrer. Un fichier exporté peut être modifié puis réimporté, ou servir de modèle.',
-  kind: { rooms: 'Locaux', staff: 'Personnel', routes: 'Routes' },
+  kind: TERMS.fr.importKind,
   subject: { rooms: 'Local', staff: 'Personne', routes: 'Route' },
   about: {
     rooms:
@@ -42,29 +43,10 @@ export const imports: typeof english = {
   columnsHint: 'Ce que contient chaque colonne du fichier. Ce qui n’y figure pas reste inchangé.',
   notInFile: 'Absent du fichier',
   field: {
-    building: 'Bâtiment',
-    floor: 'Étage',
-    roomNumber: 'Numéro du local',
-    name: 'Nom du local',
-    floorCovering: 'Revêtement',
-    tagUid: 'UID de l’autocollant',
-    stickerPlace: 'Emplacement de l’autocollant',
-    rolloutStatus: 'Déploiement',
-    indoor: 'À l’intérieur',
-    noSignal: 'Sans réseau',
-    instructions: 'Consignes',
+    ...TERMS.fr.column,
     address: 'Adresse du bâtiment',
     displayName: 'Nom complet ou prénom',
     lastName: 'Nom de famille',
-    email: 'Courriel',
-    phone: 'Téléphone',
-    role: 'Rôle',
-    employeeCode: 'Code d’employé',
-    language: 'Langue',
-    route: 'Route',
-    order: 'Ordre',
-    expectedMinutes: 'Minutes prévues',
-    weekdays: 'Nuits',
   },
   shared: {
     building: 'Bâtiment de toutes les lignes',

@@ -1,3 +1,4 @@
+import { TERMS } from '@ronde/contract';
 import type { myRoute as english } from '../en/my-route';
 
 export const myRoute: typeof english = {
@@ -17,11 +18,7 @@ export const myRoute: typeof english = {
   overdue: 'Heure dépassée',
   dueBy: 'Prévu avant {{time}}',
   cantClean: 'Nettoyage impossible',
-  reason: {
-    locked: 'Verrouillé',
-    occupied: 'Occupé',
-    other: 'Autre',
-  },
+  reason: TERMS.fr.skipReason,
   skipped: {
     locked: 'Non nettoyé : verrouillé',
     occupied: 'Non nettoyé : occupé',

@@ -1,3 +1,4 @@
+import { TERMS } from '@ronde/contract';
 import type { reports as english } from '../en/reports';
 
 export const reports: typeof english = {
@@ -83,14 +84,7 @@ export const reports: typeof english = {
     unexplained: 'Manqué : aucun motif donné',
     pending: 'Pas encore visité',
   },
-  flag: {
-    estimated: 'Estimation',
-    capped: 'Plafonné à 4 h',
-    clock_skew: 'Heure du téléphone corrigée',
-    overlong_break: 'Pause prolongée',
-    scans_outside: 'Scan hors du quart',
-    corrected: 'Corrigé par un superviseur',
-  },
+  flag: TERMS.fr.flag,
   targets: {
     intro:
       'Les rapports comparent chaque nuit, route et personne à ces objectifs, même pour les périodes passées. Ils ne changent ni les résultats ni la paie.',

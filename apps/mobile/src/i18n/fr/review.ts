@@ -1,3 +1,4 @@
+import { TERMS } from '@ronde/contract';
 import type { review as english } from '../en/review';
 
 export const review: typeof english = {
@@ -5,16 +6,7 @@ export const review: typeof english = {
   filter: 'Type d’élément',
   empty: 'Rien à vérifier',
   emptyHint: 'Tout ce qui demande votre jugement arrive ici automatiquement.',
-  kind: {
-    dispute: 'Heures contestées',
-    auto_closed: 'Quart jamais terminé',
-    after_approval: 'Modifié après l’approbation',
-    overlong_break: 'Pause prolongée',
-    clock_skew: 'Horloge déréglée',
-    swept_route: 'Route faite très vite',
-    refused_upload: 'Envoi refusé',
-    dead_sticker: 'Autocollant peut-être défectueux',
-  },
+  kind: TERMS.fr.reviewKind,
   group: {
     dispute: 'Contestés',
     auto_closed: 'Sans fin',

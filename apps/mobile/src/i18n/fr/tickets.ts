@@ -1,3 +1,4 @@
+import { TERMS } from '@ronde/contract';
 import type { tickets as english } from '../en/tickets';
 
 export const tickets: typeof english = {
@@ -7,13 +8,7 @@ export const tickets: typeof english = {
   openCount_other: '{{count}} à traiter',
   seeAll: 'Voir les {{total}}',
   toDo: 'À traiter',
-  status: {
-    open: 'Ouvert',
-    assigned: 'Assigné',
-    in_progress: 'En cours',
-    done: 'Terminé',
-    cancelled: 'Annulé',
-  },
+  status: TERMS.fr.ticketStatus,
   pending: 'En attente d’envoi',
   empty: {
     live: 'Aucun billet à traiter',

@@ -1,11 +1,8 @@
+import { TERMS } from '@ronde/contract';
 import type { vocabulary as english } from '../en/vocabulary';
 
 export const vocabulary: typeof english = {
-  role: {
-    employee: 'Employé',
-    supervisor: 'Superviseur',
-    admin: 'Administrateur',
-  },
+  role: TERMS.fr.role,
   deactivated: 'Compte désactivé',
   module: {
     time: 'Temps',
@@ -15,27 +12,9 @@ export const vocabulary: typeof english = {
     inactivity: 'Inactivité',
     replacements: 'Remplacements',
   },
-  covering: {
-    carpet: 'Tapis',
-    tile: 'Céramique',
-    vinyl: 'Vinyle',
-    concrete: 'Béton',
-    wood: 'Bois',
-    outdoor: 'Extérieur',
-    other: 'Autre',
-  },
-  mount: {
-    door: 'Porte',
-    equipment: 'Équipement',
-    tool: 'Outil',
-    wall: 'Mur',
-    other: 'Autre',
-  },
-  rollout: {
-    planned: 'Prévu',
-    active: 'Actif',
-    paused: 'Suspendu',
-  },
+  covering: TERMS.fr.covering,
+  mount: TERMS.fr.mount,
+  rollout: TERMS.fr.rollout,
   language: {
     en: 'English',
     fr: 'Français',

@@ -8,7 +8,7 @@ import { spellPlaces } from './sticker-place';
 import { readStoredRoutes } from './stored-routes';
 import type { ExportText } from './text';
 
-type Field = keyof ExportText['header'];
+type Field = keyof ExportText['column'];
 type Export = (db: Db, orgId: string, text: ExportText) => Promise<Omit<Table, 'name'>>;
 
 function tableOf<Item>(
@@ -18,7 +18,7 @@ function tableOf<Item>(
 ): Omit<Table, 'name'> {
   const readers = Object.values(cells);
   return {
-    columns: Object.keys(cells).map((field) => ({ title: text.header[field as Field] })),
+    columns: Object.keys(cells).map((field) => ({ title: text.column[field as Field] })),
     rows: items.map((item) => readers.map((read) => read(item))),
   };
 }

@@ -49,7 +49,7 @@ export const importTasks = {
   export: defineTask(
     'export-table',
     async (db, { orgId, kind, format, language }: ExportRequest) => {
-      const name = exportText[language].kind[kind];
+      const name = exportText[language].importKind[kind];
       const table = { name, ...(await exportsByKind[kind](db, orgId, exportText[language])) };
       return { name, format, bytes: await writeTables([table], format, language) };
     },

@@ -1,4 +1,6 @@
+import { TERMS, type Terms } from '@ronde/contract';
 import { PROBLEM_TITLES, type Language } from '@ronde/rules';
+import { mapValues } from 'es-toolkit';
 import { actionText } from '../audit/service';
 
 type Words = Record<Language, string>;
@@ -16,7 +18,7 @@ export const sheetNames = {
   refusals: { en: 'Refused items', fr: 'Actions refusées' },
   assignments: { en: 'Assigned nights', fr: 'Affectations' },
   compliance: { en: 'Route results', fr: 'Résultats des routes' },
-  patterns: { en: 'Weekly patterns', fr: 'Horaires hebdomadaires' },
+  patterns: { en: 'Weekly patterns', fr: 'Récurrences' },
   replacements: { en: 'Replacements', fr: 'Remplacements' },
   alerts: { en: 'Alerts', fr: 'Alertes' },
   alertRecipients: { en: 'Alerts received', fr: 'Alertes reçues' },
@@ -106,17 +108,26 @@ export const headings = {
   action: { en: 'Action', fr: 'Action' },
 } satisfies Record<string, Words>;
 
+function termsOf(group: keyof Terms): Record<string, Words> {
+  const english: Record<string, string> = TERMS.en[group];
+  const french: Record<string, string> = TERMS.fr[group];
+  return mapValues(english, (en, code) => ({ en, fr: french[code] ?? en }));
+}
+
 /** The words for the values that are stored as codes. */
 export const codeWords: Record<string, Words> = {
   ...actionText,
   ...PROBLEM_TITLES,
+  ...termsOf('role'),
+  ...termsOf('skipReason'),
+  ...termsOf('reviewKind'),
+  ...termsOf('flag'),
+  ...termsOf('alertKind'),
+  ...termsOf('ticketStatus'),
   true: { en: 'Yes', fr: 'Oui' },
   false: { en: 'No', fr: 'Non' },
   en: { en: 'English', fr: 'Anglais' },
   fr: { en: 'French', fr: 'Français' },
-  employee: { en: 'Employee', fr: 'Employé' },
-  supervisor: { en: 'Supervisor', fr: 'Superviseur' },
-  admin: { en: 'Administrator', fr: 'Administrateur' },
   active: { en: 'Under way', fr: 'En cours' },
   ended: { en: 'Ended', fr: 'Terminé' },
   auto_closed: { en: 'Closed automatically', fr: 'Fermé automatiquement' },
@@ -125,43 +136,18 @@ export const codeWords: Record<string, Words> = {
   break_start: { en: 'Start of break', fr: 'Début de pause' },
   break_end: { en: 'End of break', fr: 'Fin de pause' },
   arrive: { en: 'Arrived', fr: 'Arrivée' },
-  done: { en: 'Done', fr: 'Terminé' },
-  locked: { en: 'Locked', fr: 'Verrouillé' },
-  occupied: { en: 'Occupied', fr: 'Occupé' },
-  other: { en: 'Other', fr: 'Autre' },
-  estimated: { en: 'Estimated', fr: 'Estimé' },
-  capped: { en: 'Capped', fr: 'Plafonné' },
-  clock_skew: { en: 'Wrong phone clock', fr: 'Horloge du téléphone déréglée' },
-  overlong_break: { en: 'Overlong break', fr: 'Pause prolongée' },
-  scans_outside: { en: 'Scans outside the shift', fr: 'Scans hors du quart' },
   moving: { en: 'Moving', fr: 'En mouvement' },
   still: { en: 'Still', fr: 'Immobile' },
   not_monitored: { en: 'Not monitored', fr: 'Sans surveillance' },
   added: { en: 'Added', fr: 'Ajouté' },
-  corrected: { en: 'Corrected', fr: 'Corrigé' },
   approved: { en: 'Approved', fr: 'Approuvé' },
   sent_back: { en: 'Sent back for review', fr: 'Renvoyé à la vérification' },
   disputed: { en: 'Disputed', fr: 'Contesté' },
   answered: { en: 'Answered', fr: 'Réponse donnée' },
-  dispute: { en: 'Dispute', fr: 'Contestation' },
-  after_approval: { en: 'Changed after approval', fr: 'Modifié après l’approbation' },
-  swept_route: { en: 'Route scanned very fast', fr: 'Route scannée très vite' },
-  refused_upload: { en: 'Refused items', fr: 'Actions refusées' },
-  dead_sticker: { en: 'Sticker in doubt', fr: 'Autocollant douteux' },
   absent: { en: 'Replaced', fr: 'Remplacé' },
   substitute: { en: 'Substitute', fr: 'Remplaçant' },
-  sos: { en: 'SOS', fr: 'SOS' },
-  inactivity: { en: 'Inactivity', fr: 'Inactivité' },
-  no_contact: { en: 'No contact', fr: 'Aucun contact' },
-  late_start: { en: 'Late start', fr: 'Début en retard' },
-  missed_stop: { en: 'Missed stop', fr: 'Arrêt manqué' },
-  route_overrun: { en: 'Route overrun', fr: 'Durée dépassée' },
-  open: { en: 'Open', fr: 'Ouvert' },
   acknowledged: { en: 'Acknowledged', fr: 'Prise en charge' },
   resolved: { en: 'Resolved', fr: 'Résolue' },
-  assigned: { en: 'Assigned', fr: 'Assigné' },
-  in_progress: { en: 'In progress', fr: 'En cours' },
-  cancelled: { en: 'Cancelled', fr: 'Annulé' },
   created: { en: 'Created', fr: 'Créé' },
   title: { en: 'Title changed', fr: 'Titre modifié' },
   description: { en: 'Description changed', fr: 'Description modifiée' },

@@ -1,3 +1,4 @@
+import { TERMS } from '@ronde/contract';
 import { localeOf, type Language } from '@ronde/rules';
 import type { NotificationText } from '../notifications/service';
 
@@ -24,12 +25,7 @@ const english = {
     status: 'Status',
     note: 'Note',
   },
-  status: {
-    active: 'On shift',
-    needs_review: 'Needs review',
-    ready: 'To approve',
-    approved: 'Approved',
-  },
+  status: TERMS.en.hoursStatus,
   corrected: 'Corrected',
   autoClosed: 'Closed automatically: not counted until corrected',
   news: {
@@ -67,12 +63,7 @@ export const timesheetText: Record<Language, TimesheetText> = {
       status: 'État',
       note: 'Note',
     },
-    status: {
-      active: 'En cours',
-      needs_review: 'À vérifier',
-      ready: 'À approuver',
-      approved: 'Approuvé',
-    },
+    status: TERMS.fr.hoursStatus,
     corrected: 'Corrigé',
     autoClosed: 'Fermé automatiquement : non compté avant sa correction',
     news: {
