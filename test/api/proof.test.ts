@@ -36,6 +36,7 @@ test.each([
     shift.arrive(rooms[0], evening('22:30')),
     shift.arrive(rooms[1], evening('23:40'), { stickerId: null }),
     shift.arrive(rooms[2], morning('03:20')),
+    shift.arrive(rooms[3], morning('03:59')),
   );
   await shift.sendSkips(shift.skip(rooms[3], morning('04:00'), 'locked'));
   await shift.end(morning('06:00'));
@@ -54,7 +55,7 @@ test.each([
       visited('nfc', evening('22:30')),
       visited('manual', evening('23:40')),
       visited('nfc', morning('03:20')),
-      { miss: { reason: 'locked' } },
+      { visit: null, miss: { reason: 'locked', scans: [{ kind: 'arrive' }] } },
     ].map((stop) => ({ date, stops: [stop] })),
   );
 
@@ -64,7 +65,7 @@ test.each([
     [date, '1', '101', null, 'NFC sticker', `${date} 22:30`],
     [date, '1', '102', null, 'Manual entry', `${date} 23:40`],
     [date, '1', '103', null, 'NFC sticker', `${morrow} 03:20`],
-    [date, '1', '104', null, 'Not scanned', null],
+    [date, '1', '104', null, 'Missed', null],
   ]);
   expect(pdf).toContain('Compliance 75% 3 / 4');
   expect(pdf).toContain('NFC sticker 2 50% NFC, corrected time 0 0% Manual entry 1 25%');

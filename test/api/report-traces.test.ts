@@ -132,6 +132,21 @@ test('a room’s history answers for every date, on a route or not', async () =>
   ]);
 });
 
+test('a room off the route that could not be cleaned is not shown as visited', async () => {
+  const { supervisor, ben, rooms } = await createCrew(server, [5]);
+  const shift = shiftOf(server, ben, SATURDAY);
+  await shift.start('20:00');
+  await shift.sendScans(shift.arrive(rooms[0], '20:10'));
+  await shift.sendSkips(shift.skip(rooms[0], '20:11', 'occupied'));
+  const query = { from: SATURDAY, to: SATURDAY };
+  expect((await supervisor.api.listRoomNights({ params: rooms[0], query })).items).toMatchObject([
+    { stops: [{ routeName: null, visit: null, miss: { reason: 'occupied', scans: [{}] } }] },
+  ]);
+  expect((await supervisor.api.getShiftTrace({ params: shift })).skips).toMatchObject([
+    { room: { roomNumber: '101' }, reason: 'occupied' },
+  ]);
+});
+
 test('a room keeps its history when it moves to another building', async () => {
   const { admin, rooms, annex } = await createWeekend();
   await admin.api.updateRoom({ params: rooms[2], body: { buildingId: annex.id } });

@@ -73,4 +73,9 @@ test('Route lists the stops under their floors, each with its state, offline too
   expect(screen.getAllByRole('heading', { name: /^Floor/ })).toHaveLength(2);
   expect(screen.getByText('2 / 3')).toBeVisible();
   expect(screen.getByText('Offline – 2 pending')).toBeVisible();
+
+  await press(/^101/);
+  await press('Locked');
+  expect(stop(101)).toHaveTextContent(/Not cleaned: locked$/);
+  expect(screen.getByText('1 / 3')).toBeVisible();
 });

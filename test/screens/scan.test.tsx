@@ -65,15 +65,27 @@ test('two taps say that the next room can’t be cleaned, and the route moves on
   expect(screen.getByText('0 / 3')).toBeVisible();
 });
 
-test('the card shows that its room could not be cleaned, until the task is done after all', async () => {
+test('a scanned room that can’t be cleaned stops counting, until it is cleaned after all', async () => {
   const { tap } = await renderNight('/scan');
   await tap(101);
   await press("Can't clean");
   await press('Occupied');
   expect(screen.getByText('Not cleaned: occupied')).toBeVisible();
+  expect(screen.getByText('0 / 3')).toBeVisible();
   await pass(1000);
-  await press('Task done', 'radio');
+  await press('Cleaned after all');
   expect(screen.queryByText('Not cleaned: occupied')).toBeNull();
+  expect(screen.getByText('1 / 3')).toBeVisible();
+});
+
+test('after one locked door, Can’t clean is about the next room', async () => {
+  const { tap, rooms, uploaded } = await renderNight('/scan');
+  await tap(101);
+  for (const reason of ['Locked', 'Occupied']) {
+    await press("Can't clean");
+    await press(reason);
+  }
+  expect(uploaded('uploadSkips')).toMatchObject([101, 102].map((n) => ({ roomId: rooms[n].id })));
 });
 
 test('a problem can be reported in a room that was not scanned', async () => {

@@ -4,6 +4,7 @@ import { compareIds, inTimeOrder, type ShiftCorrection, type SkipFact } from './
 import { holdsAt, windowHolds, type Holders, type NightWindow } from './night';
 import { wasPlannedAt, type NightStop } from './night-stops';
 import { isStruckOut, placeInShift } from './shift-span';
+import { stopTakenBack, type ShiftWork } from './skips';
 import type { Visit } from './visits';
 import type { DatedShift } from './work-date';
 
@@ -34,12 +35,10 @@ export interface NightPlan extends NightWindow, Holders {
   stops: readonly (NightStop & { byColleague?: StopWork })[];
 }
 
-export interface WorkedShift extends DatedShift {
+export interface WorkedShift extends DatedShift, ShiftWork {
   id: string;
   lastFactAt: number;
-  visits: readonly Visit[];
   breaks: readonly Break[];
-  skips: readonly SkipFact[];
   correction?: ShiftCorrection | null;
 }
 
@@ -109,6 +108,14 @@ function fill({ shift, held, begun }: Round, visit: Visit): void {
   }
 }
 
+function takeBack({ shift, held }: Round, { roomId, at }: SkipFact): void {
+  const slots = held
+    .flatMap(({ slotsByRoom }) => slotsByRoom.get(roomId) ?? [])
+    .filter(({ stop, visit }) => visit !== null || wasPlannedAt(stop, at));
+  const slot = stopTakenBack(slots, shift, at);
+  if (slot) slot.visit = null;
+}
+
 /** A reason goes to the first missed stop of its room that has none, or else replaces the last. */
 function explain({ held }: Round, { shiftId, roomId, reason, note, at }: SkipFact): void {
   const slots = held.flatMap((sheet) => emptySlots(sheet, roomId, at));
@@ -129,17 +136,20 @@ export function fillSheets(
     .sort((a, b) => a.startAt - b.startAt || compareIds(a.id, b.id))
     .map((shift) => startRound(shift, sheets));
 
-  rounds
-    .flatMap((round) => round.shift.visits.map((visit) => ({ round, visit })))
-    .filter(({ visit }) => visit.inService)
-    .sort((a, b) => a.visit.startAt - b.visit.startAt)
-    .forEach(({ round, visit }) => fill(round, visit));
+  const visits = rounds
+    .flatMap((round) => round.shift.visits.map((visit) => ({ round, visit, at: visit.startAt })))
+    .filter(({ visit }) => visit.inService);
+  const skips = rounds.flatMap((round) =>
+    inTimeOrder(round.shift.skips)
+      .filter((skip) => placeInShift(round.shift, skip))
+      .map((skip) => ({ round, skip, at: skip.at })),
+  );
 
-  for (const round of rounds) {
-    for (const skip of inTimeOrder(round.shift.skips)) {
-      if (placeInShift(round.shift, skip)) explain(round, skip);
-    }
+  for (const step of [...visits, ...skips].sort((a, b) => a.at - b.at)) {
+    if ('visit' in step) fill(step.round, step.visit);
+    else takeBack(step.round, step.skip);
   }
+  for (const { round, skip } of skips) explain(round, skip);
 
   return rounds.map(({ shift, held, begun }) => {
     const nearest = Math.min(...held.map(({ plan }) => remoteness(plan, shift)));

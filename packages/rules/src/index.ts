@@ -23,6 +23,7 @@ export * from './review';
 export * from './scanning';
 export * from './segments';
 export * from './shift-span';
+export * from './skips';
 export * from './statistics';
 export * from './tag-uid';
 export * from './text';

@@ -75,6 +75,27 @@ describe('compliance', () => {
     expect(progressOf(stops).percent).toBe(33);
     expect(nextStop(stops)?.roomId).toBe('C');
   });
+
+  const [door, out] = [arrive('A', '22:05'), done('A', '22:08')];
+  it.each([
+    ['at its door', 'A B', [door], ['locked', 'pending']],
+    ['and scanned out', 'A B', [door, done('A', '22:11')], ['locked', 'pending']],
+    ['from the next room', 'A B', [door, out, arrive('B', '22:09')], ['locked', 'visited']],
+    ['until it is visited again', 'A B', [door, ...walk('B A', '22:11')], ['visited', 'visited']],
+    ['until Task done', 'A', [door, done('A', '22:20', { followUpOf: door.id })], ['visited']],
+    [
+      'until a sticker inside',
+      'A',
+      [door, arrive('A', '22:12', { stickerId: 'sink' })],
+      ['visited'],
+    ],
+    ['on the first of two calls', 'A B A', [door], ['locked', 'pending', 'pending']],
+    ['but not one that is over', 'A B A', [door, out], ['visited', 'pending', 'locked']],
+  ])("takes back a scan with Can't clean %s", (_, stops, scans, expected) => {
+    const outcome = judge(plan(stops), [worked({ scans, skips: [skip('A', '22:10', 'locked')] })]);
+    expect(outcome.stops.map((stop) => stop.skip?.reason ?? stop.state)).toEqual(expected);
+    expect(progressOf(outcome.stops).visited).toBe(expected.filter((s) => s === 'visited').length);
+  });
 });
 
 describe('for any two routes and two people', () => {

@@ -1,10 +1,11 @@
 import { breakAt, type Break } from './breaks';
 import { groupBy, unique } from './collections';
-import { progressOf, type Progress } from './compliance';
+import { isPlanned, progressOf, type Progress } from './compliance';
 import type { ScanFact, ShiftCorrection, ShiftEventFact, SkipFact } from './facts';
 import type { NightPlan } from './filling';
 import { judgeNights, nextStop, type NightOutcome, type StopOutcome } from './night-outcome';
 import { resolveShifts } from './shift-span';
+import { stopTakenBack } from './skips';
 import { timelineOf, type ShiftFacts, type Timeline } from './timeline';
 import { withWorkDates, workDateOf, type DatedShift } from './work-date';
 import type { Zone } from './zone';
@@ -92,4 +93,15 @@ export function ownNight<P extends NightPlan>(
     progress: progressOf(stops),
     nextStop: nextStop(underWay) ?? nextStop(stops),
   };
+}
+
+/** The visited stop that "Can't clean" would empty, if it were pressed for this room now. */
+export function stopToTakeBack(
+  { routes, activeShift }: OwnNight,
+  roomId: string,
+): StopOutcome | null {
+  const ofRoom = routes
+    .flatMap(({ stops }) => stops)
+    .filter((stop) => stop.roomId === roomId && isPlanned(stop));
+  return activeShift && stopTakenBack(ofRoom, activeShift, Infinity);
 }

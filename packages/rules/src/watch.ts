@@ -36,9 +36,10 @@ export function minutesOutOfSignal(
     const run = backInSignal < 0 ? ahead : ahead.slice(0, backInSignal);
     return sumBy(run, ({ expectedMinutes }) => expectedMinutes);
   };
-  const here = stops
-    .filter(({ roomId, state }) => roomId === lastRoomId && state !== 'pending')
-    .pop();
+  const ofLastRoom = stops.filter(({ roomId }) => roomId === lastRoomId);
+  const here =
+    ofLastRoom.filter(({ state }) => state !== 'pending').pop() ??
+    ofLastRoom.find(({ skip }) => skip);
   if (!here) return runFrom(0);
   // Someone who has passed a stop by may go back to it, or carry on from where they are.
   const ahead = Math.max(runFrom(0), runFrom(stops.indexOf(here)));

@@ -1,4 +1,11 @@
-import { ACTIVITIES, EVIDENCE, MISS_REASONS, SCAN_KINDS, TIME_FLAGS } from '@ronde/rules';
+import {
+  ACTIVITIES,
+  EVIDENCE,
+  MISS_REASONS,
+  SCAN_KINDS,
+  SKIP_REASONS,
+  TIME_FLAGS,
+} from '@ronde/rules';
 import { z } from 'zod';
 import { defineEndpoints } from '../core/endpoint';
 import { boundedDateRange, byId, date, id, instant, text } from '../core/fields';
@@ -102,6 +109,8 @@ const stopTrace = z.object({
       note: z.string().nullable(),
       /** When "Can't clean" was pressed. */
       at: instant.nullable(),
+      /** Those of the visit that it took back. */
+      scans: z.array(scanTrace),
       /** The latest shift of the person that it counts for. */
       shiftId: id.nullable(),
     })
@@ -155,6 +164,7 @@ const shiftTrace = movement.extend({
   byActivity: minutesByActivity.nullable(),
   visits: z.array(visitTrace.extend({ room: roomLabel })),
   breaks: z.array(z.object({ startAt: instant, endAt: instant, overlong: z.boolean() })),
+  skips: z.array(z.object({ room: roomLabel, reason: z.enum(SKIP_REASONS), at: instant })),
   /** Stored, but timed outside the shift, and so in no figure. */
   scansOutside: z.array(scanTrace.extend({ room: roomLabel })),
 });

@@ -15,14 +15,14 @@ const LOOKS: Record<StopState, { tone: Tone; icon: IconName }> = {
 
 export function StopStatus({ stop }: { stop: StopOutcome }): ReactNode {
   const { t } = useTranslation();
+  if (stop.skip) return null;
   return <Status {...LOOKS[stop.state]} label={t(`myRoute.state.${stop.state}`)} />;
 }
 
-/** Why a stop is still pending, or that it should not be. */
-export function StopHint({ stop: { visit, skip, overdue } }: { stop: StopOutcome }): ReactNode {
+/** Why a stop was not cleaned, in place of its state, or else that it is overdue. */
+export function StopHint({ stop: { skip, overdue } }: { stop: StopOutcome }): ReactNode {
   const { t } = useTranslation();
-  if (skip && !visit)
-    return <Status tone="wait" icon="ban" label={t(`myRoute.skipped.${skip.reason}`)} />;
+  if (skip) return <Status tone="wait" icon="ban" label={t(`myRoute.skipped.${skip.reason}`)} />;
   return overdue && <Status tone="wait" icon="hourglass" label={t('myRoute.overdue')} />;
 }
 

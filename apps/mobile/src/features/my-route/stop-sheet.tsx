@@ -1,5 +1,5 @@
 import type { PlacedRoom } from '@ronde/client';
-import type { StopOutcome } from '@ronde/rules';
+import { stopToTakeBack, type StopOutcome } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
@@ -21,6 +21,8 @@ export function StopSheet({ stop, room, onClose }: Props): ReactNode {
   const format = useFormat();
   const onShift = useNight(({ activeShift }) => activeShift !== null);
   const pending = stop.state === 'pending';
+  const takenBack = useNight((night) => stopToTakeBack(night, room.id));
+  const takesReason = takenBack ? takenBack === stop : onShift && pending;
   return (
     <Sheet
       title={t('myRoute.stop', { order: stop.order })}
@@ -31,12 +33,12 @@ export function StopSheet({ stop, room, onClose }: Props): ReactNode {
       <Row wrap gap="md">
         <StopStatus stop={stop} />
         <StopHint stop={stop} />
-        {pending && stop.deadline !== null && (
+        {pending && !stop.skip && stop.deadline !== null && (
           <Status icon="clock" label={t('myRoute.dueBy', { time: format.time(stop.deadline) })} />
         )}
       </Row>
       <RoomInstructions room={room} />
-      {onShift && pending && (
+      {takesReason && (
         <Section gap="md" title={t('myRoute.cantClean')}>
           <CantCleanReasons room={room} onSaved={onClose} />
         </Section>

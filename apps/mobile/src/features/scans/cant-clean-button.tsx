@@ -1,5 +1,5 @@
-import type { PlacedRoom } from '@ronde/client';
-import { openingScan, unique } from '@ronde/rules';
+import type { NightState, PlacedRoom } from '@ronde/client';
+import { roomInHand, stopToTakeBack, unique } from '@ronde/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Segmented, Sheet, Tile } from '../../ui';
@@ -8,11 +8,20 @@ import { RoomSign } from '../../widgets/room-sign';
 import { useNight, usePlaces } from '../shifts/queries';
 import { RoomPicker } from './room-picker';
 
-/** For the room that the person is in or the next on their route; with neither, it asks which. */
+/** The last room scanned, unless the reason would go to a later stop there. */
+function lastRoomId(night: NightState): string | undefined {
+  const scan = night.activeShift?.lastScan;
+  return scan && (scan.kind === 'arrive' || stopToTakeBack(night, scan.roomId))
+    ? scan.roomId
+    : undefined;
+}
+
+/** For the room just scanned or the next on the route; with neither, it asks which. */
 export function CantCleanButton(): ReactNode {
   const { t } = useTranslation();
   const places = usePlaces();
-  const hereId = useNight(({ activeShift }) => openingScan(activeShift?.scans ?? [])?.roomId);
+  const hereId = useNight(lastRoomId);
+  const inHandId = useNight(({ activeShift }) => roomInHand(activeShift));
   const nextId = useNight(({ nextStop }) => nextStop?.roomId);
   const [subject, setSubject] = useState<PlacedRoom | 'unchosen'>();
   const likely = unique([hereId, nextId]).flatMap((id) => places.room(id ?? '') ?? []);
@@ -24,7 +33,7 @@ export function CantCleanButton(): ReactNode {
       <Tile
         icon="ban"
         label={t('myRoute.cantClean')}
-        onPress={() => setSubject(likely[0] ?? 'unchosen')}
+        onPress={() => setSubject(places.room(inHandId ?? nextId ?? hereId ?? '') ?? 'unchosen')}
       />
       {subject === 'unchosen' && <RoomPicker reason="cantClean" onPick={choose} onClose={close} />}
       {typeof subject === 'object' && (

@@ -7,7 +7,9 @@ import { useModule } from '../../runtime';
 import { Band, DoorPlate, Icon, Row, Stack, Status, Text, tones } from '../../ui';
 import { RoomInstructions } from '../../widgets/room-instructions';
 import { useNight } from '../shifts/queries';
-import { KIND_ICONS, useLatestChoice } from './choices';
+import { KIND_ICONS, useLatestChoice, useSkipOf } from './choices';
+
+const TONES = { arrive: 'accent', done: 'good', skipped: 'wait' } as const;
 
 interface Props {
   room: PlacedRoom;
@@ -23,11 +25,9 @@ export function RoomCard({ room, read }: Props): ReactNode {
     ({ activeShift }) =>
       activeShift?.visits.findLast(({ scanIds }) => scanIds.includes(scan.id))?.durationMs,
   );
-  const skip = useNight(({ activeShift }) =>
-    activeShift?.skips.findLast(({ roomId, at }) => roomId === room.id && at >= scan.at),
-  );
-  const done = scan.kind === 'done';
-  const tone = done ? 'good' : 'accent';
+  const skip = useSkipOf(scan);
+  const state = skip ? 'skipped' : scan.kind;
+  const tone = TONES[state];
   const where = [
     room.buildingName,
     format.floor(room.floor),
@@ -38,19 +38,21 @@ export function RoomCard({ room, read }: Props): ReactNode {
     <Stack gap="lg">
       <Band tone={tone} role="region" aria-label={t('scans.card')} aria-live="polite">
         <Row>
-          <Icon name={KIND_ICONS[scan.kind]} size={26} color={tones[tone].strong} />
+          <Icon name={skip ? 'ban' : KIND_ICONS[scan.kind]} size={26} color={tones[tone].strong} />
           <Stack grow>
             <Text variant="heading" color={tones[tone].strong} tabular>
-              {t(`scans.saved.${scan.kind}`, { time: format.time(scan.at) })}
+              {skip
+                ? t(`myRoute.skipped.${skip.reason}`)
+                : t(`scans.saved.${scan.kind}`, { time: format.time(scan.at) })}
             </Text>
           </Stack>
-          {done && showsTime && spentMs != null && (
+          {state === 'done' && showsTime && spentMs != null && (
             <Text variant="strong" color="good" tabular>
               {format.duration(spentMs / MINUTE)}
             </Text>
           )}
         </Row>
-        <DoorPlate number={room.roomNumber} size="large" current={!done} />
+        <DoorPlate number={room.roomNumber} size="large" current={state === 'arrive'} />
         <Stack gap="xs">
           {room.name !== null && <Text variant="heading">{room.name}</Text>}
           <Text>{where.join(' · ')}</Text>
@@ -58,9 +60,7 @@ export function RoomCard({ room, read }: Props): ReactNode {
         {read.outcome === 'duplicate' && scan === read.scan && (
           <Status filled tone="wait" icon="repeat" label={t('scans.duplicate')} />
         )}
-        {skip && (
-          <Status filled tone="wait" icon="ban" label={t(`myRoute.skipped.${skip.reason}`)} />
-        )}
+        {skip && <Status tone="wait" icon="nfc" label={t('scans.scanAgain')} />}
         {!scan.inService && (
           <Status filled tone="wait" icon="circle-pause" label={t('scans.notInService')} />
         )}

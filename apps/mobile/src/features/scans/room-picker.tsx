@@ -1,5 +1,5 @@
 import type { NightState, PlacedRoom, PlaceIndex } from '@ronde/client';
-import { openingScan, unique } from '@ronde/rules';
+import { roomInHand, unique } from '@ronde/rules';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
@@ -22,9 +22,10 @@ function byLikelihood(
 ): PlacedRoom[] {
   const stops = routes.flatMap((route) => route.stops);
   const pending = stops.filter(({ state }) => state === 'pending');
-  const expected = [openingScan(activeShift?.scans ?? []), nextStop, ...pending].flatMap(
-    (place) => places.room(place?.roomId ?? '') ?? [],
-  );
+  const expected = [
+    roomInHand(activeShift),
+    ...[nextStop, ...pending].map((stop) => stop?.roomId),
+  ].flatMap((roomId) => places.room(roomId ?? '') ?? []);
   const last = places.room(activeShift?.lastScan?.roomId ?? '');
   const sameFloor = places.rooms.filter(
     ({ buildingId, floor }) => buildingId === last?.buildingId && floor === last.floor,

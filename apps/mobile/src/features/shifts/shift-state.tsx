@@ -51,7 +51,11 @@ function useShiftDetail(): string {
 function EndShiftButton(): ReactNode {
   const { t } = useTranslation();
   const { night } = useAccount();
-  const left = useNight(({ progress }) => progress.planned - progress.visited);
+  const left = useNight(
+    ({ routes }) =>
+      routes.flatMap(({ stops }) => stops).filter(({ state, skip }) => state === 'pending' && !skip)
+        .length,
+  );
   const confirm = useConfirm();
   const record = useRecord();
 

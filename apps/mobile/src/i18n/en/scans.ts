@@ -14,6 +14,8 @@ export const scans = {
     arrive: 'Arrived {{time}}',
     done: 'Done {{time}}',
   },
+  scanAgain: 'Scan again if you come back to clean it.',
+  afterAll: { arrive: 'Cleaned after all', done: 'Going in after all' },
   duplicate: 'Already scanned a moment ago',
   notInService: 'Saved, but this room is not in service',
   manual: 'Manual scan',

@@ -16,6 +16,8 @@ export const scans: typeof english = {
     arrive: 'Arrivée à {{time}}',
     done: 'Terminé à {{time}}',
   },
+  scanAgain: 'Scannez de nouveau si vous y revenez.',
+  afterAll: { arrive: 'Finalement, c’est nettoyé', done: 'Finalement, j’y entre' },
   duplicate: 'Déjà scanné il y a un instant',
   notInService: 'Enregistré, mais ce local est hors service',
   manual: 'Scan manuel',

@@ -2,12 +2,12 @@ import type { RoomLabel, ShiftTrace } from '@ronde/contract';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
-import { DoorPlate, EmptyState, ListRow, Section } from '../../ui';
+import { DoorPlate, EmptyState, ListRow, Section, Status } from '../../ui';
 import { describeRoom } from '../room-sign';
 import { Flags, hoursOf } from './flags';
-import { ScanLine, VisitLine } from './traces';
+import { MISS_ICONS, ScanLine, VisitLine } from './traces';
 
-/** A shift in words: its visits with their scans, and its breaks, in the order they happened. */
+/** A shift in words: its visits, breaks and rooms not cleaned, in the order they happened. */
 export function ShiftLog({ shift }: { shift: ShiftTrace }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -37,6 +37,14 @@ export function ShiftLog({ shift }: { shift: ShiftTrace }): ReactNode {
           trailing={hoursOf(taken, format)}
         >
           {taken.overlong && <Flags flags={['overlong_break']} />}
+        </ListRow>
+      ),
+    })),
+    ...shift.skips.map(({ room, reason, at }) => ({
+      at,
+      row: (
+        <ListRow {...signOf(room)} trailing={format.time(at)}>
+          <Status tone="wait" icon={MISS_ICONS[reason]} label={t(`myRoute.skipped.${reason}`)} />
         </ListRow>
       ),
     })),

@@ -83,6 +83,7 @@ export function StopOutcome({ stop }: { stop: StopTrace }): ReactNode {
           icon={MISS_ICONS[miss.reason]}
           label={t(`reports.miss.${miss.reason}`)}
         />
+        {miss.scans.length > 0 && <ScanLine scans={miss.scans} />}
         {miss.at !== null && (
           <Text variant="caption" color="muted">
             {[t('reports.notedAt', { time: format.time(miss.at) }), miss.note]

@@ -30,7 +30,9 @@ interface Labels {
 }
 
 async function findLabels(db: Db, orgId: string, shifts: ShiftTimeline[]): Promise<Labels> {
-  const roomIds = shifts.flatMap(({ scans }) => scans.map(({ roomId }) => roomId));
+  const roomIds = shifts.flatMap(({ scans, skips }) =>
+    [...scans, ...skips].map(({ roomId }) => roomId),
+  );
   const rooms = await findRoomLabels(db, orgId, unique(roomIds));
   const names = await findNames(db, orgId, unique(shifts.map(({ userId }) => userId)));
   return { nameOf: (id) => found(names.get(id)), roomOf: (id) => found(rooms.get(id)) };
@@ -88,6 +90,11 @@ export async function traceShift(db: Db, row: ShiftRow, showsTime: boolean): Pro
       startAt: toInstant(startAt),
       endAt: toInstant(endAt),
       overlong,
+    })),
+    skips: inTimeOrder(shift.skips).map(({ roomId, reason, at }) => ({
+      room: labels.roomOf(roomId),
+      reason,
+      at: toInstant(at),
     })),
     scansOutside: inTimeOrder(shift.scans.filter((scan) => !placeInShift(shift, scan))).map(
       (scan) => ({ ...toScanTrace(scan), room: labels.roomOf(scan.roomId) }),

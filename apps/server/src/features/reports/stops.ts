@@ -14,12 +14,15 @@ import {
   addDays,
   answerableFor,
   datesBetween,
+  fillsAStop,
   groupBy,
   isPlanned,
   indexById,
   missReasonOf,
+  skipAfter,
   unique,
   type StopOutcome,
+  type StopSkip,
   type Visit,
 } from '@ronde/rules';
 import { sortBy } from 'es-toolkit';
@@ -35,7 +38,7 @@ import { findRoomLabels } from '../places/service';
 import { findPeople, findRoutes } from './queries';
 import type { ReportRequest } from './totals';
 import { findNightsOfRoom, pageOfCountedNights } from './trace-queries';
-import { toVisitTrace } from './views';
+import { toScanTraces, toVisitTrace } from './views';
 
 /** These pages are worked out from scans, on the thread that takes an SOS, so they stay short. */
 const ASSIGNMENTS_PER_PAGE = 25;
@@ -68,16 +71,31 @@ async function tracerOf(
   const shiftsById = indexById(shifts);
   const nameOf = (id: string): string => found(names.get(id));
 
+  function saidOf(
+    skip: StopSkip | null,
+    room: RoomLabel,
+  ): Pick<NonNullable<StopTrace['miss']>, 'note' | 'at' | 'scans'> {
+    if (!skip) return { note: null, at: null, scans: [] };
+    const shift = found(shiftsById.get(skip.shiftId));
+    const takenBack = shift.visits.find(
+      (visit) =>
+        visit.roomId === room.id &&
+        skipAfter(visit, shift)?.at === skip.at &&
+        !outcomes.some(({ stops }) => fillsAStop(visit, stops)),
+    );
+    const scans = takenBack ? toScanTraces(takenBack, shift) : [];
+    return { note: skip.note ?? null, at: toInstant(skip.at), scans };
+  }
+
   return {
     nameOf,
     ofStop(stop, { assignment, shiftIds }, room) {
       const { visit, skip } = stop;
       const miss = {
         reason: missReasonOf(stop, assignment, now),
-        note: skip?.note ?? null,
-        at: toInstant(skip?.at ?? null),
         shiftId:
           shiftIds.findLast((id) => shiftsById.get(id)?.userId === assignment.userId) ?? null,
+        ...saidOf(skip, room),
       };
       return {
         room,
@@ -90,16 +108,19 @@ async function tracerOf(
         miss: visit ? null : miss,
       };
     },
-    ofExtraVisit: (visit, shift, room) => ({
-      room,
-      routeName: null,
-      userName: nameOf(shift.userId),
-      expectedMinutes: null,
-      deadline: null,
-      late: false,
-      visit: toVisitTrace(visit, shift, showsTime),
-      miss: null,
-    }),
+    ofExtraVisit(visit, shift, room) {
+      const skip = skipAfter(visit, shift);
+      return {
+        room,
+        routeName: null,
+        userName: nameOf(shift.userId),
+        expectedMinutes: null,
+        deadline: null,
+        late: false,
+        visit: skip ? null : toVisitTrace(visit, shift, showsTime),
+        miss: skip && { reason: skip.reason, shiftId: shift.id, ...saidOf(skip, room) },
+      };
+    },
   };
 }
 
@@ -163,10 +184,10 @@ export async function traceRoom(
       .filter((stop) => stop.roomId === roomId && isPlanned(stop))
       .map((stop) => ({ date: night.assignment.date, ...tracer.ofStop(stop, night, room) })),
   );
-  const counted = new Set(stops.map(({ visit }) => visit?.scans[0]?.id));
+  const shown = new Set(stops.map(({ visit, miss }) => (visit ?? miss)?.scans[0]?.id));
   const extras = work.shifts.flatMap((shift) =>
     shift.visits
-      .filter((visit) => visit.roomId === roomId && !counted.has(visit.scanIds[0]))
+      .filter((visit) => visit.roomId === roomId && !shown.has(visit.scanIds[0]))
       .map((visit) => ({ date: shift.workDate, ...tracer.ofExtraVisit(visit, shift, room) })),
   );
 

@@ -13,8 +13,12 @@ export function toScanTrace(scan: ShiftTimeline['scans'][number]): ScanTrace {
   };
 }
 
+export function toScanTraces({ scanIds }: Visit, { scans }: ShiftTimeline): ScanTrace[] {
+  return inTimeOrder(scans.filter(({ id }) => scanIds.includes(id))).map(toScanTrace);
+}
+
 export function toVisitTrace(visit: Visit, shift: ShiftTimeline, showsTime: boolean): VisitTrace {
-  const { startAt, durationMs, inService, flags, scanIds } = visit;
+  const { startAt, durationMs, inService, flags } = visit;
   return {
     shiftId: shift.id,
     startAt: toInstant(startAt),
@@ -22,6 +26,6 @@ export function toVisitTrace(visit: Visit, shift: ShiftTimeline, showsTime: bool
     evidence: evidenceOf(visit),
     inService,
     flags,
-    scans: inTimeOrder(shift.scans.filter(({ id }) => scanIds.includes(id))).map(toScanTrace),
+    scans: toScanTraces(visit, shift),
   };
 }

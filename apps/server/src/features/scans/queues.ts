@@ -82,14 +82,14 @@ async function neighboursOf(
   return groupBy(neighbours, ({ userId }) => userId);
 }
 
-/** People whose scans are for the same dates, as nearly all are, are recomputed in one go. */
+/** People whose facts are for the same dates, as nearly all are, are recomputed in one go. */
 async function refreshAfter(
   tx: Tx,
   orgId: string,
-  scans: ScanRow[],
+  facts: InShift[],
   shifts: Shifts,
 ): Promise<void> {
-  const people = [...groupBy(scans, ({ userId }) => userId)].map(([userId, own]) => ({
+  const people = [...groupBy(facts, ({ userId }) => userId)].map(([userId, own]) => ({
     userId,
     dates: unique(own.map(({ shiftId }) => found(shifts.get(shiftId)).workDate)),
   }));
@@ -149,7 +149,6 @@ export const scanQueue: Queue<z.output<typeof scanItem>, Senders> = {
   },
 };
 
-/** A reason changes no figure, so there is nothing to recompute. */
 export const skipQueue: Queue<z.output<typeof skipItem>> = {
   endpoint: scanEndpoints.uploadSkips,
 
@@ -161,7 +160,10 @@ export const skipQueue: Queue<z.output<typeof skipItem>> = {
     return {
       known: await findSkipsById(db, idsOf(items)),
       judge: (skip) => misplacement(skip) ?? (rooms.has(skip.roomId) ? 'stored' : 'room_not_found'),
-      save: (skips) => insertSkips(db, skips),
+      async save(skips) {
+        await insertSkips(db, skips);
+        await refreshAfter(tx, orgId, skips, shifts);
+      },
     };
   },
 };
