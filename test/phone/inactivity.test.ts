@@ -201,6 +201,24 @@ describe('the inactivity clock', () => {
     expect([await alerts(), desk.account.safety.duty.getState().elsewhere]).toEqual([[], true]);
   });
 
+  it('stops on a browser that starts the shift and a break, while the phone moves', async () => {
+    const { server, ana, phone, until } = await loneWorker('01:00', { offShift: true });
+    const desk = await phoneOf(server, ana);
+    async function watchersAt(time) {
+      await until(time);
+      await desk.settle();
+      await phone.account.refresh();
+      return [desk, phone].map(({ account }) => account.safety.monitor.getState().askAt !== null);
+    }
+    await desk.night.startShift();
+    await watchersAt('01:00');
+    expect(await watchersAt('01:02')).toEqual([false, true]);
+    phone.motion.mode = 'still';
+    await until('01:02:30');
+    desk.night.startBreak(15);
+    expect(await watchersAt('01:02:30')).toEqual([false, true]);
+  });
+
   it('goes on, across a restart, on the phone that scanned, however another device moves', async () => {
     const { server, ana, phone, until, alerts } = await stillFrom('01:00');
     await phoneOf(server, ana);

@@ -29,8 +29,9 @@ export interface Duty {
 /**
  * Decides whether this is the device that its owner carries. A browser left open at the desk sees
  * the same shift, and must neither raise an alert nor vouch for a phone that has died. A device
- * stands down only on proof: a fact made elsewhere since it last started, moved or scanned, or
- * else motion elsewhere in a shift in which it has done nothing itself.
+ * stands down only on proof: a start or a scan made elsewhere since it last opened, moved or
+ * scanned, or else motion elsewhere in a shift in which it has neither moved nor scanned. Pressing
+ * Start shift or Break doesn't show that it is carried.
  */
 export function createDuty(core: AccountCore, night: Night): Duty {
   const { outbox, storage, time } = core;
@@ -71,11 +72,13 @@ export function createDuty(core: AccountCore, night: Night): Duty {
   function readFacts(): void {
     const { events = [], scans = [] } = night.state.getState().activeShift ?? {};
     const queued = new Set(outbox.state.getState().pending.map(({ item }) => item.id));
-    for (const { id, at, shiftId } of [...events, ...scans]) {
+    const starts = events.filter(({ kind }) => kind === 'start');
+    for (const { id, at, shiftId, kind } of [...starts, ...scans]) {
       if (seen.has(id)) continue;
       seen.add(id);
-      if (queued.has(id)) claim();
-      else if (at > claimedAt) leaveToOthers(shiftId);
+      const madeHere = queued.has(id);
+      if (madeHere && kind !== 'start') claim();
+      if (!madeHere && at > claimedAt) leaveToOthers(shiftId);
     }
     publish();
   }
