@@ -5,8 +5,11 @@ import type { Alarm } from '../ports/alarm';
 import { sharedUse } from './shared-use';
 
 const VIBRATION = [0, 800, 600];
+const RENEW_EVERY_MS = 1400;
 
-async function play(): Promise<AudioPlayer> {
+const warn = (error: unknown): void => console.warn('The alarm did not sound.', error);
+
+async function openPlayer(): Promise<AudioPlayer> {
   await setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
@@ -15,22 +18,36 @@ async function play(): Promise<AudioPlayer> {
   });
   const player = createAudioPlayer(alarmFile);
   player.loop = true;
-  player.play();
   return player;
+}
+
+function playAloud(player: AudioPlayer): void {
+  player.volume = 1;
+  if (!player.playing) player.play();
+}
+
+function close(player: AudioPlayer): void {
+  player.pause();
+  player.remove();
+  player.release();
 }
 
 export function createAlarm(): Alarm {
   return {
     start: sharedUse(() => {
-      Vibration.vibrate(VIBRATION, true);
-      const playing = play().catch((error) => console.warn('The alarm did not sound.', error));
+      const player = openPlayer();
+      // expo-audio pauses for a call or for headphones that come off. On Android it also halves the
+      // volume, for good, whenever another sound such as a notification asks it to duck.
+      function renew(): void {
+        Vibration.vibrate(VIBRATION, true);
+        player.then(playAloud).catch(warn);
+      }
+      renew();
+      const timer = setInterval(renew, RENEW_EVERY_MS);
       return () => {
+        clearInterval(timer);
         Vibration.cancel();
-        void playing.then((player) => {
-          player?.pause();
-          player?.remove();
-          player?.release();
-        });
+        player.then(close).catch(warn);
       };
     }),
     isBlocked: () => false,
