@@ -28,8 +28,17 @@ const PRESENTATION: Record<Volume, Expo.NotificationContentInput> = {
   quiet: { sound: false, interruptionLevel: 'passive' },
 };
 
-function toPermission(status: Expo.NotificationPermissionsStatus): NotificationPermission {
-  if (status.granted) return 'granted';
+/** Android lets people switch one channel off, and still calls the permission granted. */
+async function areAlarmsBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Expo.getNotificationChannelAsync('loud' satisfies Volume);
+  return channel?.importance === Expo.AndroidImportance.NONE;
+}
+
+async function toPermission(
+  status: Expo.NotificationPermissionsStatus,
+): Promise<NotificationPermission> {
+  if (status.granted) return (await areAlarmsBlocked()) ? 'denied' : 'granted';
   return status.canAskAgain ? 'unasked' : 'denied';
 }
 
@@ -66,8 +75,8 @@ export function createNotifications(): Notifications {
         });
       }
     },
-    getPermission: async () => toPermission(await Expo.getPermissionsAsync()),
-    requestPermission: async () => toPermission(await Expo.requestPermissionsAsync()),
+    getPermission: () => Expo.getPermissionsAsync().then(toPermission),
+    requestPermission: () => Expo.requestPermissionsAsync().then(toPermission),
     openSettings: () => Linking.openSettings(),
     show: (notification) => post(notification, { channelId: notification.volume }),
     schedule: (notification, inMs) =>
