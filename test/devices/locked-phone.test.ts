@@ -1,4 +1,5 @@
 import { attendDevices } from '@ronde/mobile/src/features/safety/attend-devices';
+import { followForeground } from '@ronde/mobile/src/runtime/foreground';
 import { HOUR, MINUTE } from '@ronde/rules';
 import { expect, it, vi } from 'vitest';
 import { createTestNotifications } from '../stand-ins/notifications';
@@ -7,9 +8,15 @@ import { loneWorker } from '../support/lone-worker';
 
 const AppState = vi.hoisted(() => ({
   currentState: 'background',
-  addEventListener: (_event, listener) => (AppState.onChange = listener),
+  listeners: [],
+  addEventListener: (_event, listener) => AppState.listeners.push(listener),
 }));
 vi.mock('react-native', () => ({ AppState }));
+
+function openApp() {
+  AppState.currentState = 'active';
+  for (const listener of AppState.listeners) listener('active');
+}
 
 /** The system has woken the app in the middle of a shift, with no screen. */
 async function wokenAt(time, { language = 'en', background = createTestBackground() } = {}) {
@@ -20,9 +27,9 @@ async function wokenAt(time, { language = 'en', background = createTestBackgroun
     background,
     notifications: createTestNotifications(),
   };
-  AppState.currentState = 'background';
+  Object.assign(AppState, { currentState: 'background', listeners: [] });
   await phone.restart();
-  phone.client.setForeground(false);
+  followForeground(phone.client);
   attendDevices(phone.client, devices, () => language);
   await phone.settle();
   return { ...worker, ...devices };
@@ -36,12 +43,19 @@ it('runs the background service until the shift has ended', async () => {
   expect([background.notice, notifications.scheduled.size]).toEqual([null, 0]);
 });
 
+it('knows that it is in a pocket until the app is opened', async () => {
+  const { foreground } = (await wokenAt('01:00')).phone.account;
+  expect(foreground.getState()).toBe(false);
+  openApp();
+  expect(foreground.getState()).toBe(true);
+});
+
 it('starts a service that the system refused as soon as the app is opened', async () => {
   const background = createTestBackground();
   vi.spyOn(background, 'start').mockResolvedValueOnce(false);
   await wokenAt('01:00', { background });
   expect(background.notice).toBeNull();
-  AppState.onChange((AppState.currentState = 'active'));
+  openApp();
   await expect.poll(() => background.notice).not.toBeNull();
 });
 

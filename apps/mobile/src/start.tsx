@@ -5,7 +5,7 @@ import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { attendDevices } from './features/safety/attend-devices';
 import type { Services } from './ports/services';
 import { Router } from './router';
-import { currentLanguage, RuntimeProvider } from './runtime';
+import { currentLanguage, followForeground, RuntimeProvider } from './runtime';
 
 /**
  * Runs the app on these services. The client starts here and not in a component, because a phone
@@ -16,9 +16,10 @@ export function start(
   Frame: ComponentType<{ children: ReactNode }> = Fragment,
 ): void {
   const client = createClient(services);
-  void client.then((opened) =>
-    attendDevices(opened, services, () => currentLanguage(opened, services)),
-  );
+  void client.then((opened) => {
+    followForeground(opened);
+    attendDevices(opened, services, () => currentLanguage(opened, services));
+  });
   registerRootComponent(() => (
     <RuntimeProvider services={services} client={client}>
       <Frame>

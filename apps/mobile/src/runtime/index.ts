@@ -1,5 +1,6 @@
 export { AccountProvider } from './account-provider';
 export { useAccount, useClient, useServices } from './contexts';
+export { followForeground } from './foreground';
 export { currentLanguage, useLanguage, useThemeChoice } from './preferences';
 export { RuntimeProvider } from './runtime-provider';
 export { useApi, useHasRole, useMe, useModule } from './use-me';

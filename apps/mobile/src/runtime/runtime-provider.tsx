@@ -1,8 +1,7 @@
 import type { Client } from '@ronde/client';
-import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { AppState } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { createI18n } from '../i18n';
 import type { Services } from '../ports/services';
@@ -23,7 +22,6 @@ export function RuntimeProvider({ services, client: opening, children }: Props):
   const [signedOutCache] = useState(() => createQueryCache());
 
   useEffect(() => void opening.then(setClient), [opening]);
-  useEffect(() => client && followForeground(client), [client]);
 
   if (!client) return null;
   return (
@@ -37,17 +35,6 @@ export function RuntimeProvider({ services, client: opening, children }: Props):
       </ClientContext>
     </ServicesContext>
   );
-}
-
-function followForeground(client: Client): () => void {
-  const report = (): void => {
-    const inFront = AppState.currentState !== 'background';
-    client.setForeground(inFront);
-    focusManager.setFocused(inFront);
-  };
-  if (AppState.currentState === 'background') report();
-  const subscription = AppState.addEventListener('change', report);
-  return () => subscription.remove();
 }
 
 function Presentation({ children }: { children: ReactNode }): ReactNode {
