@@ -45,8 +45,11 @@ export function createExpoPush({
   return {
     async send({ volume, ...message }) {
       if (!Expo.isExpoPushToken(message.to)) throw new UndeliverablePush('NotAnExpoToken', true);
+      // A repeat takes the last one's place, since Android drops an app's new notifications once it
+      // shows a few dozen. No `collapseId`: Google may delay collapsible messages that come often.
+      const tag = message.data.type === 'alert' ? message.data.alertId : undefined;
       const [ticket] = await expo.sendPushNotificationsAsync([
-        { ...message, ...PRESENTATION[volume], channelId: volume },
+        { ...message, ...PRESENTATION[volume], channelId: volume, tag },
       ]);
       if (ticket?.status !== 'error') return ticket && { receiptId: ticket.id };
       const error = toError(ticket);

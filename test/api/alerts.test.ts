@@ -171,7 +171,8 @@ describe('who is told', () => {
     const { id } = await raise();
     for (const time of ['02:00', '02:01', '02:02', '02:02:59'])
       await server.travelTo(nightTime(time));
-    expect([server.push.sentTo(phone).length, await alertsToldTo(admin)]).toEqual([3, []]);
+    expect(server.push.sentTo(phone).map(({ ttl }) => ttl)).toEqual([86_400, 60, 60]);
+    expect(await alertsToldTo(admin)).toEqual([]);
 
     await server.shutDown();
     await server.boot();

@@ -51,7 +51,13 @@ async function pushAnAlert({ tickets = [], token } = {}) {
   const event = { type: 'alert', alertId: randomUUID() };
   const text = () => ({ title: 'SOS', body: 'Room 304' });
   await server.ctx.write((tx) =>
-    notify(tx, [admin], { event, text, volume: 'loud', cause: 'sos' }),
+    notify(tx, [admin], {
+      event,
+      text,
+      volume: 'loud',
+      cause: 'sos',
+      giveUpAt: tx.now + 60 * MINUTE,
+    }),
   );
   await server.runJobs();
   return {
@@ -78,6 +84,8 @@ test('an alert goes out visible, at high priority and on the alarm channel', asy
       priority: 'high',
       sound: 'alarm.wav',
       channelId: 'loud',
+      tag: event.alertId,
+      ttl: 3600,
       interruptionLevel: 'time-sensitive',
     },
   ]);

@@ -7,6 +7,8 @@ export interface Push {
   body: string;
   data: EventSubject;
   volume: Volume;
+  /** How many seconds it may wait for a phone that is out of reach. Left out, the service decides. */
+  ttl?: number;
 }
 
 export interface PushChannel {

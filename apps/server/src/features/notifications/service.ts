@@ -1,5 +1,5 @@
 import type { EventSubject, Volume } from '@ronde/contract';
-import { groupBy, HOUR, idsOf, type Language } from '@ronde/rules';
+import { groupBy, HOUR, idsOf, SECOND, type Language } from '@ronde/rules';
 import { uniqBy } from 'es-toolkit';
 import type { Tx } from '../../context';
 import { writeAll } from '../../db/bulk';
@@ -28,7 +28,7 @@ export interface Notification {
   urgent?: boolean;
   /** What its deliveries are filed under, such as `ticket:ID`. */
   cause: string;
-  /** In an hour, if left out. */
+  /** When it is no longer worth ringing for. Left out, it keeps, and sending is tried for an hour. */
   giveUpAt?: number;
 }
 
@@ -61,19 +61,20 @@ export async function notify(
 export async function repeatPush(
   tx: Tx,
   recipients: Recipient[],
-  { event, text, volume = 'normal', urgent, cause, giveUpAt = tx.now + HOUR }: Notification,
+  { event, text, volume = 'normal', urgent, cause, giveUpAt }: Notification,
 ): Promise<void> {
   if (recipients.length === 0) return;
   const devices = groupBy(
     await findDevices(tx.db, idsOf(recipients), tx.now),
     ({ userId }) => userId,
   );
+  const ttl = giveUpAt && Math.ceil((giveUpAt - tx.now) / SECOND);
+  const timing = { cause, urgent, giveUpAt: giveUpAt ?? tx.now + HOUR };
   for (const { id: userId, language } of recipients) {
     for (const { token } of devices.get(userId) ?? []) {
       const key = newId();
-      const push = { to: token, ...text(language), data: event, volume };
-      const envelope = { key, cause, recipientId: userId, urgent, giveUpAt };
-      await deliver(tx, byPush, { key, userId, push }, envelope);
+      const push = { to: token, ...text(language), data: event, volume, ttl };
+      await deliver(tx, byPush, { key, userId, push }, { key, recipientId: userId, ...timing });
     }
   }
 }
