@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LATEST_CURSOR } from '@ronde/contract';
-import { HOUR, MINUTE } from '@ronde/rules';
+import { DAY, HOUR, MINUTE } from '@ronde/rules';
 import { expect, test, vi } from 'vitest';
 import { findDeliveries } from '../../apps/server/src/features/deliveries/service';
 import { notify, repeatPush } from '../../apps/server/src/features/notifications/service';
@@ -52,6 +52,23 @@ test('each person gets one event, and a push in their language on each phone', a
   expect(await eventsOf(marie)).toMatchObject([{ title: 'Rappel', volume: 'normal' }]);
   const push = { title: 'Rappel', data: notification.event };
   for (const phone of phones) expect(server.push.sentTo(phone)).toMatchObject([push, push]);
+});
+
+test('a supervisor is told before an unused phone is signed out, until they open it', async () => {
+  const own = await serverForTest();
+  const { admin, addPerson } = await createCompany(own);
+  const people = [admin, await addPerson('supervisor'), await addPerson('employee')];
+  const phones = await Promise.all(people.map((person) => registerPhone(person)));
+  async function remindersAfter(...steps) {
+    for (const days of steps) await own.advance(days * DAY);
+    return phones.map((phone) => own.push.sentTo(phone).length);
+  }
+
+  expect(await remindersAfter(22)).toEqual([0, 0, 0]);
+  expect(await remindersAfter(1)).toEqual([1, 1, 0]);
+  expect(await eventsOf(admin)).toMatchObject([{ title: 'Open Ronde to keep getting alerts' }]);
+  expect(await remindersAfter(3, 3, 3)).toEqual([1, 3, 0]);
+  expect(await remindersAfter(14)).toEqual([2, 3, 0]);
 });
 
 test('signing in on a phone takes its pushes over from the previous user', async () => {

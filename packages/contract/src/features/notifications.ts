@@ -19,6 +19,7 @@ export const eventSubject = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message'), channelId: id }),
   z.object({ type: z.literal('shift_reminder'), shiftId: id }),
   z.object({ type: z.literal('hours'), shiftId: id }),
+  z.object({ type: z.literal('session_reminder') }),
 ]);
 export type EventSubject = z.output<typeof eventSubject>;
 

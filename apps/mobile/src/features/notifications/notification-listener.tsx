@@ -19,6 +19,8 @@ function open(subject: EventSubject): void {
       return router.dismissTo('/route');
     case 'shift_reminder':
       return router.dismissTo('/home');
+    case 'session_reminder':
+      return;
   }
 }
 

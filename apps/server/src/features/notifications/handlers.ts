@@ -3,6 +3,7 @@ import { implement } from '../../http/handlers';
 import { Problem } from '../../problem';
 import { awaitEvents, positionOf, readEvents } from './feed';
 import { deleteDevice, saveDevice, sessionExists } from './queries';
+import { scheduleSessionReminder } from './session-reminder';
 
 export const notificationHandlers = implement(notificationEndpoints, {
   registerDevice: (ctx, { caller: { userId, session }, body: { token = null } }) =>
@@ -10,7 +11,10 @@ export const notificationHandlers = implement(notificationEndpoints, {
       await tx.lock('sessions', session.id);
       if (!(await sessionExists(tx.db, session.id))) throw new Problem('unauthenticated');
       await deleteDevice(tx.db, { sessionId: session.id });
-      if (token) await saveDevice(tx.db, { token, sessionId: session.id, registeredAt: tx.now });
+      if (token) {
+        await saveDevice(tx.db, { token, sessionId: session.id, registeredAt: tx.now });
+        await scheduleSessionReminder(tx, session);
+      }
       return { userId, token };
     }),
 

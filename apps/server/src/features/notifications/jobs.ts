@@ -7,6 +7,7 @@ import { UndeliverablePush } from '../../ports/push-channel';
 import { markUndelivered } from '../deliveries/service';
 import { deleteDevice, findDevices } from './queries';
 import { byPush } from './service';
+import { remindOfSession } from './session-reminder';
 
 const RECEIPT_DELAY = 15 * MINUTE;
 const RECEIPT_LIFETIME = DAY;
@@ -64,4 +65,4 @@ const checkReceipt = onJob(receiptCheck, async (ctx, check) => {
   }
 });
 
-export const notificationJobs = [sendPush, checkReceipt];
+export const notificationJobs = [sendPush, checkReceipt, remindOfSession];

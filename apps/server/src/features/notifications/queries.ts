@@ -2,6 +2,7 @@ import { idsOf } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import { json } from '../../db/json';
 import { findsAny } from '../../db/rows';
+import type { UserRow } from '../../db/tables/accounts';
 import type { DeviceRow, EventRow } from '../../db/tables/notifications';
 import { found } from '../../problem';
 
@@ -95,6 +96,18 @@ export function findDevices(
     .where('sessions.userId', 'in', userIds)
     .where('sessions.expiresAt', '>', now)
     .execute();
+}
+
+type DeviceOwner = Pick<UserRow, 'id' | 'role' | 'language' | 'active'> & { expiresAt: number };
+
+export function findDeviceOwner(db: Db, sessionId: string): Promise<DeviceOwner | undefined> {
+  return db
+    .selectFrom('devices')
+    .innerJoin('sessions', 'sessions.id', 'devices.sessionId')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'role', 'language', 'active', 'expiresAt'])
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirst();
 }
 
 export async function findReachableByPush(

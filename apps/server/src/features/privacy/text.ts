@@ -162,6 +162,7 @@ export const codeWords: Record<string, Words> = {
   message: { en: 'Message', fr: 'Message' },
   hours: { en: 'Hours', fr: 'Heures' },
   shift_reminder: { en: 'Reminder to end the shift', fr: 'Rappel de fin de quart' },
+  session_reminder: { en: 'Reminder to open the app', fr: 'Rappel d’ouvrir l’application' },
 };
 
 export const fileName: Words = { en: 'my data', fr: 'mes données' };
