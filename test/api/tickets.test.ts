@@ -163,12 +163,15 @@ test('the assignee is told of an assignment, a move and an internal note, only o
   expect(JSON.stringify(server.push.sentTo(phone))).not.toContain('Key 12');
 });
 
-test('a substitute is told of a replacement off shift too, without its reason', async () => {
-  const { ana, ben, assign, replace } = await createCrew(server);
+test('a substitute is told of a replacement and its undoing, off shift too, without its reason', async () => {
+  const { supervisor, ana, ben, assign, replace } = await createCrew(server);
   await assign(ana);
   const { id } = await replace(ana, ben);
+  await supervisor.api.undoReplacement({ params: { id } });
+  const event = { type: 'replacement', replacementId: id, body: 'East wing · Monday, February 2' };
   expect(await eventsOf(ben)).toMatchObject([
-    { type: 'replacement', replacementId: id, body: 'East wing · Monday, February 2' },
+    { ...event, title: 'You are covering a route' },
+    { ...event, title: 'You are no longer covering a route' },
   ]);
 });
 

@@ -75,12 +75,17 @@ export async function checkReplacement(
   return { warnings: busy ? ['substitute_already_assigned'] : [] };
 }
 
-async function tellSubstitute(tx: Tx, replacement: NamedReplacement): Promise<void> {
-  const { id, orgId, substituteUserId, routeName, date } = replacement;
+async function tellSubstitute(
+  tx: Tx,
+  caller: Caller,
+  replacement: NamedReplacement,
+): Promise<void> {
+  const { id, orgId, substituteUserId, date } = replacement;
+  if (substituteUserId === caller.userId) return;
   await notify(tx, [found(await findUser(tx.db, { orgId, id: substituteUserId }))], {
     event: { type: 'replacement', replacementId: id, date },
     cause: `replacement:${id}`,
-    text: (language) => substituteText[language](routeName, date),
+    text: (language) => substituteText(replacement, language),
   });
 }
 
@@ -113,7 +118,7 @@ export async function createReplacement(
   });
   await changeNight(tx, organisation, night, { userId: input.substituteUserId, replacementId: id });
   const replacement = await getReplacement(tx.db, orgId, id);
-  if (input.substituteUserId !== caller.userId) await tellSubstitute(tx, replacement);
+  await tellSubstitute(tx, caller, replacement);
   return { ...toReplacement(caller, replacement), warnings };
 }
 
@@ -130,5 +135,7 @@ export async function undoReplacement(tx: Tx, caller: Caller, id: string): Promi
     userId: replacement.absentUserId,
     replacementId: replacement.previousId,
   });
-  return toReplacement(caller, await getReplacement(tx.db, orgId, id));
+  const undone = await getReplacement(tx.db, orgId, id);
+  await tellSubstitute(tx, caller, undone);
+  return toReplacement(caller, undone);
 }

@@ -1,19 +1,20 @@
 import { localeOf, type Language } from '@ronde/rules';
 import type { NotificationText } from '../notifications/service';
+import type { NamedReplacement } from './queries';
 
-function dayName(date: string, language: Language): string {
-  const options = { weekday: 'long', month: 'long', day: 'numeric', timeZone: 'UTC' } as const;
-  return new Date(date).toLocaleDateString(localeOf(language), options);
-}
+const titles: Record<Language, { made: string; undone: string }> = {
+  en: { made: 'You are covering a route', undone: 'You are no longer covering a route' },
+  fr: { made: 'Vous faites un remplacement', undone: 'Votre remplacement est annulé' },
+};
 
 /** It names neither the absent person nor the reason. */
-export const substituteText: Record<Language, (route: string, date: string) => NotificationText> = {
-  en: (route, date) => ({
-    title: 'You are covering a route',
-    body: `${route} · ${dayName(date, 'en')}`,
-  }),
-  fr: (route, date) => ({
-    title: 'Vous faites un remplacement',
-    body: `${route} · ${dayName(date, 'fr')}`,
-  }),
-};
+export function substituteText(
+  { routeName, date, undoneAt }: NamedReplacement,
+  language: Language,
+): NotificationText {
+  const options = { weekday: 'long', month: 'long', day: 'numeric', timeZone: 'UTC' } as const;
+  return {
+    title: titles[language][undoneAt === null ? 'made' : 'undone'],
+    body: `${routeName} · ${new Date(date).toLocaleDateString(localeOf(language), options)}`,
+  };
+}
