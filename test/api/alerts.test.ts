@@ -60,6 +60,14 @@ describe('raising', () => {
     ]);
   });
 
+  test('the message gives a room’s name, and a floor by the name that it has', async () => {
+    const { server, raise, addRoom } = await night();
+    const room = await addRoom('B02', { name: 'Boiler room', floor: 'Basement' });
+    await raise({ lastRoomId: room.id });
+    await server.runJobs();
+    expect(server.sms.sent[0].text).toContain('Last room: B02 Boiler room, Basement, Main Hall.');
+  });
+
   test('raised at 02:16 and sent five times at 02:40, it is one alert with the phone’s room', async () => {
     const { server, raise, supervisor, rooms } = await night();
     server.clock.set(nightTime('02:40'));

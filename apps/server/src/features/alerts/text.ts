@@ -1,11 +1,11 @@
 import type { Alert, AlertRoom } from '@ronde/contract';
-import { localTime, type AlertKind, type Language, type Zone } from '@ronde/rules';
+import { isFloorCode, localTime, type AlertKind, type Language, type Zone } from '@ronde/rules';
 import type { NotificationText } from '../notifications/service';
 
 interface Words {
   title: Record<AlertKind, (name: string) => string>;
   drill: (name: string) => NotificationText;
-  room: (room: AlertRoom) => string;
+  floor: string;
   lastRoom: (room: string) => string;
   noRoom: string;
   raised: (time: string) => string;
@@ -33,7 +33,7 @@ const words: Record<Language, Words> = {
       title: 'DRILL: test alert',
       body: `${name} is testing the alerts. Nobody is in danger. Acknowledge it as you would a real one.`,
     }),
-    room: ({ roomNumber, floor, buildingName }) => `${roomNumber}, floor ${floor}, ${buildingName}`,
+    floor: 'floor',
     lastRoom: (room) => `Last room: ${room}.`,
     noRoom: 'Room unknown.',
     raised: (time) => `Raised at ${time}.`,
@@ -59,7 +59,7 @@ const words: Record<Language, Words> = {
       title: 'EXERCICE : alerte de test',
       body: `${name} teste les alertes. Personne n’est en danger. Prenez cet exercice en charge comme une vraie alerte.`,
     }),
-    room: ({ roomNumber, floor, buildingName }) => `${roomNumber}, étage ${floor}, ${buildingName}`,
+    floor: 'étage',
     lastRoom: (room) => `Dernier local : ${room}.`,
     noRoom: 'Local inconnu.',
     raised: (time) => `Alerte déclenchée à ${time}.`,
@@ -83,6 +83,11 @@ function join(parts: (string | false | null | undefined)[], separator: string): 
   return parts.filter(Boolean).join(separator);
 }
 
+function placeOf({ roomNumber, name, floor, buildingName }: AlertRoom, say: Words): string {
+  const storey = isFloorCode(floor) ? `${say.floor} ${floor}` : floor;
+  return [join([roomNumber, name], ' '), storey, buildingName].join(', ');
+}
+
 function summarise(alert: Alert, say: Words, zone: Zone): NotificationText {
   if (alert.drill) return say.drill(alert.userName);
   const title = say.title[alert.kind](alert.userName);
@@ -92,7 +97,7 @@ function summarise(alert: Alert, say: Words, zone: Zone): NotificationText {
   const time = (at: string): string => localTime(zone, Date.parse(at));
   const sentences = [
     lastRoom
-      ? say.lastRoom(join([say.room(lastRoom), lastRoomAt && `(${time(lastRoomAt)})`], ' '))
+      ? say.lastRoom(join([placeOf(lastRoom, say), lastRoomAt && `(${time(lastRoomAt)})`], ' '))
       : say.noRoom,
     silentSince ? say.silentSince(time(silentSince)) : say.raised(time(alert.raisedAt)),
     alert.sensorSilent && say.sensorSilent,
@@ -108,7 +113,7 @@ export function alertText(alert: Alert, language: Language, zone: Zone, url: str
   const lines = [
     title,
     body,
-    alert.nextRoom && say.nextStop(say.room(alert.nextRoom)),
+    alert.nextRoom && say.nextStop(placeOf(alert.nextRoom, say)),
     address && say.address(address),
     alert.userPhone && say.phone(alert.userPhone),
     say.acknowledge(url),
