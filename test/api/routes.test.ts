@@ -128,28 +128,32 @@ test('a room’s median is offered from its fifth measured visit', async () => {
 });
 
 test.each([
-  ['06:00', { planned: 4, late: 1, percent: 75 }],
-  ['08:00', { planned: 6, late: 1, percent: 50 }],
-])('a late End at %s undoes the edits made after the night was over', async (end, expected) => {
-  const { admin, supervisor, ana, rooms, route, assign } = await createCrew(server);
-  const compliance = async () =>
-    (await ana.api.getReport({ query: { from: MONDAY, to: MONDAY } })).compliance;
-  await assign(ana);
-  const shift = shiftOf(server, ana);
-  await shift.start('22:00');
-  await shift.sendScans(
-    ...['22:16', '22:20', '22:30'].map((time, index) => shift.arrive(rooms[index], time)),
-  );
+  ['06:00', '06:00', { planned: 4, late: 1, percent: 75 }],
+  ['08:00', '06:00', { planned: 6, late: 1, percent: 50 }],
+  ['06:00', '10:00', { planned: 4, late: 1, percent: 75 }],
+])(
+  'an End at %s of a night due to end at %s, sent late, undoes the edits after it',
+  async (end, plannedEnd, expected) => {
+    const { admin, supervisor, ana, rooms, route, assign } = await createCrew(server);
+    const compliance = async () =>
+      (await ana.api.getReport({ query: { from: MONDAY, to: MONDAY } })).compliance;
+    await assign(ana, { plannedEnd });
+    const shift = shiftOf(server, ana);
+    await shift.start('22:00');
+    await shift.sendScans(
+      ...['22:16', '22:20', '22:30'].map((time, index) => shift.arrive(rooms[index], time)),
+    );
 
-  server.clock.set(nightTime('07:00'));
-  await supervisor.api.updateRoute({
-    params: route,
-    body: { stops: stopsIn([...rooms, rooms[0], rooms[1]]) },
-  });
-  server.clock.set(nightTime('09:00'));
-  await admin.api.updateRoom({ params: rooms[3], body: { rolloutStatus: 'paused' } });
-  expect(await compliance()).toMatchObject({ planned: 5, percent: 60 });
+    server.clock.set(nightTime('07:00'));
+    await supervisor.api.updateRoute({
+      params: route,
+      body: { stops: stopsIn([...rooms, rooms[0], rooms[1]]) },
+    });
+    server.clock.set(nightTime('09:00'));
+    await admin.api.updateRoom({ params: rooms[3], body: { rolloutStatus: 'paused' } });
+    expect(await compliance()).toMatchObject({ planned: 5, percent: 60 });
 
-  await shift.end(end);
-  expect(await compliance()).toMatchObject(expected);
-});
+    await shift.end(end);
+    expect(await compliance()).toMatchObject(expected);
+  },
+);

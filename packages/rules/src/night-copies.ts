@@ -1,6 +1,6 @@
-// Past its planned end a night takes edits only because someone seems to be on shift. Their End may
-// still be on a phone, so the night keeps what each such edit replaced.
-import { holdsAt, type Holders, type NightWindow } from './night';
+// A night that was left, or is over, takes no edits. But an End may still be on a phone, so while
+// someone seems to be on shift the night keeps what each edit replaced.
+import { holdsAt, takesEdits, type Attendance, type Holders, type NightWindow } from './night';
 import type { NightStop } from './night-stops';
 import type { DatedShift } from './work-date';
 
@@ -15,26 +15,25 @@ export interface NightCopies extends Copy {
   earlierCopies: (Copy & { replacedAt: number })[] | null;
 }
 
-export function withCopy<N extends NightWindow & NightCopies>(
-  night: N,
-  copy: Copy,
-  now: number,
-): N {
-  if (now < night.closesAt) return { ...night, ...copy };
+export function withCopy<N extends Attendance & NightCopies>(night: N, copy: Copy, now: number): N {
+  if (!night.onShift) return { ...night, ...copy };
   const { stops, lateAfterMinutes, earlierCopies } = night;
   const replaced = { stops, lateAfterMinutes, replacedAt: now };
   return { ...night, ...copy, earlierCopies: [...(earlierCopies ?? []), replaced] };
 }
 
-/** The night without the edits that, by these shifts, were made when it was already over. */
-export function asItEnded<N extends Holders & NightCopies & { date: string }>(
+/** The night as of the last edit that, by these shifts, it was open to. */
+export function asItEnded<N extends NightWindow & Holders & NightCopies & { date: string }>(
   night: N,
   shifts: readonly DatedShift[],
 ): N {
   if (!night.earlierCopies) return night;
-  const ends = shifts
-    .filter((shift) => shift.workDate === night.date && holdsAt(night, shift))
-    .map(({ endAt }) => endAt ?? Infinity);
-  const last = night.earlierCopies.find(({ replacedAt }) => replacedAt > Math.max(...ends));
-  return last ? { ...night, stops: last.stops, lateAfterMinutes: last.lateAfterMinutes } : night;
+  const own = shifts.filter((shift) => shift.workDate === night.date && holdsAt(night, shift));
+  const wereTaken = night.earlierCopies.map(({ replacedAt }) => {
+    const begun = own.filter(({ startAt }) => startAt <= replacedAt);
+    const onShift = begun.some(({ endAt }) => replacedAt <= (endAt ?? Infinity));
+    return takesEdits({ ...night, started: begun.length > 0, onShift }, replacedAt);
+  });
+  const copy = night.earlierCopies[wereTaken.lastIndexOf(true) + 1];
+  return copy ? { ...night, stops: copy.stops, lateAfterMinutes: copy.lateAfterMinutes } : night;
 }
