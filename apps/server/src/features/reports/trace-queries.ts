@@ -104,12 +104,14 @@ export async function findNightsOfRoom(
   room: { id: string; buildingId: string },
 ): Promise<Night[]> {
   const { orgId, from, to } = scope;
-  const inItsBuilding = db
+  const scannedWhere = db.selectFrom('scans').select('buildingId').where('roomId', '=', room.id);
+  const inItsBuildings = db
     .selectFrom('compliance')
     .select('assignmentId')
-    .where((eb) => eb.and({ orgId, buildingId: room.buildingId }))
+    .where('orgId', '=', orgId)
+    .where((eb) => eb('buildingId', '=', room.buildingId).or('buildingId', 'in', scannedWhere))
     .where((eb) => eb.between('workDate', from, to));
-  // For the nights before it was moved to this building, if it was.
+  // For a building that it was moved from before anyone had scanned it.
   const itsRoutes = db.selectFrom('routeStops').select('routeId').where('roomId', '=', room.id);
   const onItsRoutes = db
     .selectFrom('assignments')
@@ -120,7 +122,7 @@ export async function findNightsOfRoom(
   const planned = await db
     .selectFrom('assignments')
     .select(['userId', 'date'])
-    .where('id', 'in', inItsBuilding.union(onItsRoutes))
+    .where('id', 'in', inItsBuildings.union(onItsRoutes))
     .where((eb) => eb(eb.cast<string>('stops', 'text'), 'like', `%${room.id}%`))
     .execute();
 
