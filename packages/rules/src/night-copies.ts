@@ -1,8 +1,9 @@
 // A night that was left, or is over, takes no edits. But an End may still be on a phone, so while
 // someone seems to be on shift the night keeps what each edit replaced.
+import type { WorkedShift } from './filling';
 import { holdsAt, takesEdits, type Attendance, type Holders, type NightWindow } from './night';
 import type { NightStop } from './night-stops';
-import type { DatedShift } from './work-date';
+import { isStruckOut } from './shift-span';
 
 interface Copy {
   stops: NightStop[];
@@ -25,10 +26,12 @@ export function withCopy<N extends Attendance & NightCopies>(night: N, copy: Cop
 /** The night as of the last edit that, by these shifts, it was open to. */
 export function asItEnded<N extends NightWindow & Holders & NightCopies & { date: string }>(
   night: N,
-  shifts: readonly DatedShift[],
+  shifts: readonly WorkedShift[],
 ): N {
   if (!night.earlierCopies) return night;
-  const own = shifts.filter((shift) => shift.workDate === night.date && holdsAt(night, shift));
+  const own = shifts.filter(
+    (shift) => shift.workDate === night.date && holdsAt(night, shift) && !isStruckOut(shift),
+  );
   const wereTaken = night.earlierCopies.map(({ replacedAt }) => {
     const begun = own.filter(({ startAt }) => startAt <= replacedAt);
     const onShift = begun.some(({ endAt }) => replacedAt <= (endAt ?? Infinity));

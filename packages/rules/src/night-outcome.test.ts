@@ -6,6 +6,7 @@ import { progressOf, sharesOf } from './compliance';
 import type { ScanFact } from './facts';
 import type { NightPlan, WorkedShift } from './filling';
 import { countsFrom, nightState, nightWindow, takesEdits } from './night';
+import { asItEnded, withCopy } from './night-copies';
 import { judgeNights, nextStop, type NightOutcome } from './night-outcome';
 import { reviseStops } from './night-stops';
 import { ownNight } from './own-night';
@@ -181,6 +182,24 @@ describe("a night's copy", () => {
     expect(nightState(attended, at(time))).toBe(state);
     expect(takesEdits(attended, at(time))).toBe(open);
     expect(countsFrom(attended) <= at(time)).toBe(started || state === 'over');
+  });
+
+  const struckOut = { startAt: at('22:00'), endAt: at('22:00'), breaks: [] };
+  it.each([
+    ['still ran', [worked({ end: '03:00' })], 5],
+    ['had ended', [worked({ end: '01:00' })], 15],
+    ['had ended, and another followed', [worked({ end: '01:00' }), worked({ start: '03:00' })], 15],
+    ['was never worked', [{ ...worked({ end: '22:00' }), correction: struckOut }], 5],
+  ])('judges an edit at 02:00 again, on learning that the shift %s', (_, shifts, threshold) => {
+    const running = {
+      ...night,
+      started: true,
+      onShift: true,
+      earlierCopies: null,
+      stops: [...night.stops],
+    };
+    const edited = withCopy(running, { stops: running.stops, lateAfterMinutes: 5 }, at('02:00'));
+    expect(asItEnded(edited, shifts).lateAfterMinutes).toBe(threshold);
   });
 
   it('keeps the stops visited before an edit, however late the scans arrive', () => {
