@@ -64,6 +64,13 @@ test('the 30 s rule holds within a batch and across batches, for one person', as
   expect(await colleague.sendScans(colleague.arrive(room, '22:10:10'))).toEqual(['stored']);
 });
 
+test('a follow-up is kept although its read, made on a second phone, was a duplicate', async () => {
+  const { rooms, shift } = await onShift();
+  const reads = ['22:10:00', '22:10:05'].map((time) => shift.arrive(rooms[0], time));
+  const done = shift.done(rooms[0], '22:10:20', { followUpOf: reads[1].id });
+  expect(await shift.sendScans(...reads, done)).toEqual(['stored', 'duplicate', 'stored']);
+});
+
 test('an item sent ten times at once is stored once, and its id can’t be reused', async () => {
   const { ana, ben, rooms, shift } = await onShift();
   const scan = shift.arrive(rooms[0], '22:10');
