@@ -7,9 +7,10 @@ import { createHolds } from '../support/holds';
 import { createScope } from '../support/scope';
 import { cachedShelf, keptShelf } from '../support/shelf';
 import type { AccountCore, AccountState, Phone, Session } from './core';
-import { createRefresh, stayInTouch } from './refresh';
+import { createRefresh } from './refresh';
 import { leave, watchCall, watchExpiry } from './session';
 import { createSnapshotCache } from './snapshot-cache';
+import { stayInTouch } from './stay-in-touch';
 
 export function createCore(phone: Phone, { serverUrl, token, me }: Session): AccountCore {
   const { services, time, foreground } = phone;

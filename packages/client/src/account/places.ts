@@ -1,4 +1,5 @@
 import type { Building, Places, Room } from '@ronde/contract';
+import { indexById } from '@ronde/rules';
 
 export type PlacedRoom = Room & { buildingName: string };
 export type HeldSticker = Places['stickers'][number];
@@ -22,8 +23,8 @@ export function indexPlaces(places = NO_PLACES): PlaceIndex {
     ...room,
     buildingName: names.get(room.buildingId) ?? '',
   }));
-  const roomsById = new Map(rooms.map((room) => [room.id, room]));
-  const stickersById = new Map(stickers.map((sticker) => [sticker.id, sticker]));
+  const roomsById = indexById(rooms);
+  const stickersById = indexById(stickers);
   const stickersByTag = new Map(stickers.map((sticker) => [sticker.tagUid, sticker]));
   return {
     buildings,

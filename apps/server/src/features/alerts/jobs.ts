@@ -2,8 +2,9 @@ import { nextRepeatAt } from '@ronde/rules';
 import { onJob } from '../../jobs/job';
 import { getOrganisation } from '../organisations/service';
 import { announce } from './announce';
-import { lockAlert, noteRenewedContact } from './moves';
+import { lockAlert } from './moves';
 import { alertRepeat } from './raise';
+import { noteRenewedContact } from './renewed-contact';
 
 export const alertJobs = [
   onJob(alertRepeat, async (ctx, { orgId, alertId }) => {

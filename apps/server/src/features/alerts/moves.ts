@@ -1,10 +1,9 @@
-import { lastContactAt, showsLifeSince } from '@ronde/rules';
-import type { Caller, Context, Tx } from '../../context';
+import type { Caller, Tx } from '../../context';
 import type { AlertRow } from '../../db/tables/safety';
 import { found, Problem } from '../../problem';
 import { stopRetrying } from '../deliveries/service';
 import { findNames } from '../users/service';
-import { changeAlert, findAlert, findBrokenSilences } from './queries';
+import { changeAlert, findAlert } from './queries';
 import { causeOf } from './reach';
 
 export async function lockAlert(tx: Tx, orgId: string, id: string): Promise<AlertRow | undefined> {
@@ -43,17 +42,4 @@ export async function resolveAlert(
     resolvedAt: tx.now,
     note,
   });
-}
-
-/** Notes on no-contact alerts that the phone is back, and whether its owner is too. */
-export async function noteRenewedContact(ctx: Context): Promise<void> {
-  for (const { id, silentSince, contactRenewedAt, ...shift } of await findBrokenSilences(ctx.db)) {
-    const heardAt = lastContactAt(shift) > silentSince ? lastContactAt(shift) : null;
-    const changes = {
-      contactRenewedAt: contactRenewedAt ?? heardAt,
-      okAt: showsLifeSince(shift, silentSince) ? (heardAt ?? ctx.clock.now()) : null,
-    };
-    if (changes.okAt !== null || changes.contactRenewedAt !== contactRenewedAt)
-      await ctx.write(({ db }) => changeAlert(db, id, changes));
-  }
 }

@@ -1,5 +1,5 @@
-export { describeAlerts } from './views';
-export { noteRenewedContact } from './moves';
 export { readNightsOf, readStopsOf } from './nights';
 export { findCurrentAlerts } from './queries';
 export { raiseAlert } from './raise';
+export { noteRenewedContact } from './renewed-contact';
+export { describeAlerts } from './views';

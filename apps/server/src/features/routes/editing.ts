@@ -1,5 +1,5 @@
 import type { Route, RouteChanges, RouteInput, RouteStop } from '@ronde/contract';
-import { naturalKey, unique } from '@ronde/rules';
+import { naturalKey, unique, WEEKDAYS } from '@ronde/rules';
 import type { Tx } from '../../context';
 import { newId } from '../../ids';
 import { found, Problem } from '../../problem';
@@ -7,8 +7,6 @@ import { findRoute, reviseOpenNights } from '../assignments/service';
 import { freeComingNights } from '../schedule/service';
 import { findLiveRoomIds, replaceStops, saveRoute } from './queries';
 import { getRoute } from './views';
-
-const EVERY_NIGHT = [1, 2, 3, 4, 5, 6, 7];
 
 async function setStops(
   { db }: Tx,
@@ -24,7 +22,7 @@ async function setStops(
 
 export async function createRoute(tx: Tx, orgId: string, input: RouteInput): Promise<Route> {
   await tx.lock('organisations', orgId);
-  const { name, stops, weekdays = EVERY_NIGHT } = input;
+  const { name, stops, weekdays = WEEKDAYS } = input;
   const id = newId();
   await saveRoute(tx.db, { id, orgId, name, sortKey: naturalKey(name), weekdays, archived: false });
   await setStops(tx, orgId, id, stops);

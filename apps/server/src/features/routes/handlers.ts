@@ -1,7 +1,8 @@
 import { routeEndpoints } from '@ronde/contract';
 import { implement } from '../../http/handlers';
 import { createRoute, updateRoute } from './editing';
-import { findTypicalTimes, getRoute, listRoutes } from './views';
+import { findTypicalTimes } from './typical-times';
+import { getRoute, listRoutes } from './views';
 
 export const routeHandlers = implement(routeEndpoints, {
   listRoutes: ({ db }, { caller, query }) => listRoutes(db, caller.orgId, query),

@@ -1,23 +1,12 @@
-import type { Page, Route, RouteQuery, RouteSummary, TypicalTime } from '@ronde/contract';
-import { DAY, groupBy, idsOf, sumBy, typicalMinutes } from '@ronde/rules';
+import type { Page, Route, RouteQuery, RouteSummary } from '@ronde/contract';
+import { groupBy, idsOf, sumBy } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import { mapPage } from '../../db/page';
 import type { RouteRow } from '../../db/tables/planning';
 import { found } from '../../problem';
 import { findCurrentStops, findRoute } from '../assignments/service';
-import { readTimelines } from '../figures/service';
 import { findRoomLabels } from '../places/service';
-import { findShiftsById } from '../shifts/service';
-import {
-  findBuildingTotals,
-  findLiveRoomIds,
-  findShiftIdsThrough,
-  pageOfRoutes,
-  type BuildingTotal,
-} from './queries';
-
-const SAMPLE_PERIOD = 60 * DAY;
-const SAMPLE_SHIFTS = 100;
+import { findBuildingTotals, pageOfRoutes, type BuildingTotal } from './queries';
 
 function toSummary({ sortKey, ...route }: RouteRow, totals: BuildingTotal[] = []): RouteSummary {
   return {
@@ -54,26 +43,4 @@ export async function getRoute(db: Db, orgId: string, id: string): Promise<Route
       inService: stop.active,
     })),
   };
-}
-
-export async function findTypicalTimes(
-  db: Db,
-  orgId: string,
-  asked: string[],
-  now: number,
-): Promise<TypicalTime[]> {
-  const roomIds = await findLiveRoomIds(db, orgId, asked);
-  const sample = { since: now - SAMPLE_PERIOD, limit: SAMPLE_SHIFTS };
-  const shifts = await findShiftsById(db, await findShiftIdsThrough(db, roomIds, sample));
-  const visits = (await readTimelines(db, shifts)).flatMap((shift) => shift.visits);
-  const measured = groupBy(
-    visits.filter((visit) => visit.measured),
-    ({ roomId }) => roomId,
-  );
-
-  return roomIds.flatMap((roomId) => {
-    const durations = measured.get(roomId)?.flatMap(({ durationMs }) => durationMs ?? []) ?? [];
-    const minutes = typicalMinutes(durations);
-    return minutes === null ? [] : { roomId, minutes, visits: durations.length };
-  });
 }

@@ -5,7 +5,8 @@ import type { Tx } from '../../context';
 import { onJob, type JobKind } from '../../jobs/job';
 import { schedule } from '../../jobs/schedule';
 import { noteRenewedContact } from '../alerts/service';
-import { checkRoutes, checkStarts, remindToEndShifts } from './lateness';
+import { checkRoutes, checkStarts } from './lateness';
+import { remindToEndShifts } from './reminders';
 import { checkSilences } from './silence';
 
 const PATROL_EVERY = 10 * SECOND;

@@ -4,18 +4,14 @@ import type { Context } from '../../context';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import { raiseAlert, readNightsOf } from '../alerts/service';
 import { readNights } from '../figures/service';
-import { notify } from '../notifications/service';
 import { checkEach } from './check-each';
 import {
   findAwaitedNights,
-  findOverstayers,
   findShiftsLeftEarly,
   findShiftsToJudge,
   markJudged,
-  markReminded,
   type CaughtUpShift,
 } from './lateness-queries';
-import { endShiftReminder } from './text';
 
 /** Judging reads a night's scans. With more phones than this allows for, each waits its turn. */
 const JUDGED_PER_PATROL = 2000;
@@ -100,17 +96,4 @@ export async function checkRoutes(ctx: Context): Promise<void> {
     const behind = await clearThoseOnTime(ctx, part, organisation).catch(() => part);
     await checkEach(ctx, behind, (shift) => judgeRoutes(ctx, shift, organisation));
   });
-}
-
-export async function remindToEndShifts(ctx: Context): Promise<void> {
-  for (const { shiftId, ...person } of await findOverstayers(ctx.db, ctx.clock.now())) {
-    await ctx.write(async (tx) => {
-      if (!(await markReminded(tx.db, shiftId, tx.now))) return;
-      await notify(tx, [person], {
-        event: { type: 'shift_reminder', shiftId },
-        text: (language) => endShiftReminder[language],
-        cause: `shift:${shiftId}`,
-      });
-    });
-  }
 }
