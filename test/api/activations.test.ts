@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@ronde/rules';
 import { expect, test } from 'vitest';
 import { actorOf, createCompany, PASSWORD } from '../support/company';
+import { pdfText } from '../support/documents';
 import { serverForFile } from '../support/vitest-server';
 
 const server = await serverForFile();
@@ -78,6 +79,12 @@ test('a code goes by SMS, and so does the way back from a forgotten password', a
 test('no code is issued for another organisation, or over a password that mail can reset', async () => {
   await expect(issue((await createCompany(server)).admin)).rejects.toMatchObject({ status: 404 });
   await expect(issue(await addPerson())).rejects.toMatchObject({ code: 'resets_by_mail' });
+});
+
+test('a slip names the company, and keeps the order of a name that reads from the right', async () => {
+  const { id } = await hire({ displayName: 'محمد بن يوسف' });
+  const { bytes } = await admin.api.download('printActivationSlips', { body: { userIds: [id] } });
+  expect(await pdfText(bytes)).toContain('Entretien Léger محمد بن يوسف');
 });
 
 test('120 slips come as one PDF, four to a page', async () => {

@@ -122,6 +122,8 @@ test('a proof spells the names people type, and keeps to its own building', asyn
   for (const [index, name] of names.entries()) {
     await admin.api.updateRoom({ params: rooms[index], body: { name } });
   }
+  const school = 'בית הספר הישן';
+  await admin.api.updateBuilding({ params: { id: rooms[0].buildingId }, body: { name: school } });
   const annex = await admin.api.createBuilding({ body: { name: 'Annex' } });
   const vault = await addRoom('Vault', { buildingId: annex.id });
   const stops = [...route.stops, { roomId: vault.id, order: 4, expectedMinutes: 5 }];
@@ -131,6 +133,7 @@ test('a proof spells the names people type, and keeps to its own building', asyn
   const { pdf, sheets } = await proofsOf(crew);
   expect(names.filter((name) => pdf.includes(name))).toEqual(names);
   expect(pdf).toContain('Route not begun Floor 1 101, 102, 103');
+  expect(pdf).toContain(school);
   expect(pdf).not.toContain('Vault');
   expect(sheets.Rooms.slice(1).map((row) => row[2])).toEqual(names);
 });

@@ -15,23 +15,23 @@ export const activationSms: Record<Language, (codes: Codes) => string> = {
 
 const english = {
   howTo:
-    'Point your phone’s camera at the square, then choose a password. Or open Ronde and tap “I have an activation code”.',
+    'Point your phone’s camera at the square, then choose a password. Or open Ronde and tap “I have an activation code”. Keep this slip, to sign in again.',
   code: 'Activation code',
   employeeCode: 'Employee code',
   organisation: 'Organisation',
   server: 'Server address',
-  until: (date: string) => `Works once, before ${date}`,
+  until: 'Works once, before',
 };
 
 export const slipText: Record<Language, typeof english> = {
   en: english,
   fr: {
     howTo:
-      'Visez le carré avec la caméra de votre téléphone, puis choisissez un mot de passe. Ou ouvrez Ronde et touchez « J’ai un code d’activation ».',
+      'Visez le carré avec votre caméra, puis choisissez un mot de passe. Ou ouvrez Ronde et touchez « J’ai un code d’activation ». Gardez ce coupon pour vous reconnecter.',
     code: 'Code d’activation',
     employeeCode: 'Code d’employé',
     organisation: 'Organisation',
     server: 'Adresse du serveur',
-    until: (date) => `Valide une fois, avant le ${date}`,
+    until: 'Valide une fois, avant le',
   },
 };

@@ -1,4 +1,5 @@
 import { localDate, localeOf, localTime } from '@ronde/rules';
+import { isolated } from '../../../files/pdf-line';
 import { writePdf } from '../../../files/write-pdf';
 import { tallyOf, type Proof } from '../proof';
 import type { Wording } from '../text';
@@ -22,7 +23,7 @@ function drawBody(pen: Pen, proof: Proof, words: Wording): void {
 
 export function writeProofPdf(proof: Proof, words: Wording): Promise<Uint8Array> {
   const { building, company, from, to, madeAt, zone } = proof;
-  const subject = `${building.name}, ${words.period(from, to)}`;
+  const subject = `${isolated(building.name)}, ${words.period(from, to)}`;
   const madeOn = localDate(zone, madeAt);
   const issued = `${words.issued} ${words.period(madeOn, madeOn)}, ${localTime(zone, madeAt)}`;
   const info = {

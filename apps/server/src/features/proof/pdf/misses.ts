@@ -1,4 +1,5 @@
 import { groupBy } from '@ronde/rules';
+import { isolated } from '../../../files/pdf-line';
 import { nightByNight, type Proof, type ProofStop } from '../proof';
 import type { Wording } from '../text';
 import { drawHeading } from './parts';
@@ -20,7 +21,7 @@ function drawHead(pen: Pen, words: Wording): void {
 /** A room alone is given its name. Several run on as numbers, so a lost night is not a page a floor. */
 function roomLines(pen: Pen, stops: [ProofStop, ...ProofStop[]]): string[] {
   const [{ room }] = stops;
-  if (stops.length === 1) return [[room.roomNumber, room.name].filter(Boolean).join(' – ')];
+  if (stops.length === 1 && room.name) return [`${room.roomNumber} – ${isolated(room.name)}`];
   const numbers = stops.map((stop) => stop.room.roomNumber + (stop === stops.at(-1) ? '' : ','));
   return pen.wrap(numbers, { width: ROOMS_WIDTH });
 }

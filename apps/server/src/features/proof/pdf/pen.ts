@@ -1,4 +1,5 @@
 import { fontFor } from '../../../files/pdf-fonts';
+import { drawLine } from '../../../files/pdf-line';
 import type { Pdf } from '../../../files/write-pdf';
 
 /** The light values of LOOK.md. */
@@ -88,7 +89,7 @@ export function createPen(pdf: Pdf): Pen {
       const shown = fitted(text.normalize().replace(/\s+/g, ' '), lettering);
       const left = x - pdf.widthOfString(shown) * SHIFT_BY_ALIGNMENT[align];
       pdf.fillColor(COLOURS[colour]);
-      pdf.text(shown, left, baseline, { lineBreak: false, baseline: 'alphabetic' });
+      drawLine(pdf, shown, left, baseline);
     },
     wrap(words, lettering) {
       const lines: string[][] = [];
