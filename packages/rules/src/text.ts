@@ -25,14 +25,6 @@ export function slugOf(text: string, mostWords = Infinity): string | null {
   return words && words.slice(0, mostWords).join('-');
 }
 
-/** True when the text holds every word of the search. */
-export function matchesSearch(text: string, search: string): boolean {
-  const key = searchKey(text);
-  return searchKey(search)
-    .split(' ')
-    .every((word) => key.includes(word));
-}
-
 /** Sorts as people count, 2 before 10, under a plain comparison in JavaScript or SQL. */
 export function naturalKey(text: string): string {
   return searchKey(text).replace(/\d+/g, (digits) => digits.padStart(8, '0'));

@@ -1,16 +1,13 @@
-// When the server, watching from afar, takes a silence or a delay to mean something.
-import type { ProtectionState } from './alerts';
-import { breakAt, breakTimeBefore, type Break } from './breaks';
+// When the server, watching from afar, takes a silence to mean something.
+import { breakTimeBefore, type Break } from './breaks';
 import { sumBy } from './collections';
-import type { NightOutcome, StopOutcome } from './night-outcome';
+import type { StopOutcome } from './night-outcome';
 import { excusedSilence } from './no-signal';
 import { afterOutages, type Uptime } from './outages';
 import { AUTO_CLOSE_AFTER, type ShiftSpan } from './shift-span';
 import { MINUTE } from './units';
 
-const SILENT_AFTER = 5 * MINUTE;
-
-interface Contact {
+export interface Contact {
   /** When the server last stored one of the shift's events or scans. */
   lastSyncAt: number;
   /** The last heartbeat, alert or upload of any kind. */
@@ -71,57 +68,4 @@ export function showsLifeSince(
   // A phone that runs a little fast dates a scan later than it arrived.
   const scannedAt = Math.min(lastScanAt ?? 0, lastSyncAt);
   return state === 'ended' || closedByNextShift || Math.max(movedAt ?? 0, scannedAt) > since;
-}
-
-/** `night` is judged as of `caughtUpAt`: the last contact at which the phone had nothing pending. */
-export function brokenRouteRules(
-  { stops, expectedEndAt }: Pick<NightOutcome, 'stops' | 'expectedEndAt'>,
-  caughtUpAt: number,
-  overrunMinutes: number,
-): ('missed_stop' | 'route_overrun')[] {
-  const broken = {
-    missed_stop: stops.some(({ state, overdue }) => state === 'late' || overdue),
-    route_overrun:
-      stops.some(({ state }) => state === 'pending') &&
-      caughtUpAt > (expectedEndAt ?? Infinity) + overrunMinutes * MINUTE,
-  };
-  return (['missed_stop', 'route_overrun'] as const).filter((rule) => broken[rule]);
-}
-
-export function startsLate(plannedStartAt: number, thresholdMinutes: number, now: number): boolean {
-  return now > plannedStartAt + thresholdMinutes * MINUTE;
-}
-
-/** How someone on shift stands, worst first. */
-export const STANDINGS = [
-  'alert',
-  'silent',
-  'unknown',
-  'not_monitored',
-  'still',
-  'on_break',
-  'moving',
-] as const;
-export type Standing = (typeof STANDINGS)[number];
-
-interface Watched extends Contact {
-  heartbeatAt: number | null;
-  motion: ProtectionState | null;
-  motionSince: number | null;
-  breaks: readonly Break[];
-  /** Of a safety alert that is not resolved. */
-  alertRaisedAt: number | null;
-}
-
-/** An old heartbeat says nothing of the present, so it reads as unknown and never as moving. */
-export function standingOf(shift: Watched, now: number): { standing: Standing; since: number } {
-  const { alertRaisedAt, heartbeatAt, motion, motionSince } = shift;
-  const contactAt = lastContactAt(shift);
-  const rest = breakAt(shift.breaks, now);
-  if (alertRaisedAt !== null) return { standing: 'alert', since: alertRaisedAt };
-  if (now - contactAt >= SILENT_AFTER) return { standing: 'silent', since: contactAt };
-  if (rest) return { standing: 'on_break', since: rest.startAt };
-  if (heartbeatAt === null || motion === null || now - heartbeatAt >= SILENT_AFTER)
-    return { standing: 'unknown', since: heartbeatAt ?? contactAt };
-  return { standing: motion, since: motionSince ?? heartbeatAt };
 }
