@@ -57,6 +57,29 @@ describe('compliance', () => {
     ]);
   });
 
+  test('while someone is on shift, a target is missed only once it is out of reach', async () => {
+    const { supervisor, ana, rooms, assign } = await createCrew(server);
+    await assign(ana);
+    async function verdicts() {
+      const report = await reportOf(supervisor);
+      return [report, ...report.byNight, ...report.byRoute, ...report.byPerson].map(
+        ({ scores: { compliance, verified } }) => [
+          compliance.percent,
+          compliance.met,
+          verified.met,
+        ],
+      );
+    }
+    const shift = shiftOf(server, ana);
+    await shift.start('22:00');
+    await shift.sendScans(shift.arrive(rooms[0], '22:01'));
+    expect(await verdicts()).toEqual(Array(4).fill([25, null, null]));
+    await shift.sendScans(shift.arrive(rooms[1], '22:02', { stickerId: null }));
+    expect(await verdicts()).toEqual(Array(4).fill([50, null, false]));
+    await shift.end('22:30');
+    expect(await verdicts()).toEqual(Array(4).fill([50, false, false]));
+  });
+
   test('a room that is due twice and visited once leaves four stops at 75%', async () => {
     const { supervisor, ana, rooms, route, assign } = await createCrew(server);
     const [w, a, b] = rooms;

@@ -13,7 +13,7 @@ export interface Score {
   part: number;
   whole: number;
   percent: number | null;
-  /** Null when there is nothing to judge. */
+  /** Null when there is nothing to judge, or it is too early to tell. */
   met: boolean | null;
 }
 
@@ -36,14 +36,30 @@ function score(part: number, whole: number, meets: (percent: number) => boolean)
   return { part, whole, percent, met: percent === null ? null : meets(percent) };
 }
 
-export function judgeTotals(totals: StopTotals, targets: Targets): Record<Criterion, Score> {
+/**
+ * `remaining` counts the stops that people on shift have yet to visit. A target that those can
+ * still reach is neither met nor missed.
+ */
+export function judgeTotals(
+  totals: StopTotals,
+  targets: Targets,
+  remaining: number,
+): Record<Criterion, Score> {
   const { planned, visited, verified, late, actualMs, expectedMinutes } = totals;
   const isNearExpected = (percent: number): boolean =>
     Math.abs(percent - 100) <= targets.timeTolerance;
+
+  function atLeast(target: number, part: number, whole: number, finalWhole = whole): Score {
+    const reaches = (percent: number): boolean => percent >= target;
+    const soFar = score(part, whole, reaches);
+    const atBest = score(part + remaining, finalWhole, reaches);
+    return !soFar.met && atBest.met ? { ...soFar, met: null } : soFar;
+  }
+
   return {
-    compliance: score(visited, planned, (percent) => percent >= targets.compliance),
-    onTime: score(visited - late, visited, (percent) => percent >= targets.onTime),
-    verified: score(verified, planned, (percent) => percent >= targets.verified),
+    compliance: atLeast(targets.compliance, visited, planned),
+    onTime: atLeast(targets.onTime, visited - late, visited, visited + remaining),
+    verified: atLeast(targets.verified, verified, planned),
     time: {
       ...score(actualMs, expectedMinutes * MINUTE, isNearExpected),
       part: actualMs / MINUTE,

@@ -3,9 +3,9 @@ import type { Criterion } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
-import { Band, Columns, EmptyState, Figure, Status, Text } from '../../ui';
+import { Band, Columns, EmptyState, Figure, Status, Text, useIsDesk } from '../../ui';
 import type { Open } from './drill';
-import { fractionOf, listScores, type NamedScore } from './scores';
+import { fractionOf, isWithinReach, listScores, type NamedScore } from './scores';
 
 /** The stops that best explain a figure: those that pulled it down, if some did. */
 function explanationOf({ criterion }: NamedScore, { compliance }: Report): StopFilter | undefined {
@@ -18,6 +18,7 @@ function explanationOf({ criterion }: NamedScore, { compliance }: Report): StopF
 export function Headline({ report, open }: { report: Report; open: Open }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isDesk = useIsDesk();
   const { compliance, scores, targets } = report;
 
   if (compliance.planned === 0) {
@@ -31,9 +32,10 @@ export function Headline({ report, open }: { report: Report; open: Open }): Reac
     );
   }
 
+  // The word joiner keeps a range on one line.
   const targetOf = (criterion: Criterion): string =>
     criterion === 'time'
-      ? `${100 - targets.timeTolerance}–${format.percent(100 + targets.timeTolerance)}`
+      ? `${100 - targets.timeTolerance}–\u2060${format.percent(100 + targets.timeTolerance)}`
       : format.percent(targets[criterion]);
 
   return (
@@ -55,9 +57,16 @@ export function Headline({ report, open }: { report: Report; open: Open }): Reac
                 })
               }
             >
-              <Text color="muted" tabular>
+              <Text variant={isDesk ? 'body' : 'caption'} color="muted" tabular>
                 {fractionOf(score, format, t) ?? t('reports.nothingToJudge')}
               </Text>
+              {isWithinReach(score) && (
+                <Status
+                  tone="accent"
+                  icon="footprints"
+                  label={t('reports.withinReach', { target: targetOf(criterion) })}
+                />
+              )}
               {met !== null && (
                 <Status
                   tone={met ? 'good' : 'wait'}

@@ -13,6 +13,11 @@ export function listScores(scores: Scores): NamedScore[] {
   });
 }
 
+/** Short of its target so far, which the stops that remain can still reach. */
+export function isWithinReach({ percent, met }: Score): boolean {
+  return percent !== null && met === null;
+}
+
 export function fractionOf(score: NamedScore, format: Format, t: TFunction): string | undefined {
   if (score.percent === null) return undefined;
   const fraction = format.fraction(Math.round(score.part), score.whole);

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n';
 import { DataTable, Icon, Row, Section, Stack, Status, Text, type Column } from '../../ui';
 import type { Open } from './drill';
-import { fractionOf, listScores, type NamedScore } from './scores';
+import { fractionOf, isWithinReach, listScores, type NamedScore } from './scores';
 
 const FIRST_ROWS = 15;
 
@@ -17,11 +17,10 @@ function missedTargets({ scores }: Standing): number {
 function Verdict({ standing }: { standing: Standing }): ReactNode {
   const { t } = useTranslation();
   const count = missedTargets(standing);
-  return count === 0 ? (
-    <Status tone="good" label={t('reports.meetsAll')} />
-  ) : (
-    <Status tone="wait" filled label={t('reports.missesSome', { count })} />
-  );
+  if (count > 0) return <Status tone="wait" filled label={t('reports.missesSome', { count })} />;
+  if (listScores(standing.scores).some(isWithinReach))
+    return <Status tone="accent" icon="footprints" label={t('reports.underWay')} />;
+  return <Status tone="good" label={t('reports.meetsAll')} />;
 }
 
 function Percent({ score: { percent, met } }: { score: NamedScore }): ReactNode {
@@ -93,10 +92,10 @@ export function Standings({ of, rows, open }: Props): ReactNode {
         </>
       ),
   });
-  const meeting = rows.filter((row) => missedTargets(row) === 0).length;
+  const missing = rows.filter((row) => missedTargets(row) > 0).length;
 
   return (
-    <Section title={title} aside={t('reports.meeting', { meeting, all: rows.length })}>
+    <Section title={title} aside={t('reports.missing', { missing, all: rows.length })}>
       <DataTable
         inline
         label={title}

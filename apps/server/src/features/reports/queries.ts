@@ -83,32 +83,40 @@ export function sumStopsByNight(
     .execute();
 }
 
-export async function findDatesUnderWay(db: Db, scope: ReportScope): Promise<string[]> {
+export interface StopsLeft {
+  workDate: string;
+  routeId: string;
+  userId: string;
+  remaining: number;
+}
+
+/** What people on shift have yet to visit. */
+export async function findStopsLeft(db: Db, scope: ReportScope): Promise<StopsLeft[]> {
   const active = await db
     .selectFrom('shifts')
     .select('workDate')
     .where((eb) => eb.and({ state: 'active', orgId: scope.orgId }))
     .execute();
   const dates = unique(active.map(({ workDate }) => workDate));
-  const underWay: string[] = [];
-  for (const date of dates.filter((one) => one >= scope.from && one <= scope.to)) {
-    const unfinished = await countedShares(db, { ...scope, from: date, to: date })
-      .select('workDate')
-      .whereRef('visited', '<', 'planned')
-      .where(
-        (eb) =>
-          eb
-            .selectFrom('assignments')
-            .select('onShift')
-            .whereRef('assignments.id', '=', 'assignmentId'),
-        '=',
-        true,
-      )
-      .limit(1)
-      .executeTakeFirst();
-    if (unfinished) underWay.push(date);
-  }
-  return underWay;
+  const byDate = dates
+    .filter((date) => date >= scope.from && date <= scope.to)
+    .map((date) =>
+      countedShares(db, { ...scope, from: date, to: date })
+        .select(['workDate', 'routeId', 'userId'])
+        .select((eb) => eb('planned', '-', eb.ref('visited')).as('remaining'))
+        .whereRef('visited', '<', 'planned')
+        .where(
+          (eb) =>
+            eb
+              .selectFrom('assignments')
+              .select('onShift')
+              .whereRef('assignments.id', '=', 'assignmentId'),
+          '=',
+          true,
+        )
+        .execute(),
+    );
+  return (await Promise.all(byDate)).flat();
 }
 
 export function sumStopsByRouteAndPerson(

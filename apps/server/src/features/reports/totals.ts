@@ -12,15 +12,16 @@ import { mapValues } from 'es-toolkit';
 import type { Db } from '../../db/database';
 import {
   ACTIVITY_COLUMNS,
-  findDatesUnderWay,
   findPeople,
   findRoutes,
+  findStopsLeft,
   sumStopsByNight,
   sumStopsByRouteAndPerson,
   sumTimeByFloor,
   sumTimeByNight,
   type Named,
   type ReportScope,
+  type StopsLeft,
 } from './queries';
 
 export interface ReportRequest extends ReportScope {
@@ -55,15 +56,16 @@ async function readTime(
 
 export async function readReport(db: Db, request: ReportRequest): Promise<Report> {
   const { targets, showsTime } = request;
-  const [nights, underWay, shares, time] = await Promise.all([
+  const [nights, left, shares, time] = await Promise.all([
     sumStopsByNight(db, request),
-    findDatesUnderWay(db, request),
+    findStopsLeft(db, request),
     sumStopsByRouteAndPerson(db, request),
     readTime(db, request),
   ]);
 
-  function scoresOf(totals: StopTotals): Scores {
-    const scores = judgeTotals(totals, targets);
+  function scoresOf(totals: StopTotals, ahead: StopsLeft[] = []): Scores {
+    const remaining = sumBy(ahead, (stops) => stops.remaining);
+    const scores = judgeTotals(totals, targets, remaining);
     return showsTime ? scores : { ...scores, time: null };
   }
 
@@ -72,13 +74,18 @@ export async function readReport(db: Db, request: ReportRequest): Promise<Report
     find: (db: Db, ids: string[]) => Promise<Named[]>,
   ): Promise<Standing[]> {
     const groups = groupBy(shares, (share) => share[key]);
+    const ahead = groupBy(left, (stops) => stops[key]);
     const named = await find(db, [...groups.keys()]);
-    return named.map((one) => ({ ...one, scores: scoresOf(addTotals(groups.get(one.id) ?? [])) }));
+    return named.map((one) => ({
+      ...one,
+      scores: scoresOf(addTotals(groups.get(one.id) ?? []), ahead.get(one.id)),
+    }));
   }
 
   const totals = addTotals(shares);
   const { planned, visited, verified, late } = totals;
-  const scores = scoresOf(totals);
+  const scores = scoresOf(totals, left);
+  const underWay = groupBy(left, ({ workDate }) => workDate);
   return {
     ...time,
     compliance: { planned, visited, verified, late, percent: scores.compliance.percent },
@@ -86,8 +93,8 @@ export async function readReport(db: Db, request: ReportRequest): Promise<Report
     scores,
     byNight: nights.map((night) => ({
       date: night.workDate,
-      underWay: underWay.includes(night.workDate),
-      scores: scoresOf(night),
+      underWay: underWay.has(night.workDate),
+      scores: scoresOf(night, underWay.get(night.workDate)),
     })),
     byRoute: await standings('routeId', findRoutes),
     byPerson: await standings('userId', findPeople),
