@@ -35,6 +35,7 @@ test('a supervisor corrects a forgotten End, approves the week and exports what 
   await expect(text(page, 'Before: Started 22:00 · no end')).toBeVisible();
   await press(page, 'Approve');
   await expect(text(page, 'Nothing to review')).toBeVisible();
+  await expect(page.locator(':focus')).toContainText('Nothing to review');
 
   await text(page, 'Timesheets').click();
   await press(page, 'Approve 5 shifts');
@@ -92,7 +93,7 @@ test('a cleaner disputes a shift, and its correction survives a colleague’s ed
 
   await phone.reload();
   await text(phone, 'Mon, Jan 26').click();
-  await expect(text(phone, 'Before: 22:00 – 06:00 · 30 min unpaid')).toBeVisible();
+  await expect(text(phone, 'Before: 22:00 – 06:00 · 30 min unpaid break')).toBeVisible();
   await expect(text(phone, 'After: 22:00 – 06:00 · 8 h paid')).toBeVisible();
   await expect(text(phone, 'Break pressed by mistake')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { Redirect, useIsFocused } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { ScreenHidden } from '../ui';
+import { ScreenHidden, useHasOpenSheet } from '../ui';
 import { destinationOf, useEntries } from './entries';
 
 /** The sidebar adds to the stack all night long, and what lies deep in it should stop polling. */
@@ -21,13 +21,17 @@ export function guarded({ route, children }: Props): ReactElement {
   return <Guard route={route}>{children}</Guard>;
 }
 
-/** In a browser, the keyboard carries on from the top of the screen that has just opened. */
+/**
+ * In a browser, the keyboard carries on from the top of a screen that has just opened, or whose
+ * sheet has closed and taken the row that opened it away.
+ */
 function useKeyboardFocus(isInFront: boolean): RefObject<(View & HTMLElement) | null> {
   const screen = useRef<View & HTMLElement>(null);
+  const hasOpenSheet = useHasOpenSheet();
   useEffect(() => {
     if (Platform.OS !== 'web' || !isInFront || document.querySelector('[aria-modal]')) return;
     if (!screen.current?.contains(document.activeElement)) screen.current?.focus();
-  }, [isInFront]);
+  }, [isInFront, hasOpenSheet]);
   return screen;
 }
 

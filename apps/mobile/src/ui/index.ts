@@ -31,7 +31,7 @@ export { Loading } from './loading';
 export { Logo } from './logo';
 export { toggled, type Option } from './option';
 export { Menu } from './overlay/menu';
-export { useConfirm, useToast } from './overlay/notices';
+export { useConfirm, useHasOpenSheet, useToast } from './overlay/notices';
 export { Sheet } from './overlay/sheet';
 export { Takeover } from './overlay/takeover';
 export { ProgressBar } from './progress-bar';

@@ -104,6 +104,7 @@ export function ReviewRow(props: Props): ReactNode {
       </Row>
       <Text variant={kind === 'dispute' ? 'body' : 'caption'} color="muted" numberOfLines={4}>
         {t(`review.why.${kind}`, {
+          count: detail.count ?? 0,
           replace: { ...detail, reason, percent: format.percent(detail.percent ?? null) },
         })}
       </Text>

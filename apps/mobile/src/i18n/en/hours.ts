@@ -14,6 +14,7 @@ export const hours = {
   noEnd: 'no end',
   paidFor: '{{duration}} paid',
   deducted: '{{duration}} unpaid',
+  unpaidBreak: '{{duration}} unpaid break',
   corrected: 'Corrected',
   beingChecked: 'Your supervisor will check this shift.',
   status: TERMS.en.hoursStatus,

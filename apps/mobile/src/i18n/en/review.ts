@@ -24,8 +24,10 @@ export const review = {
     overlong_break:
       'Back to work came over 5 minutes late. Only the chosen length counts as a break.',
     clock_skew: 'The phone was over 2 minutes out. Its times have been set right.',
-    swept_route: 'Scanned in {{percent}} of the expected time. Stops visited: {{count}}.',
-    refused_upload: '{{reason}} Actions refused: {{count}}.',
+    swept_route_one: '{{count}} stop scanned in {{percent}} of the expected time.',
+    swept_route_other: '{{count}} stops scanned in {{percent}} of the expected time.',
+    refused_upload_one: '{{reason}}',
+    refused_upload_other: '{{count}} actions were refused. {{reason}}',
     dead_sticker: 'Picked by hand on {{count}} shifts in a row.',
   },
   action: {

@@ -15,6 +15,7 @@ export const hours: typeof english = {
   noEnd: 'fin inconnue',
   paidFor: '{{duration}} (payé)',
   deducted: '{{duration}} (non payé)',
+  unpaidBreak: 'pause de {{duration}} déduite',
   corrected: 'Corrigé',
   beingChecked: 'Votre superviseur va vérifier ce quart.',
   status: TERMS.fr.hoursStatus,

@@ -25,8 +25,10 @@ export const review: typeof english = {
     overlong_break:
       'Le retour au travail a tardé de plus de 5 minutes. Seule la durée choisie compte comme pause.',
     clock_skew: 'Le téléphone avait plus de 2 minutes d’écart. Ses heures ont été rectifiées.',
-    swept_route: 'Scannée en {{percent}} du temps prévu. Arrêts visités : {{count}}.',
-    refused_upload: '{{reason}} Actions refusées : {{count}}.',
+    swept_route_one: '{{count}} arrêt scanné en {{percent}} du temps prévu.',
+    swept_route_other: '{{count}} arrêts scannés en {{percent}} du temps prévu.',
+    refused_upload_one: '{{reason}}',
+    refused_upload_other: '{{count}} actions ont été refusées. {{reason}}',
     dead_sticker: 'Local choisi à la main pendant {{count}} quarts de suite.',
   },
   action: {

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 export interface Question {
   title: string;
@@ -40,6 +40,10 @@ export function useNotices(): StoreApi<Notices> {
   const store = useContext(NoticesContext);
   if (!store) throw new Error('Toasts and confirmations need a ThemeProvider above them.');
   return store;
+}
+
+export function useHasOpenSheet(): boolean {
+  return useStore(useNotices(), ({ layers }) => layers.length > 0);
 }
 
 /** Asks before something that is hard to take back, and resolves to the answer. */

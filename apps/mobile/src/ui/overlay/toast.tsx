@@ -41,7 +41,7 @@ export function Toast({
   }, [store, toast]);
 
   return (
-    <View style={[styles.stage, place]}>
+    <View style={[styles.stage, place, overSheet && isDesk && styles.aside]}>
       <Row
         role={danger ? 'alert' : 'status'}
         gap="none"
@@ -80,6 +80,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // Clear of a dialog's buttons.
+  aside: { alignItems: 'flex-start' },
   toast: { maxWidth: '100%', borderRadius: radius, pointerEvents: 'box-none' },
   message: { flexShrink: 1, maxWidth: 560, padding: space.lg, pointerEvents: 'none' },
   undo: { minHeight: target.large, justifyContent: 'center', paddingHorizontal: space.lg },

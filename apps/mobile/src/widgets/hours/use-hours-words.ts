@@ -29,7 +29,7 @@ export function useHoursWords(): HoursWords {
         minutesOf,
       );
       if (unpaid === 0) return span(hours);
-      return `${span(hours)} · ${t('hours.deducted', { duration: format.duration(unpaid) })}`;
+      return `${span(hours)} · ${t('hours.unpaidBreak', { duration: format.duration(unpaid) })}`;
     },
   };
 }
