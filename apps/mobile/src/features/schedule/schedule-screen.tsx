@@ -31,11 +31,15 @@ export function ScheduleScreen(): ReactNode {
     <Screen
       fill
       title={t('schedule.title')}
-      mainAction={{
-        label: t('schedule.assignTitle'),
-        icon: 'plus',
-        onPress: () => setAssigning({ date }),
-      }}
+      mainAction={
+        schedule.data?.length === 0
+          ? { label: t('routes.new'), icon: 'plus', onPress: () => router.push('/routes/new') }
+          : {
+              label: t('schedule.assignTitle'),
+              icon: 'plus',
+              onPress: () => setAssigning({ date }),
+            }
+      }
     >
       <ViewSwitch
         value={showPatterns}
@@ -59,7 +63,6 @@ export function ScheduleScreen(): ReactNode {
                 icon="calendar-days"
                 title={t('schedule.emptyTitle')}
                 message={t('schedule.emptyMessage')}
-                action={{ label: t('routes.new'), onPress: () => router.push('/routes/new') }}
               />
             ) : (
               <Week
