@@ -47,7 +47,7 @@ test('an SOS takes over any screen, sounds until acknowledged, and is resolved w
   await expectAccessible(desk);
   await press(takeover, 'Acknowledge');
   await expect(takeover).toContainText('You have acknowledged');
-  await expect(takeover.getByRole('button', { name: 'Call Ana' })).toBeVisible();
+  await expect(takeover.getByRole('button', { name: 'Call Ana' })).toBeFocused();
   await expect.poll(isSounding).toBe(false);
 
   await press(takeover, 'Open the alert');
@@ -93,6 +93,7 @@ test('with no connection nobody shows as safe, and a silenced alert comes back',
 
   await setOnline(desk, false);
   await expect(desk.getByRole('alert')).toContainText('Connection lost');
+  await expect(desk.getByText('0 pending')).toBeHidden();
   await expect(row).toContainText('Unknown');
   await expect(desk.getByRole('group', { name: 'In danger' })).toContainText('Unknown');
 

@@ -4,6 +4,7 @@ import { Refusal } from '../stand-ins/api';
 import { createTestAlarm } from '../stand-ins/safety-devices';
 import { anAlert, aSession } from './records';
 import { press, renderApp } from './render-app';
+import { aLateCover } from './team-records';
 
 /** A supervisor is in Settings while Ana's SOS is open. */
 function renderDuringSos({ takenBy, services } = {}) {
@@ -40,4 +41,47 @@ test('whoever acknowledges second is told who was first', async () => {
 test('blocked sound shows both on the screen and on the alert that covers it', async () => {
   await renderDuringSos({ services: { alarm: { ...createTestAlarm(), isBlocked: () => true } } });
   expect(screen.getAllByText(/^Sound is blocked/, { includeHiddenElements: true })).toHaveLength(2);
+});
+
+function renderLateStart(path) {
+  const late = { type: 'rule', kind: 'late_start', routeName: 'East wing' };
+  const alert = anAlert({ ...late, userName: 'Ana', userPhone: '+15145550101' });
+  return renderApp(path, {
+    session: aSession({ role: 'supervisor' }),
+    handlers: {
+      getDashboard: () => ({ alerts: [alert], staff: [], expected: [] }),
+      listAlerts: ({ query }) => ({ items: query.about ? [] : [alert], nextCursor: null }),
+      acknowledgeAlert: () => Object.assign(alert, { state: 'acknowledged', handledByName: 'Sam' }),
+    },
+  });
+}
+
+test('on the dashboard, two taps acknowledge a late start and call', async () => {
+  const { alarm, dialler, path } = await renderLateStart('/dashboard');
+  expect(alarm.isSounding()).toBe(false);
+  await press(/^Acknowledge: Ana/);
+  await press('Call Ana');
+  expect([path(), dialler.dialled]).toEqual(['/dashboard', ['+15145550101']]);
+  await press(/^Resolve: Ana/);
+  expect(screen.getByLabelText('Note')).toBeTruthy();
+});
+
+test('a late start is acknowledged from the list of alerts', async () => {
+  const { path } = await renderLateStart('/alerts');
+  await press(/^Actions for Ana/);
+  await press('Acknowledge', 'menuitem');
+  expect(screen.getByText('Acknowledged by Sam')).toBeTruthy();
+  expect(path()).toBe('/alerts');
+});
+
+test.each([
+  ['20:00', true],
+  ['21:50', false],
+])('at 22:00, a substitute for 21:00 who was asked at %s is late: %s', async (askedAt, late) => {
+  await renderApp('/dashboard', {
+    session: aSession({ role: 'supervisor' }),
+    handlers: aLateCover(askedAt),
+  });
+  expect(screen.getAllByText(/^Handed over .* ago/)).toHaveLength(late ? 1 : 2);
+  expect(screen.queryByText(/^1\sh late/) !== null).toBe(late);
 });

@@ -58,3 +58,30 @@ export function aTeamChannel({ orgId }) {
     },
   };
 }
+
+/** The API handlers for a Monday on which Ben replaces Ana from 21:00, and has not started. */
+export function aLateCover(askedAt) {
+  const date = '2026-02-02';
+  const at = (time) => new Date(`${date}T${time}-05:00`).toISOString();
+  const [id, assignmentId, userId] = [newId(), newId(), newId()];
+  const route = { routeId: newId(), routeName: 'East wing' };
+  const holder = { id: assignmentId, userId, userName: 'Ben', patternId: null, replacementId: id };
+  const plan = { plannedStart: '21:00', plannedEnd: '05:00', planned: 4, visited: 0 };
+  const night = { date, uncovered: false, assignments: [{ ...holder, ...plan, state: 'awaited' }] };
+  const due = { assignmentId, plannedStartAt: at('21:00'), awaited: true };
+  const absent = { absentUserId: newId(), absentName: 'Ana' };
+  const substitute = { substituteUserId: userId, substituteName: 'Ben' };
+  const made = { createdBy: newId(), createdAt: at(askedAt), undoneAt: null, canUndo: true };
+  return {
+    getDashboard: () => ({
+      alerts: [],
+      staff: [],
+      expected: [{ userId, name: 'Ben', phone: null, ...route, ...due }],
+    }),
+    getSchedule: () => ({ routes: [{ ...route, nights: [night] }] }),
+    listReplacements: () => ({
+      items: [{ id, assignmentId, date, ...route, ...absent, ...substitute, ...made }],
+      nextCursor: null,
+    }),
+  };
+}

@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 import { Text } from './text';
@@ -24,6 +30,7 @@ interface Props extends Action {
   /** What a screen reader says, where the label alone is ambiguous. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 function paint(variant: Props['variant'], danger = false): { fill?: ColorName; ink: ColorName } {
@@ -44,13 +51,13 @@ export function Button({
   variant = 'secondary',
   large,
   style,
-  ...aria
+  ...rest
 }: Props): ReactNode {
   const { colors } = useTheme();
   const { fill, ink } = paint(variant, danger);
   return (
     <Touchable
-      {...aria}
+      {...rest}
       aria-busy={loading}
       fill={fill}
       disabled={disabled || loading}

@@ -29,6 +29,8 @@ interface Props extends RowContent {
   actions?: readonly Action[];
   /** A control of its own at the start of the row. */
   selector?: ReactNode;
+  /** Controls on a line of their own, outside what `onPress` covers. */
+  footer?: ReactNode;
   /** Marks the row that the person is at. */
   current?: boolean;
 }
@@ -44,6 +46,7 @@ export function ListRow({
   onPress,
   actions,
   selector,
+  footer,
   current,
 }: Props): ReactNode {
   const { colors } = useTheme();
@@ -73,8 +76,9 @@ export function ListRow({
       )}
     </>
   );
-  return (
-    <Row style={{ borderBottomWidth: 1, borderColor: colors.rule }}>
+  const ruled = { borderBottomWidth: 1, borderColor: colors.rule };
+  const row = (
+    <Row style={!footer && ruled}>
       {selector}
       {onPress ? (
         <Touchable onPress={onPress} fill={current ? 'accentSoft' : undefined} style={styles.body}>
@@ -89,6 +93,13 @@ export function ListRow({
       {control}
       {actions && <Menu actions={actions} subject={title} />}
     </Row>
+  );
+  if (!footer) return row;
+  return (
+    <View style={[ruled, styles.withFooter]}>
+      {row}
+      {footer}
+    </View>
   );
 }
 
@@ -106,6 +117,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: rowBleed,
     marginHorizontal: -rowBleed,
   },
+  withFooter: { paddingBottom: space.md },
   words: { flex: 1, gap: 2 },
   trailing: { maxWidth: '45%', alignItems: 'flex-end' },
 });

@@ -2,11 +2,13 @@ import { UnreachableError } from '@ronde/client';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useErrorText, useFormat, useNow } from '../i18n';
 import type { Action } from './button';
 import { EmptyState } from './empty-state';
 import { Loading } from './loading';
 import { Status } from './status';
+import { space } from './tokens';
 
 /** As much of a react-query result as it takes to draw one. */
 export interface QueryState<Data> extends Pick<
@@ -34,7 +36,11 @@ export function QueryView<Data>({ query, compact, children }: Props<Data>): Reac
   if (data !== undefined) {
     return (
       <>
-        {(offline || error) && query.dataUpdatedAt > 0 && <Staleness since={query.dataUpdatedAt} />}
+        {(offline || error) && query.dataUpdatedAt > 0 && (
+          <View style={compact && { marginTop: space.sm }}>
+            <Staleness since={query.dataUpdatedAt} />
+          </View>
+        )}
         {children(data)}
       </>
     );

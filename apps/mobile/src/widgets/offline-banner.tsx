@@ -3,6 +3,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountState, useOutbox } from '../features/shifts/queries';
+import { useHasRole } from '../runtime';
 import { Banner, Touchable } from '../ui';
 
 const GOOD_NEWS_LASTS = 6 * SECOND;
@@ -18,6 +19,8 @@ export function OfflineBanner(): ReactNode {
   const refused = useOutbox((outbox) => outbox.refused.length);
   const listIsOpen = usePathname() === '/unsent';
   const offline = !online || stalled;
+  // A supervisor has a louder banner for the connection itself.
+  const isNews = !useHasRole('supervisor') || pending > 0;
 
   // A backlog is counted down to 0 in plain view, so that nobody wonders where it went.
   const [backlog, setBacklog] = useState(false);
@@ -31,7 +34,7 @@ export function OfflineBanner(): ReactNode {
 
   return (
     <>
-      {offline && (
+      {offline && isNews && (
         <Touchable aria-label={t('outbox.offline', { pending })} onPress={openUnsent}>
           <Banner flush tone="wait" icon="cloud-off" title={t('outbox.offline', { pending })} />
         </Touchable>

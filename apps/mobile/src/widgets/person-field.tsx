@@ -13,7 +13,7 @@ type Props<Values extends FieldValues> = FieldProps<Values, string, string | nul
   placeholder?: string;
   /** Who may be picked. By default, all who have not left. */
   filter?: (person: Person) => boolean;
-  /** Why someone is a poor choice, by user id. It shows under their name, and they go last. */
+  /** Why someone is a poor choice, by user id. They go last, and free cleaners first. */
   drawbacks?: ReadonlyMap<string, string>;
 };
 
@@ -29,7 +29,11 @@ export function PersonField<Values extends FieldValues>(props: Props<Values>): R
     const option = personOption(t, person);
     return { ...option, detail: drawbacks?.get(person.id) ?? option.detail };
   }
-  const rank = ({ id }: Person): number => (drawbacks?.has(id) ? 1 : 0);
+  function rank({ id, role }: Person): number {
+    if (!drawbacks) return 0;
+    if (drawbacks.has(id)) return 2;
+    return role === 'employee' ? 0 : 1;
+  }
   return (
     <PickerField
       {...props}

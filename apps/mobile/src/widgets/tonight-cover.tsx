@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReplacements } from '../features/replacements/queries';
 import { useFormat, useToday } from '../i18n';
 import { useModule } from '../runtime';
 import { Button, EmptyState, ListRow, QueryView, Section, Status } from '../ui';
 import { AssignSheet } from './planning/assign-sheet';
+import { HandedOver } from './planning/handed-over';
 import { NightStatus } from './planning/night-status';
 import { plannedTimesText } from './planning/planned-times';
 import { ReplaceButton } from './planning/replace-button';
@@ -23,20 +23,17 @@ export function TonightCover({ withExpected }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { range, schedule, unassigned, held, missing } = useTonight();
+  const { schedule, unassigned, held, missing, replacements } = useTonight();
   const canReplace = useModule('replacements');
-  const recorded = useReplacements(range).data ?? [];
   const { actionsFor } = useReplacementUndo();
   const [assigning, setAssigning] = useState<RouteNight>();
   const [replacing, setReplacing] = useState<HeldNight>();
 
   const expected = held.filter(({ entry }) => withExpected && entry.state === 'upcoming');
-  const replacements = recorded.filter(
-    ({ assignmentId }) => canReplace && held.some(({ entry }) => entry.id === assignmentId),
-  );
 
   function heldRow(night: HeldNight): ReactNode {
     const { route, date, entry } = night;
+    const replacement = replacements.find(({ id }) => id === entry.replacementId);
     return (
       <ListRow
         key={entry.id ?? entry.patternId}
@@ -47,6 +44,7 @@ export function TonightCover({ withExpected }: Props): ReactNode {
         control={canReplace && <ReplaceButton night={night} onPress={setReplacing} />}
       >
         <NightStatus entry={entry} />
+        {replacement && <HandedOver replacement={replacement} />}
       </ListRow>
     );
   }
@@ -65,7 +63,12 @@ export function TonightCover({ withExpected }: Props): ReactNode {
                   title={t('replacements.allCovered')}
                 />
               ) : (
-                <EmptyState compact icon="calendar" title={t('replacements.nothingPlanned')} />
+                <EmptyState
+                  compact
+                  icon="calendar"
+                  title={t('replacements.nothingPlanned')}
+                  message={t('replacements.nothingPlannedHint')}
+                />
               ))}
             {missing.map(heldRow)}
             {unassigned.map((night) => (

@@ -42,7 +42,7 @@ function AlertDetail({ alert }: { alert: Alert }): ReactNode {
       back="/alerts"
       title={isWide ? alertHeadline(t, alert) : t('alerts.one')}
       subtitle={format.dateTime(alert.raisedAt)}
-      actions={isDesk && call ? [call] : []}
+      actions={isDesk && call ? [{ ...call, label: t('common.call') }] : []}
       footer={!isDesk && call && <Button large {...call} />}
       mainAction={supervises ? move : undefined}
     >

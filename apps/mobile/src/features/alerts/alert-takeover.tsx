@@ -1,8 +1,8 @@
 import type { Alert } from '@ronde/contract';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useErrorText, useFormat, useNow } from '../../i18n';
 import {
   Banner,
@@ -71,6 +71,12 @@ export function AlertTakeover({
   const call = useCall(alert.userName, alert.drill ? null : alert.userPhone);
   const unanswered = ringing && !isSuccess;
 
+  // Call takes the place of Acknowledge for the keyboard, as it does for a thumb.
+  const callButton = useRef<View>(null);
+  useEffect(() => {
+    if (Platform.OS === 'web' && isSuccess) callButton.current?.focus();
+  }, [isSuccess]);
+
   function acknowledge(): void {
     onHold();
     mutate();
@@ -119,7 +125,9 @@ export function AlertTakeover({
             />
           </Row>
         )}
-        {call && <Button large variant={unanswered ? 'secondary' : 'primary'} {...call} />}
+        {call && (
+          <Button ref={callButton} large variant={unanswered ? 'secondary' : 'primary'} {...call} />
+        )}
         {unanswered && (
           <Button
             large

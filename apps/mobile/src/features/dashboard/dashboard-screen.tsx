@@ -46,7 +46,7 @@ function Board({ board, live }: { board: Dashboard; live: boolean }): ReactNode 
         <Stack gap="lg" style={styles.work}>
           <NotificationBanner />
           <TonightCover />
-          <LatenessList alerts={lateness} />
+          <LatenessList alerts={lateness} onResolve={setResolving} />
           {hasTickets && <OpenTickets />}
         </Stack>
       </Row>

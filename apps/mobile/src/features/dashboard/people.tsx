@@ -11,7 +11,7 @@ import { ExpectedList, StaffList } from './staff-list';
 /** Who is at work and who is still to come. A sick call from any of them is recorded from here. */
 export function People({ staff, expected }: Pick<Dashboard, 'staff' | 'expected'>): ReactNode {
   const { t } = useTranslation();
-  const { held } = useTonight();
+  const { held, replacements } = useTonight();
   const replaceable = useModule('replacements') ? held : [];
   const [opened, setOpened] = useState<StaffMember>();
   const [replacing, setReplacing] = useState<HeldNight>();
@@ -27,7 +27,12 @@ export function People({ staff, expected }: Pick<Dashboard, 'staff' | 'expected'
   return (
     <>
       <StaffList staff={staff} onOpen={setOpened} />
-      <ExpectedList expected={expected} replaceable={replaceable} onReplace={replace} />
+      <ExpectedList
+        expected={expected}
+        replaceable={replaceable}
+        replacements={replacements}
+        onReplace={replace}
+      />
       {opened && (
         <ShiftSheet
           shiftId={opened.shiftId}

@@ -1,10 +1,11 @@
-import type { ExpectedPerson, StaffMember } from '@ronde/contract';
+import type { ExpectedPerson, Replacement, StaffMember } from '@ronde/contract';
 import { groupBy, MINUTE } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat, useNow } from '../../i18n';
 import { Button, EmptyState, IconButton, ListRow, Section, Status, useFirstRows } from '../../ui';
+import { HandedOver } from '../../widgets/planning/handed-over';
 import { ReplaceButton } from '../../widgets/planning/replace-button';
 import type { HeldNight } from '../../widgets/planning/route-night';
 import { useCall } from '../../widgets/use-call';
@@ -70,6 +71,7 @@ export function StaffList({ staff, onOpen }: StaffProps): ReactNode {
 
 interface Replacing {
   replaceable: HeldNight[];
+  replacements: Replacement[];
   onReplace: (night: HeldNight) => void;
 }
 
@@ -77,6 +79,7 @@ function ExpectedRow({
   person,
   now,
   replaceable,
+  replacements,
   onReplace,
 }: Replacing & { person: ExpectedPerson; now: number }): ReactNode {
   const { t } = useTranslation();
@@ -90,29 +93,39 @@ function ExpectedRow({
   const night = replaceable.find(
     ({ entry }) => entry.id === person.assignmentId && entry.state === 'upcoming',
   );
+  // Nobody is late for a start that had passed when they were asked.
+  const askedAfter = replacements.find(
+    ({ assignmentId, substituteUserId, createdAt }) =>
+      assignmentId === person.assignmentId &&
+      substituteUserId === person.userId &&
+      plannedStartAt !== null &&
+      createdAt > plannedStartAt,
+  );
   const minutesLate =
-    awaited && plannedStartAt ? Math.floor((now - Date.parse(plannedStartAt)) / MINUTE) : 0;
+    awaited && plannedStartAt && !askedAfter
+      ? Math.floor((now - Date.parse(plannedStartAt)) / MINUTE)
+      : 0;
   return (
     <ListRow
       title={name}
       subtitle={`${routeName} · ${due}`}
-      trailing={
-        minutesLate > 0 && (
-          <Status
-            filled
-            tone="wait"
-            icon="clock"
-            label={t('dashboard.overdue', { duration: format.duration(minutesLate) })}
-          />
-        )
-      }
       control={
         <>
           {night && <ReplaceButton night={night} onPress={onReplace} />}
           {call && <IconButton {...call} color="accent" />}
         </>
       }
-    />
+    >
+      {askedAfter && <HandedOver replacement={askedAfter} />}
+      {minutesLate > 0 && (
+        <Status
+          filled
+          tone="wait"
+          icon="clock"
+          label={t('dashboard.overdue', { duration: format.duration(minutesLate) })}
+        />
+      )}
+    </ListRow>
   );
 }
 

@@ -27,6 +27,7 @@ export const alerts = {
     silent: 'Last contact at {{time}}',
     sensorSilent: 'The motion sensor was silent, so they may have been moving',
   },
+  nextMove: 'To do',
   where: 'Where',
   raised: 'Raised',
   raisedAge: 'Raised {{age}}',

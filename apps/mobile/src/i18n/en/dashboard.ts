@@ -5,7 +5,7 @@ export const dashboard = {
   noDanger: 'No safety alert',
   noSilence: 'Every phone is in contact',
   noGap: 'Every route has someone',
-  andOthers: '{{name}} and {{count}} more',
+  andOthers: '{{name}} (+{{count}})',
   stillExpected_one: '{{count}} more expected',
   stillExpected_other: '{{count}} more expected',
   nobodyExpected: 'Nobody else expected',

@@ -29,6 +29,7 @@ export const alerts: typeof english = {
     silent: 'Dernier contact à {{time}}',
     sensorSilent: 'Le capteur ne répondait pas : la personne bougeait peut-être',
   },
+  nextMove: 'À faire',
   where: 'Lieu',
   raised: 'Déclenchée',
   raisedAge: 'Déclenchée {{age}}',

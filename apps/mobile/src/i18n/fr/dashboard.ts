@@ -12,7 +12,7 @@ export const dashboard: typeof english = {
   noDanger: 'Aucune alerte de sécurité',
   noSilence: 'Tous les téléphones répondent',
   noGap: 'Toutes les routes sont couvertes',
-  andOthers: '{{name}} et {{count}} de plus',
+  andOthers: '{{name}} (+{{count}})',
   stillExpected_one: '{{count}} personne attendue',
   stillExpected_other: '{{count}} personnes attendues',
   nobodyExpected: 'Personne d’autre n’est attendu',

@@ -9,7 +9,7 @@ import { useCall } from '../use-call';
 export function useAlertActions(
   alert: Alert,
   onResolve: () => void,
-): { move?: Action; call?: Action } {
+): { move?: Action; call: ReturnType<typeof useCall> } {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const acknowledge = useAcknowledge(alert.id);
