@@ -112,6 +112,23 @@ describe('compliance', () => {
     expect(fraction(await reportOf(admin))).toBe('3/4');
   });
 
+  test('a night from 31 January gives January 75% and 480 min, and February nothing', async () => {
+    const { ana, rooms, assign } = await createCrew(server);
+    const date = '2026-01-31';
+    await assign(ana, { date });
+    const shift = shiftOf(server, ana, date);
+    await shift.sendEvents(shift.event('start', '22:00'), shift.event('end', '06:00'));
+    await shift.sendScans(
+      ...['22:30', '23:40', '00:20'].map((time, index) => shift.arrive(rooms[index], time)),
+    );
+    async function figures(from, to) {
+      const { compliance, time } = await reportOf(ana, { from, to });
+      return [compliance.percent, Object.values(time.byActivity).reduce((a, b) => a + b)];
+    }
+    expect(await figures('2026-01-01', date)).toEqual([75, 480]);
+    expect(await figures('2026-02-01', '2026-02-28')).toEqual([null, 0]);
+  });
+
   test('a total is no average of percentages, and its half goes up', async () => {
     const crew = await createCrew(server, Array(20).fill(5));
     const { supervisor, ana, ben, rooms, route, assign } = crew;
