@@ -50,13 +50,15 @@ function prepare(connection: Sqlite.Database, sql: string): SqliteStatement {
 
 export function connectSqlite(
   file: string,
-  options?: Sqlite.Options,
+  { readonly } = { readonly: false },
 ): { connection: Sqlite.Database; db: Db } {
-  const connection = new Sqlite(file, options);
+  const connection = new Sqlite(file, { fileMustExist: readonly });
   connection.pragma('journal_mode = WAL');
   // A phone deletes its copy on our word, so every commit must reach the disk.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Unlike a file opened for reading only, this still allows a checkpoint.
+  if (readonly) connection.pragma('query_only = ON');
   const statements = new LRUCache<string, SqliteStatement>({
     max: 1000,
     maxSize: 1_000_000,
@@ -65,8 +67,7 @@ export function connectSqlite(
   });
   function statementFor(sql: string): SqliteStatement {
     // A full disk can end a transaction. Work that went on would then commit piece by piece.
-    if (!options?.readonly && !connection.inTransaction)
-      throw new Error('The transaction has ended.');
+    if (!readonly && !connection.inTransaction) throw new Error('The transaction has ended.');
     return statements.memo(sql);
   }
   const dialect = new RondeSqliteDialect({

@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { attempt } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database, Db } from './database';
 import { createGroupCommit } from './group-commit';
@@ -53,10 +54,14 @@ export async function openSqlite(file: string): Promise<Database> {
   };
 }
 
-export function readSqlite<T>(file: string, work: (db: Db) => Promise<T>): Promise<T> {
+export async function readSqlite<T>(file: string, work: (db: Db) => Promise<T>): Promise<T> {
   const { db, connection } = connectSqlite(file, { readonly: true });
-  return db
-    .transaction()
-    .execute(work)
-    .finally(() => connection.close());
+  connection.exec('begin');
+  try {
+    return await work(db);
+  } finally {
+    // The log has grown behind this reader. Left to the writer, catching up would hold up an SOS.
+    attempt(() => connection.exec('commit; pragma wal_checkpoint(passive)'));
+    connection.close();
+  }
 }
