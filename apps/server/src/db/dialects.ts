@@ -38,6 +38,13 @@ function postgresTypeOf(value: unknown): string {
   return typeof value === 'boolean' ? 'boolean' : 'text';
 }
 
+/** Without escapes, JSON spells an array as PostgreSQL does, and far sooner than the driver. */
+function postgresArray(values: readonly unknown[]): unknown {
+  if (values.some((value) => value instanceof Json)) return values;
+  const text = JSON.stringify(values).slice(1, -1);
+  return text.includes('\\') ? values : `{${text}}`;
+}
+
 class PostgresCompiler extends PostgresQueryCompiler {
   /** For the same reason, several rows to insert are bound as one array for each column. */
   protected override visitValues(node: ValuesNode): void {
@@ -49,7 +56,7 @@ class PostgresCompiler extends PostgresQueryCompiler {
       this.append(index === 0 ? 'select ' : ', ');
       if (sample === undefined) return this.append('null');
       this.append('unnest(');
-      this.appendValue(column);
+      this.appendValue(postgresArray(column));
       this.append(`::${postgresTypeOf(sample)}[])`);
     });
   }
@@ -59,7 +66,7 @@ class PostgresCompiler extends PostgresQueryCompiler {
     if (!list) return super.visitBinaryOperation(node);
     this.visitNode(node.leftOperand);
     this.append(list.operator === 'in' ? ' = any(' : ' <> all(');
-    this.appendValue(list.values);
+    this.appendValue(postgresArray(list.values));
     this.append(')');
   }
 }

@@ -1,7 +1,7 @@
 import { Socket } from 'node:net';
 import { SECOND } from '@ronde/rules';
-import { noop } from 'es-toolkit';
-import { Kysely } from 'kysely';
+import { asyncNoop, noop } from 'es-toolkit';
+import { Kysely, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import type { Db } from './database';
 import { RondePostgresDialect } from './dialects';
@@ -39,16 +39,45 @@ export function droppedAfterSilence(ms: number): pg.ClientConfig {
   };
 }
 
-export function connectPostgres(config: pg.PoolConfig, onError: (error: Error) => void = noop): Db {
+export function openPool(
+  config: pg.PoolConfig,
+  onError: (error: Error) => void = noop,
+): PostgresPool {
   // Unheard, an error ends the process, and the pool hears only those of idle connections.
-  const pool = new pg.Pool(config)
+  const pool = new pg.Pool({ ...config, pipeline: true })
     .on('error', noop)
     .on('connect', (client) => client.on('error', onError));
-  return new Kysely({ dialect: new RondePostgresDialect({ pool: preparing(pool) }) });
+  return preparing(pool);
+}
+
+export function queriesOn(pool: PostgresPool): Db {
+  return new Kysely({ dialect: new RondePostgresDialect({ pool }) });
+}
+
+/** Kysely's own transaction holds a query back until the last is answered. This one's don't wait. */
+export async function pipelinedTransaction<T>(
+  pool: PostgresPool,
+  work: (db: Db) => Promise<T>,
+): Promise<T> {
+  const client = await pool.connect();
+  let broken = false;
+  let ended = false;
+  const lent = { ...client, release: (discard = false) => void (broken ||= discard) };
+  const db = queriesOn({
+    connect: () =>
+      ended ? Promise.reject(new Error('The transaction has ended.')) : Promise.resolve(lent),
+    end: asyncNoop,
+  });
+  try {
+    return await db.transaction().execute(() => work(db));
+  } finally {
+    ended = true;
+    client.release(broken);
+  }
 }
 
 /** A connection with no limit on silence, for work that may take long. */
 export function withOwnConnection<T>(url: string, work: (db: Db) => Promise<T>): Promise<T> {
-  const db = connectPostgres(configFor(url));
-  return work(db).finally(() => db.destroy());
+  const pool = openPool(configFor(url));
+  return work(queriesOn(pool)).finally(() => pool.end());
 }

@@ -11,6 +11,13 @@ const PLAN_LIFETIME = SECOND;
 /** What a prepared `select *` raises once a newer server has added a column to its table. */
 const RESULT_HAS_CHANGED = '0A000';
 
+/** Queries that are made together leave in one packet, as a write costs more than making a query. */
+function holdUntilNextTick({ connection: { stream } }: pg.Client): void {
+  if (stream.writableCorked) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 /** Names each statement, so that a connection parses it only once. */
 export function preparing(pool: pg.Pool): PostgresPool {
   const names = new Map<string, string>();
@@ -19,6 +26,7 @@ export function preparing(pool: pg.Pool): PostgresPool {
 
   async function query(client: pg.PoolClient, text: string, values: unknown[]): Promise<unknown> {
     if (!names.has(text) && names.size < MAX_STATEMENTS) names.set(text, `s${named++}`);
+    holdUntilNextTick(client);
     try {
       return await client.query({ name: names.get(text), text, values });
     } catch (error) {

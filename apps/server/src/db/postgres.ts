@@ -5,8 +5,10 @@ import type { Database, Db, Transaction } from './database';
 import { migrate } from './migrate';
 import {
   configFor,
-  connectPostgres,
   droppedAfterSilence,
+  openPool,
+  pipelinedTransaction,
+  queriesOn,
   withOwnConnection,
 } from './postgres-connection';
 import { keepListening, SIGNAL_CHANNEL } from './postgres-listener';
@@ -50,7 +52,7 @@ export async function openPostgres(
 ): Promise<Database> {
   // Compared byte by byte, as in SQLite, so that both sort and page alike.
   await withOwnConnection(url, (db) => migrate(db, sql`text collate "C"`));
-  const root = connectPostgres({ ...configFor(url), ...POOL }, onError);
+  const pool = openPool({ ...configFor(url), ...POOL }, onError);
   const signals = createSignals();
   const stopListening = await keepListening(url, {
     onTopic: signals.wake,
@@ -61,7 +63,7 @@ export async function openPostgres(
   async function transaction<T>(work: (tx: Transaction) => Promise<T>, attempt = 1): Promise<T> {
     const topics = new Set<string>();
     try {
-      const committed = await root.transaction().execute(async (db) => {
+      const committed = await pipelinedTransaction(pool, async (db) => {
         const result = await work({
           db,
           signal: (topic) => topics.add(topic),
@@ -90,13 +92,13 @@ export async function openPostgres(
 
   return {
     address: { postgresUrl: url },
-    reader: root,
+    reader: queriesOn(pool),
     queriesBlock: false,
     listen: signals.listen,
     transaction,
     async close() {
       await stopListening();
-      await root.destroy();
+      await pool.end();
     },
   };
 }

@@ -12,6 +12,7 @@ import { uniqBy } from 'es-toolkit';
 import type { Db } from '../../db/database';
 import type { ShiftRow } from '../../db/tables/figures';
 import type { AssignmentRow } from '../../db/tables/planning';
+import { together } from '../../db/together';
 import { findCrew, scopeOf, withHolders, type Crew } from './crews';
 import {
   findAssignments,
@@ -39,13 +40,19 @@ export interface CrewWork {
   outcomes: AssignmentOutcome[];
 }
 
+function byShift<Fact extends { shiftId: string }>(facts: Fact[]): Map<string, Fact[]> {
+  return groupBy(facts, ({ shiftId }) => shiftId);
+}
+
 /** In the order of `shifts`, by three queries however many there are. */
 export async function readTimelines(db: Db, shifts: ShiftRow[]): Promise<ShiftTimeline[]> {
   if (shifts.length === 0) return [];
   const ids = idsOf(shifts);
-  const events = groupBy(await findEvents(db, ids), ({ shiftId }) => shiftId);
-  const scans = groupBy(await findScans(db, ids), ({ shiftId }) => shiftId);
-  const skips = groupBy(await findSkips(db, ids), ({ shiftId }) => shiftId);
+  const [events, scans, skips] = await together([
+    findEvents(db, ids).then(byShift),
+    findScans(db, ids).then(byShift),
+    findSkips(db, ids).then(byShift),
+  ]);
   return shifts.map((row) => {
     const shift = {
       events: events.get(row.id) ?? [],
@@ -63,9 +70,13 @@ export async function judgeCrew(
   shiftRows: ShiftRow[],
   now: number,
 ): Promise<CrewWork> {
-  const shifts = await readTimelines(db, shiftRows);
-  const assignments = withHolders(await findAssignments(db, crew.orgId, crew), crew.replacements);
-  const nights = assignments.map((night) => asItEnded(night, shifts));
+  const [shifts, assignments] = await together([
+    readTimelines(db, shiftRows),
+    findAssignments(db, crew.orgId, crew),
+  ]);
+  const nights = withHolders(assignments, crew.replacements).map((night) =>
+    asItEnded(night, shifts),
+  );
   return { shifts, outcomes: judgeNights(nights, shifts, now) };
 }
 

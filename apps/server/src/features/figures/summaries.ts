@@ -8,6 +8,7 @@ import type {
   ShiftSummary,
   ShiftTimeRow,
 } from '../../db/tables/figures';
+import { together } from '../../db/together';
 import { flagShifts } from '../review/service';
 import { sendBackChanged } from '../timesheets/service';
 import { rangeAround, type Crew } from './crews';
@@ -92,9 +93,13 @@ export async function summarise(tx: Tx, crew: Crew): Promise<void> {
     (row, index) => !isEqual(row, before[index]),
   );
   const assignmentIds = outcomes.map(({ assignment }) => assignment.id);
-  await saveShifts(db, changed);
-  await replaceShiftTimes(db, idsOf(shifts), shifts.flatMap(timeRowsOf));
-  await replaceCompliance(db, assignmentIds, outcomes.flatMap(complianceRowsOf));
+  const times = shifts.flatMap(timeRowsOf);
+  const shares = outcomes.flatMap(complianceRowsOf);
+  await together([
+    saveShifts(db, changed, 'summary'),
+    replaceShiftTimes(db, idsOf(shifts), times),
+    replaceCompliance(db, assignmentIds, shares),
+  ]);
 
   for (const { assignment, started, onShift } of outcomes) {
     if (assignment.started === started && assignment.onShift === onShift) continue;

@@ -49,15 +49,14 @@ export type Neighbour = Pick<ScanRow, 'userId' | 'at' | 'stickerId' | 'followUpO
 export function findNeighbours(
   db: Db,
   orgId: string,
-  near: { userIds: string[]; dates: string[]; from: number; until: number },
+  near: { userIds: string[]; from: number; until: number },
 ): Promise<Neighbour[]> {
   const shifts = db
     .selectFrom('shifts')
     .select('id')
     .where('orgId', '=', orgId)
     .where('userId', 'in', near.userIds)
-    .where('workDate', 'in', near.dates)
-    .where('startAt', '<=', near.until)
+    .where((eb) => eb.between('startAt', near.from - DAY, near.until))
     .where((eb) => eb('endAt', 'is', null).or('endAt', '>=', near.from));
   return db
     .selectFrom('scans')

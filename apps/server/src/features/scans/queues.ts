@@ -1,7 +1,5 @@
 import { scanEndpoints, type ProblemCode, type scanItem, type skipItem } from '@ronde/contract';
 import {
-  addDays,
-  datesBetween,
   DUPLICATE_WINDOW,
   groupBy,
   idsOf,
@@ -10,13 +8,13 @@ import {
   placeInShift,
   unique,
   wasInService,
-  WORK_DATE_REACH,
 } from '@ronde/rules';
 import type { z } from 'zod';
 import type { Tx } from '../../context';
 import type { Db } from '../../db/database';
 import type { ScanRow } from '../../db/tables/facts';
 import type { ShiftRow } from '../../db/tables/figures';
+import { together } from '../../db/together';
 import { found } from '../../problem';
 import { findRecordedSpans, refreshSummaries } from '../figures/service';
 import { archiveDeletedRooms } from '../places/service';
@@ -68,14 +66,10 @@ async function neighboursOf(
   db: Db,
   orgId: string,
   items: InShift[],
-  shifts: Shifts,
 ): Promise<Map<string, Neighbour[]>> {
   const times = items.map(({ at }) => at);
   const neighbours = await findNeighbours(db, orgId, {
     userIds: unique(items.map(({ userId }) => userId)),
-    dates: unique([...shifts.values()].map(({ workDate }) => workDate)).flatMap((date) =>
-      datesBetween(addDays(date, -WORK_DATE_REACH), addDays(date, WORK_DATE_REACH)),
-    ),
     from: Math.min(...times) - DUPLICATE_WINDOW,
     until: Math.max(...times) + DUPLICATE_WINDOW,
   });
@@ -104,15 +98,18 @@ export const scanQueue: Queue<z.output<typeof scanItem>, Senders> = {
 
   async open(tx, { organisation: { id: orgId }, users }, items) {
     const codes = new Map(users.map(({ id, employeeCode }) => [id, employeeCode]));
-    const shifts = await shiftsNamedBy(tx.db, items);
+    const [known, shifts, rooms, stickerIds, neighbours] = await together([
+      findScansById(tx.db, idsOf(items)),
+      shiftsNamedBy(tx.db, items),
+      findRooms(tx.db, orgId, items),
+      findStickerIds(tx.db, orgId, items),
+      neighboursOf(tx.db, orgId, items),
+    ]);
     const misplacement = await misplacementTest(tx, orgId, items, shifts);
-    const rooms = await findRooms(tx.db, orgId, items);
-    const stickerIds = await findStickerIds(tx.db, orgId, items);
-    const neighbours = await neighboursOf(tx.db, orgId, items, shifts);
     const accepted: ScanRow[] = [];
 
     return {
-      known: await findScansById(tx.db, idsOf(items)),
+      known,
 
       judge(scan) {
         const misplaced = misplacement(scan);

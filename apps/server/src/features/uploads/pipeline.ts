@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import { compiled } from '../../compiled';
 import type { Caller, Tx } from '../../context';
 import type { QueuedRow, RefusalRow } from '../../db/tables/facts';
+import { together } from '../../db/together';
 import { fingerprint, newId } from '../../ids';
 import { found } from '../../problem';
 import { lockWithCrews } from '../figures/service';
@@ -157,11 +158,13 @@ export async function receiveTogether<I extends Item>(
   // One person's uploads take turns, so a retry that overtakes its first try finds it stored.
   await lockWithCrews(tx, organisation, uploads);
   const userIds = uploads.map(({ userId }) => userId);
-  await noteContact(tx.db, orgId, userIds, now);
   const items = uploads.flatMap(({ valid }) => valid);
   const senders = { organisation, users: arrivals.map(({ caller }) => caller.user) };
-  const rulings =
-    items.length > 0 ? await applyInOrder(items, await queue.open(tx, senders, items), now) : [];
+  const [batch] = await together([
+    items.length > 0 ? queue.open(tx, senders, items) : null,
+    noteContact(tx.db, orgId, userIds, now),
+  ]);
+  const rulings = batch ? await applyInOrder(items, batch, now) : [];
 
   const refusals: RefusalRow[] = [];
   const verdicts = uploads.map(({ userId, sent, readings }) =>
