@@ -12,6 +12,9 @@ const MAX_ITEMS = 250;
 /** Transactions at once, so that this process works on one while PostgreSQL works on another. */
 const LANES = 3;
 
+/** A transaction costs as much as several uploads, so fewer than this wait for the one under way. */
+const UPLOADS_FOR_A_LANE = 12;
+
 interface Waiting extends Arrival {
   resolve: (answer: { results: Verdict[] }) => void;
   reject: (error: unknown) => void;
@@ -25,13 +28,20 @@ interface Line {
 type Group = [Waiting, ...Waiting[]];
 type Receive = (ctx: Context, caller: Caller, upload: Upload) => Promise<{ results: Verdict[] }>;
 
-function takeGroup(line: Waiting[]): Group {
+function sizeOfNextGroup({ waiting }: Line): number {
   let items = 0;
-  const firstLeft = line.findIndex(({ upload }, index) => {
+  const firstLeft = waiting.findIndex(({ upload }, index) => {
     items += upload.items.length;
     return index === MAX_UPLOADS || (index > 0 && items > MAX_ITEMS);
   });
-  return line.splice(0, firstLeft === -1 ? line.length : firstLeft) as Group;
+  return firstLeft === -1 ? waiting.length : firstLeft;
+}
+
+function needsALane(line: Line, { queriesBlock }: Context): boolean {
+  const size = sizeOfNextGroup(line);
+  if (line.lanes === 0) return size > 0;
+  const isWorthIt = size >= UPLOADS_FOR_A_LANE || size < line.waiting.length;
+  return isWorthIt && !queriesBlock && line.lanes < LANES;
 }
 
 /** Makes the function that receives one upload of a busy queue. */
@@ -50,13 +60,14 @@ export function pooled<I extends Item>(queue: Queue<I, Senders>): Receive {
   }
 
   async function serve(ctx: Context, line: Line): Promise<void> {
-    line.lanes += 1;
-    while (line.waiting.length > 0) {
+    while (needsALane(line, ctx)) {
+      line.lanes += 1;
       // Lets the requests that have already come in join the line.
       await setImmediate();
-      if (line.waiting.length > 0) await answer(ctx, takeGroup(line.waiting));
+      const [first, ...others] = line.waiting.splice(0, sizeOfNextGroup(line));
+      if (first) await answer(ctx, [first, ...others]);
+      line.lanes -= 1;
     }
-    line.lanes -= 1;
   }
 
   return (ctx, caller, upload) =>
@@ -65,6 +76,6 @@ export function pooled<I extends Item>(queue: Queue<I, Senders>): Receive {
       const line = lines.get(caller.orgId) ?? { waiting: [], lanes: 0 };
       linesByServer.set(ctx, lines.set(caller.orgId, line));
       line.waiting.push({ caller, upload, resolve, reject });
-      if (line.lanes < (ctx.queriesBlock ? 1 : LANES)) void serve(ctx, line);
+      void serve(ctx, line);
     });
 }
