@@ -1,7 +1,10 @@
 import { rm } from 'node:fs/promises';
 import { build, type Plugin } from 'esbuild';
 
-/** Only the workspaces are TypeScript. Libraries load from node_modules as they were published. */
+/** The workspaces, and two libraries whose hundreds of files would take half of a thread's start. */
+const BUNDLED = /^(@ronde\/|kysely$|es-toolkit$)/;
+
+/** The other libraries load from node_modules as they were published. */
 const leaveLibrariesOut: Plugin = {
   name: 'leave-libraries-out',
   setup(bundler) {
@@ -10,7 +13,7 @@ const leaveLibrariesOut: Plugin = {
       external: true,
     }));
     bundler.onResolve({ filter: /^[^.]/ }, ({ path }) =>
-      path.startsWith('@ronde/') ? null : { external: true },
+      BUNDLED.test(path) ? null : { external: true },
     );
   },
 };
