@@ -344,7 +344,7 @@ test('an employee gets only their own figures, and another company none', async 
   expect([fraction(stranger), total(stranger)]).toEqual(['0/0', 0]);
 });
 
-test('a range with many rows gives the same report, from another thread on SQLite', async () => {
+test('a range with many rows gives the same report, from other threads on SQLite', async () => {
   const { orgId, supervisor, ana, ben, rooms, assign } = await createCrew(server);
   await assign(ana);
   await work(ana, through(rooms));
@@ -360,7 +360,7 @@ test('a range with many rows gives the same report, from another thread on SQLit
     await server.ctx.write(({ db }) => db.insertInto('shiftTimes').values(rows).execute());
   }
   expect(await reportOf(supervisor, { userId: ana.id })).toEqual(small);
-  expect(run).toHaveBeenCalledTimes(server.ctx.queriesBlock ? 1 : 0);
+  expect(run).toHaveBeenCalledTimes(server.ctx.queriesBlock ? 2 : 0);
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { importTasks } from './imports/tasks';
 import { placesJsonTask } from './places/tasks';
 import { ownDataTask } from './privacy/tasks';
 import { proofTask } from './proof/tasks';
-import { reportTask } from './reports/tasks';
+import { reportTasks } from './reports/tasks';
 import { retentionPreviewTask } from './retention/tasks';
 import { timesheetTasks } from './timesheets/tasks';
 
@@ -13,7 +13,7 @@ import { timesheetTasks } from './timesheets/tasks';
 export const tasks: Task<never, unknown>[] = [
   ...Object.values(importTasks),
   proofTask,
-  reportTask,
+  ...Object.values(reportTasks),
   dashboardJsonTask,
   placesJsonTask,
   ownDataTask,

@@ -31,6 +31,9 @@ export function createTasks({ workerFile, db, log }: Services): Tasks {
       if ('problem' in answer) throw new Problem(answer.problem, answer.details);
       return answer.output as Output;
     },
+    runIf(long, task, input) {
+      return long ? this.run(task, input) : task.run(db.reader, input);
+    },
     close: () => pool.destroy(),
   };
 }

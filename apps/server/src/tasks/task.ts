@@ -18,6 +18,12 @@ export function defineTask<Input, Output>(
 
 export interface Tasks {
   run<Input, Output>(task: Task<Input, Output>, input: NoInfer<Input>): Promise<Output>;
+  /** Work that is not `long` is done on this thread, which spares it the start of another. */
+  runIf<Input, Output>(
+    long: boolean,
+    task: Task<Input, Output>,
+    input: NoInfer<Input>,
+  ): Promise<Output>;
   close(): Promise<void>;
 }
 

@@ -13,9 +13,7 @@ const byVersion = new LRUCache<string, Uint8Array, { ctx: Context; orgId: string
   sizeCalculation: (json) => json.length,
   ignoreFetchAbort: true,
   fetchMethod: async (_version, _stale, { context: { ctx, orgId } }) =>
-    (await hasMoreRoomsThan(ctx.db, orgId, FEW_ROOMS))
-      ? ctx.tasks.run(placesJsonTask, orgId)
-      : placesJsonTask.run(ctx.db, orgId),
+    ctx.tasks.runIf(await hasMoreRoomsThan(ctx.db, orgId, FEW_ROOMS), placesJsonTask, orgId),
 });
 
 /** The contract's `Places`, as JSON. Every phone asks for it after a change, so it is made once. */

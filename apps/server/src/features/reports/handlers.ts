@@ -6,8 +6,8 @@ import { getShift } from '../shifts/service';
 import { listMovements, listShiftShares, traceShift } from './movements';
 import { spansMoreThan } from './queries';
 import { traceRoom, traceStops } from './stops';
-import { reportTask } from './tasks';
-import { readReport, type ReportRequest } from './totals';
+import { reportTasks } from './tasks';
+import type { ReportRequest } from './totals';
 
 /** About a month for 200 cleaners. Adding up more could delay an SOS, so it goes to another thread. */
 const ROWS_ON_THIS_THREAD = 30_000;
@@ -33,9 +33,12 @@ function requestOf<Query extends ReportQuery>(
 export const reportHandlers = implement(reportEndpoints, {
   async getReport(ctx, call) {
     const request = requestOf(ctx, call);
-    return ctx.queriesBlock && (await spansMoreThan(ctx.db, request, ROWS_ON_THIS_THREAD))
-      ? ctx.tasks.run(reportTask, request)
-      : readReport(ctx.db, request);
+    const long = ctx.queriesBlock && (await spansMoreThan(ctx.db, request, ROWS_ON_THIS_THREAD));
+    const [scores, time] = await Promise.all([
+      ctx.tasks.runIf(long, reportTasks.scores, request),
+      ctx.tasks.runIf(long, reportTasks.time, request),
+    ]);
+    return { ...scores, ...time };
   },
 
   listReportStops: (ctx, call) => traceStops(ctx.db, requestOf(ctx, call)),

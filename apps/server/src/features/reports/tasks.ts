@@ -1,4 +1,8 @@
 import { defineTask } from '../../tasks/task';
-import { readReport } from './totals';
+import { readScores, readTime } from './totals';
 
-export const reportTask = defineTask('report', readReport);
+/** A report's halves, which two threads add up side by side. */
+export const reportTasks = {
+  scores: defineTask('report-scores', readScores),
+  time: defineTask('report-time', readTime),
+};

@@ -29,10 +29,9 @@ export interface ReportRequest extends ReportScope {
   showsTime: boolean;
 }
 
-async function readTime(
-  db: Db,
-  request: ReportRequest,
-): Promise<Pick<Report, 'time' | 'workedDates'>> {
+type TimeHalf = Pick<Report, 'time' | 'workedDates'>;
+
+export async function readTime(db: Db, request: ReportRequest): Promise<TimeHalf> {
   const [nights, floors] = await Promise.all([
     sumTimeByNight(db, request),
     request.showsTime ? sumTimeByFloor(db, request) : null,
@@ -54,13 +53,15 @@ async function readTime(
   return { time, workedDates: nights.map(({ workDate }) => workDate).sort() };
 }
 
-export async function readReport(db: Db, request: ReportRequest): Promise<Report> {
+export async function readScores(
+  db: Db,
+  request: ReportRequest,
+): Promise<Omit<Report, keyof TimeHalf>> {
   const { targets, showsTime } = request;
-  const [nights, left, shares, time] = await Promise.all([
+  const [nights, left, shares] = await Promise.all([
     sumStopsByNight(db, request),
     findStopsLeft(db, request),
     sumStopsByRouteAndPerson(db, request),
-    readTime(db, request),
   ]);
 
   function scoresOf(totals: StopTotals, ahead: StopsLeft[] = []): Scores {
@@ -87,7 +88,6 @@ export async function readReport(db: Db, request: ReportRequest): Promise<Report
   const scores = scoresOf(totals, left);
   const underWay = groupBy(left, ({ workDate }) => workDate);
   return {
-    ...time,
     compliance: { planned, visited, verified, late, percent: scores.compliance.percent },
     targets,
     scores,
