@@ -42,7 +42,7 @@ test('acceptance check 8: a ticket assigned on shift is pushed, and shows as ass
   await expect
     .poll(() => server.push.sent)
     .toMatchObject([{ data: { type: 'ticket', event: 'assigned' } }]);
-  await expect(phone.getByRole('button', { name: /Tickets.*1 open/ })).toBeVisible();
+  await expect(phone.getByRole('button', { name: /Tickets.*1 to do/ })).toBeVisible();
   await notifications.tapLatest();
   await expect(ticketOn(phone).getByText('Assigned', { exact: true })).toBeVisible();
   await Promise.all([expectAccessible(phone), expectAccessible(desk)]);
@@ -97,7 +97,8 @@ test('with no signal, a report takes three taps, and it and a move wait as pendi
   await press(phone, 'Send report');
 
   await press(phone, 'Back');
-  await press(phone, /Tickets.*2 open/);
+  await press(phone, /Tickets.*1 to do/);
+  await expect(phone.getByRole('main')).toContainText(/Stained carpet.*Reported by you.*Leak/);
   await expect(phone.getByRole('button', { name: /Leak.*Pending/ })).toBeVisible();
   await press(phone, /Stained carpet/);
   await press(phone, 'Start work');
@@ -111,6 +112,14 @@ test('with no signal, a report takes three taps, and it and a move wait as pendi
     'Stained carpet: in_progress',
     'Sticker missing: open',
   ]);
+
+  await press(phone, 'Back');
+  await expect(phone.getByRole('button', { name: /Sticker missing/ })).toBeVisible();
+  await press(phone, /Stained carpet/);
+  await press(phone, 'Mark as done');
+  await press(phone.getByRole('dialog'), 'Mark as done');
+  await press(phone, 'Back');
+  await expect(phone.getByRole('button', { name: /^304/ })).toHaveCount(2);
 });
 
 test('at a desk, an admin assigns, edits and deletes a ticket beside the list', async ({

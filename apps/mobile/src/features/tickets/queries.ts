@@ -102,9 +102,10 @@ export function useTicket(id: string): QueryState<ShownDetail> {
   return { ...query, data };
 }
 
-/** How many of the tickets that this person sees still need work. */
+/** How many tickets wait for this person. What a cleaner has only reported waits for someone else. */
 export function useOpenTicketCount(): number {
   const api = useApi();
+  const { userId } = useAccount();
   const supervises = useHasRole('supervisor');
   const { data } = useQuery({
     queryKey: ['tickets', 'count'],
@@ -113,7 +114,8 @@ export function useOpenTicketCount(): number {
     refetchInterval: LOOK_AGAIN,
   });
   const held = useShown(useHeldTickets());
-  return data?.live ?? held.filter((ticket) => matches(ticket, 'live')).length;
+  const own = held.filter(({ assigneeId }) => supervises || assigneeId === userId);
+  return data?.live ?? own.filter((ticket) => matches(ticket, 'live')).length;
 }
 
 export function useTicketTitle(ticket: Ticket): string {

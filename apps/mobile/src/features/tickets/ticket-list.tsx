@@ -1,7 +1,9 @@
+import type { Ticket } from '@ronde/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHasRole } from '../../runtime';
-import { EmptyState, List, QueryView } from '../../ui';
+import { View } from 'react-native';
+import { useAccount, useHasRole } from '../../runtime';
+import { EmptyState, List, QueryView, Section, space } from '../../ui';
 import { TicketRow } from '../../widgets/ticket-row';
 import { useTickets, type TicketFilter } from './queries';
 
@@ -15,30 +17,40 @@ export function TicketList({ filter, currentId, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const query = useTickets(filter);
   const reader = useHasRole('supervisor') ? 'supervisor' : 'employee';
+  const { userId } = useAccount();
+  const isOnlyReported = ({ assigneeId }: Ticket): boolean =>
+    reader === 'employee' && assigneeId !== userId;
   const empty =
     filter === undefined || filter === 'live'
       ? { title: t('tickets.empty.live'), message: t(`tickets.empty.${reader}`) }
       : { title: t('tickets.empty.filtered'), message: t('tickets.empty.filteredHint') };
   return (
     <QueryView query={query}>
-      {(tickets) =>
-        tickets.length === 0 ? (
-          <EmptyState icon="ticket" {...empty} />
-        ) : (
+      {(tickets) => {
+        if (tickets.length === 0) return <EmptyState icon="ticket" {...empty} />;
+        const reports = tickets.filter(isOnlyReported);
+        return (
           <List
-            data={tickets}
+            data={[...tickets.filter((ticket) => !isOnlyReported(ticket)), ...reports]}
             keyExtractor={({ id }) => id}
             onEndReached={query.loadMore}
             renderItem={({ item }) => (
-              <TicketRow
-                ticket={item}
-                current={item.id === currentId}
-                onPress={() => onOpen(item.id)}
-              />
+              <>
+                {item === reports[0] && (
+                  <View style={{ paddingTop: space.sm }}>
+                    <Section title={t('tickets.reportedByYou')} />
+                  </View>
+                )}
+                <TicketRow
+                  ticket={item}
+                  current={item.id === currentId}
+                  onPress={() => onOpen(item.id)}
+                />
+              </>
             )}
           />
-        )
-      }
+        );
+      }}
     </QueryView>
   );
 }

@@ -3,9 +3,10 @@ import { TERMS } from '@ronde/contract';
 export const tickets = {
   ticket: 'Ticket',
   openTickets: 'Open tickets',
-  openCount_one: '{{count}} open',
-  openCount_other: '{{count}} open',
+  openCount_one: '{{count}} to do',
+  openCount_other: '{{count}} to do',
   seeAll: 'See all {{total}}',
+  reportedByYou: 'Reported by you',
   toDo: 'To do',
   status: TERMS.en.ticketStatus,
   pending: 'Pending',

@@ -7,6 +7,7 @@ export const tickets: typeof english = {
   openCount_one: '{{count}} à traiter',
   openCount_other: '{{count}} à traiter',
   seeAll: 'Voir les {{total}}',
+  reportedByYou: 'Vos signalements',
   toDo: 'À traiter',
   status: TERMS.fr.ticketStatus,
   pending: 'En attente d’envoi',
