@@ -103,7 +103,7 @@ test('a route is worked offline, without NFC, and outlives a reload', async ({ s
   await button(page, 'Locked').click();
 
   await page.evaluate(() => globalThis.standIns.nfc.reader.setState({ status: 'off' }));
-  await expect(button(page, 'Open settings')).toBeVisible();
+  await expect(button(page, /NFC is off.*Open settings/)).toBeVisible();
   await button(page, 'Pick a room').click();
   await page.getByRole('radio', { name: '103' }).click();
   await expect(roomCard(page)).toContainText('Manual scan');

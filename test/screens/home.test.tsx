@@ -12,7 +12,7 @@ test('a shift starts in one tap, and a break and its end take two', async () => 
   await press('Start shift');
   await press('Break');
   await press(/30\smin/);
-  expect(screen.getByText('Your break ends at 22:30.')).toBeVisible();
+  expect(screen.getByText('On break until 22:30')).toBeVisible();
   await press('Back to work');
   await press('End shift');
   expect(screen.getByText('3 stops on your route are still pending.')).toBeVisible();

@@ -66,7 +66,7 @@ test('an admin’s SOS comes back from its banner to offer the call, and when it
   const { dialler, alert } = await open('/settings', { session });
   await press('SOS');
   await press('Back to the app');
-  expect(button('View')).toBeVisible();
+  expect(button(/^Sent.*SOS alert/)).toBeVisible();
 
   await pass(3 * MINUTE);
   await press('Call emergency services');
@@ -76,7 +76,7 @@ test('an admin’s SOS comes back from its banner to offer the call, and when it
   Object.assign(alert, { state: 'acknowledged', handledByName: 'Marcus' });
   await pass(5 * SECOND);
   expect(screen.getByText('Marcus has acknowledged')).toBeVisible();
-  expect(screen.queryByText(/^(View|Call emergency services)$/)).toBeNull();
+  expect(screen.queryByRole('button', { name: /SOS alert|Call emergency services/ })).toBeNull();
 });
 
 test.each([

@@ -48,7 +48,7 @@ test('with NFC off, a room is picked by hand, and reading resumes once it is on'
   await press('Pick a room');
   await press(/102/, 'radio');
   expect(screen.getByText('Manual scan')).toBeVisible();
-  await press('Open settings');
+  await press(/^NFC is off/);
   await tap(201);
   expect(uploaded('uploadScans')).toMatchObject([
     { roomId: rooms[102].id, stickerId: null },
@@ -81,11 +81,14 @@ test('a scanned room that can’t be cleaned stops counting, until it is cleaned
 test('after one locked door, Can’t clean is about the next room', async () => {
   const { tap, rooms, uploaded } = await renderNight('/scan');
   await tap(101);
-  for (const reason of ['Locked', 'Occupied']) {
+  for (const reason of ['Locked', 'Occupied', 'Other']) {
     await press("Can't clean");
     await press(reason);
   }
-  expect(uploaded('uploadSkips')).toMatchObject([101, 102].map((n) => ({ roomId: rooms[n].id })));
+  expect(uploaded('uploadSkips')).toMatchObject(
+    [101, 102, 201].map((n) => ({ roomId: rooms[n].id })),
+  );
+  expect(screen.getByText('Worth another try')).toBeVisible();
 });
 
 test('a problem can be reported in a room that was not scanned', async () => {

@@ -33,9 +33,9 @@ test.each([
     services: { notifications },
     handlers: { registerDevice: ({ body }) => ({ ...body, userId: session.user.id }) },
   });
-  expect(screen.getByText(/tickets, messages and safety checks/)).toBeVisible();
+  expect(screen.getByText(/tickets, chat and safety checks/)).toBeVisible();
   expect(notifications.permission).toBe('unasked');
-  await press('Allow notifications');
+  await press(/^Allow notifications/);
   expect(api.callsTo('registerDevice').at(-1).body).toEqual({ token });
   expect(screen.queryByText('Notifications are off') !== null).toBe(warns);
 });

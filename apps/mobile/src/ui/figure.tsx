@@ -33,7 +33,7 @@ export function Figure({
   const content = (
     <>
       <Row gap="xs">
-        <Text variant="strong" color="muted">
+        <Text variant="strong" color="muted" numberOfLines={compact ? 1 : undefined}>
           {label}
         </Text>
         {onPress && <Icon name="arrow-right" size={16} color="accent" />}

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
-import { useTheme } from './theme';
+import { useWindowDimensions, View, type FlexStyle, type ViewProps } from 'react-native';
+import { useIsShort, useTheme } from './theme';
 import { radius, space, tones, type Space, type Tone } from './tokens';
 
 interface StackProps extends ViewProps {
@@ -36,7 +36,7 @@ export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }): 
 }
 
 interface ColumnsProps {
-  /** A column that would be narrower than this goes to the next line. */
+  /** A column that would be narrower than this goes to the next line. It grows with the text. */
   min?: number;
   gap?: Space;
   /** Each column's share of the spare width; equal by default. */
@@ -46,13 +46,12 @@ interface ColumnsProps {
 
 /** Side by side where they fit, one under the other where they don't. */
 export function Columns({ min = 320, gap = 'xl', weights, children }: ColumnsProps): ReactNode {
+  const flexBasis = min * Math.max(1, useWindowDimensions().fontScale);
   return (
     <Row wrap gap={gap} align="stretch">
       {Children.map(children, (child, index) =>
         child ? (
-          <View style={{ flexGrow: weights?.[index] ?? 1, flexShrink: 1, flexBasis: min }}>
-            {child}
-          </View>
+          <View style={{ flexGrow: weights?.[index] ?? 1, flexShrink: 1, flexBasis }}>{child}</View>
         ) : null,
       )}
     </Row>
@@ -67,10 +66,6 @@ export function Band({
 }: StackProps & { tone?: Tone }): ReactNode {
   const { colors } = useTheme();
   const backgroundColor = colors[tones[tone].soft];
-  return (
-    <Stack
-      {...rest}
-      style={[{ backgroundColor, borderRadius: radius, padding: space.lg }, style]}
-    />
-  );
+  const padding = useIsShort() ? space.md : space.lg;
+  return <Stack {...rest} style={[{ backgroundColor, borderRadius: radius, padding }, style]} />;
 }

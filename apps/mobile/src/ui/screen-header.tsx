@@ -9,7 +9,7 @@ import { Menu } from './overlay/menu';
 import { ScreenSlots } from './screen-slots';
 import { Text, TextOrNode } from './text';
 import { useIsDesk, useIsWide } from './theme';
-import { deskBarHeight, space, topBarHeight } from './tokens';
+import { deskBarHeight, largeTextScale, space, topBarHeight } from './tokens';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -51,10 +51,20 @@ export function ScreenHeader({
         </View>
       )}
       <Stack grow gap="none">
-        <Text level={1} variant={isWide ? 'title' : 'heading'} numberOfLines={2}>
+        <Text
+          level={1}
+          variant={isWide ? 'title' : 'heading'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={largeTextScale}
+        >
           {title}
         </Text>
-        <TextOrNode variant={isWide ? 'body' : 'caption'} color="muted" numberOfLines={1}>
+        <TextOrNode
+          variant={isWide ? 'body' : 'caption'}
+          color="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={largeTextScale}
+        >
           {subtitle}
         </TextOrNode>
       </Stack>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type Action } from './button';
 import { Row, Stack } from './layout';
 import { Text, TextOrNode } from './text';
-import { useTheme } from './theme';
+import { useHasLargeText, useTheme } from './theme';
 import { space, target, type Space } from './tokens';
 
 interface Props {
@@ -23,7 +23,7 @@ export function Section({ title, aside, hint, action, gap = 'none', children }: 
   return (
     <Stack gap={gap}>
       <View>
-        <Row style={[styles.heading, { borderColor: colors.ink }]}>
+        <Row wrap={useHasLargeText()} style={[styles.heading, { borderColor: colors.ink }]}>
           <Text level={2} variant="heading" style={styles.title}>
             {title}
           </Text>
@@ -42,7 +42,7 @@ export function Section({ title, aside, hint, action, gap = 'none', children }: 
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: target.regular + 2, borderBottomWidth: 2 },
+  heading: { minHeight: target.regular + 2, rowGap: 0, borderBottomWidth: 2 },
   title: { flexGrow: 1 },
   action: { marginRight: -space.sm, maxWidth: '55%' },
   hint: { paddingTop: space.md },

@@ -8,15 +8,18 @@ import { Banner } from '../ui';
 export function NotificationBanner(): ReactNode {
   const { t } = useTranslation();
   const { permission, turnOn } = useNotificationPermission();
-  const reader = useHasRole('supervisor') ? 'supervisor' : 'employee';
+  const why = t(
+    useHasRole('supervisor') ? 'notifications.why.supervisor' : 'notifications.whyInShort',
+  );
   if (permission !== 'unasked' && permission !== 'denied') return null;
   const denied = permission === 'denied';
   return (
     <Banner
+      compact
       tone={denied ? 'wait' : 'accent'}
       icon={denied ? 'bell-off' : 'bell'}
-      title={t(denied ? 'notifications.areOff' : 'notifications.turnOn')}
-      message={turnOn ? t(`notifications.why.${reader}`) : t('notifications.inBrowserSettings')}
+      title={t(denied ? 'notifications.areOff' : 'notifications.allow')}
+      message={turnOn ? why : t('notifications.inBrowserSettings')}
       action={turnOn}
     />
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n';
 import {
+  boxedTextScale,
   Icon,
   Row,
   Section,
@@ -64,7 +65,13 @@ function Night({ night, goal, width, open }: NightProps): ReactNode {
       onPress={() => open({ to: 'stops', title, within: { from: date, to: date } })}
       style={[styles.night, { width }]}
     >
-      <Text variant="label" align="center" numberOfLines={1} tabular>
+      <Text
+        variant="label"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={boxedTextScale}
+        tabular
+      >
         {width >= target.regular ? format.percent(percent) : percent}
       </Text>
       <View style={[styles.track, { borderColor: colors.outline }]}>

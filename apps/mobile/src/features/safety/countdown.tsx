@@ -24,7 +24,7 @@ export function Countdown({ alertAt }: { alertAt: number }): ReactNode {
     <Takeover label={title} fill="dangerSoft">
       <Stack gap="none" style={styles.question}>
         <Row justify="space-between" style={styles.header}>
-          <Text level={1} variant="title">
+          <Text level={1} variant="title" maxFontSizeMultiplier={1}>
             {title}
           </Text>
           <SosButton />

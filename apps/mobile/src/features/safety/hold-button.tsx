@@ -8,9 +8,15 @@ import {
   StyleSheet,
   type GestureResponderEvent,
 } from 'react-native';
-import { radius, space, target, Text, useTheme } from '../../ui';
+import { boxedTextScale, radius, space, target, Text, useTheme } from '../../ui';
 
 const HOLD_MS = 1500;
+
+const lettering = {
+  align: 'center',
+  selectable: false,
+  maxFontSizeMultiplier: boxedTextScale,
+} as const;
 
 /** A browser counts no clicks for a press made by a key or a screen reader. */
 function isPointerless(event: GestureResponderEvent): boolean {
@@ -40,10 +46,10 @@ export function HoldButton({ label, onHeld }: { label: string; onHeld: () => voi
       style={[styles.button, { borderColor: colors.ink, outlineColor: colors.accent }]}
     >
       <Animated.View style={[styles.bar, { width, backgroundColor: colors.accent }]} />
-      <Text variant="heading" align="center" selectable={false}>
+      <Text variant="heading" {...lettering}>
         {label}
       </Text>
-      <Text color={wasTapped ? 'accent' : 'muted'} align="center" selectable={false}>
+      <Text color={wasTapped ? 'accent' : 'muted'} {...lettering}>
         {t(wasTapped ? 'safety.alert.keepHolding' : 'safety.alert.hold')}
       </Text>
     </Pressable>
@@ -54,7 +60,7 @@ const styles = StyleSheet.create({
   button: {
     justifyContent: 'center',
     minHeight: target.large,
-    padding: space.lg,
+    padding: space.md,
     borderWidth: 2,
     borderRadius: radius,
   },

@@ -13,6 +13,7 @@ export function OwnAlertBanner(): ReactNode {
   return (
     <Banner
       flush
+      compact
       tone={tone}
       icon={icon}
       title={t(`safety.alert.stage.${stage}`, { name: alert.handledBy })}

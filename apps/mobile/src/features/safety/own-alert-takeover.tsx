@@ -6,6 +6,7 @@ import { useFormat } from '../../i18n';
 import { useAccount, useMe, useServices } from '../../runtime';
 import {
   Band,
+  boxedTextScale,
   Button,
   DoorPlate,
   Icon,
@@ -36,11 +37,12 @@ export function OwnAlertTakeover({
   const expired = useStore(state, (account) => account.expired);
   const title = t(`safety.alert.type.${alert.body.type}`);
   const name = alert.handledBy;
+  const Heading = isShort ? Row : Stack;
 
   return (
     <Takeover label={title}>
       <Stack grow style={styles.page}>
-        <ScrollView tabIndex={0} contentContainerStyle={{ gap: isShort ? space.lg : space.xl }}>
+        <ScrollView tabIndex={0} contentContainerStyle={{ gap: isShort ? space.md : space.xl }}>
           <Row>
             <Stack grow gap="none">
               <Text level={1} variant="title">
@@ -53,11 +55,17 @@ export function OwnAlertTakeover({
             {alert.body.type !== 'sos' && <SosButton />}
           </Row>
           <Band tone={tone} role="alert" aria-live="assertive" style={!isShort && styles.stage}>
-            <Icon name={icon} color={tones[tone].strong} size={isShort ? 36 : 48} />
-            <Text variant="title" color={tones[tone].strong}>
-              {t(`safety.alert.stage.${stage}`, { name })}
-            </Text>
-            <Text variant="lead" weight="regular">
+            <Heading gap="md">
+              <Icon name={icon} color={tones[tone].strong} size={isShort ? 32 : 48} />
+              <Text
+                variant="title"
+                color={tones[tone].strong}
+                maxFontSizeMultiplier={boxedTextScale}
+              >
+                {t(`safety.alert.stage.${stage}`, { name })}
+              </Text>
+            </Heading>
+            <Text variant={isShort ? 'body' : 'lead'} weight="regular">
               {stage === 'unsent' && expired
                 ? t('safety.alert.expired')
                 : t(`safety.alert.explanation.${stage}`, { name })}
@@ -93,8 +101,12 @@ function LastRoom({ roomId }: { roomId: string }): ReactNode {
     <Row gap="md">
       <DoorPlate number={room.roomNumber} size="medium" />
       <Stack grow gap="none">
-        <Text variant="strong">{t('safety.alert.lastRoom')}</Text>
-        <Text color="muted">{[room.buildingName, format.floor(room.floor)].join(' · ')}</Text>
+        <Text variant="caption" color="muted">
+          {t('safety.alert.lastRoom')}
+        </Text>
+        <Text variant="strong" maxFontSizeMultiplier={boxedTextScale}>
+          {[room.buildingName, format.floor(room.floor)].join(' · ')}
+        </Text>
       </Stack>
     </Row>
   );
@@ -127,5 +139,5 @@ function EmergencyCall(): ReactNode {
 const styles = StyleSheet.create({
   page: { width: '100%', maxWidth: 560, alignSelf: 'center', padding: space.lg },
   stage: { padding: space.xl },
-  call: { minHeight: 84 },
+  call: { minHeight: 72 },
 });

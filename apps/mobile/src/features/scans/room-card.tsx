@@ -35,7 +35,7 @@ export function RoomCard({ room, read }: Props): ReactNode {
   ];
 
   return (
-    <Stack gap="lg">
+    <Stack>
       <Band tone={tone} role="region" aria-label={t('scans.card')} aria-live="polite">
         <Row>
           <Icon name={skip ? 'ban' : KIND_ICONS[scan.kind]} size={26} color={tones[tone].strong} />

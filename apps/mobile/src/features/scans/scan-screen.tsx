@@ -94,6 +94,7 @@ export function ScanScreen(): ReactNode {
       footer={controls}
       mainAction={mainAction()}
     >
+      {reader.status === 'off' && read && <NfcPrompt compact reader={reader} />}
       {attempt?.outcome === 'failed' && <FailureSign error={attempt.error} />}
       {read && room && <RoomCard room={room} read={read} />}
       {!attempt && ready && (
@@ -101,7 +102,6 @@ export function ScanScreen(): ReactNode {
       )}
       {unavailable && !read && <NfcPrompt reader={reader} />}
       <NextRoom />
-      {reader.status === 'off' && read && <NfcPrompt reader={reader} />}
       {picking && (
         <RoomPicker reason={picking} onPick={pickRoom} onClose={() => setPicking(null)} />
       )}

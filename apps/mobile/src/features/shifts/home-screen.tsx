@@ -71,7 +71,7 @@ export function HomeScreen(): ReactNode {
       footer={!isDesk && tiles}
     >
       <ShiftNotices />
-      <NotificationBanner />
+      {!onShift && <NotificationBanner />}
       {isDesk ? (
         <Columns gap="xxxl">
           <Stack gap="xl">
@@ -86,6 +86,7 @@ export function HomeScreen(): ReactNode {
           {route}
         </>
       )}
+      {onShift && <NotificationBanner />}
       {choosingBreak && <BreakSheet onClose={() => setChoosingBreak(false)} />}
     </Screen>
   );

@@ -6,6 +6,7 @@ export const myRoute = {
   finished: 'Route finished',
   coveringFor: 'Covering for {{name}}',
   next: 'Next room',
+  tryAgain: 'Worth another try',
   stop: 'Stop {{order}}',
   removedRoom: 'Deleted room',
   state: {

@@ -65,7 +65,7 @@ export const safety = {
     android: 'Let Ronde run in the background with no battery limit.',
     ios: 'Location access is what keeps Ronde running. Your position is never recorded.',
     allow: 'Allow',
-    impossible: 'A browser watches only while this page is on screen.',
+    impossible: 'A browser watches only while this page shows.',
   },
   pocketTest: {
     title: 'Pocket test',

@@ -7,6 +7,7 @@ export const myRoute: typeof english = {
   finished: 'Route terminée',
   coveringFor: 'Vous remplacez {{name}}',
   next: 'Prochain local',
+  tryAgain: 'À réessayer',
   stop: 'Arrêt {{order}}',
   removedRoom: 'Local supprimé',
   state: {

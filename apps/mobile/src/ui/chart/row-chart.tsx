@@ -6,7 +6,7 @@ import { Row } from '../layout';
 import { rowBleed } from '../list-row';
 import { Text, TextOrNode } from '../text';
 import { useTheme } from '../theme';
-import { radius, space, typeScale } from '../tokens';
+import { boxedTextScale, radius, space, typeScale } from '../tokens';
 import { Touchable } from '../touchable';
 import type { ChartFrame, ChartOption } from './types';
 
@@ -29,6 +29,8 @@ interface Props {
   optionFor: (frame: ChartFrame) => ChartOption;
 }
 
+const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: boxedTextScale };
+
 /**
  * A chart with one mark to a row. echarts draws only the marks: the words over them are ordinary
  * buttons, so a keyboard and a screen reader reach every figure, and so does a chart that fails to load.
@@ -44,7 +46,8 @@ export function RowChart({ label, rows, markHeight, axisHeight = 0, optionFor }:
     staleTime: 'static',
   });
 
-  const rowHeight = space.sm + Math.ceil(typeScale.body.line * Math.min(fontScale, 2)) + markHeight;
+  const rowHeight =
+    space.sm + Math.ceil(typeScale.body.line * Math.min(fontScale, boxedTextScale)) + markHeight;
   const option = useMemo(
     () => optionFor({ width, rowHeight, colors }),
     [optionFor, width, rowHeight, colors],
@@ -70,10 +73,10 @@ export function RowChart({ label, rows, markHeight, axisHeight = 0, optionFor }:
         const style = [styles.row, { height: rowHeight }];
         const words = (
           <Row>
-            <Text variant="strong" numberOfLines={1} style={styles.title}>
+            <Text variant="strong" {...oneLine} style={styles.title}>
               {title}
             </Text>
-            <TextOrNode tabular numberOfLines={1}>
+            <TextOrNode tabular {...oneLine}>
               {value}
             </TextOrNode>
             {onPress && <Icon name="chevron-right" color="muted" />}

@@ -5,7 +5,7 @@ import { DoorPlate } from '../door-plate';
 import { Icon } from '../icon';
 import type { IconName } from '../icons';
 import { Text } from '../text';
-import { useTheme } from '../theme';
+import { useHasLargeText, useTheme } from '../theme';
 import { radius, space, target } from '../tokens';
 import { Touchable } from '../touchable';
 
@@ -24,6 +24,7 @@ interface Props {
 export function SelectBox({ field, text, plate, icon, invalid, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const lines = useHasLargeText() ? 2 : 1;
   const [open, setOpen] = useState(false);
   const shown = text ?? field.placeholder ?? t('ui.choose');
   return (
@@ -47,7 +48,11 @@ export function SelectBox({ field, text, plate, icon, invalid, children }: Props
       >
         {icon && <Icon name={icon} color="muted" />}
         {plate !== undefined && <DoorPlate number={plate} />}
-        <Text color={text === undefined ? 'muted' : 'ink'} numberOfLines={1} style={styles.text}>
+        <Text
+          color={text === undefined ? 'muted' : 'ink'}
+          numberOfLines={lines}
+          style={styles.text}
+        >
           {shown}
         </Text>
         <Icon name="chevron-down" color="muted" />

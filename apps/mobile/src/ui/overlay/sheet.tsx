@@ -56,7 +56,7 @@ export function Sheet({
       }
       style={[fill && styles.tall, wide && isDesk && styles.wide]}
     >
-      <Row style={[gutter, styles.header]}>
+      <Row style={[gutter, styles.header, !isDesk && styles.low]}>
         <Stack grow gap="none">
           <Text level={2} variant="heading">
             {title}
@@ -64,7 +64,7 @@ export function Sheet({
           <TextOrNode color="muted">{subtitle}</TextOrNode>
         </Stack>
         <Row style={styles.close}>
-          <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+          <IconButton icon="x" label={t('common.close')} large={!isDesk} onPress={onClose} />
         </Row>
       </Row>
       {fill ? (
@@ -85,7 +85,7 @@ export function Sheet({
           {footer}
           {hasButtons && (
             <Stack gap="sm" style={isDesk && styles.sideBySide}>
-              {otherAction && <Button {...otherAction} />}
+              {otherAction && <Button large={!isDesk && !mainAction} {...otherAction} />}
               {mainAction && <Button variant="primary" large={!isDesk} {...mainAction} />}
             </Stack>
           )}
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   tall: { height: 680 },
   wide: { width: 820 },
   header: { paddingVertical: space.md, borderBottomWidth: 1 },
+  low: { paddingVertical: space.sm },
   close: { marginRight: -space.md },
   filling: { paddingTop: space.lg },
   scrolling: { gap: space.lg, paddingTop: space.lg, paddingBottom: space.xl },
