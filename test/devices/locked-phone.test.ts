@@ -38,6 +38,7 @@ async function wokenAt(time, { language = 'en', background = createTestBackgroun
 it('runs the background service until the shift has ended', async () => {
   const { phone, background, notifications } = await wokenAt('01:00');
   expect(background.notice.title).toBe('Ronde is looking out for you');
+  expect(notifications.scheduled.get('auto-close').title).toMatch(/closed after 14 hours/);
   phone.night.endShift();
   await phone.settle();
   expect([background.notice, notifications.scheduled.size]).toEqual([null, 0]);
@@ -66,7 +67,7 @@ it('sounds and notifies for as long as the countdown runs, in the person’s lan
   await until('01:04:59');
   expect([alarm.isSounding(), notifications.shown]).toEqual([false, []]);
   await until('01:05');
-  expect([alarm.isSounding(), notifications.scheduled.size]).toEqual([true, 0]);
+  expect([alarm.isSounding(), notifications.scheduled.has('are-you-ok')]).toEqual([true, false]);
   expect(notifications.shown).toMatchObject([{ title: 'Est-ce que ça va?', volume: 'loud' }]);
   await until('01:05:30');
   expect(notifications.shown).toHaveLength(7);

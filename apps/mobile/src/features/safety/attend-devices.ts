@@ -1,5 +1,5 @@
 import { awaitsHelp, switchFor, type Account, type Client } from '@ronde/client';
-import { MINUTE, SECOND, type Language } from '@ronde/rules';
+import { AUTO_CLOSE_AFTER, MINUTE, SECOND, type Language } from '@ronde/rules';
 import type { TFunction } from 'i18next';
 import { AppState } from 'react-native';
 import { createI18n } from '../../i18n';
@@ -8,6 +8,7 @@ import type { Services } from '../../ports/services';
 
 const PROMPT_ID = 'are-you-ok';
 const ALERTED_ID = 'alert-raised';
+const AUTO_CLOSE_ID = 'auto-close';
 
 /** A running app gets this long to withdraw the prompt that stands in for it. */
 const PROMPT_MARGIN = 10 * SECOND;
@@ -119,6 +120,31 @@ function tellOfAlert({ services, translator }: Parts, { safety, scope }: Account
   scope.onClose(follow);
 }
 
+/** The watch ends with the shift, so word of that must come even if the system has ended the app. */
+function tellOfAutoClose({ services, translator }: Parts, { night, scope, time }: Account): void {
+  const { notifications } = services;
+  const inTurn = createQueue();
+  let planned: number | null = null;
+
+  function follow(): void {
+    const shift = scope.closed ? null : night.state.getState().activeShift;
+    const closesAt = shift && shift.startAt + AUTO_CLOSE_AFTER;
+    if (closesAt === planned) return;
+    const hasCome = planned !== null && planned <= time.factTime();
+    planned = closesAt;
+    if (closesAt !== null) {
+      const t = translator();
+      const text = { title: t('shifts.autoClosed'), body: t('shifts.stillWorking') };
+      const notice = { id: AUTO_CLOSE_ID, volume: 'normal', ...text } as const;
+      inTurn(() => notifications.schedule(notice, closesAt - time.factTime()));
+    } else if (!hasCome) inTurn(() => notifications.cancel(AUTO_CLOSE_ID));
+  }
+
+  follow();
+  night.state.subscribe(follow);
+  scope.onClose(follow);
+}
+
 /** Works the background service, the alarm and its notifications. It needs no screen. */
 export function attendDevices(client: Client, services: Services, language: () => Language): void {
   const i18n = createI18n('en');
@@ -129,6 +155,7 @@ export function attendDevices(client: Client, services: Services, language: () =
   function attend(account: Account): void {
     askAloud(parts, account);
     tellOfAlert(parts, account);
+    tellOfAutoClose(parts, account);
   }
   const { account: first } = client.state.getState();
   if (first) attend(first);

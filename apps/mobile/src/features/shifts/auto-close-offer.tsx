@@ -1,4 +1,4 @@
-import { AUTO_CLOSE_AFTER, MINUTE, SECOND } from '@ronde/rules';
+import { MINUTE, SECOND } from '@ronde/rules';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useServices } from '../../runtime';
@@ -6,7 +6,6 @@ import { Sheet, Text } from '../../ui';
 import { useStartShiftAtOnce } from '../../widgets/use-start-shift';
 import { useNight, useRecord } from './queries';
 
-const NOTIFICATION_ID = 'auto-close';
 const SOUNDS_FOR = 6 * SECOND;
 
 /** When a shift runs into its 14 hours, the phone sounds and offers a new one, on any screen. */
@@ -14,30 +13,12 @@ export function AutoCloseOffer(): ReactNode {
   const { time } = useAccount();
   const closed = useNight(({ autoClosed }) => autoClosed);
   const [offer, setOffer] = useState<{ shiftId: string; open: boolean }>();
-  useNotificationAtClose();
 
   // For a close that came while the app was shut, the notice on Home is enough.
   const justClosed = closed && time.factTime() - (closed.endAt ?? 0) < MINUTE;
   if (justClosed && offer?.shiftId !== closed.id) setOffer({ shiftId: closed.id, open: true });
   if (!offer?.open || offer.shiftId !== closed?.id) return null;
   return <Offer onClose={() => setOffer({ ...offer, open: false })} />;
-}
-
-/** Scheduled ahead, so that it comes even if the system has ended the app. */
-function useNotificationAtClose(): void {
-  const { t } = useTranslation();
-  const { time } = useAccount();
-  const { notifications } = useServices();
-  const startAt = useNight(({ activeShift }) => activeShift?.startAt);
-  useEffect(() => {
-    if (startAt === undefined) return;
-    const left = (): number => startAt + AUTO_CLOSE_AFTER - time.factTime();
-    const text = { title: t('shifts.autoClosed'), body: t('shifts.stillWorking') };
-    void notifications.schedule({ id: NOTIFICATION_ID, volume: 'normal', ...text }, left());
-    return () => {
-      if (left() > 0) void notifications.cancel(NOTIFICATION_ID);
-    };
-  }, [notifications, startAt, time, t]);
 }
 
 function Offer({ onClose }: { onClose: () => void }): ReactNode {
