@@ -66,7 +66,7 @@ test('an admin’s SOS comes back from its banner to offer the call, and when it
   const { dialler, alert } = await open('/settings', { session });
   await press('SOS');
   await press('Back to the app');
-  expect(button(/^Sent.*SOS alert/)).toBeVisible();
+  expect(button('SOS alert')).toBeVisible();
 
   await pass(3 * MINUTE);
   await press('Call emergency services');

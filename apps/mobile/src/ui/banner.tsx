@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   compact: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: target.large,
+    minHeight: target.regular,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },

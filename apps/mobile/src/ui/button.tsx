@@ -10,7 +10,7 @@ import { Icon } from './icon';
 import type { IconName } from './icons';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { radius, space, target, type ColorName } from './tokens';
+import { largeTextScale, radius, space, target, type ColorName } from './tokens';
 import { Touchable } from './touchable';
 
 /** Something that a person can do. Screens, menus, banners and empty states each draw it their way. */
@@ -83,6 +83,7 @@ export function Button({
         weight={large && fill ? 'heavy' : undefined}
         color={ink}
         align="center"
+        {...(large && { maxFontSizeMultiplier: largeTextScale })}
       >
         {label}
       </Text>

@@ -46,7 +46,7 @@ export { Status } from './status';
 export { DataTable } from './table/data-table';
 export type { Column } from './table/types';
 export { Text } from './text';
-export { useIsDesk, useIsShort, useIsWide, useTheme } from './theme';
+export { useHasLargeText, useIsDesk, useIsShort, useIsWide, useTheme } from './theme';
 export { ThemeProvider, type ThemeChoice } from './theme-provider';
 export { Tile } from './tile';
 export {

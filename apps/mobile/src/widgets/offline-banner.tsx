@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountState, useOutbox } from '../features/shifts/queries';
 import { useHasRole } from '../runtime';
-import { Banner, Touchable } from '../ui';
+import { Banner } from '../ui';
 
 const GOOD_NEWS_LASTS = 6 * SECOND;
 
@@ -35,12 +35,23 @@ export function OfflineBanner(): ReactNode {
   return (
     <>
       {offline && isNews && (
-        <Touchable aria-label={t('outbox.offline', { pending })} onPress={openUnsent}>
-          <Banner flush tone="wait" icon="cloud-off" title={t('outbox.offline', { pending })} />
-        </Touchable>
+        <Banner
+          flush
+          compact
+          tone="wait"
+          icon="cloud-off"
+          title={t('outbox.offline', { pending })}
+          action={listIsOpen ? undefined : { label: t('outbox.title'), onPress: openUnsent }}
+        />
       )}
       {!offline && backlog && (
-        <Banner flush tone="good" icon="cloud-upload" title={t('outbox.online', { pending })} />
+        <Banner
+          flush
+          compact
+          tone="good"
+          icon="cloud-upload"
+          title={t('outbox.online', { pending })}
+        />
       )}
       {refused > 0 && !listIsOpen && (
         <Banner

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFormat, useNow } from '../../i18n';
 import { useAccount } from '../../runtime';
-import { Count, List, ListRow, Stack, Status, Text } from '../../ui';
+import { Count, List, ListRow, Stack, Status, Text, useHasLargeText } from '../../ui';
 import { channelName } from './channel-name';
 import { InboxView } from './inbox-view';
 import { useInbox } from './queries';
@@ -27,6 +27,7 @@ function ChannelRow({ channel, currentId, onOpen }: Props & { channel: Channel }
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   const { userId, chat } = useAccount();
   const { id, kind, lastMessage, unread } = channel;
   const hasFailed = useStore(chat.unsent, (unsent) =>
@@ -53,7 +54,7 @@ function ChannelRow({ channel, currentId, onOpen }: Props & { channel: Channel }
       }
       trailing={
         lastMessage && (
-          <Stack gap="xs" align="flex-end">
+          <Stack gap="xs" align={hasLargeText ? 'flex-start' : 'flex-end'}>
             <Text variant="caption" color="muted">
               {format.age(lastMessage.sentAt, now)}
             </Text>

@@ -4,7 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat, useNow } from '../../i18n';
 import { useAccount, useModule } from '../../runtime';
-import { Button, Icon, Row, space, Stack, target, Text, useConfirm } from '../../ui';
+import {
+  Button,
+  Icon,
+  Row,
+  space,
+  Stack,
+  target,
+  Text,
+  useConfirm,
+  useHasLargeText,
+} from '../../ui';
 import { useNight, useRecord } from './queries';
 
 const RECENT = 12 * HOUR;
@@ -39,13 +49,14 @@ function useShiftDetail(): string {
   const format = useFormat();
   const now = useNow();
   const showsTime = useModule('time');
+  const hasRoom = !useHasLargeText();
   const latest = useNight(({ shifts }) => shifts.at(-1));
   if (!latest || now - (latest.endAt ?? now) > RECENT) return t('shifts.startHint');
   const start = format.time(latest.startAt);
   if (latest.endAt !== null) return t('shifts.last', { start, end: format.time(latest.endAt) });
   const minutes = Math.floor((now - latest.startAt) / MINUTE);
   const since = t('shifts.since', { time: start });
-  return showsTime && minutes > 0 ? `${since} · ${format.duration(minutes)}` : since;
+  return showsTime && hasRoom && minutes > 0 ? `${since} · ${format.duration(minutes)}` : since;
 }
 
 function EndShiftButton(): ReactNode {

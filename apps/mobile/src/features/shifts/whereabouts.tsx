@@ -2,7 +2,7 @@ import { MINUTE, roomInHand, SECOND, type Break } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useNow } from '../../i18n';
-import { Band, Status, Text, useIsShort } from '../../ui';
+import { Band, Status, Text, useHasLargeText, useIsShort } from '../../ui';
 import { NextStop } from '../../widgets/next-stop';
 import { RoomSign } from '../../widgets/room-sign';
 import { useNight, usePlaces } from './queries';
@@ -11,6 +11,7 @@ import { useNight, usePlaces } from './queries';
 export function Whereabouts(): ReactNode {
   const { t } = useTranslation();
   const isShort = useIsShort();
+  const hasRoom = !useHasLargeText();
   const places = usePlaces();
   const { activeShift, currentBreak, nextStop } = useNight((night) => night);
   if (currentBreak) return <BreakClock taken={currentBreak} />;
@@ -23,7 +24,12 @@ export function Whereabouts(): ReactNode {
   if (nextStop) {
     return (
       <Band tone={activeShift ? 'accent' : 'neutral'}>
-        <NextStop stop={nextStop} size={size} current={activeShift !== null} aside={inRoom} />
+        <NextStop
+          stop={nextStop}
+          size={size}
+          current={activeShift !== null}
+          aside={hasRoom && inRoom}
+        />
       </Band>
     );
   }
