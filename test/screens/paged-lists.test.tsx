@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { SECOND } from '@ronde/rules';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { anAlert, aSession } from './records';
@@ -26,4 +26,21 @@ test('a list whose end is reached during a refresh still gets its next page', as
   await pass(3 * SECOND);
   await pass();
   expect(screen.getByText('SOS from Ben')).toBeOnTheScreen();
+});
+
+test('a list that alone can’t be reached ends on Try again, and stops asking', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { api } = await renderApp('/routes', {
+    session: aSession({ role: 'supervisor' }),
+    handlers: { listRoutes: () => Promise.reject(new Error('Cut off by a proxy')) },
+  });
+  // An instant snapshot would end each spell offline before the screen learnt of it.
+  api.handlers.getSnapshot = () => new Promise(() => {});
+  async function readsAfter(seconds) {
+    for (let second = 0; second < seconds; second++) await pass(SECOND);
+    return api.callsTo('listRoutes').length;
+  }
+  expect(await readsAfter(20)).toBe(await readsAfter(12));
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  logged.mockRestore();
 });

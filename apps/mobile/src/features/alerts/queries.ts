@@ -47,6 +47,8 @@ export function useOpenSafetyAlerts(): UseQueryResult<Alert[]> {
     enabled: useHasRole('supervisor'),
     refetchInterval,
     refetchIntervalInBackground: true,
+    // However often it has failed.
+    refetchOnReconnect: true,
   });
 }
 
