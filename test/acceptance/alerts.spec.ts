@@ -129,6 +129,8 @@ test('an admin changes a rule, then proves with a drill that a supervisor is rea
   await press(desk, 'Send');
   await expect(takeover).toContainText(/Drill sent by Ada Admin.*Nobody is in danger/);
   await press(takeover, 'Acknowledge');
+  await expect(desk.getByText('Drill sent by Ada Admin')).toBeVisible();
+  await press(desk, 'Back');
   await expect(desk.getByText(/Sam acknowledged it in/)).toBeVisible();
   await expectAccessible(desk);
 });

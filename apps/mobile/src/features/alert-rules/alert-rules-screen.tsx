@@ -6,11 +6,14 @@ import { EmergencyNumber } from './emergency-number';
 import { useAlertRules, useReadiness } from './queries';
 import { Drill, Responders } from './readiness';
 import { RuleList } from './rule-list';
+import { useDrillAction } from './use-drill-action';
 
 export function AlertRulesScreen(): ReactNode {
   const { t } = useTranslation();
+  const readiness = useReadiness();
+  const drill = useDrillAction(readiness.data);
   return (
-    <Screen back="/organisation" title={t('alertRules.title')}>
+    <Screen back="/organisation" title={t('alertRules.title')} mainAction={drill}>
       <Columns min={480} gap="xxl">
         <Stack gap="xl">
           <QueryView query={useAlertRules()}>
@@ -34,7 +37,7 @@ export function AlertRulesScreen(): ReactNode {
           </QueryView>
         </Stack>
         <Stack gap="xl">
-          <QueryView compact query={useReadiness()}>
+          <QueryView compact query={readiness}>
             {({ responders, lastDrill }) => (
               <>
                 <Responders responders={responders} />

@@ -4,9 +4,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
-import { Banner, Button, ListRow, Row, Section, useAttempt, useConfirm } from '../../ui';
+import { Banner, ListRow, Section } from '../../ui';
 import { ChannelTable } from '../../widgets/alerts/channel-table';
-import { useStartDrill } from './queries';
 
 export function Responders({ responders }: Pick<AlertReadiness, 'responders'>): ReactNode {
   const { t } = useTranslation();
@@ -59,32 +58,9 @@ function LastDrill({ drill }: { drill: Alert }): ReactNode {
 
 export function Drill({ lastDrill }: Pick<AlertReadiness, 'lastDrill'>): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const attempt = useAttempt();
-  const start = useStartDrill();
-
-  async function send(): Promise<void> {
-    const question = {
-      title: t('alertRules.drill.confirm'),
-      message: t('alertRules.drill.warning'),
-      confirmLabel: t('common.send'),
-    };
-    if (await confirm(question)) await attempt(start.mutateAsync());
-  }
-
   return (
     <Section gap="md" title={t('alerts.kind.drill')} hint={t('alertRules.drill.hint')}>
       {lastDrill && <LastDrill drill={lastDrill} />}
-      <Row>
-        <Button
-          variant="primary"
-          icon="siren"
-          label={t('alertRules.drill.send')}
-          disabled={lastDrill?.state === 'open'}
-          loading={start.isPending}
-          onPress={send}
-        />
-      </Row>
     </Section>
   );
 }

@@ -55,11 +55,14 @@ export const alertRules = {
     unreachable: 'Nothing reaches {{names}} while Ronde is closed.',
   },
   drill: {
-    hint: 'Sends a marked test alert the way that an SOS goes, to prove that someone is woken.',
+    hint: 'A marked test alert, sent the way that an SOS goes, to prove that someone is woken.',
     send: 'Send a drill',
     confirm: 'Send a drill now?',
     warning:
-      'Every supervisor’s phone will ring until one of them acknowledges it. This screen stays quiet: follow the drill under Alerts.',
+      'Every supervisor’s phone will ring until one of them acknowledges it. You will see whom it reaches. Leave the answer to them.',
+    noSupervisor:
+      'No supervisor has joined yet, so alerts come to you. Check that this one reaches your phone or your inbox, then acknowledge it.',
+    follow: 'Follow the drill',
     waiting: 'Waiting for someone to acknowledge it',
     answered: '{{name}} acknowledged it in {{duration}}',
     last: 'Last drill: {{time}}',

@@ -58,11 +58,14 @@ export const alertRules: typeof english = {
     unreachable: 'Impossible de joindre {{names}} quand Ronde est fermée.',
   },
   drill: {
-    hint: 'Envoie une alerte de test, marquée comme telle, par le même chemin qu’un SOS, pour vérifier que quelqu’un se réveille.',
+    hint: 'Une alerte de test, marquée comme telle, qui suit le même chemin qu’un SOS, pour vérifier que quelqu’un se réveille.',
     send: 'Lancer un exercice',
     confirm: 'Lancer un exercice maintenant?',
     warning:
-      'Le téléphone de chaque superviseur sonnera jusqu’à ce que l’un d’eux le prenne en charge. Cet écran reste silencieux : suivez l’exercice dans Alertes.',
+      'Le téléphone de chaque superviseur sonnera jusqu’à ce que l’un d’eux le prenne en charge. Vous verrez qui est joint. Laissez-les répondre.',
+    noSupervisor:
+      'Aucun superviseur n’a encore de compte actif : les alertes vous sont envoyées. Vérifiez que cet exercice arrive sur votre téléphone ou par courriel, puis prenez-le en charge.',
+    follow: 'Suivre l’exercice',
     waiting: 'En attente d’une prise en charge',
     answered: '{{name}} l’a pris en charge en {{duration}}',
     last: 'Dernier exercice : {{time}}',
