@@ -40,7 +40,7 @@ test('an admin invites from the checklist, and the cleaner joins by the mailed l
 }) => {
   const desk = await open(company.admin, '/');
   await expect(heading(desk, 'Set-up checklist')).toBeVisible();
-  await expect(desk.getByText('0 / 7')).toBeVisible();
+  await expect(desk.getByText('0 / 8')).toBeVisible();
   await expectAccessible(desk);
   await desk.getByRole('button', { name: /Invite employees/ }).click();
   await fill(desk, 'Name', 'Rosa Quispe');
@@ -53,7 +53,7 @@ test('an admin invites from the checklist, and the cleaner joins by the mailed l
   await press(desk, 'Done');
   await expectAccessible(desk);
   await desk.goBack();
-  await expect(desk.getByText('1 / 7')).toBeVisible();
+  await expect(desk.getByText('1 / 8')).toBeVisible();
 
   const invitation = pathIn(server.mailer.sentTo('rosa@example.com')[0]);
   const phone = await open(null, invitation);

@@ -27,6 +27,14 @@ test('rooms come in natural order, page by page, and can be searched', async () 
   });
 });
 
+test('the checklist waits for a tagged room to be activated', async () => {
+  const { admin, addRoom } = await createCompany(server);
+  const room = await addRoom('101', { rolloutStatus: 'planned' });
+  expect(await admin.api.getSetup()).toMatchObject({ stickers: true, rollout: false });
+  await admin.api.updateRoom({ params: room, body: { rolloutStatus: 'active' } });
+  expect(await admin.api.getSetup()).toMatchObject({ rollout: true });
+});
+
 test('a tag stands for one room until its sticker is deleted', async () => {
   const { admin, addRooms } = await createCompany(server);
   const [first, second] = await addRooms('101', '102');

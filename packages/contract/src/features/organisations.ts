@@ -94,6 +94,7 @@ export const SETUP_STEPS = [
   'building',
   'rooms',
   'stickers',
+  'rollout',
   'employees',
   'route',
   'night',

@@ -26,10 +26,12 @@ type Step = keyof Setup;
 /** Goes as far into a step as it can: to its form, where it has one. */
 function useOpenStep(): (step: Step) => void {
   const buildingId = useOnlyBuildingId();
+  const rooms = buildingId ? `/buildings/${buildingId}` : '/buildings';
   const paths: Record<Step, string> = {
     building: '/buildings?add=1',
-    rooms: buildingId ? `/buildings/${buildingId}` : '/buildings',
+    rooms,
     stickers: '/walk-and-tag',
+    rollout: rooms,
     employees: '/employees?add=1',
     route: '/routes/new',
     night: '/schedule',
@@ -49,11 +51,17 @@ export function SetupScreen(): ReactNode {
       title={t('organisation.checklist')}
       subtitle={name}
       mainAction={
-        next && {
-          label: t(`organisation.step.${next}`),
-          icon: 'arrow-right',
-          onPress: () => openStep(next),
-        }
+        next
+          ? {
+              label: t(`organisation.step.${next}`),
+              icon: 'arrow-right',
+              onPress: () => openStep(next),
+            }
+          : setup.data && {
+              label: t('navigation.dashboard'),
+              icon: 'arrow-right',
+              onPress: () => router.dismissTo('/dashboard'),
+            }
       }
     >
       <Columns gap="xxl" weights={[5, 1]}>
@@ -103,8 +111,13 @@ function Checklist({ done, next }: { done: Setup; next?: Step }): ReactNode {
           key={step}
           leading={<DoorPlate number={String(index + 1)} current={step === next} />}
           title={t(`organisation.step.${step}`)}
-          subtitle={done[step] ? undefined : t(`organisation.stepHint.${step}`)}
-          trailing={done[step] ? <Status tone="good" label={t('common.done')} /> : undefined}
+          subtitle={
+            done[step] ? (
+              <Status tone="good" label={t('common.done')} />
+            ) : (
+              t(`organisation.stepHint.${step}`)
+            )
+          }
           onPress={() => openStep(step)}
         />
       ))}

@@ -41,12 +41,13 @@ export const organisation: typeof english = {
   switchOff: 'Désactiver',
 
   checklist: 'Liste de démarrage',
-  toFirstNight: 'Étapes avant la première nuit',
+  toFirstNight: 'Avant la première nuit',
   ready: 'Tout est prêt pour la nuit',
   step: {
     building: 'Ajouter un bâtiment',
     rooms: 'Ajouter ses locaux',
     stickers: 'Enregistrer des autocollants',
+    rollout: 'Activer un étage',
     employees: 'Inviter des employés',
     route: 'Créer une première route',
     night: 'Planifier une première nuit',
@@ -56,6 +57,7 @@ export const organisation: typeof english = {
     building: 'Son adresse accompagne chaque alerte.',
     rooms: 'Chacun a un étage, un numéro et un revêtement de sol.',
     stickers: 'Parcourez un étage avec un téléphone et scannez un autocollant par local.',
+    rollout: 'Seuls les locaux actifs comptent. Un local ajouté à la main est déjà actif.',
     employees: 'Par courriel, par texto ou avec un coupon imprimé.',
     route: 'Les locaux dans l’ordre, avec les minutes prévues pour chacun.',
     night: 'Confiez la route à quelqu’un, une fois ou chaque semaine.',

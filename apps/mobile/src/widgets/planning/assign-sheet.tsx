@@ -1,6 +1,6 @@
 import { assignmentInput, date, patternInput, weekdays, type ScheduleRow } from '@ronde/contract';
 import { weekdayOf } from '@ronde/rules';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRoutes } from '../../features/routes/queries';
@@ -64,6 +64,11 @@ export function AssignSheet({ date: firstDate, route, weekly = false, onClose }:
     },
   });
   const unavailable = useUnavailable(form.watch('date'));
+  const { setValue } = form;
+  const onlyRouteId = !route && routes.data?.length === 1 && routes.data[0]?.id;
+  useEffect(() => {
+    if (onlyRouteId) setValue('routeId', onlyRouteId);
+  }, [onlyRouteId, setValue]);
 
   return (
     <FormSheet

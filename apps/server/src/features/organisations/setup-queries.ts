@@ -9,6 +9,11 @@ export async function readSetup(db: Db, orgId: string): Promise<Setup> {
     );
   const has = (table: 'routes' | 'assignments' | 'patterns'): Promise<boolean> =>
     findsAny(db.selectFrom(table).select('id').where('orgId', '=', orgId));
+  const rolledOutRooms = db
+    .selectFrom('rooms')
+    .select('id')
+    .where((eb) => eb.and({ orgId, deletedAt: null }))
+    .where('rolloutStatus', '!=', 'planned');
   const cleaners = db
     .selectFrom('users')
     .select('id')
@@ -23,6 +28,7 @@ export async function readSetup(db: Db, orgId: string): Promise<Setup> {
     building: await hasLive('buildings'),
     rooms: await hasLive('rooms'),
     stickers: await hasLive('stickers'),
+    rollout: await findsAny(rolledOutRooms),
     employees: await findsAny(cleaners),
     route: await has('routes'),
     night: (await has('assignments')) || (await has('patterns')),
