@@ -69,6 +69,8 @@ const variants = StyleSheet.create(
         fontSize: size,
         lineHeight: line,
         flexShrink: 1,
+        // Otherwise an Arabic or Hebrew name would stand apart, at the right of its row.
+        textAlign: 'left',
         transform: [{ translateY: Math.round(size * BASELINE_DROP) }],
       },
     ]),

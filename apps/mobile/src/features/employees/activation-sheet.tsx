@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n';
-import { useAccount, useApi, useWrite } from '../../runtime';
+import { useAccount, useApi, useMe, useWrite } from '../../runtime';
 import { Band, Facts, ListRow, Loading, Sheet, Text, useAttempt } from '../../ui';
 import { usePrintSlips } from './use-print-slips';
 import { ACCOUNT_QUERIES } from './use-users';
@@ -68,6 +68,7 @@ function IssuedCode({ user, issued }: { user: User; issued: ActivationCode }): R
   const { t } = useTranslation();
   const format = useFormat();
   const { serverUrl } = useAccount();
+  const { slug } = useMe().organisation;
   return (
     <>
       <LiveStatus userId={user.id} />
@@ -79,6 +80,7 @@ function IssuedCode({ user, issued }: { user: User; issued: ActivationCode }): R
       <Facts
         items={[
           { label: t('signIn.employeeCode'), value: user.employeeCode },
+          { label: t('navigation.organisation'), value: slug },
           { label: t('signIn.serverAddress'), value: serverUrl },
           { label: t('employees.expires'), value: format.dateTime(issued.expiresAt) },
         ]}

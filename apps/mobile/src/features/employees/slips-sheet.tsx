@@ -21,13 +21,17 @@ export function SlipsSheet({
   const { t } = useTranslation();
   const print = usePrintSlips();
   const eligible = users.filter(canTakeCode);
-  const [userIds, setUserIds] = useState(eligible.filter(hasNoWayIn).map(({ id }) => id));
+  const stranded = eligible.filter(hasNoWayIn);
+  const [userIds, setUserIds] = useState(stranded.map(({ id }) => id));
   return (
     <Sheet
       title={t('employees.printSlips')}
       onClose={onClose}
       mainAction={{
-        label: t('employees.makeSlips', { count: userIds.length }),
+        label:
+          userIds.length > 0
+            ? t('employees.makeSlips', { count: userIds.length })
+            : t('employees.printSlips'),
         icon: 'printer',
         disabled: userIds.length === 0,
         loading: print.isPending,
@@ -38,7 +42,7 @@ export function SlipsSheet({
       <MultiPickerField
         icon="users"
         label={t('employees.slipsFor')}
-        hint={t('employees.slipsForHint')}
+        hint={t(stranded.length > 0 ? 'employees.slipsForHint' : 'employees.noSlipNeeded')}
         options={eligible.map(({ id, displayName, employeeCode }) => ({
           value: id,
           label: displayName,

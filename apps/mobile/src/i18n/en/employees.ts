@@ -60,6 +60,7 @@ export const employees = {
     'Each slip has a new activation code and a QR code, in its owner’s language. It replaces any earlier code or link.',
   slipsFor: 'Slips for',
   slipsForHint: 'Chosen for you: everyone who has no other way to join.',
+  noSlipNeeded: 'Everyone has joined, or has a link or a code. Choose anyone who has lost theirs.',
   makeSlips_one: 'Make {{count}} slip',
   makeSlips_other: 'Make {{count}} slips',
 

@@ -62,6 +62,8 @@ export const employees: typeof english = {
     'Chaque coupon porte un nouveau code d’activation et un code QR, dans la langue de la personne. Il remplace tout code ou lien précédent.',
   slipsFor: 'Coupons pour',
   slipsForHint: 'Déjà choisies : les personnes qui n’ont aucun autre moyen d’activer leur compte.',
+  noSlipNeeded:
+    'Tout le monde a un compte actif, un lien ou un code. Choisissez les personnes qui ont perdu le leur.',
   makeSlips_one: 'Créer {{count}} coupon',
   makeSlips_other: 'Créer {{count}} coupons',
 
