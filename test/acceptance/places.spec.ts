@@ -96,7 +96,14 @@ test('a file from Excel is put right, previewed, imported and exported', async (
   open,
 }) => {
   const { allRooms } = filesOf(company.admin);
-  const page = await open(company.admin, '/import', { viewport: DESK });
+  const page = await open(company.admin, '/buildings', { viewport: DESK });
+  // Loaded afresh, so that the form is asked for before the router is ready.
+  await page.goto('./buildings?add=1');
+  await field(page, 'Name').fill('Musée');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Add them one by one')).toBeVisible();
+  await button(page, 'Import rooms').click();
+  await expect(button(page, 'Import staff')).toBeVisible();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Import rooms').click();
   const buffer = Buffer.from(
@@ -106,8 +113,9 @@ test('a file from Excel is put right, previewed, imported and exported', async (
   await (await chooser).setFiles({ name: 'salles.csv', mimeType: 'text/csv', buffer });
 
   await expect(shown(page, 'This file is not UTF-8 text.')).toBeVisible();
-  await page.getByRole('button', { name: 'Text encoding' }).click();
   await page.getByRole('radio', { name: 'Windows-1252' }).click();
+  await expect(field(page, 'Building for every row')).toHaveValue('Musée');
+  await field(page, 'Building for every row').clear();
   await button(page, 'Preview').click();
   await expect(page.getByRole('alert')).toHaveCount(2);
   await field(page, 'Building for every row').fill('Musée');

@@ -144,7 +144,12 @@ function ColumnField({ form, field, headers, needed }: ColumnProps): ReactNode {
         <NumberField form={form} name={shared} label={t(`imports.shared.${shared}`)} />
       )}
       {shared && shared !== 'expectedMinutes' && (
-        <TextField form={form} name={shared} label={t(`imports.shared.${shared}`)} />
+        <TextField
+          form={form}
+          name={shared}
+          label={t(`imports.shared.${shared}`)}
+          hint={shared === 'building' ? t('imports.buildingHint') : undefined}
+        />
       )}
     </Stack>
   );

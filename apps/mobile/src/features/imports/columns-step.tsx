@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n';
 import { useApi } from '../../runtime';
-import { Banner, PickerField, QueryView, Screen } from '../../ui';
+import { Banner, ChoiceField, PickerField, QueryView, Screen, type Option } from '../../ui';
 import { ColumnsForm } from './columns-form';
 import { sendImport, type Draft } from './draft';
 
@@ -46,6 +46,17 @@ export function ColumnsStep({ draft, onBack, onChange }: Props): ReactNode {
     onChange({ draft: ready, preview: await sendImport(api, ready, true) });
   }
 
+  const encodings = {
+    label: t('imports.encoding'),
+    hint: t('imports.encodingHint'),
+    options: ENCODINGS.map((name): Option => ({
+      value: name,
+      label: name,
+      detail: t(`imports.encodings.${name}`),
+    })),
+    value: encoding ?? ENCODINGS[0],
+    onChange: (name: string | null) => reread({ encoding: name ?? undefined }),
+  };
   const source = layout.data?.sheet ? (
     <PickerField
       label={t('imports.sheet')}
@@ -55,17 +66,7 @@ export function ColumnsStep({ draft, onBack, onChange }: Props): ReactNode {
       onChange={(name) => reread({ sheet: name ?? undefined })}
     />
   ) : (
-    <PickerField
-      label={t('imports.encoding')}
-      hint={t('imports.encodingHint')}
-      options={ENCODINGS.map((name) => ({
-        value: name,
-        label: name,
-        detail: t(`imports.encodings.${name}`),
-      }))}
-      value={encoding ?? ENCODINGS[0]}
-      onChange={(name) => reread({ encoding: name ?? undefined })}
-    />
+    <PickerField {...encodings} />
   );
 
   if (layout.data) {
@@ -89,7 +90,7 @@ export function ColumnsStep({ draft, onBack, onChange }: Props): ReactNode {
       ) : (
         <QueryView query={layout}>{() => null}</QueryView>
       )}
-      {refusal?.field === 'encoding' && source}
+      {refusal?.field === 'encoding' && <ChoiceField {...encodings} />}
     </Screen>
   );
 }

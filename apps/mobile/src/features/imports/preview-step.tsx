@@ -22,7 +22,6 @@ interface Props {
 export function PreviewStep({ draft, preview, onBack, onDone }: Props): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
-  const format = useFormat();
   const errorText = useErrorText();
   const { kind } = draft;
   const save = useWrite(
@@ -32,17 +31,16 @@ export function PreviewStep({ draft, preview, onBack, onDone }: Props): ReactNod
   const changes = preview.created + preview.updated;
   const finished = save.isSuccess || changes === 0;
 
-  const summary = ({ created, updated, skipped }: ImportResult): string =>
-    t('imports.summary', {
-      created: format.number(created),
-      updated: format.number(updated),
-      skipped: format.number(skipped.length),
-    });
+  function whatNext({ created }: ImportResult): string | undefined {
+    if (created === 0) return undefined;
+    const arePlanned = kind === 'rooms' && draft.options.rolloutStatus === 'planned';
+    return t(`imports.next.${arePlanned ? 'planned' : kind}`);
+  }
 
   function state(): ReactNode {
     if (save.isPending) return <Progress total={kind === 'rooms' ? changes : undefined} />;
     if (save.data)
-      return <Banner tone="good" title={t('imports.finished')} message={summary(save.data)} />;
+      return <Banner tone="good" title={t('imports.finished')} message={whatNext(save.data)} />;
     if (save.error)
       return (
         <Banner tone="danger" title={errorText(save.error)} message={t('imports.failedHint')} />

@@ -12,7 +12,10 @@ const FORMATS: TableFormat[] = ['xlsx', 'csv'];
 
 export function StartStep({ onPicked }: { onPicked: (draft: Draft) => void }): ReactNode {
   const { t } = useTranslation();
-  const { kind: wanted = 'rooms' } = useLocalSearchParams<{ kind?: string }>();
+  const { kind: wanted = 'rooms', building } = useLocalSearchParams<{
+    kind?: string;
+    building?: string;
+  }>();
   const { files, newId } = useServices();
   const attempt = useAttempt();
   const toast = useToast();
@@ -28,7 +31,11 @@ export function StartStep({ onPicked }: { onPicked: (draft: Draft) => void }): R
         id: newId(),
         kind,
         file,
-        options: { rolloutStatus: 'planned', countryCode: '+1' },
+        options: {
+          rolloutStatus: 'planned',
+          countryCode: '+1',
+          ...(kind === 'rooms' && building && { building }),
+        },
       });
     }
   }

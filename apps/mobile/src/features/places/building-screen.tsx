@@ -31,6 +31,11 @@ export function BuildingScreen(): ReactNode {
   // A floor goes when its last room does.
   const floor = query.data?.floors.find((one) => one.floor === chosenFloor)?.floor;
 
+  const importing: Action = {
+    label: t('places.import'),
+    icon: 'upload',
+    onPress: () => router.push({ pathname: '/import', params: { building: query.data?.name } }),
+  };
   const actions: Action[] = [
     {
       label: t('places.walk.title'),
@@ -62,11 +67,7 @@ export function BuildingScreen(): ReactNode {
               icon="door-closed"
               title={t('places.noRooms')}
               message={t('places.noRoomsHint')}
-              action={{
-                label: t('places.import'),
-                icon: 'upload',
-                onPress: () => router.push('/import'),
-              }}
+              action={importing}
             />
           ) : (
             <>

@@ -12,6 +12,9 @@ import {
   EmptyState,
   QueryView,
   Screen,
+  space,
+  Stack,
+  Status,
   useAttempt,
   useConfirm,
   type Action,
@@ -85,6 +88,7 @@ export function BuildingsScreen(): ReactNode {
     cell: (building) => <Share bare of={building} part={part} />,
     sortBy: (building) => percentOf(building[part], building.rooms),
   });
+  const noAddress = <Status tone="wait" label={t('places.noAddress')} />;
   const importing: Action = {
     label: t('places.import'),
     icon: 'upload',
@@ -121,7 +125,7 @@ export function BuildingsScreen(): ReactNode {
                 title: t('places.address'),
                 wideOnly: true,
                 flex: 1.5,
-                cell: ({ address }) => address,
+                cell: ({ address }) => address ?? noAddress,
               },
               {
                 title: t('places.rooms'),
@@ -134,8 +138,12 @@ export function BuildingsScreen(): ReactNode {
             ]}
             phoneRow={(building) => ({
               title: building.name,
-              subtitle: building.rooms > 0 ? building.address : t('places.noRooms'),
-              children: building.rooms > 0 && <Shares of={building} />,
+              subtitle: building.rooms > 0 ? (building.address ?? noAddress) : t('places.noRooms'),
+              children: building.rooms > 0 && (
+                <Stack style={{ paddingTop: space.xs }}>
+                  <Shares of={building} />
+                </Stack>
+              ),
             })}
             searchText={({ name, address }) => `${name} ${address ?? ''}`}
             onOpen={({ id }) => router.push(`/buildings/${id}`)}

@@ -3,7 +3,7 @@ import { percentOf } from '@ronde/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
-import { ProgressBar, Row, Stack, Text } from '../../ui';
+import { Columns, ProgressBar, Row, Stack, Text, useIsDesk } from '../../ui';
 
 interface ShareProps {
   of: Coverage;
@@ -35,13 +35,9 @@ export function Share({ of: coverage, part, bare }: ShareProps): ReactNode {
 /** How much of a building or a floor is tagged, and how much is active. */
 export function Shares({ of: coverage }: { of: Coverage }): ReactNode {
   return (
-    <Row gap="lg" align="flex-end">
-      <Stack grow>
-        <Share of={coverage} part="tagged" />
-      </Stack>
-      <Stack grow>
-        <Share of={coverage} part="active" />
-      </Stack>
-    </Row>
+    <Columns min={180} gap={useIsDesk() ? 'lg' : 'sm'}>
+      <Share of={coverage} part="tagged" />
+      <Share of={coverage} part="active" />
+    </Columns>
   );
 }

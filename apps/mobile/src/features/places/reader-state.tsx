@@ -19,7 +19,7 @@ export function ReaderState({
           tone="accent"
           icon="nfc"
           title={t('places.listening')}
-          message={t('places.listeningHint')}
+          message={problem ? undefined : t('places.listeningHint')}
         />
       )}
       {status === 'ready' && !listening && (

@@ -13,6 +13,7 @@ import {
   QueryView,
   Row,
   SearchField,
+  space,
   Stack,
   Status,
   Text,
@@ -26,7 +27,7 @@ import { useRoomActions } from './use-room-actions';
 interface Props {
   buildingId: string;
   floor?: string;
-  /** Shown above the rooms until some are selected. */
+  /** Shown above the rooms. */
   summary: ReactNode;
 }
 
@@ -42,18 +43,17 @@ export function RoomTable({ buildingId, floor, summary }: Props): ReactNode {
     stickers.length > 0
       ? t('places.stickerCount', { count: stickers.length })
       : t('places.noSticker');
+  const selectionBand = selected.size > 0 && (
+    <SelectionBand
+      scope={{ buildingId, roomIds: [...selected] }}
+      count={selected.size}
+      onDone={() => setSelected(new Set())}
+    />
+  );
 
   return (
     <>
-      {selected.size > 0 ? (
-        <SelectionBand
-          scope={{ buildingId, roomIds: [...selected] }}
-          count={selected.size}
-          onDone={() => setSelected(new Set())}
-        />
-      ) : (
-        summary
-      )}
+      {isDesk && (selectionBand || summary)}
       <Stack style={isDesk && { width: 320 }}>
         <SearchField label={t('places.searchRooms')} value={search} onChange={setSearch} />
       </Stack>
@@ -104,6 +104,7 @@ export function RoomTable({ buildingId, floor, summary }: Props): ReactNode {
                 : `${format.floor(room.floor)} · ${stickersOf(room)}`,
               children: <Rollout status={room.rolloutStatus} />,
             })}
+            phoneIntro={!search && summary}
             selection={{ keys: selected, onChange: setSelected }}
             onOpen={({ id }) => router.push(`/rooms/${id}`)}
             onEndReached={loadMore}
@@ -119,6 +120,7 @@ export function RoomTable({ buildingId, floor, summary }: Props): ReactNode {
           />
         )}
       </QueryView>
+      {!isDesk && selectionBand}
     </>
   );
 }
@@ -139,7 +141,10 @@ function SelectionBand({
     if (await work) onDone();
   };
   return (
-    <Band tone="accent" style={isDesk && { flexDirection: 'row', alignItems: 'center' }}>
+    <Band
+      tone="accent"
+      style={isDesk ? { flexDirection: 'row', alignItems: 'center' } : { marginBottom: space.md }}
+    >
       <Text variant="heading" style={{ flexGrow: 1 }}>
         {t('places.selected', { count })}
       </Text>

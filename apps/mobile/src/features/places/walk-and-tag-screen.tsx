@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
 import { EmptyState, ListRow, QueryView, Screen, Section, Status, Text } from '../../ui';
 import { BuildingField } from '../../widgets/building-field';
-import { useBuilding, useOnlyBuildingId } from './queries';
+import { useBuilding, useBuildings, useOnlyBuildingId } from './queries';
 import { Walk } from './walk';
 
 export function WalkAndTagScreen(): ReactNode {
   const { t } = useTranslation();
   const onlyBuildingId = useOnlyBuildingId();
+  const hasNoBuilding = useBuildings().data?.length === 0;
   const { buildingId = onlyBuildingId, floor } = useLocalSearchParams<{
     buildingId?: string;
     floor?: string;
@@ -18,11 +19,24 @@ export function WalkAndTagScreen(): ReactNode {
   return (
     <Screen narrow back="/buildings" title={t('places.walk.title')}>
       <Text color="muted">{t('places.walk.intro')}</Text>
-      <BuildingField
-        label={t('common.building')}
-        value={buildingId}
-        onChange={(id) => router.setParams({ buildingId: id })}
-      />
+      {hasNoBuilding ? (
+        <EmptyState
+          icon="building"
+          title={t('places.noBuildings')}
+          message={t('places.noBuildingsHint')}
+          action={{
+            label: t('places.addBuilding'),
+            icon: 'plus',
+            onPress: () => router.replace('/buildings?add=1'),
+          }}
+        />
+      ) : (
+        <BuildingField
+          label={t('common.building')}
+          value={buildingId}
+          onChange={(id) => router.setParams({ buildingId: id })}
+        />
+      )}
       {buildingId && <Floors buildingId={buildingId} />}
     </Screen>
   );

@@ -48,6 +48,7 @@ export const imports = {
     route: 'Route for every row',
     expectedMinutes: 'Minutes for each new stop',
   },
+  buildingHint: 'A name that none of your buildings has makes a new one.',
 
   preview: 'Preview',
   notSavedYet: 'This is a preview. Nothing is saved yet.',
@@ -71,7 +72,13 @@ export const imports = {
   confirm: 'Confirm import',
   importing: 'Importing…',
   finished: 'Import finished',
-  summary: 'New: {{created}} · Changed: {{updated}} · Skipped: {{skipped}}',
+  next: {
+    rooms: 'Next, register a sticker in each room that has none.',
+    planned:
+      'Next, register the stickers and activate the rooms. A planned room doesn’t count yet.',
+    staff: 'Next, print slips for the people who have no e-mail address.',
+    routes: 'Next, give each new route to someone, under Schedule.',
+  },
   failedHint: 'An import is saved whole or not at all, so it is safe to try again.',
   see: { rooms: 'See the buildings', staff: 'See the employees', routes: 'See the routes' },
 };

@@ -1,3 +1,5 @@
+import { TERMS } from '@ronde/contract';
+
 export const places = {
   title: 'Buildings',
   addBuilding: 'Add a building',
@@ -10,6 +12,7 @@ export const places = {
   import: 'Import rooms',
   address: 'Address',
   addressHint: 'Safety alerts show it, so that help can find the building.',
+  noAddress: 'No address for alerts',
   tagged: 'Tagged',
   active: 'Active',
   allFloors: 'All floors',
@@ -36,18 +39,18 @@ export const places = {
   selected_one: '{{count}} room selected',
   selected_other: '{{count}} rooms selected',
   details: 'Details',
-  roomNumber: 'Room number',
-  covering: 'Floor covering',
+  roomNumber: TERMS.en.column.roomNumber,
+  covering: TERMS.en.column.floorCovering,
   where: 'Location',
   indoor: 'Indoors',
   outdoor: 'Outdoors',
   network: 'Network',
-  noSignal: 'No signal',
+  noSignal: TERMS.en.column.noSignal,
   noSignalHint: 'A phone may stay silent here for longer before an alert is raised.',
-  instructions: 'Instructions',
+  instructions: TERMS.en.column.instructions,
   instructionsHint: 'Cleaners see them when they scan the room.',
 
-  rollout: 'Rollout',
+  rollout: TERMS.en.column.rolloutStatus,
   rolloutHint: {
     planned: 'Not in service yet. Scans are saved, but don’t count toward compliance.',
     active: 'In service. Its stops count toward compliance.',
@@ -76,7 +79,7 @@ export const places = {
   editSticker: 'Edit sticker',
   scanSticker: 'Scan a sticker',
   typeUid: 'Type a UID',
-  tagUid: 'Tag UID',
+  tagUid: TERMS.en.column.tagUid,
   tagUidHint: 'The tag’s serial number, with or without colons.',
   mountedOn: 'Placed on',
   stickerLabel: 'Label',

@@ -54,6 +54,7 @@ export const imports: typeof english = {
     route: 'Route de toutes les lignes',
     expectedMinutes: 'Minutes de chaque nouvel arrêt',
   },
+  buildingHint: 'Si aucun de vos bâtiments ne porte ce nom, il sera créé.',
 
   preview: 'Voir l’aperçu',
   notSavedYet: 'Ceci est un aperçu. Rien n’est encore enregistré.',
@@ -77,7 +78,13 @@ export const imports: typeof english = {
   confirm: 'Confirmer l’importation',
   importing: 'Importation en cours…',
   finished: 'Importation terminée',
-  summary: 'Ajouts : {{created}} · Modifications : {{updated}} · Lignes ignorées : {{skipped}}',
+  next: {
+    rooms: 'Enregistrez maintenant un autocollant dans chaque local qui n’en a pas.',
+    planned:
+      'Enregistrez maintenant les autocollants, puis activez les locaux. Un local prévu ne compte pas encore.',
+    staff: 'Imprimez maintenant les coupons des personnes sans courriel.',
+    routes: 'Affectez maintenant chaque nouvelle route, dans l’horaire.',
+  },
   failedHint:
     'Une importation est enregistrée en entier ou pas du tout : vous pouvez réessayer sans risque.',
   see: { rooms: 'Voir les bâtiments', staff: 'Voir les employés', routes: 'Voir les routes' },

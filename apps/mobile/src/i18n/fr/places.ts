@@ -1,3 +1,4 @@
+import { TERMS } from '@ronde/contract';
 import type { places as english } from '../en/places';
 
 export const places: typeof english = {
@@ -12,6 +13,7 @@ export const places: typeof english = {
   import: 'Importer des locaux',
   address: 'Adresse',
   addressHint: 'Les alertes de sécurité l’affichent, pour guider les secours.',
+  noAddress: 'Aucune adresse pour les alertes',
   tagged: 'Étiquetés',
   active: 'Actifs',
   allFloors: 'Tous les étages',
@@ -38,18 +40,18 @@ export const places: typeof english = {
   selected_one: '{{count}} local sélectionné',
   selected_other: '{{count}} locaux sélectionnés',
   details: 'Détails',
-  roomNumber: 'Numéro du local',
-  covering: 'Revêtement',
+  roomNumber: TERMS.fr.column.roomNumber,
+  covering: TERMS.fr.column.floorCovering,
   where: 'Emplacement',
   indoor: 'À l’intérieur',
   outdoor: 'À l’extérieur',
   network: 'Réseau',
-  noSignal: 'Sans réseau',
+  noSignal: TERMS.fr.column.noSignal,
   noSignalHint: 'Un téléphone peut y rester muet plus longtemps avant qu’une alerte parte.',
-  instructions: 'Consignes',
+  instructions: TERMS.fr.column.instructions,
   instructionsHint: 'Les employés les voient en scannant le local.',
 
-  rollout: 'Déploiement',
+  rollout: TERMS.fr.column.rolloutStatus,
   rolloutHint: {
     planned:
       'Pas encore en service. Les scans sont gardés, mais ne comptent pas dans la conformité.',
@@ -80,7 +82,7 @@ export const places: typeof english = {
   editSticker: 'Modifier l’autocollant',
   scanSticker: 'Scanner un autocollant',
   typeUid: 'Saisir un UID',
-  tagUid: 'UID de l’autocollant',
+  tagUid: TERMS.fr.column.tagUid,
   tagUidHint: 'Le numéro de série de la puce, avec ou sans deux-points.',
   mountedOn: 'Support',
   stickerLabel: 'Libellé',

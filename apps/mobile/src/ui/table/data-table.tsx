@@ -28,6 +28,8 @@ interface Props<Item> extends TableShape<Item> {
   searchLabel?: string;
   /** Controls beside the search. */
   filters?: ReactNode;
+  /** On a phone, stands above the rows and scrolls away with them. */
+  phoneIntro?: ReactNode;
   initialSort?: Sort;
   onEndReached?: () => void;
   loadingMore?: boolean;
@@ -45,6 +47,7 @@ export function DataTable<Item>({
   searchText,
   searchLabel,
   filters,
+  phoneIntro,
   initialSort,
   onEndReached,
   loadingMore,
@@ -65,6 +68,19 @@ export function DataTable<Item>({
   const searchable = searchText !== undefined && rows.length > 0;
   const selector = selection && (
     <Selector label={t('ui.selectAll')} selection={selection} keys={shown.map(rowKey)} />
+  );
+  const phoneHead = isDesk ? null : (
+    <Stack gap="sm">
+      {phoneIntro}
+      {selector && (
+        <Row>
+          {selector}
+          <Text variant="strong" color="muted">
+            {t('ui.selectAll')}
+          </Text>
+        </Row>
+      )}
+    </Stack>
   );
 
   return (
@@ -99,22 +115,14 @@ export function DataTable<Item>({
               hasActions={shape.actions !== undefined}
             />
           )}
-          {!isDesk && selection && (
-            <Row>
-              {selector}
-              <Text variant="strong" color="muted">
-                {selection.keys.size > 0
-                  ? t('ui.chosen', { count: selection.keys.size })
-                  : t('ui.selectAll')}
-              </Text>
-            </Row>
-          )}
+          {inline && phoneHead}
           {inline ? (
             first.map((item) => <TableRow key={rowKey(item)} item={item} shape={shape} />)
           ) : (
             <List
               role={isDesk ? 'rowgroup' : undefined}
               data={shown}
+              ListHeaderComponent={phoneHead}
               keyExtractor={rowKey}
               renderItem={({ item }) => <TableRow item={item} shape={shape} />}
               onEndReached={onEndReached}
