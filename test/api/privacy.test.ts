@@ -1,7 +1,7 @@
 import { HOUR } from '@ronde/rules';
 import { v7 } from 'uuid';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { createCompany } from '../support/company';
+import { actorOf, createCompany, PASSWORD } from '../support/company';
 import { sheetsOf } from '../support/documents';
 import { createCrew, nightTime, shiftOf } from '../support/night';
 import { phoneOf } from '../support/phone';
@@ -123,6 +123,26 @@ describe('one’s own data', async () => {
     const sheets = await exportOf(supervisor);
     expect(sheets['Alerts received']).toMatchObject([{ Kind: 'SOS' }]);
     expect(JSON.stringify(sheets)).not.toMatch(/Ana|Cleo|Between us|Bucket/);
+  });
+
+  test('lists their earlier codes, until the code is changed after they have left', async () => {
+    const { admin, addPerson } = await createCompany(server);
+    const rosa = await addPerson('employee');
+    const change = (body) => admin.api.updateUser({ params: rosa, body });
+    async function earlierCodesOnReturn() {
+      await change({ active: true });
+      const session = await server.api.login({ body: { email: rosa.email, password: PASSWORD } });
+      const { Account } = await exportOf(actorOf(server, session));
+      return Account[0]['Earlier employee codes'];
+    }
+    await change({ employeeCode: 'SECOND' });
+    await change({ employeeCode: 'THIRD3' });
+    await change({ active: false });
+    expect(await earlierCodesOnReturn()).toBe(`${rosa.employeeCode}, SECOND`);
+
+    await change({ active: false });
+    await change({ employeeCode: 'GONE01' });
+    expect(await earlierCodesOnReturn()).toBeFalsy();
   });
 
   test('is in their language', async () => {

@@ -147,24 +147,17 @@ test('a room off the route that could not be cleaned is not shown as visited', a
   ]);
 });
 
-test('a room that was never scanned keeps its history when it moves to another building', async () => {
-  const { admin, ana, rooms, assign } = await createCrew(server, [5]);
-  await assign(ana, { date: FRIDAY });
-  const { id: buildingId } = await admin.api.createBuilding({ body: { name: 'Depot' } });
-  await admin.api.updateRoom({ params: rooms[0], body: { buildingId } });
-  const query = { from: FRIDAY, to: FRIDAY };
-  expect((await admin.api.listRoomNights({ params: rooms[0], query })).items).toMatchObject([
+test('a room that was never scanned keeps its misses when it moves, and leaves its route', async () => {
+  const { admin, ana, rooms, route, assign } = await createCrew(server, [5, 5]);
+  for (const date of [FRIDAY, SATURDAY]) {
+    await assign(ana, { date });
+    const { id: buildingId } = await admin.api.createBuilding({ body: { name: `After ${date}` } });
+    await admin.api.updateRoom({ params: rooms[1], body: { buildingId } });
+  }
+  await admin.api.updateRoute({ params: route, body: { stops: route.stops.slice(0, 1) } });
+  const query = { from: FRIDAY, to: SATURDAY };
+  expect((await admin.api.listRoomNights({ params: rooms[1], query })).items).toMatchObject([
     { stops: [{ miss: { reason: 'no_show' } }] },
-  ]);
-});
-
-test('a room keeps its history when it moves to another building, and off its route', async () => {
-  const { admin, rooms, route } = await createWeekend();
-  const { id: buildingId } = await admin.api.createBuilding({ body: { name: 'Depot' } });
-  await admin.api.updateRoom({ params: rooms[2], body: { buildingId } });
-  await admin.api.updateRoute({ params: route, body: { stops: route.stops.slice(0, 2) } });
-  const query = { from: FRIDAY, to: FRIDAY };
-  expect((await admin.api.listRoomNights({ params: rooms[2], query })).items).toMatchObject([
     { stops: [{ miss: { reason: 'no_show' } }] },
   ]);
 });

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { allPages } from '@ronde/client';
 import { HOUR } from '@ronde/rules';
 import { beforeEach, expect, test } from 'vitest';
+import { actorOf, PASSWORD, tokenIn, uniqueEmail } from '../support/company';
 import { createCrew, MONDAY, nightTime, shiftOf } from '../support/night';
+import { filesOf } from '../support/spreadsheets';
 import { serverForFile } from '../support/vitest-server';
 
 const server = await serverForFile();
@@ -36,6 +38,63 @@ test('a scan keeps its time, and the code that the signed-in person had', async 
     { ...own, scannedAt: nightTime('22:20'), manual: true },
   ]);
   expect(await scansSeenBy(ben, { userId: ana.id })).toEqual([]);
+});
+
+test('a late scan gets the code of its time, whether a form or an import changed it', async () => {
+  const { admin, ana, rooms, shift } = await onShift();
+  await admin.api.updateUser({ params: ana, body: { employeeCode: 'SECOND' } });
+  server.clock.set(nightTime('01:00'));
+  await filesOf(admin).importStaff(`Name,Email,Employee code\nAna,${ana.email},THIRD3`);
+  await admin.api.updateUser({ params: ana, body: { displayName: 'Ana B.' } });
+  await ana.api.updateMe({ body: { language: 'fr' } });
+
+  await shift.sendScans(
+    ...['23:00', '23:30', '00:59', '01:00'].map((time) => shift.arrive(rooms[0], time)),
+  );
+  const codes = (await scansSeenBy(ana)).map(({ employeeCode }) => employeeCode);
+  expect(codes).toEqual([ana.employeeCode, 'SECOND', 'SECOND', 'THIRD3']);
+});
+
+test('a code that was replaced before its owner joined is on no scan', async () => {
+  const { admin, rooms } = await createCrew(server);
+  const { user, inviteUrl } = await admin.api.invite({
+    body: { email: uniqueEmail(), displayName: 'Cleo', role: 'employee' },
+  });
+  await admin.api.updateUser({ params: user, body: { employeeCode: 'PAY042' } });
+  const body = { token: tokenIn(inviteUrl), password: PASSWORD };
+  const cleo = actorOf(server, await server.api.acceptInvite({ body }));
+  const shift = shiftOf(server, cleo);
+  await shift.start('22:00');
+  await shift.sendScans(shift.arrive(rooms[0], '22:10'));
+  expect(await scansSeenBy(cleo)).toMatchObject([{ employeeCode: 'PAY042' }]);
+});
+
+test('time in a room counts where the room was, however late the scans arrive', async () => {
+  const {
+    admin,
+    rooms: [room],
+    shift,
+  } = await onShift();
+  const annex = await admin.api.createBuilding({ body: { name: 'Annex' } });
+  await admin.api.updateRoom({ params: room, body: { floor: '7' } });
+  server.clock.set(nightTime('00:30'));
+  await admin.api.updateRoom({ params: room, body: { buildingId: annex.id } });
+  const renamed = await filesOf(admin).importRooms('Building,Floor,Room,Name\nAnnex,7,101,Gym');
+  expect(renamed).toMatchObject({ updated: 1 });
+
+  server.clock.set(nightTime('01:00'));
+  const visit = (from, to) => [shift.arrive(room, from), shift.done(room, to)];
+  await shift.sendScans(
+    ...visit('23:00', '23:05'),
+    ...visit('23:40', '23:50'),
+    ...visit('00:40', '01:00'),
+  );
+  const { byFloor } = (await admin.api.getReport({ query: monday })).time;
+  expect(byFloor.sort((a, b) => a.minutes - b.minutes)).toMatchObject([
+    { buildingId: room.buildingId, floor: room.floor, minutes: 5 },
+    { buildingId: room.buildingId, floor: '7', minutes: 10 },
+    { buildingId: annex.id, floor: '7', minutes: 20 },
+  ]);
 });
 
 test('the 30 s rule holds within a batch and across batches, for one person', async () => {

@@ -9,6 +9,7 @@ export * from './criteria';
 export * from './evidence';
 export * from './facts';
 export type { NightPlan, StopSkip, StopVisit, StopWork, WorkedShift } from './filling';
+export * from './history';
 export * from './lateness';
 export * from './motion';
 export * from './night';

@@ -1,4 +1,5 @@
 import { inTimeOrder, type ScanFact, type ScanKind } from './facts';
+import { asItStoodAt, type History } from './history';
 import { SECOND } from './units';
 import type { RolloutStatus } from './vocabulary';
 
@@ -42,11 +43,6 @@ export function isDuplicateRead(read: Read, accepted: readonly Read[]): boolean 
   );
 }
 
-/** `history` is a room's statuses, oldest first. The first also covers earlier times. */
-export function wasInService(
-  history: readonly { since: number; status: RolloutStatus }[],
-  at: number,
-): boolean {
-  const current = history.filter(({ since }) => since <= at).pop() ?? history[0];
-  return current?.status === 'active';
+export function wasInService(history: History<{ status: RolloutStatus }>, at: number): boolean {
+  return asItStoodAt(history, at)?.status === 'active';
 }

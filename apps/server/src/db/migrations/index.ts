@@ -11,6 +11,7 @@ import { tickets } from './010-tickets';
 import { chat } from './011-chat';
 import { timesheets } from './012-timesheets';
 import { privacy } from './013-privacy';
+import { histories } from './014-histories';
 import type { Migration } from './schema-tools';
 
 /** Run in the order of their names. A released migration never changes. */
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   '011-chat': chat,
   '012-timesheets': timesheets,
   '013-privacy': privacy,
+  '014-histories': histories,
 };

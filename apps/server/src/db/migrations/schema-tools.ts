@@ -1,4 +1,5 @@
 import type {
+  AlterTableBuilder,
   ColumnDefinitionBuilder,
   CreateIndexBuilder,
   CreateTableBuilder,
@@ -24,6 +25,7 @@ interface SchemaTools {
   /** For text, ids and dates. Instants and durations are `bigint` ms; `boolean` and `json` work on both databases. */
   text: Expression<unknown>;
   table: (name: string) => CreateTableBuilder<string>;
+  alter: (table: string) => AlterTableBuilder;
   index: (table: string, ...columns: string[]) => CreateIndexBuilder<string>;
 }
 
@@ -36,6 +38,7 @@ export function schemaTools(
   return {
     text,
     table: (name) => schema.createTable(name),
+    alter: (table) => schema.alterTable(table),
     index: (table, ...columns) =>
       schema
         .createIndex([table, ...columns].join('_'))

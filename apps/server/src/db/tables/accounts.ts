@@ -1,5 +1,5 @@
 import type { AlertRule, Organisation, User } from '@ronde/contract';
-import type { RuleType } from '@ronde/rules';
+import type { History, RuleType } from '@ronde/rules';
 
 export interface OrganisationRow {
   id: string;
@@ -19,6 +19,8 @@ export interface UserRow extends Omit<User, 'joined' | 'noticeSeenAt'> {
   noticeSeenAt: number | null;
   sortKey: string;
   passwordHash: string | null;
+  /** Null while there is no earlier code. */
+  codeHistory: History<Pick<User, 'employeeCode'>> | null;
   createdAt: number;
 }
 

@@ -1,6 +1,6 @@
 // Deleting a place only marks its row, since an offline phone may still hold scans of it.
 import type { Building, Room, Sticker } from '@ronde/contract';
-import type { RolloutStatus } from '@ronde/rules';
+import type { History, RolloutStatus } from '@ronde/rules';
 
 export interface TextKeys {
   matchKey: string;
@@ -15,8 +15,9 @@ export interface BuildingRow extends Building, TextKeys {
 /** `archived` marks a deleted room that has scans. */
 export interface RoomRow extends Room, TextKeys {
   orgId: string;
-  /** Oldest first. */
-  statusHistory: { since: number; status: RolloutStatus }[];
+  statusHistory: History<{ status: RolloutStatus }>;
+  /** Null until the room first moves. */
+  placeHistory: History<Pick<Room, 'buildingId' | 'floor'>> | null;
   deletedAt: number | null;
 }
 
@@ -32,5 +33,6 @@ export interface Staged {
   batch: number;
 }
 
-export type StagedRoomRow = Staged & Omit<RoomRow, 'deletedAt'>;
+/** An import knows a room by its place, so it never moves one. */
+export type StagedRoomRow = Staged & Omit<RoomRow, 'deletedAt' | 'placeHistory'>;
 export type StagedStickerRow = Staged & Omit<StickerRow, 'deletedAt'>;

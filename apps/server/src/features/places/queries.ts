@@ -76,7 +76,11 @@ export function saveBuildings(db: Db, buildings: BuildingRow[]): Promise<void> {
 }
 
 export async function saveRoom(db: Db, room: RoomRow): Promise<void> {
-  const { id, ...values } = { ...room, statusHistory: json(room.statusHistory) };
+  const { id, ...values } = {
+    ...room,
+    statusHistory: json(room.statusHistory),
+    placeHistory: room.placeHistory && json(room.placeHistory),
+  };
   await db
     .insertInto('rooms')
     .values({ id, ...values })

@@ -1,5 +1,5 @@
 import type { Page, Removal, RoomDetail, RoomInput, RoomQuery } from '@ronde/contract';
-import { idsOf } from '@ronde/rules';
+import { idsOf, withChange } from '@ronde/rules';
 import type { Tx } from '../../context';
 import type { Db } from '../../db/database';
 import { mapPage } from '../../db/page';
@@ -32,6 +32,10 @@ export async function createRoom(tx: Tx, orgId: string, input: RoomInput): Promi
   return store(tx, newRoom(orgId, input));
 }
 
+function placeOf({ buildingId, floor }: RoomDraft): Pick<RoomDraft, 'buildingId' | 'floor'> {
+  return { buildingId, floor };
+}
+
 export async function updateRoom(
   tx: Tx,
   orgId: string,
@@ -39,7 +43,10 @@ export async function updateRoom(
   changes: Partial<RoomInput>,
 ): Promise<RoomDetail> {
   await beginPlacesChange(tx, orgId);
-  const room = await store(tx, { ...found(await findLiveRoom(tx.db, { orgId, id })), ...changes });
+  const before = found(await findLiveRoom(tx.db, { orgId, id }));
+  const after = { ...before, ...changes };
+  const placeHistory = withChange(before.placeHistory, placeOf(before), placeOf(after), tx.now);
+  const room = await store(tx, { ...after, placeHistory });
   await followRoomChanges(tx, orgId, [id]);
   return room;
 }

@@ -31,6 +31,7 @@ export function newRoom(orgId: string, input: RoomInput): RoomDraft {
     noSignal: false,
     rolloutStatus: 'active',
     statusHistory: [],
+    placeHistory: null,
     archived: false,
     deletedAt: null,
     ...input,

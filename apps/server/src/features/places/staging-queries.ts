@@ -41,7 +41,7 @@ export async function stageBatch(
   { rooms, stickers }: Batch,
 ): Promise<void> {
   await writeAll(
-    rooms.map(({ deletedAt, ...room }) => ({
+    rooms.map(({ deletedAt, placeHistory, ...room }) => ({
       importId,
       batch,
       ...room,

@@ -13,13 +13,16 @@ export function keepNoticeSeenAt(db: Db, userId: string, seenAt: number): Promis
 }
 
 export const accountSheets = {
-  users: (db, { userId }) =>
-    db
+  async users(db, { userId }) {
+    const { codeHistory, ...account } = await db
       .selectFrom('users')
       .select(['displayName', 'email', 'phone', 'role', 'employeeCode', 'language', 'active'])
-      .select(['createdAt', 'noticeSeenAt'])
+      .select(['createdAt', 'noticeSeenAt', 'codeHistory'])
       .where('id', '=', userId)
-      .execute(),
+      .executeTakeFirstOrThrow();
+    const formerCodes = codeHistory?.slice(0, -1).map(({ employeeCode }) => employeeCode) ?? null;
+    return [{ ...account, formerCodes }];
+  },
 
   sessions: (db, { userId }) =>
     db

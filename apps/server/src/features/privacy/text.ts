@@ -40,6 +40,7 @@ export const headings = {
   phone: { en: 'Phone', fr: 'Téléphone' },
   role: { en: 'Role', fr: 'Rôle' },
   employeeCode: { en: 'Employee code', fr: 'Code d’employé' },
+  formerCodes: { en: 'Earlier employee codes', fr: 'Anciens codes d’employé' },
   language: { en: 'Language', fr: 'Langue' },
   active: { en: 'Active', fr: 'Actif' },
   createdAt: { en: 'Created', fr: 'Création' },

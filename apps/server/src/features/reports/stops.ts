@@ -176,7 +176,7 @@ export async function traceRoom(
   const dates = datesBetween(request.from, to).slice(-Math.min(request.limit, DATES_PER_PAGE));
   const from = found(dates[0]);
 
-  const nights = await findNightsOfRoom(db, { orgId, from, to, now }, room);
+  const nights = await findNightsOfRoom(db, { orgId, from, to, now }, roomId);
   const work = await readNights(db, orgId, nights, now);
   const tracer = await tracerOf(db, work, request);
   const stops = work.outcomes.flatMap((night) =>

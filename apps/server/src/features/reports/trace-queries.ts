@@ -101,36 +101,33 @@ export function pageOfShiftShares(
 export async function findNightsOfRoom(
   db: Db,
   scope: ReportScope,
-  room: { id: string; buildingId: string },
+  roomId: string,
 ): Promise<Night[]> {
   const { orgId, from, to } = scope;
-  const scannedWhere = db.selectFrom('scans').select('buildingId').where('roomId', '=', room.id);
+  const room = await db
+    .selectFrom('rooms')
+    .select(['buildingId', 'placeHistory'])
+    .where('id', '=', roomId)
+    .executeTakeFirstOrThrow();
+  const buildingIds = (room.placeHistory ?? [room]).map(({ buildingId }) => buildingId);
   const inItsBuildings = db
     .selectFrom('compliance')
     .select('assignmentId')
     .where('orgId', '=', orgId)
-    .where((eb) => eb('buildingId', '=', room.buildingId).or('buildingId', 'in', scannedWhere))
+    .where('buildingId', 'in', buildingIds)
     .where((eb) => eb.between('workDate', from, to));
-  // For a building that it was moved from before anyone had scanned it.
-  const itsRoutes = db.selectFrom('routeStops').select('routeId').where('roomId', '=', room.id);
-  const onItsRoutes = db
-    .selectFrom('assignments')
-    .select('id as assignmentId')
-    .where('orgId', '=', orgId)
-    .where('routeId', 'in', itsRoutes)
-    .where((eb) => eb.between('date', from, to));
   const planned = await db
     .selectFrom('assignments')
     .select(['userId', 'date'])
-    .where('id', 'in', inItsBuildings.union(onItsRoutes))
-    .where((eb) => eb(eb.cast<string>('stops', 'text'), 'like', `%${room.id}%`))
+    .where('id', 'in', inItsBuildings)
+    .where((eb) => eb(eb.cast<string>('stops', 'text'), 'like', `%${roomId}%`))
     .execute();
 
   const margin = (WORK_DATE_REACH + 3) * DAY;
   const scannedIn = db
     .selectFrom('scans')
     .select('shiftId')
-    .where('roomId', '=', room.id)
+    .where('roomId', '=', roomId)
     .where((eb) => eb.between('at', Date.parse(from) - margin, Date.parse(to) + margin));
   const scanned = await db
     .selectFrom('shifts')

@@ -6,7 +6,15 @@ import { decodeCursor, readPage } from '../../db/page';
 import type { ScanRow, SkipRow } from '../../db/tables/facts';
 import type { RoomRow } from '../../db/tables/places';
 
-const ROOM = ['id', 'orgId', 'buildingId', 'floor', 'statusHistory', 'deletedAt'] as const;
+const ROOM = [
+  'id',
+  'orgId',
+  'buildingId',
+  'floor',
+  'statusHistory',
+  'placeHistory',
+  'deletedAt',
+] as const;
 type ScannedRoom = Pick<RoomRow, (typeof ROOM)[number]>;
 
 export function findScansById(db: Db, ids: string[]): Promise<ScanRow[]> {

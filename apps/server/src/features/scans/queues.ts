@@ -1,5 +1,6 @@
 import { scanEndpoints, type ProblemCode, type scanItem, type skipItem } from '@ronde/contract';
 import {
+  asItStoodAt,
   DUPLICATE_WINDOW,
   groupBy,
   idsOf,
@@ -97,7 +98,7 @@ export const scanQueue: Queue<z.output<typeof scanItem>, Senders> = {
   endpoint: scanEndpoints.uploadScans,
 
   async open(tx, { organisation: { id: orgId }, users }, items) {
-    const codes = new Map(users.map(({ id, employeeCode }) => [id, employeeCode]));
+    const senders = indexById(users);
     const [known, shifts, rooms, stickerIds, neighbours] = await together([
       findScansById(tx.db, idsOf(items)),
       shiftsNamedBy(tx.db, items),
@@ -124,10 +125,12 @@ export const scanQueue: Queue<z.output<typeof scanItem>, Senders> = {
         }
 
         neighbours.set(scan.userId, [...earlier, scan]);
+        const sender = found(senders.get(scan.userId));
+        const place = asItStoodAt(room.placeHistory, scan.at) ?? room;
         accepted.push({
-          employeeCode: found(codes.get(scan.userId)),
-          buildingId: room.buildingId,
-          floor: room.floor,
+          employeeCode: (asItStoodAt(sender.codeHistory, scan.at) ?? sender).employeeCode,
+          buildingId: place.buildingId,
+          floor: place.floor,
           inService: wasInService(room.statusHistory, scan.at),
           ...scan,
         });

@@ -1,6 +1,7 @@
 import type { AccountName, Page, PageQuery } from '@ronde/contract';
 import type { Role } from '@ronde/rules';
 import type { Db } from '../../db/database';
+import { json } from '../../db/json';
 import { readPage } from '../../db/page';
 import type { UserRow } from '../../db/tables/accounts';
 
@@ -58,11 +59,11 @@ export function insertUser(db: Db, row: UserRow): Promise<UserRow | undefined> {
 export function changeUser(
   db: Db,
   { id, orgId }: UserRow,
-  changes: Partial<UserRow>,
+  { codeHistory, ...changes }: Partial<UserRow>,
 ): Promise<UserRow> {
   return db
     .updateTable('users')
-    .set(changes)
+    .set({ codeHistory: codeHistory && json(codeHistory), ...changes })
     .where((eb) => eb.and({ id, orgId }))
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -1,5 +1,5 @@
 import { toInstant, type User, type UserChanges, type UserInput } from '@ronde/contract';
-import { naturalKey, type Language } from '@ronde/rules';
+import { naturalKey, withChange, type Language } from '@ronde/rules';
 import type { Tx } from '../../context';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
@@ -50,6 +50,7 @@ export async function createUser(
     sortKey: naturalKey(input.displayName),
     active: true,
     passwordHash: null,
+    codeHistory: null,
     noticeSeenAt: null,
     createdAt: tx.now,
   });
@@ -61,6 +62,19 @@ async function assertAnotherAdmin(db: Db, user: UserRow): Promise<void> {
   const admins = await findActiveUsers(db, user.orgId, ['admin']);
   if (!admins.some(({ id, passwordHash }) => id !== user.id && passwordHash))
     throw new Problem('last_admin');
+}
+
+/**
+ * Earlier codes are kept for the scans that are still on a phone. Someone who has yet to join has
+ * made none, and a new code for someone who has left is how an admin erases the old ones.
+ */
+function codeHistoryAfter(
+  user: UserRow,
+  { employeeCode = user.employeeCode, active = user.active }: UserChanges,
+  now: number,
+): UserRow['codeHistory'] {
+  if (employeeCode !== user.employeeCode && !(active && user.passwordHash)) return null;
+  return withChange(user.codeHistory, { employeeCode: user.employeeCode }, { employeeCode }, now);
 }
 
 export async function updateUser(
@@ -76,9 +90,10 @@ export async function updateUser(
     throw new Problem('email_in_use');
   if (employeeCode !== user.employeeCode) await assertCodeIsFree(tx.db, orgId, employeeCode);
   if (user.role === 'admin' && !(active && role === 'admin')) await assertAnotherAdmin(tx.db, user);
-  return changeUser(tx.db, user, { ...changes, sortKey: naturalKey(displayName) });
+  const codeHistory = codeHistoryAfter(user, changes, tx.now);
+  return changeUser(tx.db, user, { ...changes, codeHistory, sortKey: naturalKey(displayName) });
 }
 
-export function toUser({ passwordHash, sortKey, createdAt, ...user }: UserRow): User {
+export function toUser({ passwordHash, codeHistory, sortKey, createdAt, ...user }: UserRow): User {
   return { ...user, joined: passwordHash !== null, noticeSeenAt: toInstant(user.noticeSeenAt) };
 }
