@@ -69,13 +69,17 @@ function hoursAdded(beforeMs: number, addedMs: number): number {
 
 type DatedShift = WorkedHours & { userId: string; workDate: string };
 
-function payOnePerson<T extends DatedShift>(shifts: T[], history: PayRuleHistory): (T & Pay)[] {
+function payOnePerson<T extends DatedShift>(
+  shifts: T[],
+  history: PayRuleHistory,
+  weekOf: (date: string) => string,
+): (T & Pay)[] {
   let week: (T & Pay)[] = [];
   return shifts
     .sort((a, b) => compareIds(a.workDate, b.workDate) || a.startAt - b.startAt)
     .map((shift) => {
       const rules = payRulesOn(history, shift.workDate);
-      const weekStart = payWeekOf(history, shift.workDate);
+      const weekStart = weekOf(shift.workDate);
       // After a change of first weekday two weeks overlap, and the shared days count towards both.
       week = week.filter(({ workDate }) => workDate >= weekStart);
       const regularBefore = sumBy(week, (earlier) => earlier.regularMs);
@@ -108,5 +112,7 @@ export function payShifts<T extends DatedShift>(
   history: PayRuleHistory,
 ): (T & Pay)[] {
   const people = groupBy(shifts, ({ userId }) => userId);
-  return [...people.values()].flatMap((own) => payOnePerson(own, history));
+  const weeks: Record<string, string> = {};
+  const weekOf = (date: string): string => (weeks[date] ??= payWeekOf(history, date));
+  return [...people.values()].flatMap((own) => payOnePerson(own, history, weekOf));
 }

@@ -6,18 +6,12 @@ import { Problem } from '../../problem';
 import { findDoubts, settleDoubts } from '../review/service';
 import { findNames } from '../users/service';
 import { lockShift } from './lock-shift';
-import { readPaidShifts } from './paid-shifts';
-import { addHistory, findApprovals, saveApprovals, type Period } from './queries';
-import { readRows } from './rows';
-import { sealOf, versionOfReady, workedHoursOf } from './versions';
+import { readPaidShifts, type PaidShift } from './paid-shifts';
+import { addHistory, saveApprovals } from './queries';
+import { readReviewedShifts } from './reviewed-shifts';
+import { sealOf, versionOfAll, workedHoursOf } from './versions';
 
-async function approve(
-  tx: Tx,
-  { orgId, userId }: Caller,
-  period: Period,
-  ids: string[],
-): Promise<void> {
-  const shifts = (await readPaidShifts(tx.db, period)).filter(({ id }) => ids.includes(id));
+async function approve(tx: Tx, { orgId, userId }: Caller, shifts: PaidShift[]): Promise<void> {
   await saveApprovals(
     tx.db,
     shifts.map((shift) => ({
@@ -54,7 +48,9 @@ export async function approveShift(
   await settleDoubts(tx, id, DOUBTS, caller.userId);
   const { orgId, userId, workDate } = shift;
   const night = { orgId, userIds: [userId], from: workDate, to: workDate };
-  if (!(await findApprovals(tx.db, night)).has(id)) await approve(tx, caller, night, [id]);
+  const ofNight = await readPaidShifts(tx.db, night);
+  const unapproved = ofNight.filter((paid) => paid.id === id && paid.seal === null);
+  await approve(tx, caller, unapproved);
 }
 
 /** A transaction for each person, so that an SOS never waits behind a whole pay run. */
@@ -77,12 +73,11 @@ export async function approveTimesheets(
     const approved = await ctx.write(async (tx) => {
       await tx.lock('organisations', orgId);
       await tx.lock('users', userId);
-      const period = { orgId, userIds: [userId], from, to };
-      const rows = await readRows(tx.db, period);
-      if (versionOfReady(rows) !== version) return null;
-      const ids = rows.filter(({ status }) => status === 'ready').map(({ shiftId }) => shiftId);
-      await approve(tx, caller, period, ids);
-      return ids.length;
+      const shifts = await readReviewedShifts(tx.db, { orgId, userIds: [userId], from, to });
+      const ready = shifts.filter(({ status }) => status === 'ready');
+      if (versionOfAll(ready) !== version) return null;
+      await approve(tx, caller, ready);
+      return ready.length;
     });
     if (approved === null) outcome.changed.push(userId);
     else outcome.approved += approved;

@@ -4,14 +4,22 @@ import { round } from 'es-toolkit';
 import type { Db } from '../../db/database';
 import type { Table } from '../../files/table';
 import { writeTables } from '../../files/write-table';
+import type { Person } from '../users/service';
 import type { Period } from './queries';
+import { toRow } from './rows';
 import { timesheetText, type TimesheetText } from './text';
-import { readTimesheets, type Timesheet } from './totals';
+import { byWeek, readTimesheets } from './totals';
 
 interface ExportRequest extends Period {
   format: TableFormat;
   language: Language;
   zone: Zone;
+}
+
+interface Timesheet {
+  payee: Person;
+  rows: TimesheetRow[];
+  weeks: [weekStart: string, rows: TimesheetRow[]][];
 }
 
 const FIGURES = [
@@ -107,6 +115,10 @@ function tablesOf(
 }
 
 export async function writeTimesheets(db: Db, request: ExportRequest): Promise<Uint8Array> {
-  const tables = tablesOf(await readTimesheets(db, request), request);
+  const timesheets = (await readTimesheets(db, request)).map(({ payee, shifts }) => {
+    const rows = shifts.map(toRow);
+    return { payee, rows, weeks: byWeek(rows) };
+  });
+  const tables = tablesOf(timesheets, request);
   return writeTables(tables, request.format, request.language);
 }

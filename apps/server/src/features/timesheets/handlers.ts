@@ -17,7 +17,7 @@ import { timesheetText } from './text';
 import { readTotals } from './totals';
 
 /** Adding up more could delay an SOS, so it goes to another thread. */
-const SHIFTS_ON_THIS_THREAD = 1000;
+const SHIFTS_ON_THIS_THREAD = 7000;
 
 function periodOf(caller: Caller, { from, to, userId }: DateRange & { userId?: string }): Period {
   const visible = visibleUserId(caller, userId);

@@ -1,9 +1,9 @@
 import { payDependsFrom, payRulesOn, payShifts, type Pay, type PayRules } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import { readPayRules } from './pay-rules';
-import { findShiftsOf, type Period, type ShiftToPay } from './queries';
+import { findShiftsOf, type Period, type SealedShift } from './queries';
 
-export type PaidShift = ShiftToPay & Pay & { rules: PayRules };
+export type PaidShift = SealedShift & Pay & { rules: PayRules };
 
 /** A period's shifts with their pay, for which the rest of its first week is read as well. */
 export async function readPaidShifts(db: Db, period: Period): Promise<PaidShift[]> {

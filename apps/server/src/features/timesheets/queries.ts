@@ -1,5 +1,6 @@
 import type { DateRange } from '@ronde/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { idsOf } from '@ronde/rules';
+import type { Nullable, SelectQueryBuilder } from 'kysely';
 import type { Tx } from '../../context';
 import { incoming, writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
@@ -27,14 +28,46 @@ function shiftsOf(
   return userIds ? shifts.where('shifts.userId', 'in', userIds) : shifts;
 }
 
+type WithApprovals = Omit<Tables, 'approvals'> & { approvals: Nullable<ApprovalRow> };
+
+/**
+ * A shift that changes date is sent back, so a standing approval has its shift's date. Unless it is
+ * told so, PostgreSQL reads every approval ever made.
+ */
+function shiftsWithApprovals(
+  db: Db,
+  period: Period,
+): SelectQueryBuilder<WithApprovals, 'shifts' | 'approvals', object> {
+  return shiftsOf(db, period).leftJoin('approvals', (join) =>
+    join
+      .onRef('approvals.shiftId', '=', 'shifts.id')
+      .on('approvals.orgId', '=', period.orgId)
+      .on((eb) => eb.between('approvals.workDate', period.from, period.to)),
+  );
+}
+
 const WHOSE = ['id', 'orgId', 'userId', 'workDate'] as const;
 const HOURS = ['startAt', 'endAt', 'state', 'breaks', 'breakMs'] as const;
 const PAY_COLUMNS = [...WHOSE, ...HOURS, 'factCount', 'correction'] as const;
 
 export type ShiftToPay = Pick<ShiftRow, (typeof PAY_COLUMNS)[number]>;
+export type SealedShift = ShiftToPay & Pick<ApprovalRow, 'seal'>;
 
-export function findShiftsOf(db: Db, period: Period): Promise<ShiftToPay[]> {
-  return shiftsOf(db, period).select(PAY_COLUMNS).execute();
+export function findShiftsOf(db: Db, period: Period): Promise<SealedShift[]> {
+  return shiftsWithApprovals(db, period)
+    .select(PAY_COLUMNS.map((column) => `shifts.${column}` as const))
+    .select('seal')
+    .execute();
+}
+
+export async function findIdsInReview(db: Db, period: Period): Promise<string[]> {
+  const shifts = await shiftsOf(db, period)
+    .innerJoin('reviewItems', 'reviewItems.shiftId', 'shifts.id')
+    .select('shifts.id')
+    .where('reviewItems.orgId', '=', period.orgId)
+    .where('settledAt', 'is', null)
+    .execute();
+  return idsOf(shifts);
 }
 
 export function hasMoreShiftsThan(db: Db, period: Period, count: number): Promise<boolean> {
@@ -46,8 +79,7 @@ export function countUnapproved(
   db: Db,
   period: Period,
 ): Promise<{ count: number; from: string | null }> {
-  return shiftsOf(db, period)
-    .leftJoin('approvals', 'approvals.shiftId', 'shifts.id')
+  return shiftsWithApprovals(db, period)
     .select(({ fn }) => [
       fn.countAll<number>().as('count'),
       fn.min<string | null>('shifts.workDate').as('from'),
@@ -67,7 +99,7 @@ export async function findEndPressedAt(db: Db, shiftId: string): Promise<number 
   return end?.at ?? null;
 }
 
-/** The seals of the shifts that stand approved, by shift. */
+/** The seals of the shifts that stand approved, by shift, also of one that has just changed date. */
 export async function findApprovals(db: Db, period: Period): Promise<Map<string, string>> {
   const approvals = await shiftsOf(db, period)
     .innerJoin('approvals', 'approvals.shiftId', 'shifts.id')

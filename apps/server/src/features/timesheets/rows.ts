@@ -1,15 +1,13 @@
-// The list, the totals, a shift's detail and the files all come from `readRows`, so they agree.
 import {
   toInstant,
   type Hours,
   type Page,
   type ShiftHours,
   type TimesheetRow,
-  type TimesheetStatus,
   type WorkQuery,
 } from '@ronde/contract';
 import {
-  idsOf,
+  indexById,
   MINUTE,
   paidTimeOf,
   payRulesOn,
@@ -24,12 +22,11 @@ import type { Db } from '../../db/database';
 import type { ShiftRow } from '../../db/tables/figures';
 import { found } from '../../problem';
 import { rangeAround } from '../figures/service';
-import { findDoubts } from '../review/service';
 import { pageOfShifts } from '../shifts/service';
 import { findNames } from '../users/service';
-import { readPaidShifts } from './paid-shifts';
 import { readPayRules } from './pay-rules';
-import { findApprovals, findEndPressedAt, findHistory, type Period } from './queries';
+import { findEndPressedAt, findHistory } from './queries';
+import { readReviewedShifts, type ReviewedShift } from './reviewed-shifts';
 import { versionOf } from './versions';
 
 type Split = Pick<TimesheetRow, 'overtimeMinutes' | 'regularHours' | 'overtimeHours' | 'paidHours'>;
@@ -56,48 +53,33 @@ function splitOf({ paidMs, overtimeMs, regularHours, overtimeHours }: Pay): Spli
   return paidMs === null ? mapValues(split, () => null) : split;
 }
 
-function statusOf(shift: WorkedHours, inDoubt: boolean, approved: boolean): TimesheetStatus {
-  if (inDoubt) return 'needs_review';
-  if (shift.state === 'active') return 'active';
-  return approved ? 'approved' : 'ready';
-}
-
-/** Person by person, oldest first. */
-export async function readRows(db: Db, period: Period): Promise<TimesheetRow[]> {
-  const shifts = await readPaidShifts(db, period);
-  const doubtsById = await findDoubts(db, idsOf(shifts));
-  const approved = await findApprovals(db, period);
-
-  return shifts.map((shift) => {
-    const doubts = doubtsById.get(shift.id) ?? [];
-    const needsReview = doubts.length > 0 || shift.state === 'auto_closed';
-    return {
-      shiftId: shift.id,
-      userId: shift.userId,
-      workDate: shift.workDate,
-      weekStart: shift.weekStart,
-      breakMinutes: shift.breakMs / MINUTE,
-      needsReview,
-      doubts,
-      status: statusOf(shift, needsReview, approved.has(shift.id)),
-      corrected: shift.correction !== null,
-      version: versionOf(shift),
-      ...toHours(shift, shift.rules),
-      ...splitOf(shift),
-    };
-  });
+export function toRow(shift: ReviewedShift): TimesheetRow {
+  return {
+    shiftId: shift.id,
+    userId: shift.userId,
+    workDate: shift.workDate,
+    weekStart: shift.weekStart,
+    breakMinutes: shift.breakMs / MINUTE,
+    needsReview: shift.status === 'needs_review',
+    doubts: shift.doubts,
+    status: shift.status,
+    corrected: shift.correction !== null,
+    version: versionOf(shift),
+    ...toHours(shift, shift.rules),
+    ...splitOf(shift),
+  };
 }
 
 /** In the order of `shifts`. */
 async function rowsOf(db: Db, orgId: string, shifts: ShiftRow[]): Promise<TimesheetRow[]> {
   if (shifts.length === 0) return [];
-  const rows = await readRows(db, {
+  const reviewed = await readReviewedShifts(db, {
     orgId,
     userIds: unique(shifts.map(({ userId }) => userId)),
     ...rangeAround(shifts.map(({ workDate }) => workDate)),
   });
-  const byId = new Map(rows.map((row) => [row.shiftId, row]));
-  return shifts.flatMap(({ id }) => byId.get(id) ?? []);
+  const byId = indexById(reviewed);
+  return shifts.flatMap(({ id }) => byId.get(id) ?? []).map(toRow);
 }
 
 export async function pageOfRows(

@@ -1,40 +1,39 @@
-import type { HourTotals, TimesheetRow, TimesheetTotals } from '@ronde/contract';
-import { addDays, groupBy, sumBy, sumHundredths } from '@ronde/rules';
+import type { HourTotals, TimesheetTotals } from '@ronde/contract';
+import { addDays, groupBy, MINUTE, sumBy, sumHundredths } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import { findPeople, type Person } from '../users/service';
 import { countUnapproved, type Period } from './queries';
-import { readRows } from './rows';
-import { versionOfReady } from './versions';
+import { readReviewedShifts, type ReviewedShift } from './reviewed-shifts';
+import { versionOfAll } from './versions';
 
 /** How far before a period to look for shifts that a pay run may have missed. */
 const LOOK_BACK_DAYS = 62;
 
-export interface Timesheet {
-  payee: Person;
-  rows: TimesheetRow[];
-  weeks: [weekStart: string, rows: TimesheetRow[]][];
-}
-
 /** One for each person who worked in the period, by name. */
-export async function readTimesheets(db: Db, period: Period): Promise<Timesheet[]> {
-  const byPerson = groupBy(await readRows(db, period), ({ userId }) => userId);
-  return (await findPeople(db, period.orgId, [...byPerson.keys()])).map((payee) => {
-    const rows = byPerson.get(payee.id) ?? [];
-    return { payee, rows, weeks: [...groupBy(rows, ({ weekStart }) => weekStart)] };
-  });
+export async function readTimesheets(
+  db: Db,
+  period: Period,
+): Promise<{ payee: Person; shifts: ReviewedShift[] }[]> {
+  const byPerson = groupBy(await readReviewedShifts(db, period), ({ userId }) => userId);
+  const people = await findPeople(db, period.orgId, [...byPerson.keys()]);
+  return people.map((payee) => ({ payee, shifts: byPerson.get(payee.id) ?? [] }));
 }
 
-function totalsOf(rows: TimesheetRow[]): HourTotals {
-  const shifts = { active: 0, needs_review: 0, ready: 0, approved: 0 };
-  for (const { status } of rows) shifts[status] += 1;
+export function byWeek<T extends { weekStart: string }>(shifts: T[]): [string, T[]][] {
+  return [...groupBy(shifts, ({ weekStart }) => weekStart)];
+}
+
+function totalsOf(shifts: ReviewedShift[]): HourTotals {
+  const counts = { active: 0, needs_review: 0, ready: 0, approved: 0 };
+  for (const { status } of shifts) counts[status] += 1;
   return {
-    paidMinutes: sumBy(rows, (row) => row.paidMinutes ?? 0),
-    overtimeMinutes: sumBy(rows, (row) => row.overtimeMinutes ?? 0),
-    regularHours: sumHundredths(rows, (row) => row.regularHours),
-    overtimeHours: sumHundredths(rows, (row) => row.overtimeHours),
-    paidHours: sumHundredths(rows, (row) => row.paidHours),
-    shifts,
-    uncounted: rows.filter((row) => row.paidMinutes === null).length,
+    paidMinutes: sumBy(shifts, ({ paidMs }) => (paidMs ?? 0) / MINUTE),
+    overtimeMinutes: sumBy(shifts, ({ overtimeMs }) => overtimeMs / MINUTE),
+    regularHours: sumHundredths(shifts, (shift) => shift.regularHours),
+    overtimeHours: sumHundredths(shifts, (shift) => shift.overtimeHours),
+    paidHours: sumHundredths(shifts, (shift) => shift.regularHours + shift.overtimeHours),
+    shifts: counts,
+    uncounted: shifts.filter(({ paidMs }) => paidMs === null).length,
   };
 }
 
@@ -46,14 +45,14 @@ export async function readTotals(db: Db, period: Period): Promise<TimesheetTotal
     to: addDays(period.from, -1),
   });
   return {
-    ...totalsOf(timesheets.flatMap(({ rows }) => rows)),
-    people: timesheets.map(({ payee, rows, weeks }) => ({
+    ...totalsOf(timesheets.flatMap(({ shifts }) => shifts)),
+    people: timesheets.map(({ payee, shifts }) => ({
       userId: payee.id,
       name: payee.displayName,
       employeeCode: payee.employeeCode,
-      ...totalsOf(rows),
-      weeks: weeks.map(([weekStart, ofWeek]) => ({ weekStart, ...totalsOf(ofWeek) })),
-      version: versionOfReady(rows),
+      ...totalsOf(shifts),
+      weeks: byWeek(shifts).map(([weekStart, ofWeek]) => ({ weekStart, ...totalsOf(ofWeek) })),
+      version: versionOfAll(shifts.filter(({ status }) => status === 'ready')),
     })),
     leftBehind: from === null ? null : { count, from },
   };

@@ -1,4 +1,3 @@
-import type { TimesheetRow } from '@ronde/contract';
 import type { WorkedHours } from '@ronde/rules';
 import { fingerprint } from '../../ids';
 import type { PaidShift } from './paid-shifts';
@@ -22,10 +21,14 @@ export function workedHoursOf({ startAt, endAt, state, breaks }: WorkedHours): W
   };
 }
 
+function contentOf(shift: ShiftToPay): unknown[] {
+  const { id, workDate, factCount, correction } = shift;
+  return [id, workDate, workedHoursOf(shift), factCount, correction !== null];
+}
+
 /** Changes with the shift's hours or date, and whenever data for it arrives. */
 export function versionOf(shift: ShiftToPay): string {
-  const { id, workDate, factCount, correction } = shift;
-  return digest([id, workDate, workedHoursOf(shift), factCount, correction !== null]);
+  return digest(contentOf(shift));
 }
 
 /** What an approval vouches for. */
@@ -33,8 +36,7 @@ export function sealOf(shift: PaidShift): string {
   return digest([versionOf(shift), shift.paidMs, shift.overtimeMs]);
 }
 
-/** Names exactly what approving these rows in bulk would approve. */
-export function versionOfReady(rows: TimesheetRow[]): string {
-  const ready = rows.filter(({ status }) => status === 'ready');
-  return digest(ready.map((row) => [row.version, row.paidMinutes, row.overtimeMinutes]));
+/** Names exactly what approving these shifts in bulk would approve. */
+export function versionOfAll(shifts: PaidShift[]): string {
+  return digest(shifts.map((shift) => [contentOf(shift), shift.paidMs, shift.overtimeMs]));
 }
