@@ -3,7 +3,7 @@ import type { OrganisationRow } from '../../db/tables/accounts';
 import { defineTask } from '../../tasks/task';
 import { expiriesOf } from './periods';
 import { countRows } from './queries';
-import { crewWeeksBefore } from './weeks';
+import { countShiftsBefore } from './weeks';
 
 interface Request {
   organisation: OrganisationRow;
@@ -16,16 +16,12 @@ export const retentionPreviewTask = defineTask(
   async (db, { organisation, retention, now }: Request) => {
     const preview: RetentionPreview = { due: [], heldShifts: 0 };
     for (const { kind, before, rows } of await expiriesOf(db, organisation, retention, now)) {
-      const due = { kind, before, count: 0 };
-      preview.due.push(due);
-      if (kind !== 'work') {
-        due.count = await countRows(db, rows[0]);
-        continue;
-      }
-      for await (const { work, held } of crewWeeksBefore(db, organisation, before)) {
-        const shifts = work.filter(({ table }) => table === 'shifts').length;
-        if (held) preview.heldShifts += shifts;
-        else due.count += shifts;
+      if (kind === 'work') {
+        const { due, held } = await countShiftsBefore(db, organisation, before);
+        preview.due.push({ kind, before, count: due });
+        preview.heldShifts = held;
+      } else {
+        preview.due.push({ kind, before, count: await countRows(db, rows[0]) });
       }
     }
     return preview;

@@ -1,8 +1,8 @@
 import type { DateRange } from '@ronde/contract';
-import { isSafetyKind, type ReviewKind } from '@ronde/rules';
+import { SAFETY_KINDS, type ReviewKind } from '@ronde/rules';
 import type { Db } from '../../db/database';
 
-interface Night {
+export interface Night {
   userId: string;
   date: string;
 }
@@ -53,30 +53,43 @@ export async function findWork(
   return [...(await read('shifts', 'workDate')), ...(await read('assignments', 'date'))];
 }
 
+export async function countShifts(
+  db: Db,
+  orgId: string,
+  { from, to }: DateRange,
+  userIds?: readonly string[],
+): Promise<number> {
+  const { count } = await db
+    .selectFrom('shifts')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('orgId', '=', orgId)
+    .where((eb) => eb.between('workDate', from, to))
+    .where((eb) => eb.and(userIds ? [eb('userId', 'in', userIds)] : []))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 /** Shifts that are under way, wait for review, or have a safety alert that is not resolved. */
 export async function findOpenNights(
   db: Db,
   orgId: string,
-  { from, to }: DateRange,
   reviewKinds: ReviewKind[],
 ): Promise<Night[]> {
-  const shifts = db
-    .selectFrom('shifts')
-    .select(['shifts.userId', 'workDate as date'])
-    .where('shifts.orgId', '=', orgId)
-    .where((eb) => eb.between('workDate', from, to));
-  const active = await shifts.where('state', '=', 'active').execute();
+  const shifts = db.selectFrom('shifts').select(['shifts.userId', 'workDate as date']);
+  const active = await shifts.where((eb) => eb.and({ orgId, state: 'active' })).execute();
   const inReview = await shifts
     .innerJoin('reviewItems', 'reviewItems.shiftId', 'shifts.id')
+    .where('reviewItems.orgId', '=', orgId)
     .where('settledAt', 'is', null)
     .where('kind', 'in', reviewKinds)
     .execute();
   const alerted = await shifts
     .innerJoin('alerts', 'alerts.shiftId', 'shifts.id')
-    .select('kind')
-    .where('alerts.state', '!=', 'resolved')
+    .where('alerts.orgId', '=', orgId)
+    .where('alerts.state', 'in', ['open', 'acknowledged'])
+    .where('kind', 'in', SAFETY_KINDS)
     .execute();
-  return [...active, ...inReview, ...alerted.filter(({ kind }) => isSafetyKind(kind))];
+  return [...active, ...inReview, ...alerted];
 }
 
 export async function deleteWork(db: Db, work: Work[]): Promise<void> {

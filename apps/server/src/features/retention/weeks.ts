@@ -15,7 +15,15 @@ import type { Db } from '../../db/database';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import { findCrew, lockCrew, wholeCrew } from '../figures/service';
 import { readPayRules } from '../timesheets/service';
-import { deleteWork, findNextDate, findOpenNights, findWork, type Work } from './week-queries';
+import {
+  countShifts,
+  deleteWork,
+  findNextDate,
+  findOpenNights,
+  findWork,
+  type Night,
+  type Work,
+} from './week-queries';
 
 interface CrewWeek extends DateRange {
   userIds: readonly string[];
@@ -32,18 +40,37 @@ function weekAround(rules: PayRuleHistory, date: string): DateRange {
   return { from, to };
 }
 
+function findOpen(db: Db, organisation: OrganisationRow): Promise<Night[]> {
+  const inInbox = reviewKindsShown(hasModule(organisation, 'time'));
+  return findOpenNights(db, organisation.id, [...inInbox, 'dispute']);
+}
+
 /** The eve counts too: a shift that was never ended gets its end from the next one's start. */
-async function findHeld(
+function heldIn({ from, to }: DateRange, open: Night[]): Set<string> {
+  const eve = addDays(from, -1);
+  return new Set(open.filter(({ date }) => date >= eve && date <= to).map(({ userId }) => userId));
+}
+
+/** How many shifts would go, and how many would stay. Only a week with something open is read. */
+export async function countShiftsBefore(
   db: Db,
   organisation: OrganisationRow,
-  { from, to }: DateRange,
-): Promise<Set<string>> {
-  const inInbox = reviewKindsShown(hasModule(organisation, 'time'));
-  const open = await findOpenNights(db, organisation.id, { from: addDays(from, -1), to }, [
-    ...inInbox,
-    'dispute',
-  ]);
-  return new Set(open.map(({ userId }) => userId));
+  before: string,
+): Promise<{ due: number; held: number }> {
+  const { id: orgId } = organisation;
+  const rules = await readPayRules(db, orgId);
+  const all = { from: (await findNextDate(db, orgId, '')) ?? before, to: addDays(before, -1) };
+  const open = await findOpen(db, organisation);
+  let held = 0;
+  for (let date = all.from; date < before;) {
+    const week = weekAround(rules, date);
+    date = addDays(week.to, 1);
+    const userIds = [...heldIn(week, open)];
+    if (userIds.length === 0) continue;
+    const crew = await findCrew(db, orgId, { userIds, dates: datesBetween(week.from, week.to) });
+    held += await countShifts(db, orgId, week, crew.userIds);
+  }
+  return { due: (await countShifts(db, orgId, all)) - held, held };
 }
 
 /** Oldest first. `before` must be the first date of a pay week. */
@@ -54,11 +81,12 @@ export async function* crewWeeksBefore(
 ): AsyncGenerator<CrewWeek> {
   const { id: orgId } = organisation;
   const rules = await readPayRules(db, orgId);
+  const open = await findOpen(db, organisation);
   let date = await findNextDate(db, orgId, '');
   while (date && date < before) {
     const week = weekAround(rules, date);
     const dates = datesBetween(week.from, week.to);
-    const held = await findHeld(db, organisation, week);
+    const held = heldIn(week, open);
     const work = groupBy(await findWork(db, orgId, week), ({ userId }) => userId);
     const people = new Set(work.keys());
     const { replacements } = await findCrew(db, orgId, { userIds: [...people], dates });
@@ -90,7 +118,7 @@ export async function deleteLastDate(
 ): Promise<boolean> {
   const dates = datesBetween(week.from, week.to);
   const { userIds } = await lockCrew(tx, organisation.id, { userIds: [...week.userIds], dates });
-  const held = await findHeld(tx.db, organisation, week);
+  const held = heldIn(week, await findOpen(tx.db, organisation));
   if (userIds.some((id) => held.has(id))) return false;
   const work = await findWork(tx.db, organisation.id, week, userIds);
   const lastDate = work
