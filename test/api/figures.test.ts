@@ -190,7 +190,9 @@ test('from its snapshot, a phone works out the server’s figures', async () => 
         phone.shifts.map(({ id, workDate, state, flags }) => ({ id, workDate, state, flags })),
       );
 
-      const { items } = await api.listAssignments({ query: { date: phone.today } });
+      const { items: listed } = await api.listAssignments({ query: { date: phone.today } });
+      const items = await Promise.all(listed.map((params) => api.getAssignment({ params })));
+      expect(items).toMatchObject(listed);
       const describe = ({ state, overdue, deadline, skip }) => [
         state,
         overdue,

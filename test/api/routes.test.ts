@@ -58,7 +58,9 @@ test('an assignment shows each stop’s state, and why one was missed', async ()
   expect(await shift.sendSkips(locked)).toEqual(['stored']);
   expect(await shift.sendSkips(locked)).toEqual(['replayed']);
 
-  const [night] = (await ana.api.listAssignments({ query: { date: MONDAY } })).items;
+  const [listed] = (await ana.api.listAssignments({ query: { date: MONDAY } })).items;
+  const night = await ana.api.getAssignment({ params: listed });
+  expect(night).toEqual({ ...listed, stops: night.stops });
   expect(summary(night)).toEqual(['101 visited', '102 late', '103 visited', '104 pending']);
   expect(night.stops[3]).toMatchObject({ overdue: true, skip: { reason: 'locked' } });
   expect(night.progress).toEqual({ planned: 4, visited: 3, verified: 2, late: 1, percent: 75 });

@@ -1,11 +1,11 @@
 // What the server does differently with many rows must not show in its answers.
 import { allPages } from '@ronde/client';
-import { addDays } from '@ronde/rules';
+import { addDays, unique, WEEKDAYS } from '@ronde/rules';
 import { v7 } from 'uuid';
 import { expect, test, vi } from 'vitest';
 import { openShifts } from '../../apps/server/src/features/figures/service';
 import { onPostgres } from '../support/database';
-import { createCrew, MONDAY, shiftOf } from '../support/night';
+import { createCrew, MONDAY, nightTime, shiftOf } from '../support/night';
 import { serverForFile } from '../support/vitest-server';
 
 const server = await serverForFile();
@@ -46,6 +46,76 @@ test('a new threshold reaches nights weeks ahead, and no night that is over', as
     .orderBy('date')
     .execute();
   expect(nights.map((night) => night.lateAfterMinutes)).toEqual([15, 40, 40, 40, 40]);
+});
+
+test('changes to many coming nights are finished by jobs, also after a restart', async () => {
+  const { admin, addPerson, rooms, route, orgId } = await createCrew(server);
+  const pattern = {
+    routeId: route.id,
+    weekdays: WEEKDAYS,
+    plannedStart: '22:00',
+    plannedEnd: '06:00',
+    startsOn: addDays(MONDAY, 1),
+  };
+  for (let count = 0; count < 3; count++) {
+    const { id: userId } = await addPerson('employee');
+    await admin.api.createPattern({ body: { ...pattern, userId } });
+  }
+  const describeNights = async () => {
+    const nights = await server.ctx.db
+      .selectFrom('assignments')
+      .innerJoin('compliance', 'assignmentId', 'id')
+      .select(['lateAfterMinutes', 'planned', 'countsFrom'])
+      .where('assignments.orgId', '=', orgId)
+      .orderBy('date')
+      .execute();
+    return nights.map(
+      (night) =>
+        `${night.lateAfterMinutes} min, ${night.planned} stops, ${new Date(night.countsFrom).getUTCHours()} h`,
+    );
+  };
+
+  await server.stopJobs();
+  await admin.api.setAlertRule({
+    params: { type: 'missed_stop' },
+    body: { threshold: 40, notifyRoles: ['supervisor'], enabled: true },
+  });
+  await admin.api.updateRoom({ params: rooms[0], body: { rolloutStatus: 'paused' } });
+  await admin.api.updateOrganisation({ body: { timezone: 'America/Vancouver' } });
+  expect(unique(await describeNights())).toEqual([
+    '40 min, 3 stops, 14 h',
+    '15 min, 4 stops, 11 h',
+  ]);
+
+  await server.shutDown();
+  await server.boot();
+  await server.runJobs();
+  expect(unique(await describeNights())).toEqual(['40 min, 3 stops, 14 h']);
+});
+
+test('an edit holds for a night that ends before the job has come to it', async () => {
+  const { admin, ana, rooms, assign, addPerson } = await createCrew(server);
+  server.clock.set(nightTime('22:30'));
+  for (let count = 0; count < 32; count++) await assign(await addPerson('employee'));
+  const night = await assign(ana, { date: addDays(MONDAY, 1), plannedStart: '00:00' });
+  const shift = shiftOf(server, ana);
+  await shift.start('22:00');
+  await shift.sendScans(shift.arrive(rooms[0], '22:20'));
+
+  await server.stopJobs();
+  await admin.api.setAlertRule({
+    params: { type: 'missed_stop' },
+    body: { threshold: 40, notifyRoles: ['supervisor'], enabled: true },
+  });
+  server.clock.set(nightTime('23:00'));
+  await shift.end('22:45');
+  const stateOfNight = () => ana.api.getAssignment({ params: night });
+  expect(await stateOfNight()).toMatchObject({ state: 'left', progress: { late: 1 } });
+
+  await server.shutDown();
+  await server.boot();
+  await server.runJobs();
+  expect(await stateOfNight()).toMatchObject({ state: 'left', progress: { late: 0 } });
 });
 
 test('a dashboard of over 1,000 people comes whole from another thread', async () => {

@@ -377,7 +377,8 @@ describe('a wrong clock', () => {
       flags: ['clock_skew'],
     });
     const { items } = await crew.ana.api.listAssignments({ query: { date: MONDAY } });
-    expect(items[0].stops[0]).toMatchObject({ state: 'visited', visit: { minutes: 15 } });
+    const { stops } = await crew.ana.api.getAssignment({ params: items[0] });
+    expect(stops[0]).toMatchObject({ state: 'visited', visit: { minutes: 15 } });
   });
 
   const unseen = {

@@ -73,6 +73,8 @@ export async function startServer({
     /** The API with no session. */
     api: createApi({ serverUrl: url, fetch }),
     runJobs: () => running.jobs.settle(),
+    /** Until the next boot. */
+    stopJobs: () => running.jobs.stop(),
     travelTo,
     advance: (ms) => travelTo(services.clock.now() + ms),
     /** A restart is `shutDown`, then `boot`. */

@@ -2,7 +2,7 @@ import { groupBy, sumBy } from './collections';
 import type { NightOutcome, StopOutcome } from './night-outcome';
 import { percentOf } from './statistics';
 
-interface StopCounts {
+export interface StopCounts {
   planned: number;
   /** Late visits included. */
   visited: number;
@@ -40,9 +40,15 @@ function countStops(stops: readonly StopOutcome[]): StopCounts {
   };
 }
 
+export function sumProgress(parts: readonly StopCounts[]): Progress {
+  const sum = (count: keyof StopCounts): number => sumBy(parts, (part) => part[count]);
+  const [planned, visited] = [sum('planned'), sum('visited')];
+  const percent = percentOf(visited, planned);
+  return { planned, visited, verified: sum('verified'), late: sum('late'), percent };
+}
+
 export function progressOf(stops: readonly StopOutcome[]): Progress {
-  const counts = countStops(stops);
-  return { ...counts, percent: percentOf(counts.visited, counts.planned) };
+  return sumProgress([countStops(stops)]);
 }
 
 /** A visited stop is its visitor's. The rest fall to whoever holds the assignment now. */

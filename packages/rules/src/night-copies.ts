@@ -16,7 +16,11 @@ export interface NightCopies extends Copy {
   earlierCopies: (Copy & { replacedAt: number })[] | null;
 }
 
-export function withCopy<N extends Attendance & NightCopies>(night: N, copy: Copy, now: number): N {
+export function withCopy<N extends Attendance & NightCopies>(
+  night: N,
+  copy: Partial<Copy>,
+  now: number,
+): N {
   if (!night.onShift) return { ...night, ...copy };
   const { stops, lateAfterMinutes, earlierCopies } = night;
   const replaced = { stops, lateAfterMinutes, replacedAt: now };

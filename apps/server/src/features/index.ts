@@ -4,6 +4,7 @@ import { activationHandlers } from './activations/handlers';
 import { alertHandlers } from './alerts/handlers';
 import { alertJobs } from './alerts/jobs';
 import { assignmentHandlers } from './assignments/handlers';
+import { assignmentJobs } from './assignments/jobs';
 import { auditHandlers } from './audit/handlers';
 import { chatHandlers } from './chat/handlers';
 import { dashboardHandlers } from './dashboard/handlers';
@@ -76,6 +77,7 @@ export const handlers: Handler[] = [
 /** A kind with no handler here stays due, which /health reports. */
 export const jobHandlers: JobHandler[] = [
   ...alertJobs,
+  ...assignmentJobs,
   ...deliveryJobs,
   ...notificationJobs,
   ...passwordJobs,

@@ -98,6 +98,9 @@ export const assignment = z.object({
 });
 export type Assignment = z.output<typeof assignment>;
 
+const assignmentSummary = assignment.omit({ stops: true });
+export type AssignmentSummary = z.output<typeof assignmentSummary>;
+
 const assignmentQuery = pageQuery.extend({
   /** The organisation's date now, if left out. */
   date: date.optional(),
@@ -110,10 +113,10 @@ export const assignmentEndpoints = defineEndpoints({
   listAssignments: {
     method: 'GET',
     path: '/assignments',
-    summary: 'List a date’s assignments, stop by stop; an employee gets their own',
+    summary: 'List a date’s assignments with their progress; an employee gets their own',
     access: 'employee',
     query: assignmentQuery,
-    response: listOf(assignment),
+    response: listOf(assignmentSummary),
   },
   getAssignment: {
     method: 'GET',

@@ -7,11 +7,10 @@ import { found } from '../../problem';
 import { zoneOf } from '../organisations/service';
 import { createAssignment, deleteAssignment, updateAssignment } from './editing';
 import { findNights, pageOfNights, type NightKey } from './queries';
-import { viewAssignments } from './views';
+import { viewAssignment, viewSummaries } from './views';
 
-async function view({ db, clock }: Context, caller: Caller, night?: NightKey): Promise<Assignment> {
-  const [assignment] = await viewAssignments(db, caller, [found(night)], clock.now());
-  return found(assignment);
+function view({ db, clock }: Context, caller: Caller, night?: NightKey): Promise<Assignment> {
+  return viewAssignment(db, caller, found(night), clock.now());
 }
 
 export const assignmentHandlers = implement(assignmentEndpoints, {
@@ -20,7 +19,7 @@ export const assignmentHandlers = implement(assignmentEndpoints, {
     const date = query.date ?? localDate(zoneOf(caller.organisation), now);
     const userId = visibleUserId(caller, query.userId);
     const page = await pageOfNights(db, caller.orgId, { ...query, date, userId });
-    return { ...page, items: await viewAssignments(db, caller, page.items, now) };
+    return { ...page, items: await viewSummaries(db, page.items, now) };
   },
 
   async getAssignment(ctx, { caller, params }) {

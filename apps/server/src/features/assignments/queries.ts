@@ -1,9 +1,11 @@
 import type { AssignmentQuery, Page } from '@ronde/contract';
-import { idsOf, type CurrentStop } from '@ronde/rules';
+import { idsOf, type CurrentStop, type StopCounts } from '@ronde/rules';
+import type { SelectQueryBuilder } from 'kysely';
 import { incoming, writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { json } from '../../db/json';
 import { readPage } from '../../db/page';
+import type { Tables } from '../../db/tables';
 import type { AssignmentRow, RouteRow, RouteStopRow } from '../../db/tables/planning';
 
 export type NightFilter = Partial<
@@ -17,38 +19,64 @@ export type NightFilter = Partial<
 
 export type NightKey = Pick<AssignmentRow, 'id' | 'userId' | 'date'>;
 
-const CHANGEABLE = {
-  ...incoming('userId', 'patternId', 'replacementId', 'lateAfterMinutes', 'stops', 'earlierCopies'),
-  ...incoming('plannedStart', 'plannedEnd', 'plannedStartAt', 'plannedEndAt', 'closesAt'),
-};
+const WHOSE = ['id', 'routeId', 'userId', 'date', 'patternId', 'replacementId'] as const;
+const TIMES = ['plannedStart', 'plannedEnd', 'plannedStartAt', 'plannedEndAt', 'closesAt'] as const;
+const OUTLINE = [...WHOSE, ...TIMES, 'started', 'onShift'] as const;
 
-export function findNights(
+/** A night without its copy of the route, which is nearly all of its size. */
+export type NightOutline = Pick<AssignmentRow, (typeof OUTLINE)[number]>;
+
+const CHANGEABLE = incoming('userId', 'patternId', 'replacementId', ...TIMES);
+
+function nightsOf(
   db: Db,
   orgId: string,
   { routeIds, since, until, ...equal }: NightFilter,
-): Promise<AssignmentRow[]> {
-  let nights = db
-    .selectFrom('assignments')
-    .selectAll()
-    .where((eb) => eb.and({ orgId, ...equal }));
+): SelectQueryBuilder<Tables, 'assignments', object> {
+  let nights = db.selectFrom('assignments').where((eb) => eb.and({ orgId, ...equal }));
   if (routeIds) nights = nights.where('routeId', 'in', routeIds);
   if (since) nights = nights.where('date', '>=', since);
   if (until) nights = nights.where('date', '<=', until);
-  return nights.execute();
+  return nights;
 }
 
-export async function setThresholdAfter(
+export function findNights(db: Db, orgId: string, filter: NightFilter): Promise<AssignmentRow[]> {
+  return nightsOf(db, orgId, filter).selectAll().execute();
+}
+
+/** The whole rows of nights that were found within the organisation. */
+export function findNightsById(db: Db, ids: string[]): Promise<AssignmentRow[]> {
+  return db.selectFrom('assignments').selectAll().where('id', 'in', ids).execute();
+}
+
+export function findOutlines(db: Db, orgId: string, filter: NightFilter): Promise<NightOutline[]> {
+  return nightsOf(db, orgId, filter).select(OUTLINE).execute();
+}
+
+/** The date of the night that follows the earliest `count`, if there are more than that. */
+export async function findDateAfter(
   db: Db,
   orgId: string,
-  date: string,
-  lateAfterMinutes: number,
+  filter: NightFilter,
+  count: number,
+): Promise<string | undefined> {
+  const dates = nightsOf(db, orgId, filter).select('date').orderBy('date');
+  return (await dates.limit(1).offset(count).executeTakeFirst())?.date;
+}
+
+export async function updateNights(
+  db: Db,
+  ids: string[],
+  { stops, earlierCopies, ...plain }: Partial<AssignmentRow>,
 ): Promise<void> {
   await db
     .updateTable('assignments')
-    .set({ lateAfterMinutes })
-    .where('orgId', '=', orgId)
-    .where('date', '>', date)
-    .where('lateAfterMinutes', '!=', lateAfterMinutes)
+    .set({
+      ...plain,
+      stops: stops && json(stops),
+      earlierCopies: earlierCopies && json(earlierCopies),
+    })
+    .where('id', 'in', ids)
     .execute();
 }
 
@@ -74,13 +102,22 @@ export function pageOfNights(
   db: Db,
   orgId: string,
   query: AssignmentQuery,
-): Promise<Page<NightKey>> {
+): Promise<Page<NightOutline>> {
   const { date, userId, routeId } = query;
-  const nights = db
-    .selectFrom('assignments')
-    .select(['id', 'userId', 'date'])
-    .where((eb) => eb.and({ orgId, date, userId, routeId }));
+  const nights = nightsOf(db, orgId, { date, userId, routeId }).select(OUTLINE);
   return readPage(nights, query, { by: [['id', 'text']] });
+}
+
+/** The stored counts of assignments that were found within the organisation. */
+export function findShares(
+  db: Db,
+  ids: string[],
+): Promise<(StopCounts & { assignmentId: string })[]> {
+  return db
+    .selectFrom('compliance')
+    .select(['assignmentId', 'planned', 'visited', 'verified', 'late'])
+    .where('assignmentId', 'in', ids)
+    .execute();
 }
 
 export function findRoute(db: Db, orgId: string, id: string): Promise<RouteRow | undefined> {

@@ -1,12 +1,26 @@
-import { toInstant, type Assignment, type AssignmentStop, type RoomLabel } from '@ronde/contract';
-import { idsOf, MINUTE, nightState, progressOf, unique, type StopOutcome } from '@ronde/rules';
+import {
+  toInstant,
+  type Assignment,
+  type AssignmentStop,
+  type AssignmentSummary,
+  type RoomLabel,
+} from '@ronde/contract';
+import {
+  groupBy,
+  idsOf,
+  MINUTE,
+  nightState,
+  progressOf,
+  sumProgress,
+  type StopOutcome,
+} from '@ronde/rules';
 import { hasModule, seesWorkOf } from '../../access';
 import type { Caller } from '../../context';
 import type { Db } from '../../db/database';
 import { found } from '../../problem';
 import { readOutcomes } from '../figures/service';
 import { findRoomLabels } from '../places/service';
-import { findNightNames, type NightKey } from './queries';
+import { findNightNames, findShares, type NightKey, type NightOutline } from './queries';
 
 function toStop(stop: StopOutcome, room: RoomLabel, caller: Caller): AssignmentStop {
   const { visit, skip } = stop;
@@ -26,23 +40,37 @@ function toStop(stop: StopOutcome, room: RoomLabel, caller: Caller): AssignmentS
   };
 }
 
-export async function viewAssignments(
+export async function viewSummaries(
+  db: Db,
+  nights: NightOutline[],
+  now: number,
+): Promise<AssignmentSummary[]> {
+  const names = await findNightNames(db, idsOf(nights));
+  const shares = groupBy(await findShares(db, idsOf(nights)), ({ assignmentId }) => assignmentId);
+  return nights.map((night) => ({
+    state: nightState(night, now),
+    progress: sumProgress(shares.get(night.id) ?? []),
+    ...found(names.get(night.id)),
+    ...night,
+    plannedStartAt: toInstant(night.plannedStartAt),
+    plannedEndAt: toInstant(night.plannedEndAt),
+  }));
+}
+
+export async function viewAssignment(
   db: Db,
   caller: Caller,
-  nights: NightKey[],
+  night: NightKey,
   now: number,
-): Promise<Assignment[]> {
-  const outcomes = await readOutcomes(db, caller.orgId, nights, now);
-  const names = await findNightNames(db, idsOf(nights));
-  const roomIds = unique(outcomes.flatMap(({ stops }) => stops.map(({ roomId }) => roomId)));
+): Promise<Assignment> {
+  const { assignment, stops } = found((await readOutcomes(db, caller.orgId, [night], now))[0]);
+  const [summary] = await viewSummaries(db, [assignment], now);
+  const roomIds = stops.map(({ roomId }) => roomId);
   const rooms = await findRoomLabels(db, caller.orgId, roomIds);
-  return outcomes.map(({ assignment, stops }) => ({
-    ...assignment,
-    ...found(names.get(assignment.id)),
-    plannedStartAt: toInstant(assignment.plannedStartAt),
-    plannedEndAt: toInstant(assignment.plannedEndAt),
-    state: nightState(assignment, now),
+  return {
+    ...found(summary),
+    // From these very stops, since a scan may have been stored after they were read.
     progress: progressOf(stops),
     stops: stops.map((stop) => toStop(stop, found(rooms.get(stop.roomId)), caller)),
-  }));
+  };
 }

@@ -1,7 +1,7 @@
 import { organisationEndpoints } from '@ronde/contract';
 import { RULE_TYPES } from '@ronde/rules';
 import { implement } from '../../http/handlers';
-import { followThreshold, retimeComingNights } from '../assignments/service';
+import { reviseOpenNights } from '../assignments/service';
 import { keepRulesOfApprovedWeeks } from '../timesheets/service';
 import { setAlertRule, toAlertRule, updateOrganisation } from './service';
 import { readSetup } from './setup-queries';
@@ -14,7 +14,7 @@ export const organisationHandlers = implement(organisationEndpoints, {
       if (body.payRules) await keepRulesOfApprovedWeeks(tx, caller.orgId, body.payRules);
       const updated = await updateOrganisation(tx, caller.orgId, body);
       if (updated.timezone !== caller.organisation.timezone)
-        await retimeComingNights(tx, caller.orgId);
+        await reviseOpenNights(tx, { orgId: caller.orgId, of: 'timezone' });
       return updated;
     }),
 
@@ -28,7 +28,8 @@ export const organisationHandlers = implement(organisationEndpoints, {
   setAlertRule: (ctx, { caller, params, body }) =>
     ctx.write(async (tx) => {
       const rule = await setAlertRule(tx, caller.orgId, { ...params, ...body });
-      if (rule.type === 'missed_stop') await followThreshold(tx, caller.orgId);
+      if (rule.type === 'missed_stop')
+        await reviseOpenNights(tx, { orgId: caller.orgId, of: 'threshold' });
       return rule;
     }),
 });

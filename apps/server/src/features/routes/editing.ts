@@ -41,7 +41,7 @@ export async function updateRoute(
   if (changes.archived) await freeComingNights(tx, orgId, { routeId: id });
   if (stops) {
     await setStops(tx, orgId, id, stops);
-    await reviseOpenNights(tx, orgId, { routeId: id });
+    await reviseOpenNights(tx, { orgId, of: 'stops', routeIds: [id] });
   }
   return getRoute(tx.db, orgId, id);
 }

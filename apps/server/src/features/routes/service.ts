@@ -9,5 +9,5 @@ export async function followRoomChanges(tx: Tx, orgId: string, roomIds: string[]
   const routeIds = await findRoutesThrough(tx.db, roomIds);
   if (routeIds.length === 0) return;
   await deleteStopsInDeletedRooms(tx.db, roomIds);
-  await reviseOpenNights(tx, orgId, { routeIds });
+  await reviseOpenNights(tx, { orgId, of: 'stops', routeIds });
 }
