@@ -1,20 +1,13 @@
 import type { DateRange, Page, Pattern, PatternQuery } from '@ronde/contract';
-import type { NightCopies } from '@ronde/rules';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { json } from '../../db/json';
 import { readPage } from '../../db/page';
 import type { Tables } from '../../db/tables';
-import type { AssignmentRow, PatternRow, RouteRow } from '../../db/tables/planning';
+import type { PatternRow, RouteRow } from '../../db/tables/planning';
 
 type PatternFilter = Partial<Pick<PatternRow, 'id' | 'routeId' | 'userId'>>;
 export type NamedPattern = PatternRow & Pattern;
-
-export type ScheduledNight = Omit<AssignmentRow, 'orgId' | keyof NightCopies> & {
-  userName: string;
-  planned: number | null;
-  visited: number | null;
-};
 
 function patternsOf(
   db: Db,
@@ -88,26 +81,21 @@ export function findRoutes(db: Db, orgId: string): Promise<RouteRow[]> {
     .execute();
 }
 
-export function findScheduledNights(
+/** The stored counts of each night on these dates. */
+export function findCounts(
   db: Db,
   orgId: string,
   { from, to }: DateRange,
-): Promise<ScheduledNight[]> {
+): Promise<{ id: string; planned: number; visited: number }[]> {
   return db
-    .selectFrom('assignments as night')
-    .innerJoin('users', 'users.id', 'night.userId')
-    .leftJoin('compliance', 'compliance.assignmentId', 'night.id')
-    .select(['night.id', 'night.routeId', 'night.userId', 'displayName as userName', 'date'])
-    .select(['plannedStart', 'plannedEnd', 'plannedStartAt', 'plannedEndAt', 'closesAt'])
-    .select(['patternId', 'replacementId', 'started', 'onShift'])
+    .selectFrom('compliance')
     .select(({ fn }) => [
-      fn.sum<number | null>('planned').as('planned'),
-      fn.sum<number | null>('visited').as('visited'),
+      'assignmentId as id',
+      fn.sum<number>('planned').as('planned'),
+      fn.sum<number>('visited').as('visited'),
     ])
-    .where('night.orgId', '=', orgId)
-    .where((eb) => eb.between('date', from, to))
-    .groupBy(['date', 'night.id', 'users.id'])
-    .orderBy('closesAt')
-    .orderBy('night.id')
+    .where('orgId', '=', orgId)
+    .where((eb) => eb.between('workDate', from, to))
+    .groupBy(['workDate', 'assignmentId'])
     .execute();
 }
