@@ -75,6 +75,8 @@ test('a dialog holds the focus, and each one hands it back to what opened it', a
 
   await page.keyboard.press('Enter');
   await reach(page, page.getByRole('button', { name: 'Substitute: ' }));
+  // A free cleaner comes before Ada, the administrator.
+  await expect(dialog.getByRole('radio').first()).toContainText('Ben');
   await reach(page, page.getByRole('radio', { name: 'Ben' }));
   await expect(button(page, 'Substitute: Ben')).toBeFocused();
   await reach(page, button(page, 'Save'));

@@ -87,3 +87,13 @@ test('leaving with unsaved changes asks once', async () => {
   expect(path()).toBe('/routes');
   expect(screen.queryByText('Discard your changes?')).toBeNull();
 });
+
+test('with no route to assign, the schedule’s main action makes one', async () => {
+  const { path } = await renderApp('/schedule', {
+    session: aSession({ role: 'supervisor' }),
+    handlers: { getSchedule: () => ({ routes: [] }) },
+  });
+  expect(screen.queryByText('Assign a route')).toBeNull();
+  await press('New route');
+  expect(path()).toBe('/routes/new');
+});
