@@ -44,7 +44,15 @@ export function findNights(db: Db, orgId: string, filter: NightFilter): Promise<
   return nightsOf(db, orgId, filter).selectAll().execute();
 }
 
-/** The whole rows of nights that were found within the organisation. */
+// These two read nights that were found within the organisation.
+export function findKeys(db: Db, ids: string[]): Promise<NightKey[]> {
+  return db
+    .selectFrom('assignments')
+    .select(['id', 'userId', 'date'])
+    .where('id', 'in', ids)
+    .execute();
+}
+
 export function findNightsById(db: Db, ids: string[]): Promise<AssignmentRow[]> {
   return db.selectFrom('assignments').selectAll().where('id', 'in', ids).execute();
 }

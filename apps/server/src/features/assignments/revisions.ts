@@ -20,6 +20,7 @@ import type { Tx } from '../../context';
 import type { Db } from '../../db/database';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import type { AssignmentRow } from '../../db/tables/planning';
+import { together } from '../../db/together';
 import type { JobKind } from '../../jobs/job';
 import { schedule } from '../../jobs/schedule';
 import { lockCrew, refreshSummaries, scopeOf } from '../figures/service';
@@ -28,6 +29,7 @@ import { firstOpenDate, lockHolders } from './locking';
 import {
   findCurrentStops,
   findDateAfter,
+  findKeys,
   findNightsById,
   findOutlines,
   updateNights,
@@ -36,6 +38,9 @@ import {
 
 /** More than a pattern makes, so that the edit of a route is whole when it is answered. */
 const NIGHTS_PER_TRANSACTION = 32;
+
+/** A night after tomorrow's has no scans to read, so it costs far less. */
+const LATER_NIGHTS_PER_TRANSACTION = 250;
 
 interface Edit {
   db: Db;
@@ -114,7 +119,7 @@ async function findBacklog(
   await lockHolders(tx, organisation.id, { ...filter, until });
   const open = (await findOutlines(tx.db, organisation.id, { ...filter, until }))
     .filter((night) => takesEdits(night, at))
-    .sort((a, b) => compareIds(a.date, b.date));
+    .sort((a, b) => compareIds(a.date, b.date) || compareIds(a.id, b.id));
   return { ids: idsOf(open), since: until && addDays(until, 1) };
 }
 
@@ -128,8 +133,8 @@ async function saveChanges(
     changes: omitBy(night, (value, column) => value === old[column]),
     ...night,
   })).filter(({ changes }) => Object.keys(changes).length > 0);
-  for (const alike of groupBy(changed, ({ changes }) => JSON.stringify(changes)).values())
-    await updateNights(db, idsOf(alike), alike[0].changes);
+  const groups = [...groupBy(changed, ({ changes }) => JSON.stringify(changes)).values()];
+  await together(groups.map((alike) => updateNights(db, idsOf(alike), alike[0].changes)));
   return changed;
 }
 
@@ -142,12 +147,12 @@ export async function reviseOpenNights(tx: Tx, revision: Revision): Promise<void
   const { ids, since } = left?.ids.length
     ? left
     : await findBacklog(tx, edit, { routeIds, since: from });
-  const batch = ids.slice(0, NIGHTS_PER_TRANSACTION);
-  const rest = ids.slice(NIGHTS_PER_TRANSACTION);
+  const size = left?.ids.length === 0 ? LATER_NIGHTS_PER_TRANSACTION : NIGHTS_PER_TRANSACTION;
+  const [batch, rest] = [ids.slice(0, size), ids.slice(size)];
   if (rest.length > 0 || since)
     await schedule(tx, reviseMoreNights, { ...revision, left: { ids: rest, since, at: edit.at } });
 
-  await lockCrew(tx, orgId, scopeOf(await findNightsById(tx.db, batch)));
+  await lockCrew(tx, orgId, scopeOf(await findKeys(tx.db, batch)));
   const nights = await findNightsById(tx.db, batch);
   const changed = await saveChanges(tx.db, nights, await REVISERS[of](edit, nights));
   // Nobody can be late for a night that has not begun.
