@@ -6,7 +6,6 @@ import { placesJsonTask } from './places/tasks';
 import { ownDataTask } from './privacy/tasks';
 import { proofTask } from './proof/tasks';
 import { reportTasks } from './reports/tasks';
-import { retentionPreviewTask } from './retention/tasks';
 import { timesheetTasks } from './timesheets/tasks';
 
 /** Apart from the handlers' list, so that a thread loads only what its tasks need. */
@@ -17,7 +16,6 @@ export const tasks: Task<never, unknown>[] = [
   dashboardJsonTask,
   placesJsonTask,
   ownDataTask,
-  retentionPreviewTask,
   slipsTask,
   ...Object.values(timesheetTasks),
 ];

@@ -2,11 +2,11 @@ import { retentionEndpoints } from '@ronde/contract';
 import { implement } from '../../http/handlers';
 import { updateOrganisation } from '../organisations/service';
 import { scheduleRetention } from './jobs';
-import { retentionPreviewTask } from './tasks';
+import { previewRetention } from './preview';
 
 export const retentionHandlers = implement(retentionEndpoints, {
-  previewRetention: ({ tasks, clock }, { caller: { organisation }, body: retention }) =>
-    tasks.run(retentionPreviewTask, { organisation, retention, now: clock.now() }),
+  previewRetention: ({ db, clock }, { caller: { organisation }, body: retention }) =>
+    previewRetention(db, organisation, retention, clock.now()),
 
   setRetention: (ctx, { caller: { orgId }, body: retention }) =>
     ctx.write(async (tx) => {
