@@ -7,7 +7,11 @@ import type { WatchRow } from '../../db/tables/safety';
 
 type Named = Pick<UserRow, 'displayName' | 'phone'>;
 
-export type ActiveShift = ShiftRow &
+const OF_SHIFT = ['userId', 'workDate', 'startAt', 'breaks', 'lastSyncAt'] as const;
+const LAST_SCAN = ['lastRoomId', 'lastScanAt', 'lastScanKind'] as const;
+const SHIFT_COLUMNS = ['id', ...OF_SHIFT, ...LAST_SCAN] as const;
+
+export type ActiveShift = Pick<ShiftRow, (typeof SHIFT_COLUMNS)[number]> &
   Named &
   Pick<WatchRow, 'contactAt' | 'heartbeatAt' | 'motion' | 'motionSince' | 'battery'> & {
     noSignal: boolean | null;
@@ -28,7 +32,7 @@ export function findActiveShifts(db: Db, orgId: string): Promise<ActiveShift[]> 
     .innerJoin('users', 'users.id', 'shifts.userId')
     .leftJoin('watches', 'watches.shiftId', 'shifts.id')
     .leftJoin('rooms', 'rooms.id', 'shifts.lastRoomId')
-    .selectAll('shifts')
+    .select(SHIFT_COLUMNS.map((column) => `shifts.${column}` as const))
     .select(['displayName', 'phone', 'noSignal'])
     .select(['contactAt', 'heartbeatAt', 'motion', 'motionSince', 'battery'])
     .where('shifts.orgId', '=', orgId)

@@ -75,7 +75,7 @@ async function readStaff(
       const room = rooms.get(shift.lastRoomId ?? '');
       const shares = sharesByHolder.get(shift.userId) ?? [];
       const alertRaisedAt = dangers.get(shift.userId)?.[0].raisedAt ?? null;
-      const { standing, since } = standingOf({ ...shift, alertRaisedAt }, now);
+      const { standing, since } = standingOf({ alertRaisedAt, ...shift }, now);
       return {
         userId: shift.userId,
         name: shift.displayName,

@@ -14,6 +14,7 @@ import {
 } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import type { OrganisationRow } from '../../db/tables/accounts';
+import { together } from '../../db/together';
 import { found } from '../../problem';
 import { findOutlines } from '../assignments/service';
 import { zoneOf } from '../organisations/service';
@@ -24,8 +25,10 @@ type Entry = ScheduleEntry & { routeId: string; date: string };
 
 /** By when they end. */
 async function readMade(db: Db, orgId: string, range: DateRange, now: number): Promise<Entry[]> {
-  const nights = await findOutlines(db, orgId, { since: range.from, until: range.to });
-  const counts = indexById(await findCounts(db, orgId, range));
+  const [nights, counts] = await together([
+    findOutlines(db, orgId, { since: range.from, until: range.to }),
+    findCounts(db, orgId, range).then(indexById),
+  ]);
   const names = await findNames(db, orgId, unique(nights.map(({ userId }) => userId)));
   return nights
     .sort((a, b) => a.closesAt - b.closesAt || compareIds(a.id, b.id))
@@ -34,7 +37,14 @@ async function readMade(db: Db, orgId: string, range: DateRange, now: number): P
       userName: found(names.get(night.userId)),
       planned: counts.get(night.id)?.planned ?? 0,
       visited: counts.get(night.id)?.visited ?? 0,
-      ...night,
+      id: night.id,
+      routeId: night.routeId,
+      userId: night.userId,
+      date: night.date,
+      plannedStart: night.plannedStart,
+      plannedEnd: night.plannedEnd,
+      patternId: night.patternId,
+      replacementId: night.replacementId,
     }));
 }
 

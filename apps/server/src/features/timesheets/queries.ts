@@ -46,7 +46,7 @@ function shiftsWithApprovals(
   );
 }
 
-const WHOSE = ['id', 'orgId', 'userId', 'workDate'] as const;
+const WHOSE = ['id', 'userId', 'workDate'] as const;
 const HOURS = ['startAt', 'endAt', 'state', 'breaks', 'breakMs'] as const;
 const PAY_COLUMNS = [...WHOSE, ...HOURS, 'factCount', 'correction'] as const;
 

@@ -15,9 +15,9 @@ export async function sendBackChanged(tx: Tx, touched: Period): Promise<void> {
   const period = { ...touched, to: addDays(touched.to, 6) };
   const seals = await findApprovals(tx.db, period);
   if (seals.size === 0) return;
-  const changed = (await readPaidShifts(tx.db, period)).filter(
-    (shift) => seals.has(shift.id) && seals.get(shift.id) !== sealOf(shift),
-  );
+  const changed = (await readPaidShifts(tx.db, period))
+    .filter((shift) => seals.has(shift.id) && seals.get(shift.id) !== sealOf(shift))
+    .map(({ id, userId }) => ({ id, userId, orgId: period.orgId }));
   await withdrawApprovals(tx.db, idsOf(changed));
   await addHistory(
     tx,

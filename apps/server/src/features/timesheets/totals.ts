@@ -1,6 +1,7 @@
 import type { HourTotals, TimesheetTotals } from '@ronde/contract';
 import { addDays, groupBy, MINUTE, sumBy, sumHundredths } from '@ronde/rules';
 import type { Db } from '../../db/database';
+import { together } from '../../db/together';
 import { findPeople, type Person } from '../users/service';
 import { countUnapproved, type Period } from './queries';
 import { readReviewedShifts, type ReviewedShift } from './reviewed-shifts';
@@ -38,12 +39,11 @@ function totalsOf(shifts: ReviewedShift[]): HourTotals {
 }
 
 export async function readTotals(db: Db, period: Period): Promise<TimesheetTotals> {
-  const timesheets = await readTimesheets(db, period);
-  const { count, from } = await countUnapproved(db, {
-    ...period,
-    from: addDays(period.from, -LOOK_BACK_DAYS),
-    to: addDays(period.from, -1),
-  });
+  const earlier = { from: addDays(period.from, -LOOK_BACK_DAYS), to: addDays(period.from, -1) };
+  const [timesheets, { count, from }] = await together([
+    readTimesheets(db, period),
+    countUnapproved(db, { ...period, ...earlier }),
+  ]);
   return {
     ...totalsOf(timesheets.flatMap(({ shifts }) => shifts)),
     people: timesheets.map(({ payee, shifts }) => ({
