@@ -88,6 +88,9 @@ test('a route takes its stops in their order, and keeps its minutes when a file 
     ['102', 15],
     ['101', 5],
   ]);
+  const [{ id: routeId }] = (await admin.api.listRoutes({ query: {} })).items;
+  const body = { routeId, userId: admin.id, date: '2026-02-09' };
+  const night = await admin.api.createAssignment({ body });
 
   expect(
     await importRoutes('Room\n101\n103\n101', { route: 'East', expectedMinutes: 9 }),
@@ -100,6 +103,8 @@ test('a route takes its stops in their order, and keeps its minutes when a file 
   expect((await admin.api.listRoutes({ query: {} })).items).toMatchObject([
     { weekdays: [1, 2, 7] },
   ]);
+  const { stops } = await admin.api.getAssignment({ params: night });
+  expect(stops.map(({ room }) => room.roomNumber)).toEqual(['101', '103', '101']);
 });
 
 test('a route with a bad stop is left out whole', async () => {

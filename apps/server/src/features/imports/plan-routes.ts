@@ -11,6 +11,7 @@ import { groupBy, matchKey, sumBy } from '@ronde/rules';
 import { isEqual } from 'es-toolkit';
 import type { Db } from '../../db/database';
 import { found, Problem } from '../../problem';
+import type { WholeRoute } from '../routes/service';
 import type { Entry } from './entries';
 import type { Planning } from './plan';
 import { findPlacedRooms, type PlacedRoom } from './queries';
@@ -20,9 +21,6 @@ import { minutesOf, weekdaysOf, wholeNumberOf } from './values';
 
 /** Routes are saved one by one in a single transaction, which must stay short. */
 const MOST = { routes: 500, stops: 10_000 };
-
-/** Without an id, the route is new. */
-type RouteChange = RouteInput & { id?: string };
 
 interface StopInFile extends RouteStop {
   entry: Entry<'routes'>;
@@ -63,7 +61,7 @@ const labelOf = (entry: Entry<'routes'>): string =>
 export async function planRoutes(
   db: Db,
   { orgId, entries, report }: Planning<'routes'>,
-): Promise<RouteChange[]> {
+): Promise<WholeRoute[]> {
   const rooms = (await findPlacedRooms(db, orgId)).map((room) => ({
     ...room,
     building: matchKey(room.building),
@@ -73,7 +71,7 @@ export async function planRoutes(
   const routes = new Map(
     (await readStoredRoutes(db, orgId)).map((route) => [matchKey(route.name), route]),
   );
-  const plan: RouteChange[] = [];
+  const plan: WholeRoute[] = [];
 
   function readStop(
     entry: Entry<'routes'>,

@@ -4,7 +4,7 @@ import { found, Problem } from '../../problem';
 import { auditAccount } from '../audit/service';
 import { revokeMisdirectedTokens, sendInvite } from '../invites/service';
 import { savePlaces } from '../places/service';
-import { createRoute, followRoomChanges, updateRoute } from '../routes/service';
+import { followRoomChanges, saveRoutes } from '../routes/service';
 import { accessTopic } from '../sessions/service';
 import { createUser, findUser, updateUser } from '../users/service';
 import type { StaffChange } from './plan-staff';
@@ -61,12 +61,6 @@ export async function importStaff(ctx: Context, caller: Caller, body: Body): Pro
 export async function importRoutes(ctx: Context, caller: Caller, body: Body): Promise<string> {
   const { result, plan } = await ctx.tasks.run(importTasks.routes, requestOf(ctx, caller, body));
   if (!plan) return result;
-  await ctx.write(async (tx) => {
-    for (const { id, name, ...route } of plan) {
-      await (id
-        ? updateRoute(tx, caller.orgId, id, route)
-        : createRoute(tx, caller.orgId, { name, ...route }));
-    }
-  });
+  await ctx.write((tx) => saveRoutes(tx, caller.orgId, plan));
   return result;
 }

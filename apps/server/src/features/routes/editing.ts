@@ -1,4 +1,4 @@
-import type { Route, RouteChanges, RouteInput, RouteStop } from '@ronde/contract';
+import type { RouteChanges, RouteInput, RouteStop } from '@ronde/contract';
 import { naturalKey, unique, WEEKDAYS } from '@ronde/rules';
 import type { Tx } from '../../context';
 import { newId } from '../../ids';
@@ -6,7 +6,6 @@ import { found, Problem } from '../../problem';
 import { findRoute, reviseOpenNights } from '../assignments/service';
 import { freeComingNights } from '../schedule/service';
 import { findLiveRoomIds, replaceStops, saveRoute } from './queries';
-import { getRoute } from './views';
 
 async function setStops(
   { db }: Tx,
@@ -20,13 +19,18 @@ async function setStops(
   await replaceStops(db, routeId, stops);
 }
 
-export async function createRoute(tx: Tx, orgId: string, input: RouteInput): Promise<Route> {
+async function followStops(tx: Tx, orgId: string, routeIds: string[]): Promise<void> {
+  if (routeIds.length > 0) await reviseOpenNights(tx, { orgId, of: 'stops', routeIds });
+}
+
+/** Answers the new route's id. */
+export async function createRoute(tx: Tx, orgId: string, input: RouteInput): Promise<string> {
   await tx.lock('organisations', orgId);
   const { name, stops, weekdays = WEEKDAYS } = input;
   const id = newId();
   await saveRoute(tx.db, { id, orgId, name, sortKey: naturalKey(name), weekdays, archived: false });
   await setStops(tx, orgId, id, stops);
-  return getRoute(tx.db, orgId, id);
+  return id;
 }
 
 export async function updateRoute(
@@ -34,14 +38,31 @@ export async function updateRoute(
   orgId: string,
   id: string,
   { stops, ...changes }: RouteChanges,
-): Promise<Route> {
+): Promise<void> {
   await tx.lock('organisations', orgId);
   const route = { ...found(await findRoute(tx.db, orgId, id), 'route_not_found'), ...changes };
   await saveRoute(tx.db, { ...route, sortKey: naturalKey(route.name) });
   if (changes.archived) await freeComingNights(tx, orgId, { routeId: id });
   if (stops) {
     await setStops(tx, orgId, id, stops);
-    await reviseOpenNights(tx, { orgId, of: 'stops', routeIds: [id] });
+    await followStops(tx, orgId, [id]);
   }
-  return getRoute(tx.db, orgId, id);
+}
+
+/** Without an id, the route is new. One that has an id keeps its name. */
+export type WholeRoute = RouteInput & { id?: string };
+
+/** Their nights are revised together, which is far shorter than route by route. */
+export async function saveRoutes(tx: Tx, orgId: string, routes: WholeRoute[]): Promise<void> {
+  const changedIds: string[] = [];
+  for (const { id, ...route } of routes) {
+    if (id) {
+      await updateRoute(tx, orgId, id, route.weekdays ? { weekdays: route.weekdays } : {});
+      await setStops(tx, orgId, id, route.stops);
+      changedIds.push(id);
+    } else {
+      await createRoute(tx, orgId, route);
+    }
+  }
+  await followStops(tx, orgId, changedIds);
 }

@@ -2,7 +2,7 @@ import type { Tx } from '../../context';
 import { reviseOpenNights } from '../assignments/service';
 import { deleteStopsInDeletedRooms, findRoutesThrough } from './queries';
 
-export { createRoute, updateRoute } from './editing';
+export { createRoute, saveRoutes, type WholeRoute } from './editing';
 
 /** Call once rooms have changed status or building, or were deleted, in the same transaction. */
 export async function followRoomChanges(tx: Tx, orgId: string, roomIds: string[]): Promise<void> {
