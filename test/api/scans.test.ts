@@ -41,18 +41,23 @@ test('a scan keeps its time, and the code that the signed-in person had', async 
 });
 
 test('a late scan gets the code of its time, whether a form or an import changed it', async () => {
+  server.clock.set(nightTime('22:30'));
   const { admin, ana, rooms, shift } = await onShift();
+  server.clock.set(nightTime('23:30'));
   await admin.api.updateUser({ params: ana, body: { employeeCode: 'SECOND' } });
   server.clock.set(nightTime('01:00'));
   await filesOf(admin).importStaff(`Name,Email,Employee code\nAna,${ana.email},THIRD3`);
   await admin.api.updateUser({ params: ana, body: { displayName: 'Ana B.' } });
   await ana.api.updateMe({ body: { language: 'fr' } });
 
+  const beforeTheAccount = '22:10';
   await shift.sendScans(
-    ...['23:00', '23:30', '00:59', '01:00'].map((time) => shift.arrive(rooms[0], time)),
+    ...[beforeTheAccount, '23:00', '23:30', '00:59', '01:00'].map((time) =>
+      shift.arrive(rooms[0], time),
+    ),
   );
   const codes = (await scansSeenBy(ana)).map(({ employeeCode }) => employeeCode);
-  expect(codes).toEqual([ana.employeeCode, 'SECOND', 'SECOND', 'THIRD3']);
+  expect(codes).toEqual(['THIRD3', ana.employeeCode, 'SECOND', 'SECOND', 'THIRD3']);
 });
 
 test('a code that was replaced before its owner joined is on no scan', async () => {

@@ -21,6 +21,7 @@ import { findRecordedSpans, refreshSummaries } from '../figures/service';
 import { archiveDeletedRooms } from '../places/service';
 import { findShiftsById } from '../shifts/service';
 import type { Queue, Senders } from '../uploads/service';
+import { employeeCodeAt } from '../users/service';
 import {
   findNeighbours,
   findRooms,
@@ -125,10 +126,9 @@ export const scanQueue: Queue<z.output<typeof scanItem>, Senders> = {
         }
 
         neighbours.set(scan.userId, [...earlier, scan]);
-        const sender = found(senders.get(scan.userId));
         const place = asItStoodAt(room.placeHistory, scan.at) ?? room;
         accepted.push({
-          employeeCode: (asItStoodAt(sender.codeHistory, scan.at) ?? sender).employeeCode,
+          employeeCode: employeeCodeAt(found(senders.get(scan.userId)), scan.at),
           buildingId: place.buildingId,
           floor: place.floor,
           inService: wasInService(room.statusHistory, scan.at),

@@ -1,5 +1,5 @@
 import { toInstant, type User, type UserChanges, type UserInput } from '@ronde/contract';
-import { naturalKey, withChange, type Language } from '@ronde/rules';
+import { asItStoodAt, naturalKey, withChange, type Language } from '@ronde/rules';
 import type { Tx } from '../../context';
 import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
@@ -75,6 +75,12 @@ function codeHistoryAfter(
 ): UserRow['codeHistory'] {
   if (employeeCode !== user.employeeCode && !(active && user.passwordHash)) return null;
   return withChange(user.codeHistory, { employeeCode: user.employeeCode }, { employeeCode }, now);
+}
+
+/** Work from before the account existed had no code, and takes the present one. */
+export function employeeCodeAt(user: UserRow, at: number): string {
+  const history = at < user.createdAt ? null : user.codeHistory;
+  return (asItStoodAt(history, at) ?? user).employeeCode;
 }
 
 export async function updateUser(
