@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
   deskBody: { paddingHorizontal: space.xxl, paddingTop: space.xl },
   narrow: { maxWidth: 760 },
   scrolling: { flexGrow: 1, gap: space.xl, paddingBottom: space.xl },
-  tight: { gap: space.md, paddingTop: space.md, paddingBottom: space.md },
+  tight: { gap: space.lg, paddingTop: space.md, paddingBottom: space.md },
   footer: { paddingTop: space.md, paddingBottom: space.md },
 });
