@@ -4,6 +4,7 @@ import { v7 } from 'uuid';
 import { expect, test } from 'vitest';
 import { readDatabase } from '../../apps/server/src/db/open';
 import { together } from '../../apps/server/src/db/together';
+import { onPostgres } from '../support/database';
 import { serverForFile } from '../support/vitest-server';
 
 const server = await serverForFile();
@@ -47,6 +48,18 @@ test('when one of several queries fails, its error is told and the others leave 
   await expect(failing).rejects.toThrow(/missing/);
   await next;
   expect(await kept(server.ctx.db, [twice, ...others])).toEqual([]);
+});
+
+test.runIf(onPostgres)('a deadlock is tried again, though its neighbours fail sooner', async () => {
+  const [first, second, third] = Array.from({ length: 3 }, () => v7());
+  const deadlocks = [sql`do $$ begin raise deadlock_detected; end $$`];
+  await server.ctx.write(({ db }) =>
+    together([
+      together([keep(db, first).then(() => keep(db, second)), deadlocks.pop()?.execute(db)]),
+      sql`insert into secrets (name, value) values (${third}, ${third})`.execute(db),
+    ]),
+  );
+  expect(await kept(server.ctx.db, [first, second, third])).toHaveLength(3);
 });
 
 test('a transaction that has ended takes no more queries', async () => {

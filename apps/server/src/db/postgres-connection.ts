@@ -1,7 +1,7 @@
 import { Socket } from 'node:net';
 import { SECOND } from '@ronde/rules';
 import { asyncNoop, noop } from 'es-toolkit';
-import { Kysely, type PostgresPool } from 'kysely';
+import { Kysely, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Db } from './database';
 import { RondePostgresDialect } from './dialects';
@@ -62,7 +62,16 @@ export async function pipelinedTransaction<T>(
   const client = await pool.connect();
   let broken = false;
   let ended = false;
-  const lent = { ...client, release: (discard = false) => void (broken ||= discard) };
+  let cause: unknown;
+  const lent = {
+    // Every query behind one that failed fails too, and must not hide a deadlock from the retry.
+    query: (text: string, values: unknown[]) =>
+      client.query(text, values).catch((error: unknown) => {
+        cause ??= error;
+        throw cause;
+      }),
+    release: (discard = false) => void (broken ||= discard),
+  } as PostgresPoolClient;
   const db = queriesOn({
     connect: () =>
       ended ? Promise.reject(new Error('The transaction has ended.')) : Promise.resolve(lent),
