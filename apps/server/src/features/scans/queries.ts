@@ -1,10 +1,11 @@
 import type { Page, WorkQuery } from '@ronde/contract';
-import { DAY, indexById, unique } from '@ronde/rules';
+import { DAY, DUPLICATE_WINDOW, groupBy, indexById, unique } from '@ronde/rules';
 import { writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { decodeCursor, readPage } from '../../db/page';
 import type { ScanRow, SkipRow } from '../../db/tables/facts';
 import type { RoomRow } from '../../db/tables/places';
+import { together } from '../../db/together';
 
 const ROOM = [
   'id',
@@ -53,25 +54,36 @@ export async function findStickerIds(
 
 export type Neighbour = Pick<ScanRow, 'userId' | 'at' | 'stickerId' | 'followUpOf'>;
 
-/** These people's scans between two instants, and all follow-ups in the shifts that ran then. */
-export function findNeighbours(
-  db: Db,
-  orgId: string,
-  near: { userIds: string[]; from: number; until: number },
-): Promise<Neighbour[]> {
+type Read = Pick<ScanRow, 'userId' | 'at'>;
+
+/** These people's scans from the first read to the last, and all follow-ups in those shifts. */
+function findScansAround(db: Db, orgId: string, reads: Read[]): Promise<Neighbour[]> {
+  const times = reads.map(({ at }) => at);
+  const from = Math.min(...times) - DUPLICATE_WINDOW;
+  const until = Math.max(...times) + DUPLICATE_WINDOW;
   const shifts = db
     .selectFrom('shifts')
     .select('id')
     .where('orgId', '=', orgId)
-    .where('userId', 'in', near.userIds)
-    .where((eb) => eb.between('startAt', near.from - DAY, near.until))
-    .where((eb) => eb('endAt', 'is', null).or('endAt', '>=', near.from));
+    .where('userId', 'in', unique(reads.map(({ userId }) => userId)))
+    .where((eb) => eb.between('startAt', from - DAY, until))
+    .where((eb) => eb('endAt', 'is', null).or('endAt', '>=', from));
   return db
     .selectFrom('scans')
     .select(['userId', 'at', 'stickerId', 'followUpOf'])
     .where('shiftId', 'in', shifts)
-    .where((eb) => eb.between('at', near.from, near.until).or('followUpOf', 'is not', null))
+    .where((eb) => eb.between('at', from, until).or('followUpOf', 'is not', null))
     .execute();
+}
+
+/**
+ * The stored scans that these reads could repeat. They are sought a day at a time, or one old read
+ * would bring all that everyone in its transaction has scanned since.
+ */
+export async function findNeighbours(db: Db, orgId: string, reads: Read[]): Promise<Neighbour[]> {
+  const latest = Math.max(...reads.map(({ at }) => at));
+  const days = [...groupBy(reads, ({ at }) => Math.floor((latest - at) / DAY)).values()];
+  return (await together(days.map((ofDay) => findScansAround(db, orgId, ofDay)))).flat();
 }
 
 export function insertScans(db: Db, scans: ScanRow[]): Promise<void> {

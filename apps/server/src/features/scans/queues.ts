@@ -1,7 +1,6 @@
 import { scanEndpoints, type ProblemCode, type scanItem, type skipItem } from '@ronde/contract';
 import {
   asItStoodAt,
-  DUPLICATE_WINDOW,
   groupBy,
   idsOf,
   isDuplicateRead,
@@ -63,21 +62,6 @@ async function misplacementTest(
   };
 }
 
-/** By person, the stored scans that these could repeat, in their own shift or the one beside it. */
-async function neighboursOf(
-  db: Db,
-  orgId: string,
-  items: InShift[],
-): Promise<Map<string, Neighbour[]>> {
-  const times = items.map(({ at }) => at);
-  const neighbours = await findNeighbours(db, orgId, {
-    userIds: unique(items.map(({ userId }) => userId)),
-    from: Math.min(...times) - DUPLICATE_WINDOW,
-    until: Math.max(...times) + DUPLICATE_WINDOW,
-  });
-  return groupBy(neighbours, ({ userId }) => userId);
-}
-
 /** People whose facts are for the same dates, as nearly all are, are recomputed in one go. */
 async function refreshAfter(
   tx: Tx,
@@ -100,14 +84,15 @@ export const scanQueue: Queue<z.output<typeof scanItem>, Senders> = {
 
   async open(tx, { organisation: { id: orgId }, users }, items) {
     const senders = indexById(users);
-    const [known, shifts, rooms, stickerIds, neighbours] = await together([
+    const [known, shifts, rooms, stickerIds, nearby] = await together([
       findScansById(tx.db, idsOf(items)),
       shiftsNamedBy(tx.db, items),
       findRooms(tx.db, orgId, items),
       findStickerIds(tx.db, orgId, items),
-      neighboursOf(tx.db, orgId, items),
+      findNeighbours(tx.db, orgId, items),
     ]);
     const misplacement = await misplacementTest(tx, orgId, items, shifts);
+    const neighbours: Map<string, Neighbour[]> = groupBy(nearby, ({ userId }) => userId);
     const accepted: ScanRow[] = [];
 
     return {
