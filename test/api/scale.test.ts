@@ -2,8 +2,9 @@
 import { allPages } from '@ronde/client';
 import { addDays, unique, WEEKDAYS } from '@ronde/rules';
 import { v7 } from 'uuid';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { openShifts } from '../../apps/server/src/features/figures/service';
+import { findNeighbours } from '../../apps/server/src/features/scans/queries';
 import { onPostgres } from '../support/database';
 import { createCrew, MONDAY, nightTime, shiftOf } from '../support/night';
 import { serverForFile } from '../support/vitest-server';
@@ -93,29 +94,83 @@ test('changes to many coming nights are finished by jobs, also after a restart',
   expect(unique(await describeNights())).toEqual(['40 min, 3 stops, 14 h']);
 });
 
-test('an edit holds for a night that ends before the job has come to it', async () => {
-  const { admin, ana, rooms, assign, addPerson } = await createCrew(server);
-  server.clock.set(nightTime('22:30'));
-  for (let count = 0; count < 32; count++) await assign(await addPerson('employee'));
-  const night = await assign(ana, { date: addDays(MONDAY, 1), plannedStart: '00:00' });
-  const shift = shiftOf(server, ana);
-  await shift.start('22:00');
-  await shift.sendScans(shift.arrive(rooms[0], '22:20'));
+describe('a night that waits for the job', () => {
+  /** Ana is on shift at 22:30, was 5 minutes late at her first stop, and comes after 32 others. */
+  async function waitingNight() {
+    const { admin, ana, rooms, assign, addPerson } = await createCrew(server);
+    server.clock.set(nightTime('22:30'));
+    for (let count = 0; count < 32; count++) await assign(await addPerson('employee'));
+    const night = await assign(ana, { date: addDays(MONDAY, 1), plannedStart: '00:00' });
+    const shift = shiftOf(server, ana);
+    await shift.start('22:00');
+    await shift.sendScans(shift.arrive(rooms[0], '22:20'));
+    await server.stopJobs();
+    const read = () => ana.api.getAssignment({ params: night });
+    return {
+      rooms,
+      shift,
+      read,
+      setThreshold: (threshold) =>
+        admin.api.setAlertRule({
+          params: { type: 'missed_stop' },
+          body: { threshold, notifyRoles: ['supervisor'], enabled: true },
+        }),
+      pause: (room) => admin.api.updateRoom({ params: room, body: { rolloutStatus: 'paused' } }),
+      async readAfterJobs() {
+        await server.shutDown();
+        await server.boot();
+        await server.runJobs();
+        return read();
+      },
+    };
+  }
 
-  await server.stopJobs();
-  await admin.api.setAlertRule({
-    params: { type: 'missed_stop' },
-    body: { threshold: 40, notifyRoles: ['supervisor'], enabled: true },
+  test.each([
+    ['takes the edit, though it has ended since', '22:45', 0],
+    ['takes no edit that came after its End', '22:25', 1],
+  ])('%s', async (_, endAt, late) => {
+    const { shift, read, setThreshold, readAfterJobs } = await waitingNight();
+    await setThreshold(40);
+    server.clock.set(nightTime('23:00'));
+    await shift.end(endAt);
+    expect(await read()).toMatchObject({ state: 'left', progress: { late: 1 } });
+    expect(await readAfterJobs()).toMatchObject({ state: 'left', progress: { late } });
   });
-  server.clock.set(nightTime('23:00'));
-  await shift.end('22:45');
-  const stateOfNight = () => ana.api.getAssignment({ params: night });
-  expect(await stateOfNight()).toMatchObject({ state: 'left', progress: { late: 1 } });
 
-  await server.shutDown();
-  await server.boot();
-  await server.runJobs();
-  expect(await stateOfNight()).toMatchObject({ state: 'left', progress: { late: 0 } });
+  test('takes no second edit that came after it ended', async () => {
+    const { rooms, shift, setThreshold, pause, readAfterJobs } = await waitingNight();
+    await setThreshold(16);
+    await pause(rooms[3]);
+    server.clock.set(nightTime('23:00'));
+    await shift.end('22:45');
+    await setThreshold(40);
+    await pause(rooms[1]);
+    const [first, second] = (await readAfterJobs()).stops;
+    expect([first.state, second.state]).toEqual(['late', 'pending']);
+  });
+
+  test('keeps a stop that was visited between two edits', async () => {
+    const { rooms, shift, pause, readAfterJobs } = await waitingNight();
+    await pause(rooms[3]);
+    server.clock.set(nightTime('22:40'));
+    await shift.sendScans(shift.arrive(rooms[1], '22:35'));
+    await pause(rooms[1]);
+    expect((await readAfterJobs()).progress).toMatchObject({ planned: 3, visited: 2 });
+  });
+});
+
+test('an old scan among new ones reads none of the nights between them', async () => {
+  const { ana, rooms, orgId } = await createCrew(server);
+  const dates = [-30, -15, -1].map((days) => addDays(MONDAY, days));
+  for (const date of dates) {
+    const shift = shiftOf(server, ana, date);
+    await shift.sendEvents(shift.event('start', '22:00'), shift.event('end', '23:00'));
+    expect(await shift.sendScans(shift.arrive(rooms[0], '22:20'))).toEqual(['stored']);
+  }
+  const [oldest, , latest] = dates.map((date) => Date.parse(nightTime('22:20', date)));
+  const reads = [oldest, latest].map((at) => ({ userId: ana.id, at }));
+  const neighbours = await findNeighbours(server.ctx.db, orgId, reads);
+  expect(neighbours.map(({ at }) => at).sort()).toEqual([oldest, latest]);
 });
 
 test('a dashboard of over 1,000 people comes whole from another thread', async () => {

@@ -1,5 +1,5 @@
-// A night that was left, or is over, takes no edits. But an End may still be on a phone, so while
-// someone seems to be on shift the night keeps what each edit replaced.
+// A night that was left, or is over, takes no edits. But an End may still be on a phone, so once
+// a shift has started the night keeps what each edit replaced.
 import type { WorkedShift } from './filling';
 import { holdsAt, takesEdits, type Attendance, type Holders, type NightWindow } from './night';
 import type { NightStop } from './night-stops';
@@ -21,7 +21,7 @@ export function withCopy<N extends Attendance & NightCopies>(
   copy: Partial<Copy>,
   now: number,
 ): N {
-  if (!night.onShift) return { ...night, ...copy };
+  if (!night.started) return { ...night, ...copy };
   const { stops, lateAfterMinutes, earlierCopies } = night;
   const replaced = { stops, lateAfterMinutes, replacedAt: now };
   return { ...night, ...copy, earlierCopies: [...(earlierCopies ?? []), replaced] };

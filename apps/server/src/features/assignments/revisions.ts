@@ -21,6 +21,7 @@ import type { Db } from '../../db/database';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import type { AssignmentRow } from '../../db/tables/planning';
 import { together } from '../../db/together';
+import { fingerprint } from '../../ids';
 import type { JobKind } from '../../jobs/job';
 import { schedule } from '../../jobs/schedule';
 import { lockCrew, refreshSummaries, scopeOf } from '../figures/service';
@@ -49,7 +50,7 @@ interface Edit {
   at: number;
 }
 
-/** Goes by what is stored now, so it may run twice, or after a later change. */
+/** Goes by what is stored now, so it may run twice. */
 type Reviser = (edit: Edit, nights: AssignmentRow[]) => AssignmentRow[] | Promise<AssignmentRow[]>;
 
 function tomorrowOf({ organisation, at }: Edit): string {
@@ -95,8 +96,11 @@ interface Revision {
   of: keyof typeof REVISERS;
   /** Every route, if left out. */
   routeIds?: string[];
-  left?: Backlog & Pick<Edit, 'at'>;
+  left?: Backlog & Pick<Edit, 'at'> & { versions?: Versions };
 }
+
+/** Of what nights are copied from: the two settings by name, and each route by its id. */
+type Versions = Record<string, string | number>;
 
 /** These nights, and then those from that date on. */
 interface Backlog {
@@ -121,6 +125,34 @@ async function findBacklog(
     .filter((night) => takesEdits(night, at))
     .sort((a, b) => compareIds(a.date, b.date) || compareIds(a.id, b.id));
   return { ids: idsOf(open), since: until && addDays(until, 1) };
+}
+
+async function readVersions(
+  { db, organisation }: Edit,
+  routeIds: string[] = [],
+): Promise<Versions> {
+  const { timezone, settings } = organisation;
+  const versions: Versions = { timezone, threshold: settings.alertRules.missed_stop.threshold };
+  const stops = await findCurrentStops(db, routeIds);
+  for (const [id, route] of groupBy(stops, ({ routeId }) => routeId))
+    versions[id] = fingerprint(JSON.stringify(copyStops(route)));
+  return versions;
+}
+
+/** Leaves a later change to its own chain, which knows its time and the nights that were open then. */
+async function withoutOvertaken(
+  edit: Edit,
+  { of, left }: Revision,
+  nights: AssignmentRow[],
+): Promise<AssignmentRow[]> {
+  const versions = left?.versions;
+  if (!versions) return nights;
+  const routeIds = of === 'stops' ? unique(nights.map(({ routeId }) => routeId)) : [];
+  const current = await readVersions(edit, routeIds);
+  return nights.filter(({ routeId }) => {
+    const source = of === 'stops' ? routeId : of;
+    return current[source] === versions[source];
+  });
 }
 
 /** Saves only what differs, and answers with the nights in which something did. */
@@ -149,11 +181,13 @@ export async function reviseOpenNights(tx: Tx, revision: Revision): Promise<void
     : await findBacklog(tx, edit, { routeIds, since: from });
   const size = left?.ids.length === 0 ? LATER_NIGHTS_PER_TRANSACTION : NIGHTS_PER_TRANSACTION;
   const [batch, rest] = [ids.slice(0, size), ids.slice(size)];
-  if (rest.length > 0 || since)
-    await schedule(tx, reviseMoreNights, { ...revision, left: { ids: rest, since, at: edit.at } });
+  const versions =
+    rest.length > 0 ? (left?.versions ?? (await readVersions(edit, routeIds))) : undefined;
+  const next = { ...revision, left: { ids: rest, since, at: edit.at, versions } };
+  if (rest.length > 0 || since) await schedule(tx, reviseMoreNights, next);
 
   await lockCrew(tx, orgId, scopeOf(await findKeys(tx.db, batch)));
-  const nights = await findNightsById(tx.db, batch);
+  const nights = await withoutOvertaken(edit, revision, await findNightsById(tx.db, batch));
   const changed = await saveChanges(tx.db, nights, await REVISERS[of](edit, nights));
   // Nobody can be late for a night that has not begun.
   const recounted = changed.filter(({ started }) => started || of !== 'threshold');
