@@ -17,12 +17,14 @@ export default defineConfig({
   test: {
     // Also on two cores, since these tests spend much of their time waiting for a disk or a socket.
     maxWorkers: 4,
+    globalSetup: 'test/support/build-server.ts',
     projects: [
       {
         test: {
           name: 'unit',
           include: ['{packages,apps/server,production}/**/*.test.ts'],
           testTimeout: 30_000,
+          isolate: false,
         },
       },
       { test: { name: 'devices', include: ['test/devices/*.test.ts'], testTimeout: 30_000 } },

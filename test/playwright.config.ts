@@ -3,6 +3,7 @@ import { launchOptions } from './support/chromium';
 
 export default defineConfig({
   testMatch: ['acceptance/*.spec.ts', 'bundles/*.spec.ts'],
+  globalSetup: './support/build-server.ts',
   fullyParallel: true,
   workers: 2,
   timeout: 90_000,

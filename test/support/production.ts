@@ -1,7 +1,6 @@
 // Runs what `npm run build:server` made, as real processes with the real clock.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
@@ -30,7 +29,6 @@ export function settingsFor({ address }) {
 }
 
 function launch([command, ...args], settings) {
-  if (!existsSync(built('serve')[1])) throw new Error('Run "npm run build:server" first.');
   const { PATH, HOME } = process.env;
   const env = { PATH, HOME, HOST: '127.0.0.1', PORT: '0', ...settings };
   const child = spawn(command, args, { cwd: ROOT, env });

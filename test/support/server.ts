@@ -1,5 +1,5 @@
-import { resolve } from 'node:path';
 import { createApi } from '@ronde/client';
+import { WORKER_FILE } from '@ronde/production/src/paths.ts';
 import { createLog, createServer, openDatabase } from '@ronde/server';
 import { createTestChannel } from '../stand-ins/channel';
 import { createTestClock } from '../stand-ins/clock';
@@ -34,7 +34,7 @@ export async function startServer({
     clock: createTestClock(now),
     log: createLog('error'),
     settings,
-    workerFile: resolve(import.meta.dirname, '../../dev/server/source-worker.mjs'),
+    workerFile: WORKER_FILE,
     ...channels,
     ...replaced,
   };
