@@ -11,6 +11,7 @@ import {
 import type { Context, Tx } from '../../context';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import type { AlertRow } from '../../db/tables/safety';
+import { together } from '../../db/together';
 import { byMail, bySms, deliver } from '../deliveries/service';
 import {
   findReachableByPush,
@@ -50,7 +51,11 @@ export async function announce(
   organisation: OrganisationRow,
   row: AlertRow,
 ): Promise<void> {
-  const alert = await describeAlert(tx.db, organisation, row);
+  const [alert, people, earlier] = await together([
+    describeAlert(tx.db, organisation, row),
+    whoShouldKnow(tx, organisation, row),
+    findRecipients(tx.db, row.id),
+  ]);
   const url = `${ctx.settings.appUrl}/alerts/${alert.id}`;
   const text = (language: Language): AlertText =>
     alertText(alert, language, zoneOf(organisation), url);
@@ -66,8 +71,7 @@ export async function announce(
     volume: rings ? 'loud' : 'quiet',
   };
 
-  const people = await whoShouldKnow(tx, organisation, row);
-  const told = new Set((await findRecipients(tx.db, alert.id)).map(({ userId }) => userId));
+  const told = new Set(earlier.map(({ userId }) => userId));
   const newcomers = people.filter(({ id }) => !told.has(id));
   const withPhones = await findReachableByPush(tx.db, newcomers, tx.now);
   const recipients = newcomers.map((person) => {
@@ -89,12 +93,13 @@ export async function announce(
     { ...notification, giveUpAt: nextRepeatAt(row.receivedAt, tx.now) },
   );
   if (!rings) return;
-  for (const person of newcomers) {
-    const { title, full } = text(person.language);
-    const envelope = { ...timing, recipientId: person.id };
-    if (ctx.mailer && person.email)
-      await deliver(tx, byMail, { to: person.email, subject: title, text: full }, envelope);
-    if (ctx.sms && person.phone)
-      await deliver(tx, bySms, { to: person.phone, text: full }, envelope);
-  }
+  const deliveries = newcomers.flatMap(({ id, language, email, phone }) => {
+    const { title, full } = text(language);
+    const envelope = { ...timing, recipientId: id };
+    return [
+      ctx.mailer && email && deliver(tx, byMail, { to: email, subject: title, text: full }, envelope),
+      ctx.sms && phone && deliver(tx, bySms, { to: phone, text: full }, envelope),
+    ];
+  });
+  await together(deliveries);
 }

@@ -3,6 +3,7 @@ import { indexById } from '@ronde/rules';
 import type { Db } from '../../db/database';
 import type { OrganisationRow } from '../../db/tables/accounts';
 import type { AlertRow } from '../../db/tables/safety';
+import { together } from '../../db/together';
 import { found } from '../../problem';
 import { findNightNames } from '../assignments/service';
 import { findRoomLabels } from '../places/service';
@@ -20,9 +21,11 @@ export async function describeAlerts(
   if (rows.length === 0) return [];
   const named = (...columns: Reference[]): string[] =>
     rows.flatMap((row) => columns.flatMap((column) => row[column] ?? []));
-  const people = indexById(await findPeople(db, orgId, named('userId', 'handledBy', 'resolvedBy')));
-  const rooms = await findRoomLabels(db, orgId, named('lastRoomId', 'nextRoomId'));
-  const nights = await findNightNames(db, named('assignmentId'));
+  const [people, rooms, nights] = await together([
+    findPeople(db, orgId, named('userId', 'handledBy', 'resolvedBy')).then(indexById),
+    findRoomLabels(db, orgId, named('lastRoomId', 'nextRoomId')),
+    findNightNames(db, named('assignmentId')),
+  ]);
 
   return rows.map(({ kind, ...row }) => ({
     kind,

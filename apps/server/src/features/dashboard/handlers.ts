@@ -1,7 +1,6 @@
 import { dashboardEndpoints } from '@ronde/contract';
 import { implement, sendJson } from '../../http/handlers';
 import { hasMoreOnShiftThan } from './queries';
-import { readDashboard } from './service';
 import { dashboardJsonTask } from './tasks';
 
 /** Describing more could delay an SOS, so it goes to another thread. */
@@ -9,11 +8,8 @@ const PEOPLE_ON_THIS_THREAD = 1000;
 
 export const dashboardHandlers = implement(dashboardEndpoints, {
   async getDashboard({ db, clock, tasks }, { caller: { organisation }, reply }) {
-    const now = clock.now();
-    if (!(await hasMoreOnShiftThan(db, organisation.id, PEOPLE_ON_THIS_THREAD))) {
-      return readDashboard(db, organisation, now);
-    }
-    const json = await tasks.run(dashboardJsonTask, { organisation, now });
-    return sendJson(reply, json);
+    const long = await hasMoreOnShiftThan(db, organisation.id, PEOPLE_ON_THIS_THREAD);
+    const request = { organisation, now: clock.now() };
+    return sendJson(reply, await tasks.runIf(long, dashboardJsonTask, request));
   },
 });

@@ -4,6 +4,7 @@ import { uniqBy } from 'es-toolkit';
 import type { Tx } from '../../context';
 import { writeAll } from '../../db/bulk';
 import type { UserRow } from '../../db/tables/accounts';
+import { together } from '../../db/together';
 import { newId } from '../../ids';
 import type { JobKind } from '../../jobs/job';
 import type { Push } from '../../ports/push-channel';
@@ -70,13 +71,14 @@ export async function repeatPush(
   );
   const ttl = giveUpAt && Math.ceil((giveUpAt - tx.now) / SECOND);
   const timing = { cause, urgent, giveUpAt: giveUpAt ?? tx.now + HOUR };
-  for (const { id: userId, language } of recipients) {
-    for (const { token } of devices.get(userId) ?? []) {
+  const pushes = recipients.flatMap(({ id: userId, language }) =>
+    (devices.get(userId) ?? []).map(({ token }) => {
       const key = newId();
       const push = { to: token, ...text(language), data: event, volume, ttl };
-      await deliver(tx, byPush, { key, userId, push }, { key, recipientId: userId, ...timing });
-    }
-  }
+      return deliver(tx, byPush, { key, userId, push }, { key, recipientId: userId, ...timing });
+    }),
+  );
+  await together(pushes);
 }
 
 export function eventsTopic(userId: string): string {

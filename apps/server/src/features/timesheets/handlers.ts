@@ -14,7 +14,6 @@ import { findPastPayRules, hasMoreShiftsThan, type Period } from './queries';
 import { pageOfRows, readShiftHours } from './rows';
 import { timesheetTasks } from './tasks';
 import { timesheetText } from './text';
-import { readTotals } from './totals';
 
 /** Adding up more could delay an SOS, so it goes to another thread. */
 const SHIFTS_ON_THIS_THREAD = 7000;
@@ -53,9 +52,8 @@ export const timesheetHandlers = implement(timesheetEndpoints, {
 
   async getTimesheetTotals(ctx, { caller, query }) {
     const period = periodOf(caller, query);
-    return (await hasMoreShiftsThan(ctx.db, period, SHIFTS_ON_THIS_THREAD))
-      ? ctx.tasks.run(timesheetTasks.totals, period)
-      : readTotals(ctx.db, period);
+    const long = await hasMoreShiftsThan(ctx.db, period, SHIFTS_ON_THIS_THREAD);
+    return ctx.tasks.runIf(long, timesheetTasks.totals, period);
   },
 
   getShiftHours: async ({ db }, { caller, params }) =>

@@ -7,13 +7,13 @@ import { receiveTogether, type Arrival, type Item, type Queue, type Senders } fr
 
 /** These keep a shared transaction short: an SOS may be next in line. */
 const MAX_UPLOADS = 40;
-const MAX_ITEMS = 250;
+const MAX_ITEMS = { blocking: 250, remote: 500 };
 
 /** Transactions at once, so that this process works on one while PostgreSQL works on another. */
 const LANES = 3;
 
 /** A transaction costs as much as several uploads, so fewer than this wait for the one under way. */
-const UPLOADS_FOR_A_LANE = 12;
+const UPLOADS_FOR_A_LANE = 8;
 
 interface Waiting extends Arrival {
   resolve: (answer: { results: Verdict[] }) => void;
@@ -28,20 +28,21 @@ interface Line {
 type Group = [Waiting, ...Waiting[]];
 type Receive = (ctx: Context, caller: Caller, upload: Upload) => Promise<{ results: Verdict[] }>;
 
-function sizeOfNextGroup({ waiting }: Line): number {
+function sizeOfNextGroup({ waiting }: Line, { queriesBlock }: Context): number {
+  const maxItems = queriesBlock ? MAX_ITEMS.blocking : MAX_ITEMS.remote;
   let items = 0;
   const firstLeft = waiting.findIndex(({ upload }, index) => {
     items += upload.items.length;
-    return index === MAX_UPLOADS || (index > 0 && items > MAX_ITEMS);
+    return index === MAX_UPLOADS || (index > 0 && items > maxItems);
   });
   return firstLeft === -1 ? waiting.length : firstLeft;
 }
 
-function needsALane(line: Line, { queriesBlock }: Context): boolean {
-  const size = sizeOfNextGroup(line);
+function needsALane(line: Line, ctx: Context): boolean {
+  const size = sizeOfNextGroup(line, ctx);
   if (line.lanes === 0) return size > 0;
   const isWorthIt = size >= UPLOADS_FOR_A_LANE || size < line.waiting.length;
-  return isWorthIt && !queriesBlock && line.lanes < LANES;
+  return isWorthIt && !ctx.queriesBlock && line.lanes < LANES;
 }
 
 /** Makes the function that receives one upload of a busy queue. */
@@ -64,7 +65,7 @@ export function pooled<I extends Item>(queue: Queue<I, Senders>): Receive {
       line.lanes += 1;
       // Lets the requests that have already come in join the line.
       await setImmediate();
-      const [first, ...others] = line.waiting.splice(0, sizeOfNextGroup(line));
+      const [first, ...others] = line.waiting.splice(0, sizeOfNextGroup(line, ctx));
       if (first) await answer(ctx, [first, ...others]);
       line.lanes -= 1;
     }
