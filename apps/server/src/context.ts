@@ -7,6 +7,7 @@ import type { Clock } from './ports/clock';
 import type { Mailer } from './ports/mailer';
 import type { PushChannel } from './ports/push-channel';
 import type { SmsSender } from './ports/sms-sender';
+import type { RightOfWay } from './right-of-way';
 import type { Shutdown } from './shutdown';
 import type { Tasks } from './tasks/task';
 
@@ -58,6 +59,7 @@ export interface Context extends Omit<Services, 'db'> {
   tokens: SessionTokens;
   uptime: OwnUptime;
   shutdown: Shutdown;
+  rightOfWay: RightOfWay;
   tasks: Tasks;
 }
 

@@ -2,6 +2,7 @@ import type { Context, Services } from './context';
 import { isUnwritable } from './db/outage';
 import { loadSessionTokens } from './features/sessions/service';
 import { createUptime } from './jobs/uptime';
+import { createRightOfWay } from './right-of-way';
 import { createShutdown } from './shutdown';
 import { createTasks } from './tasks/pool';
 
@@ -26,6 +27,7 @@ export async function createContext(services: Services): Promise<Context> {
     tasks: createTasks(services),
     tokens: await loadSessionTokens(services),
     shutdown: createShutdown(),
+    rightOfWay: createRightOfWay(),
     uptime,
   };
 }

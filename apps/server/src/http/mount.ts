@@ -1,5 +1,6 @@
 import { errorBody, type Endpoint } from '@ronde/contract';
 import { hasRole } from '@ronde/rules';
+import { identity } from 'es-toolkit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { hasModule } from '../access';
 import type { Caller, Context } from '../context';
@@ -40,6 +41,7 @@ export function mountHandlers(
   app.decorateRequest('caller', null);
   app.decorateRequest('refusal', null);
   for (const { name, endpoint, handle } of handlers) {
+    const run = endpoint.urgent ? ctx.rightOfWay.take : identity;
     app.route({
       method: endpoint.method,
       url: endpoint.path,
@@ -57,7 +59,7 @@ export function mountHandlers(
         response: { 200: endpoint.response, '4xx': errorBody },
       },
       onRequest: (request) =>
-        admit(request, endpoint, authenticate).catch((error: unknown) => {
+        run(admit(request, endpoint, authenticate)).catch((error: unknown) => {
           if (!(error instanceof Problem)) throw error;
           request.refusal = error;
         }),
@@ -66,7 +68,9 @@ export function mountHandlers(
       preValidation: endpoint.multipart ? [readMultipartBody] : [],
       async handler(request, reply) {
         const { caller, params, query, body } = request;
-        const result = await handle(ctx, { caller, params, query, body, request, reply });
+        const result = await run(
+          Promise.resolve(handle(ctx, { caller, params, query, body, request, reply })),
+        );
         return reply.sent ? reply : (result ?? {});
       },
     });

@@ -21,6 +21,8 @@ export interface Endpoint {
   item?: z.ZodType;
   /** Exempt from the request limit. */
   unlimited?: boolean;
+  /** Uploads of scans wait while it is served. */
+  urgent?: boolean;
 }
 
 export type Endpoints = Record<string, Endpoint>;

@@ -122,6 +122,7 @@ export const alertEndpoints = defineEndpoints({
     summary: 'Raise an SOS or an inactivity alert; the same id again answers how it stands',
     access: 'employee',
     unlimited: true,
+    urgent: true,
     body: alertInput,
     response: alert,
   },

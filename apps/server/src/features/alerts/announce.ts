@@ -97,7 +97,9 @@ export async function announce(
     const { title, full } = text(language);
     const envelope = { ...timing, recipientId: id };
     return [
-      ctx.mailer && email && deliver(tx, byMail, { to: email, subject: title, text: full }, envelope),
+      ctx.mailer &&
+        email &&
+        deliver(tx, byMail, { to: email, subject: title, text: full }, envelope),
       ctx.sms && phone && deliver(tx, bySms, { to: phone, text: full }, envelope),
     ];
   });

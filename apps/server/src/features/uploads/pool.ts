@@ -65,6 +65,7 @@ export function pooled<I extends Item>(queue: Queue<I, Senders>): Receive {
       line.lanes += 1;
       // Lets the requests that have already come in join the line.
       await setImmediate();
+      await ctx.rightOfWay.give();
       const [first, ...others] = line.waiting.splice(0, sizeOfNextGroup(line, ctx));
       if (first) await answer(ctx, [first, ...others]);
       line.lanes -= 1;
