@@ -122,6 +122,16 @@ test('a route with a bad stop is left out whole', async () => {
   });
 });
 
+test('a stop saved as 101.0 is room 101, unless a room has that very number', async () => {
+  const { addRoom, importRoutes } = await newCompany();
+  await Promise.all([addRoom('101'), addRoom('2'), addRoom('2.0')]);
+  const result = await importRoutes(
+    'Route,Floor,Room,Minutes\nA,1.0,101.0,5.0\nB,1,2.0,5\nC,1,101.5,5',
+  );
+  expect(result.created).toBe(2);
+  expect(reasonsOf(result)).toEqual({ 4: 'room_not_found' });
+});
+
 const AWKWARD = ['007', '1E02', '=1+1', "'=A1", '+B2', '-3 West', '@desk', 'a;b,"c"', 'Total'];
 
 async function awkwardCompany(language) {

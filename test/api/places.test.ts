@@ -27,6 +27,18 @@ test('rooms come in natural order, page by page, and can be searched', async () 
   });
 });
 
+test('a search puts the room of that very number first, page by page', async () => {
+  const { admin, addRoom, addRooms } = await createCompany(server);
+  await addRooms('A-304', '1304');
+  await addRoom('304', { floor: '3' });
+  for (const search of ['304', 'main 304']) {
+    const rooms = await allPages(({ cursor }) =>
+      admin.api.listRooms({ query: { search, cursor, limit: 1 } }),
+    );
+    expect(numbersOf(rooms)).toEqual(['304', '1304', 'A-304']);
+  }
+});
+
 test('the checklist waits for a tagged room to be activated', async () => {
   const { admin, addRoom } = await createCompany(server);
   const room = await addRoom('101', { rolloutStatus: 'planned' });

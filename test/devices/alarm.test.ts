@@ -4,7 +4,9 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 const phone = vi.hoisted(() => ({}));
 
 vi.mock('expo-audio', () => ({
-  setAudioModeAsync: async () => undefined,
+  async setAudioModeAsync() {
+    if (phone.onCall) throw new Error('Insufficient priority');
+  },
   createAudioPlayer: () => phone.player,
 }));
 vi.mock('react-native', () => ({

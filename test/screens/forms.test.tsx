@@ -195,3 +195,19 @@ test('a range counts from the organisation’s date, and takes its two days in e
     [{ from: '2026-02-10', to: '2026-02-20' }],
   ]);
 });
+
+test('a picker lists the room of the very number typed before those that only hold it', async () => {
+  const options = ['A-304', '1304', '304', '1', '2', '3', '4', '5'].map((plate) => ({
+    value: plate,
+    plate,
+    label: 'Office',
+  }));
+  const onChange = jest.fn();
+  await show(<PickerField label="Room" options={options} value={null} onChange={onChange} />);
+  fireEvent.press(screen.getByRole('button', { name: /^Room/ }));
+  await settle();
+  fireEvent.changeText(screen.getByLabelText('Search'), '304');
+  await settle();
+  fireEvent.press(screen.getAllByRole('radio')[0]);
+  expect(onChange).toHaveBeenCalledWith('304');
+});

@@ -1,8 +1,9 @@
 import { expect, jest, test } from '@jest/globals';
 import { SECOND } from '@ronde/rules';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { anAlert, aSession } from './records';
-import { pass, renderApp } from './render-app';
+import { pass, press, renderApp } from './render-app';
 
 test('a list whose end is reached during a refresh still gets its next page', async () => {
   const [ana, ben] = ['Ana', 'Ben'].map((userName) => anAlert({ userName, state: 'resolved' }));
@@ -43,4 +44,39 @@ test('a list that alone can’t be reached ends on Try again, and stops asking',
   expect(await readsAfter(20)).toBe(await readsAfter(12));
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   logged.mockRestore();
+});
+
+test('a list loads as soon as the signal returns, however often it failed without one', async () => {
+  const { network } = await renderApp('/more', { session: aSession({ role: 'supervisor' }) });
+  act(() => network.setConnected(false));
+  act(() => router.push('/routes'));
+  await pass();
+  for (let tries = 0; tries < 3; tries++) {
+    await pass(2 * SECOND);
+    await press('Try again');
+  }
+  await pass(2 * SECOND);
+  act(() => network.setConnected(true));
+  await pass();
+  await pass();
+  expect(screen.getByText(/^No routes/)).toBeOnTheScreen();
+});
+
+test('someone who has not joined is marked, and offered last for a route', async () => {
+  const items = [
+    aSession({ displayName: 'Ana', joined: false }).user,
+    aSession({ displayName: 'Ben' }).user,
+  ];
+  await renderApp('/schedule', {
+    session: aSession({ role: 'supervisor' }),
+    handlers: {
+      listPeople: () => ({ items, nextCursor: null }),
+      getSchedule: () => new Promise(() => {}),
+    },
+  });
+  await press('Assign a route');
+  await press(/^Employee/);
+  const offered = screen.getAllByRole('radio', { name: /Ana|Ben/ });
+  expect(offered[0]).toHaveTextContent(/Ben/);
+  expect(offered[1]).toHaveTextContent(/Ana.*Has not joined yet/);
 });

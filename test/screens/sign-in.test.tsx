@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { Refusal } from '../stand-ins/api';
 import { aSession } from './records';
 import { press, renderApp, type } from './render-app';
@@ -95,4 +96,13 @@ test.each([
   const { path, api } = await renderApp(asked, { session: aSession({ role }) });
   expect(path()).toBe(reached);
   expect(api.callsTo('listUsers')).toEqual([]);
+});
+
+test('an empty sign-in with no e-mail puts the focus on its first field', async () => {
+  await renderApp('/');
+  await press('Without e-mail', 'radio');
+  await press('Sign in');
+  expect(TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label']).toMatch(
+    /^Organisation/,
+  );
 });

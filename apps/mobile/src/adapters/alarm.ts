@@ -7,15 +7,16 @@ import { sharedUse } from './shared-use';
 const VIBRATION = [0, 800, 600];
 const RENEW_EVERY_MS = 1400;
 
-const warn = (error: unknown): void => console.warn('The alarm did not sound.', error);
+const warn = (error: unknown): void => console.warn('The alarm may not sound.', error);
 
 async function openPlayer(): Promise<AudioPlayer> {
+  // If the system refuses the mode, a sound in the one that it has is better than none.
   await setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
     // iOS lets an app in the background start only a sound that mixes with others.
     interruptionMode: 'duckOthers',
-  });
+  }).catch(warn);
   const player = createAudioPlayer(alarmFile);
   player.loop = true;
   return player;

@@ -64,7 +64,7 @@ export function Banner({
           fill={soft}
           accessibilityHint={action.label}
           onPress={action.onPress}
-          style={frame}
+          style={[frame, styles.button]}
         >
           {words}
           <Icon name="chevron-right" color={strong} />
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  button: { minHeight: target.large },
   // The words take the spare width beside the button; on a line of its own, the button takes it.
   words: { flexGrow: 1000, flexShrink: 1, flexBasis: 220 },
   action: { flexGrow: 1 },

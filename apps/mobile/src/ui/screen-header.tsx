@@ -50,7 +50,7 @@ export function ScreenHeader({
           />
         </View>
       )}
-      <Stack grow gap="none">
+      <Stack grow gap="none" style={!isWide && actions.length > 0 && styles.beforeIcon}>
         <Text
           level={1}
           variant={isWide ? 'title' : 'heading'}
@@ -99,5 +99,7 @@ function FoldedActions({ actions }: { actions: readonly Action[] }): ReactNode {
 const styles = StyleSheet.create({
   phone: { minHeight: topBarHeight, paddingHorizontal: space.lg, paddingVertical: space.xs },
   desk: { minHeight: deskBarHeight, paddingHorizontal: space.xxl, paddingVertical: space.sm },
-  back: { marginLeft: -space.md, marginRight: -space.xs },
+  // An icon's button has blank edges of its own, so the title takes the gaps beside it.
+  back: { marginLeft: -space.md, marginRight: -space.sm },
+  beforeIcon: { marginRight: -space.sm },
 });

@@ -29,9 +29,9 @@ export function PersonField<Values extends FieldValues>(props: Props<Values>): R
     const option = personOption(t, person);
     return { ...option, detail: drawbacks?.get(person.id) ?? option.detail };
   }
-  function rank({ id, role }: Person): number {
+  function rank({ id, role, joined }: Person): number {
     if (!drawbacks) return 0;
-    if (drawbacks.has(id)) return 2;
+    if (drawbacks.has(id) || !joined) return 2;
     return role === 'employee' ? 0 : 1;
   }
   return (

@@ -2,10 +2,11 @@ import type { Person } from '@ronde/contract';
 import type { TFunction } from 'i18next';
 import type { Option } from '../ui';
 
-export function personOption(t: TFunction, { id, displayName, role, active }: Person): Option {
-  return {
-    value: id,
-    label: displayName,
-    detail: active ? t(`vocabulary.role.${role}`) : t('vocabulary.deactivated'),
-  };
+function standingOf(t: TFunction, { role, active, joined }: Person): string {
+  if (!active) return t('vocabulary.deactivated');
+  return t(joined ? `vocabulary.role.${role}` : 'vocabulary.notJoined');
+}
+
+export function personOption(t: TFunction, person: Person): Option {
+  return { value: person.id, label: person.displayName, detail: standingOf(t, person) };
 }

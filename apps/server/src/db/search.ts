@@ -11,3 +11,10 @@ export function holdsEveryWord(key: Expression<string>, search: string): Express
     sql` and `,
   )})`;
 }
+
+export function opensWithAWord(key: Expression<string>, search: string): Expression<SqlBool> {
+  const tests = searchKey(search)
+    .split(' ')
+    .map((word) => sql`substr(${key}, 1, ${sql.lit(word.length + 1)}) = ${`${word} `}`);
+  return sql<SqlBool>`(${sql.join(tests, sql` or `)})`;
+}

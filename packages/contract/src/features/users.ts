@@ -39,6 +39,8 @@ export const person = z.object({
   displayName: z.string(),
   role: z.enum(ROLES),
   active: z.boolean(),
+  /** False until they have set a password. */
+  joined: z.boolean(),
 });
 export type Person = z.output<typeof person>;
 
@@ -48,8 +50,6 @@ export const user = person.extend({
   phone: z.string().nullable(),
   employeeCode: z.string(),
   language: z.enum(LANGUAGES),
-  /** False until they have set a password. */
-  joined: z.boolean(),
   /** When they first saw the privacy notice. */
   noticeSeenAt: instant.nullable(),
 });

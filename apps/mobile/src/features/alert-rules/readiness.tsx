@@ -16,7 +16,7 @@ export function Responders({ responders }: Pick<AlertReadiness, 'responders'>): 
     ({ userId, name, role, joined, channels: { push, mail, sms } }) => ({
       userId,
       name,
-      detail: t(joined ? `vocabulary.role.${role}` : 'alertRules.reach.notJoined'),
+      detail: t(joined ? `vocabulary.role.${role}` : 'vocabulary.notJoined'),
       channels: { push: { state: push }, mail: { state: mail }, sms: { state: sms } },
     }),
   );

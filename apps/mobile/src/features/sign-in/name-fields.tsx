@@ -34,6 +34,9 @@ export function NameFields<Values extends NameValues>({
     form,
     name: name as Path<Values>,
   });
+  // A form focuses its errors in the order in which it met the fields, and some of these show late.
+  for (const name of ['email', 'organisation', 'employeeCode'] as const)
+    form.register(bind(name).name);
   return (
     <>
       <Segmented<Method>

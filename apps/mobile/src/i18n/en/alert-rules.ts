@@ -51,7 +51,6 @@ export const alertRules = {
   reach: {
     title: 'Who can be reached',
     hint: 'Push needs the phone app, signed in, with notifications allowed. SMS needs a number, set under Employees. Whoever runs your server sets up the channels.',
-    notJoined: 'Has not joined yet',
     unreachable: 'Nothing reaches {{names}} while Ronde is closed.',
   },
   drill: {

@@ -2,6 +2,7 @@ import { TERMS } from '@ronde/contract';
 
 export const vocabulary = {
   role: TERMS.en.role,
+  notJoined: 'Has not joined yet',
   deactivated: 'Deactivated',
   module: {
     time: 'Time',

@@ -54,7 +54,6 @@ export const alertRules: typeof english = {
   reach: {
     title: 'Qui est joignable',
     hint: 'Les notifications exigent l’application mobile, une session ouverte et l’autorisation. Les textos exigent un numéro, à saisir sous Employés. La personne qui gère votre serveur configure les canaux.',
-    notJoined: 'Compte non activé',
     unreachable: 'Impossible de joindre {{names}} quand Ronde est fermée.',
   },
   drill: {

@@ -3,6 +3,7 @@ import type { vocabulary as english } from '../en/vocabulary';
 
 export const vocabulary: typeof english = {
   role: TERMS.fr.role,
+  notJoined: 'Compte non activé',
   deactivated: 'Compte désactivé',
   module: {
     time: 'Temps',

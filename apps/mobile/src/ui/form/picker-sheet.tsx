@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../empty-state';
@@ -34,6 +34,17 @@ function wordsOf({ plate = '', label, detail = '' }: Option<unknown>): string {
   return `${plate} ${label} ${detail}`;
 }
 
+/** So that 304 comes before A-304. */
+function exactPlatesFirst<Value>(
+  options: readonly Option<Value>[],
+  search: string,
+): Option<Value>[] {
+  const words = search.toLowerCase().split(' ');
+  const isExact = ({ plate }: Option<Value>): boolean =>
+    !!plate && words.includes(plate.toLowerCase());
+  return [...options.filter(isExact), ...options.filter((option) => !isExact(option))];
+}
+
 /** A searchable list to choose from. Closing it after a pick is up to the caller. */
 export function PickerSheet<Value>({
   options,
@@ -49,7 +60,8 @@ export function PickerSheet<Value>({
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const [search, setSearch] = useState('');
-  const matches = useSearch(options, search, onSearch ? undefined : wordsOf);
+  const found = useSearch(options, search, onSearch ? undefined : wordsOf);
+  const matches = useMemo(() => exactPlatesFirst(found, search), [found, search]);
 
   const row = (option: Option<Value>, key?: number): ReactNode => (
     <OptionRow

@@ -17,7 +17,7 @@ import type { Planning } from './plan';
 import { findPlacedRooms, type PlacedRoom } from './queries';
 import { refuseRepeat, type Outcome } from './report';
 import { readStoredRoutes, type StoredRoute } from './stored-routes';
-import { minutesOf, weekdaysOf, wholeNumberOf } from './values';
+import { minutesOf, readingsOf, weekdaysOf, wholeNumberOf } from './values';
 
 /** Routes are saved one by one in a single transaction, which must stay short. */
 const MOST = { routes: 500, stops: 10_000 };
@@ -31,11 +31,15 @@ interface StopInFile extends RouteStop {
 function findRoom(entry: Entry<'routes'>, roomsByNumber: Map<string, PlacedRoom[]>): PlacedRoom {
   const building = matchKey(entry.text('building'));
   const floor = matchKey(entry.text('floor'));
-  const numbered =
-    roomsByNumber.get(matchKey(entry.read('roomNumber', roomInput.shape.roomNumber))) ?? [];
-  const [room, other] = numbered.filter(
-    (one) => (!building || one.building === building) && (!floor || one.floor === floor),
-  );
+  const number = matchKey(entry.read('roomNumber', roomInput.shape.roomNumber));
+  const among = (numbers: string[], floors: string[]): PlacedRoom[] =>
+    numbers
+      .flatMap((one) => roomsByNumber.get(one) ?? [])
+      .filter(
+        (one) => (!building || one.building === building) && (!floor || floors.includes(one.floor)),
+      );
+  const exact = among([number], [floor]);
+  const [room, other] = exact.length > 0 ? exact : among(readingsOf(number), readingsOf(floor));
   if (other) throw new Problem('room_ambiguous');
   return found(room, 'room_not_found');
 }

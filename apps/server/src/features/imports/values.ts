@@ -67,6 +67,12 @@ export function wholeNumberOf(text: string): number | undefined {
   return /^\d+(?:[.,]00?)?$/.test(text) ? parseInt(text, 10) : undefined;
 }
 
+/** "101.0" may be a room's own number, or how a spreadsheet saved 101. */
+export function readingsOf(text: string): string[] {
+  const whole = /^(\d+)[.,]00?$/.exec(text)?.[1];
+  return whole ? [text, whole] : [text];
+}
+
 export function minutesOf(text: string): number | undefined {
   return wholeNumberOf(text.replace(/\s*(?:min(?:ute)?s?|mn)\.?$/i, ''));
 }

@@ -13,7 +13,7 @@ import { incoming, writeAll } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { json } from '../../db/json';
 import { readPage } from '../../db/page';
-import { holdsEveryWord } from '../../db/search';
+import { holdsEveryWord, opensWithAWord } from '../../db/search';
 import type { BuildingRow, RoomRow, StickerRow } from '../../db/tables/places';
 import { roomKey } from './rows';
 
@@ -185,18 +185,21 @@ export function pageOfRooms(
     .where((eb) => eb.and({ orgId, buildingId }))
     .where('deletedAt', 'is', null);
   if (floor) rooms = rooms.where(isOnFloor(floor));
-  if (search)
-    rooms = rooms.where(
-      holdsEveryWord(sql`(rooms."searchKey" || ' ' || buildings."searchKey")`, search),
-    );
-  return readPage(rooms, query, {
-    by: [
-      ['buildingKey', 'text'],
-      ['buildingId', 'text'],
-      ['sortKey', 'text'],
-      ['rooms.id', 'text'],
-    ],
-  });
+  const by: ['buildingKey' | 'buildingId' | 'sortKey' | 'rooms.id', 'text'][] = [
+    ['buildingKey', 'text'],
+    ['buildingId', 'text'],
+    ['sortKey', 'text'],
+    ['rooms.id', 'text'],
+  ];
+  if (!search) return readPage(rooms, query, { by });
+
+  // A room's key opens with its number, so 304 comes before A-304.
+  const isExact = opensWithAWord(sql.ref('rooms.searchKey'), search);
+  const matches = rooms
+    .where(holdsEveryWord(sql`(rooms."searchKey" || ' ' || buildings."searchKey")`, search))
+    .select(sql<string>`case when ${isExact} then 'exact' else 'partial' end`.as('fit'))
+    .as('rooms');
+  return readPage(db.selectFrom(matches).selectAll(), query, { by: [['fit', 'text'], ...by] });
 }
 
 /** Archived rooms included. */

@@ -12,12 +12,10 @@ import { changeUser, createUser, toUser, updateUser } from './service';
 
 export const userHandlers = implement(userEndpoints, {
   listPeople: async ({ db }, { caller, query }) =>
-    mapPage(await pageOfUsers(db, caller.orgId, query), ({ id, displayName, role, active }) => ({
-      id,
-      displayName,
-      role,
-      active,
-    })),
+    mapPage(await pageOfUsers(db, caller.orgId, query), (row) => {
+      const { id, displayName, role, active, joined } = toUser(row);
+      return { id, displayName, role, active, joined };
+    }),
 
   async listUsers(ctx, { caller: { orgId }, query }) {
     const page = await pageOfUsers(ctx.db, orgId, query);
