@@ -74,12 +74,12 @@ export const test = base.extend({
     }),
 });
 
-/** What axe finds against WCAG 2.1 AA, or against one rule. */
-export async function violationsOn(page, rule) {
+/** What axe finds against WCAG 2.1 AA, or against some of its rules. */
+export async function violationsOn(page, rules) {
   // Otherwise each check opens a page of its own, which only frames from other origins need.
   const axe = new AxeBuilder({ page }).setLegacyMode();
   const { violations } = await (
-    rule ? axe.withRules(rule) : axe.withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
+    rules ? axe.withRules(rules) : axe.withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
   ).analyze();
   return violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)]);
 }
