@@ -1,6 +1,8 @@
-import { BarChart, CustomChart } from 'echarts/charts';
-import { GridComponent } from 'echarts/components';
 import { init, use as register } from 'echarts/core';
+// Each registers itself. Metro shakes no trees, so `echarts/charts` would bring every kind of chart.
+import 'echarts/lib/chart/bar';
+import 'echarts/lib/chart/custom';
+import 'echarts/lib/component/grid';
 import { useEffect, useRef, type RefObject } from 'react';
 import type { DrawingProps } from './types';
 
@@ -13,7 +15,7 @@ export function useEcharts(
 ): RefObject<HTMLDivElement | null> {
   const host = useRef<HTMLDivElement>(null);
   useEffect(() => {
-    register([renderer, BarChart, CustomChart, GridComponent]);
+    register(renderer);
     const chart = init(host.current, null, { renderer: 'svg', width, height });
     chart.setOption({ animation: false, ...option });
     return () => chart.dispose();
