@@ -35,8 +35,8 @@ export async function runExpo(...command: Parameters<typeof startExpo>): Promise
 }
 
 /** Writes the web app, to be served under /app, and returns its folder. */
-export async function exportWeb(project: Project): Promise<string> {
-  await runExpo(project, ['export', '--platform', 'web'], {
+export async function exportWeb(project: Project, ...flags: string[]): Promise<string> {
+  await runExpo(project, ['export', '--platform', 'web', ...flags], {
     WEB_BASE_PATH: '/app',
     NODE_ENV: 'production',
   });

@@ -4,7 +4,8 @@ import { describe, expect, test } from 'vitest';
 import { actorOf, createCompany, PASSWORD, tokenIn, uniqueEmail } from '../support/company';
 import { serverForFile, serverForTest } from '../support/vitest-server';
 
-const server = await serverForFile();
+// At the real cost, which gives calls the time to overlap.
+const server = await serverForFile({ settings: { passwordCost: undefined } });
 const { admin, addPerson } = await createCompany(server);
 const NEW_PASSWORD = 'a fresh bucket';
 

@@ -4,6 +4,7 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { connect } from '../support/chat-socket';
+import { createCompany, PASSWORD } from '../support/company';
 import { markAsNewer, onPostgres } from '../support/database';
 import {
   eventually,
@@ -89,4 +90,15 @@ test('signalled through npm start, it ends polls and sockets, and finishes what 
   expect([await slow.outcome, await stuck.outcome]).toEqual([200, 'ECONNRESET']);
   expect(await ended).toMatchObject({ status: 0, stdout: expect.stringContaining('"stopped"') });
   expect(performance.now() - askedAt).toBeLessThan(7000);
+});
+
+test('the production server stores a password as Argon2id, with 19 MiB and two passes', async () => {
+  const server = await serverForTest({ now: Date.now() });
+  const { admin } = await createCompany(server);
+  const production = await startProduction(settingsFor(server.database));
+  const body = { currentPassword: PASSWORD, newPassword: 'a fresh bucket' };
+  await production.as(admin).api.changePassword({ body });
+  expect(await server.ctx.db.selectFrom('users').select('passwordHash').execute()).toEqual([
+    { passwordHash: expect.stringMatching(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/) },
+  ]);
 });

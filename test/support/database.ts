@@ -13,7 +13,7 @@ export async function runSql(statement, url = process.env.TEST_DATABASE_URL) {
 }
 
 /** An empty database, by default of the kind that this run tests. */
-export async function createTestDatabase(postgres = onPostgres) {
+export async function createTestDatabase(postgres = onPostgres, template = 'template0') {
   if (!postgres) {
     const folder = await mkdtemp(join(tmpdir(), 'ronde-'));
     return {
@@ -22,14 +22,19 @@ export async function createTestDatabase(postgres = onPostgres) {
     };
   }
   const name = `ronde_test_${randomUUID().replaceAll('-', '')}`;
-  await runSql(`create database ${name} template template0 encoding 'UTF8'`);
+  await runSql(`create database ${name} template ${template} encoding 'UTF8'`);
   const url = new URL(process.env.TEST_DATABASE_URL);
   url.pathname = name;
   return {
+    name,
     address: { postgresUrl: url.href },
     drop: () => runSql(`drop database ${name} with (force)`),
   };
 }
+
+/** On PostgreSQL, a copy of the run's template: far quicker than migrating for each test. */
+export const createMigratedDatabase = () =>
+  createTestDatabase(onPostgres, process.env.TEST_TEMPLATE_DATABASE);
 
 /** Records a migration that this release doesn't have. */
 export function markAsNewer({ ctx }) {

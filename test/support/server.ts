@@ -3,7 +3,7 @@ import { WORKER_FILE } from '@ronde/production/src/paths.ts';
 import { createLog, createServer, openDatabase } from '@ronde/server';
 import { createTestChannel } from '../stand-ins/channel';
 import { createTestClock } from '../stand-ins/clock';
-import { createTestDatabase } from './database';
+import { createMigratedDatabase } from './database';
 
 /** Monday 21:00 in Toronto. */
 const DEFAULT_START = '2026-02-02T21:00:00-05:00';
@@ -18,11 +18,13 @@ export async function startServer({
   settings: changed,
   ...replaced
 } = {}) {
-  const database = shared ?? (await createTestDatabase());
+  const database = shared ?? (await createMigratedDatabase());
   const settings = {
     publicUrl: 'http://ronde.test',
     appUrl: 'http://ronde.test/app',
     rateLimitPerMinute: 1_000_000,
+    // At the real cost, hashing is half the work of making a test's company.
+    passwordCost: { memoryCost: 8, timeCost: 1 },
     ...changed,
   };
   const channels = {

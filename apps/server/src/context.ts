@@ -21,6 +21,8 @@ export interface Settings {
   /** Without one, the server generates its own and stores it. */
   sessionSecret?: string;
   rateLimitPerMinute: number;
+  /** Argon2id's KiB and passes. Without it they are the library's 19 MiB and two. */
+  passwordCost?: { memoryCost: number; timeCost: number };
   /** The proxies whose word on a caller's address is believed: addresses or ranges, with commas. */
   trustedProxies?: string;
 }

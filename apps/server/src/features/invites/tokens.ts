@@ -74,7 +74,7 @@ export async function redeemToken(
   const refusal: ProblemCode = purpose === 'activation' ? 'code_expired' : 'link_expired';
   const user = found(await findTokenHolder(ctx.db, { id, purpose }, ctx.clock.now()), refusal);
   if (purpose === 'invite' && user.passwordHash) throw new Problem(refusal);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(ctx, password);
 
   return openSession(ctx, deviceKey, async (tx) => {
     await tx.lock('users', user.id);

@@ -69,10 +69,10 @@ export async function changePassword(
   { currentPassword, newPassword }: PasswordChange,
 ): Promise<void> {
   await throttled(ctx, { source: session.id, target: user.id }, async () => {
-    if (!(await passwordMatches(currentPassword, user.passwordHash)))
+    if (!(await passwordMatches(ctx, currentPassword, user.passwordHash)))
       throw new Problem('wrong_password');
   });
-  const passwordHash = await hashPassword(newPassword);
+  const passwordHash = await hashPassword(ctx, newPassword);
   await ctx.write(async (tx) => {
     // An intruder's change that was already under way must not undo the owner's reset.
     const current = await lockUser(tx, user);

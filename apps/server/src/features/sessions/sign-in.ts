@@ -51,7 +51,7 @@ export async function signIn(
     user && deviceKey ? await findKnownDevice(ctx.db, deviceIdOf(user, deviceKey)) : undefined;
   const attempt = { source: device?.id ?? address, target: Object.values(name).join(' ') };
   const checked = await throttled(ctx, attempt, async () => {
-    if (!(await passwordMatches(password, user?.passwordHash)) || !user)
+    if (!(await passwordMatches(ctx, password, user?.passwordHash)) || !user)
       throw new Problem('wrong_credentials');
     return user;
   });
