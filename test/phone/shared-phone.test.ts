@@ -45,6 +45,24 @@ test('after sign-out the session stays open only to send what was pending, acros
   await expect(session.api.getMe()).rejects.toMatchObject({ status: 401 });
 });
 
+async function callsAtSignOut() {
+  phone.account.registerForPush(async () => 'ana-phone');
+  await phone.settle();
+  phone.network.requests.length = 0;
+  phone.client.signOut();
+  await phone.settle();
+  return phone.network.requests.map(({ path, body }) => ({ path, ...body }));
+}
+
+test('with nothing left to send, sign-out makes no call but the one that ends the session', async () => {
+  expect(await callsAtSignOut()).toEqual([{ path: '/auth/logout' }]);
+});
+
+test('a session that stays open after sign-out gives up its pushes at once', async () => {
+  phone.account.holdSession();
+  expect(await callsAtSignOut()).toEqual([{ path: '/devices', token: null }]);
+});
+
 test('each person’s items go up as their own, and neither sees the other’s night', async () => {
   await scanOffline();
   const anasToken = phone.account.connection.token;

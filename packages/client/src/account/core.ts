@@ -37,6 +37,8 @@ export interface AccountState extends Me, Holdings {
   rejection: string | null;
   /** Its owner has left, and the session stays open only to send what they left behind. */
   signedOut: boolean;
+  /** Nothing is left to send, and the server has been asked to end the session. */
+  loggingOut: boolean;
 }
 
 /** What every queued item starts from. */

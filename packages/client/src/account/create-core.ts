@@ -33,6 +33,7 @@ export function createCore(phone: Phone, { serverUrl, token, me }: Session): Acc
     expired: false,
     rejection: null,
     signedOut: false,
+    loggingOut: false,
   }));
   const holds = createHolds();
 

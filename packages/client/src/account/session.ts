@@ -47,13 +47,12 @@ export function leave(
   state: State,
   held: Readable<boolean>,
 ): void {
-  let loggingOut = false;
   const logOut = retrying(scope, async () => {
     await api.logout();
     scope.close();
   });
   function check(): void {
-    const { rejection } = state.getState();
+    const { rejection, loggingOut } = state.getState();
     if (rejection) {
       scope.close();
       // The server still honours a session whose role fell short, and would go on sending it pushes.
@@ -61,7 +60,7 @@ export function leave(
       return;
     }
     if (loggingOut || held.getState() || outbox.state.getState().pending.length > 0) return;
-    loggingOut = true;
+    state.setState({ loggingOut: true });
     logOut();
   }
   state.setState({ signedOut: true });

@@ -11,8 +11,9 @@ export function createPushRegistration({ api, scope, state }: AccountCore): Regi
   let source: TokenSource | undefined;
 
   const register = retrying(scope, async () => {
-    const token = state.getState().signedOut ? null : await source?.();
-    await api.registerDevice({ body: { token } });
+    const token = await (state.getState().signedOut ? null : source?.());
+    // The device goes with its session, and a call that came after would be refused.
+    if (!state.getState().loggingOut) await api.registerDevice({ body: { token } });
   });
 
   // The session may stay open to send what is pending, but the phone is no longer this person's.
