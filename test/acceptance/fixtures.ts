@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { createDevClock } from '@ronde/dev/server/clock.ts';
+import axe from 'axe-core';
 import { devWebRoot, openApp } from '../support/browser';
 import { createCompany } from '../support/company';
 import { startServer } from '../support/server';
@@ -76,12 +76,12 @@ export const test = base.extend({
 
 /** What axe finds against WCAG 2.1 AA, or against some of its rules. */
 export async function violationsOn(page, rules) {
-  // Otherwise each check opens a page of its own, which only frames from other origins need.
-  const axe = new AxeBuilder({ page }).setLegacyMode();
-  const { violations } = await (
-    rules ? axe.withRules(rules) : axe.withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
-  ).analyze();
-  return violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)]);
+  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
+  const runOnly = rules ?? ['wcag2a', 'wcag2aa', 'wcag21aa'];
+  return page.evaluate(async (runOnly) => {
+    const { violations } = await globalThis.axe.run({ runOnly, resultTypes: ['violations'] });
+    return violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)]);
+  }, runOnly);
 }
 
 export async function expectAccessible(page) {

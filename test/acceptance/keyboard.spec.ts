@@ -1,7 +1,7 @@
 import { heading } from '../support/gestures';
 import { createCrew } from '../support/night';
 import { button } from './cleaner';
-import { expect, test } from './fixtures';
+import { expect, test, violationsOn } from './fixtures';
 
 const MOST_TABS = 40;
 
@@ -83,4 +83,18 @@ test('a dialog holds the focus, and each one hands it back to what opened it', a
   await expect
     .poll(() => supervisor.api.getAssignment({ params: night }))
     .toMatchObject({ userName: 'Ben' });
+});
+
+test('the accessibility check finds an unnamed button, and faint text by its colour rule', async ({
+  open,
+}) => {
+  const page = await open(null, '/sign-in');
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await page.getByRole('main').evaluate((main) => {
+    const faint = '<p style="color: #ccc; background: #fff">Faint</p>';
+    main.insertAdjacentHTML('afterbegin', `<button></button>${faint}`);
+  });
+  const broken = async (rules) => (await violationsOn(page, rules)).map(([rule]) => rule);
+  expect(await broken()).toEqual(['button-name', 'color-contrast']);
+  expect(await broken(['color-contrast'])).toEqual(['color-contrast']);
 });

@@ -26,6 +26,8 @@ export async function openApp(browser, server, options = {}) {
     // Far from the organisation's zone, which is the only one that a screen may use.
     timezoneId: 'Asia/Tokyo',
     permissions: ['notifications'],
+    // This build is not compressed beforehand, and the server would do it for every page.
+    extraHTTPHeaders: { 'accept-encoding': 'identity' },
     ...options.context,
   });
   await context.clock.install({ time: server.clock.now() });

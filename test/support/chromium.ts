@@ -12,6 +12,22 @@ function findChromium() {
   return found;
 }
 
+const DISABLED_FEATURES = [
+  // Each new window would spend a second on an address bar that nobody sees.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // Playwright turns these off too, but Chromium reads only the last list that it is given.
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 /** The system's own Chromium, kept from calling anyone but the server under test. */
 export const launchOptions = {
   executablePath: findChromium(),
@@ -22,5 +38,6 @@ export const launchOptions = {
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
   ],
 };
