@@ -36,9 +36,15 @@ export default defineConfig({
         },
       },
       { test: { name: 'devices', include: ['test/devices/*.test.ts'], testTimeout: 30_000 } },
-      { test: { ...onRealServer, name: 'sqlite', env: { TEST_DIALECT: 'sqlite' } } },
-      // The client's own logic, to which the server's kind of database makes no difference.
-      { test: { ...onRealServer, name: 'phone', include: ['test/phone/*.test.ts'] } },
+      {
+        test: {
+          ...onRealServer,
+          name: 'sqlite',
+          // With the client's own logic, to which the server's kind of database makes no difference.
+          include: [...onRealServer.include, 'test/phone/*.test.ts'],
+          env: { TEST_DIALECT: 'sqlite' },
+        },
+      },
       ...(process.env.TEST_DATABASE_URL ? [postgres] : []),
     ],
   },
