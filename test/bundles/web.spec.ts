@@ -70,6 +70,7 @@ test('the production web build loads compressed, within its security policy, and
   await fill(page, 'New password', PASSWORD);
   await press(page, 'Save and sign in');
   await page.getByRole('link', { name: 'Settings' }).click();
+  expect(errors).toEqual([]);
   await press(page, 'Sign out');
   await signIn(page, 'ada@example.com');
   await expect(heading(page, 'Set-up checklist')).toBeVisible();

@@ -19,13 +19,19 @@ const DISABLED_FEATURES = [
   'SpareRendererForSitePerProcess',
   // Playwright turns these off too, but Chromium reads only the last list that it is given.
   'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
   'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
   'HttpsUpgrades',
+  'LensOverlay',
   'MediaRouter',
   'NetworkTimeServiceQuerying',
   'OptimizationHints',
   'PaintHolding',
   'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
 ];
 
 /** The system's own Chromium, kept from calling anyone but the server under test. */
