@@ -89,7 +89,7 @@ test('the accessibility check finds an unnamed button, and faint text by its col
   open,
 }) => {
   const page = await open(null, '/sign-in');
-  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await expect(heading(page, 'Sign in')).toBeVisible();
   await page.getByRole('main').evaluate((main) => {
     const faint = '<p style="color: #ccc; background: #fff">Faint</p>';
     main.insertAdjacentHTML('afterbegin', `<button></button>${faint}`);
